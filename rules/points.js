@@ -1,0 +1,86 @@
+import { Decimal, aed, lineValue, sum } from './money.js';
+import { TIERS } from './tiers.js';
+import { isWithin } from './time.js';
+
+export const POINTS_PER_AED = 100;
+export const MIN_WITHDRAWAL_AED = '50.00';
+export const MAX_STAFF_GRANT = 5_000;
+export const MAX_CAMPAIGN_MULTIPLIER = 10;
+
+export const BONUS_POINTS = {
+  signup: 5_000,
+  install: 100,
+  phone: 200,
+  follow: 100,
+  profile: 300,
+  referral: 500,
+  review: 50,
+};
+export const ONE_OFF_BONUSES = ['signup', 'install', 'phone', 'follow', 'profile'];
+export const PROFILE_FIELDS = ['name', 'email', 'birthday', 'gender'];
+
+export const ENTRY_TYPES = [
+  'order',
+  ...Object.keys(BONUS_POINTS),
+  'campaign',
+  'redeem',
+  'withdraw',
+  'reversal',
+];
+export const ENTRY_STATUSES = ['pending', 'cleared', 'void'];
+
+/** Spending points never moves a shopper's standing. */
+export const countsTowardTier = (type) => type !== 'redeem' && type !== 'withdraw';
+
+export const pointsToAed = (points) => aed(new Decimal(points).div(POINTS_PER_AED));
+
+export const aedToPoints = (amount) => new Decimal(amount).times(POINTS_PER_AED).toNumber();
+
+/** The most that a balance converts: whole dirhams only. */
+export const convertiblePoints = (clearedPoints) =>
+  Math.max(0, clearedPoints - (clearedPoints % POINTS_PER_AED));
+
+/** The code of the rule that stops this conversion, or null. */
+export function conversionObstacle({ clearedPoints }, points) {
+  if (clearedPoints < 0) return 'balance_negative';
+  if (points <= 0 || points % POINTS_PER_AED !== 0) return 'points_not_multiple';
+  return points > clearedPoints ? 'not_enough_points' : null;
+}
+
+/** The code of the rule that stops this withdrawal, or null. */
+export function withdrawalObstacle({ tier, clearedPoints }, amountAed) {
+  if (!TIERS[tier].canWithdraw) return 'queen_only';
+  if (clearedPoints < 0) return 'balance_negative';
+  if (new Decimal(amountAed).lt(MIN_WITHDRAWAL_AED)) return 'withdrawal_too_small';
+  return aedToPoints(amountAed) > clearedPoints ? 'not_enough_points' : null;
+}
+
+/** The best running campaign that covers a category, given with its ancestors, or null. */
+export function bestCampaign(campaigns, categoryPath, now) {
+  return campaigns
+    .filter(({ startsAt, endsAt }) => isWithin(now, startsAt, endsAt))
+    .filter(
+      ({ categoryIds }) =>
+        !categoryIds?.length || categoryIds.some((id) => categoryPath.includes(id)),
+    )
+    .reduce(
+      (best, next) => (best && +best.bonusMultiplier >= +next.bonusMultiplier ? best : next),
+      null,
+    );
+}
+
+/** Points before their one floor. Dividing last keeps a third times three whole. */
+export function unroundedPoints({ base, subtotal, tierMultiplier, lines }) {
+  if (new Decimal(subtotal).isZero()) return new Decimal(0);
+  const weighted = sum(lines.map((line) => lineValue(line).times(line.campaignMultiplier)));
+  return weighted.times(base).times(tierMultiplier).div(subtotal);
+}
+
+export const orderPoints = (earning) => unroundedPoints(earning).floor().toNumber();
+
+/** What one line earns at its list price, as a product page shows it. */
+export function listPricePoints(line, tier) {
+  const value = lineValue(line);
+  const tierMultiplier = TIERS[tier].multiplier;
+  return orderPoints({ base: value, subtotal: value, tierMultiplier, lines: [line] });
+}

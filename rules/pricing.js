@@ -1,0 +1,55 @@
+import { Decimal, aed, isPositive, lineValue, sum } from './money.js';
+import { orderPoints } from './points.js';
+import { TIERS } from './tiers.js';
+
+export const WELCOME_DISCOUNT = { percent: 25, capAed: '100.00' };
+export const DEFAULT_DELIVERY_FEE_AED = '10.00';
+export const COD_LIMIT_AED = '2000.00';
+export const MAX_QTY = 10;
+export const MAX_CART_LINES = 50;
+export const PAY_METHODS = ['card', 'cod', 'wallet'];
+
+/** The part of a total that earns points: what is paid, less delivery. */
+export const earningBase = ({ total, deliveryFee }) =>
+  aed(Decimal.max(0, new Decimal(total).minus(deliveryFee)));
+
+function welcomeDiscountOn(subtotal) {
+  const share = aed(subtotal.times(WELCOME_DISCOUNT.percent).div(100));
+  return Decimal.min(share, WELCOME_DISCOUNT.capAed);
+}
+
+/**
+ * Prices `lines` of {unitPrice, qty, campaignMultiplier}. `walletBalance` is the credit that the
+ * shopper offers, so zero with the wallet switched off.
+ */
+export function priceOrder({
+  lines,
+  tier,
+  firstOrder,
+  walletBalance,
+  deliveryFeeAed = DEFAULT_DELIVERY_FEE_AED,
+}) {
+  const { multiplier: tierMultiplier, freeDeliveryFromAed } = TIERS[tier];
+  const subtotal = sum(lines.map(lineValue));
+  const welcomeDiscount = firstOrder ? welcomeDiscountOn(subtotal) : 0;
+  const deliveryFee = lines.length > 0 && subtotal.lt(freeDeliveryFromAed) ? deliveryFeeAed : 0;
+  const due = subtotal.minus(welcomeDiscount).plus(deliveryFee);
+  const walletUsed = Decimal.min(walletBalance, due);
+  const total = due.minus(walletUsed);
+  const base = earningBase({ total, deliveryFee });
+  return {
+    subtotal: aed(subtotal),
+    welcomeDiscount: aed(welcomeDiscount),
+    deliveryFee: aed(deliveryFee),
+    walletUsed: aed(walletUsed),
+    total: aed(total),
+    points: orderPoints({ base, subtotal, tierMultiplier, lines }),
+  };
+}
+
+/** The code of the rule that stops a method from paying `total` (after wallet credit), or null. */
+export function payMethodObstacle(payMethod, total) {
+  if (payMethod === 'wallet') return isPositive(total) ? 'wallet_too_low' : null;
+  if (!isPositive(total)) return 'wallet_covers_order';
+  return payMethod === 'cod' && new Decimal(total).gt(COD_LIMIT_AED) ? 'cod_limit' : null;
+}

@@ -1,0 +1,42 @@
+// Each table maps a status to those that may follow it.
+
+const PREPAID_ORDER_STEPS = {
+  placed: ['paid', 'cancelled'],
+  paid: ['shipped', 'cancelled'],
+  shipped: ['delivered', 'cancelled'],
+};
+const CASH_ORDER_STEPS = { placed: ['shipped', 'cancelled'], shipped: ['delivered', 'cancelled'] };
+
+export const orderSteps = (payMethod) =>
+  payMethod === 'cod' ? CASH_ORDER_STEPS : PREPAID_ORDER_STEPS;
+
+/** The statuses that an order passes through when all goes well. */
+export const orderPath = (payMethod) => [...Object.keys(orderSteps(payMethod)), 'delivered'];
+
+export const RETURN_STEPS = {
+  requested: ['approved', 'rejected'],
+  approved: ['refunded', 'rejected'],
+};
+export const WITHDRAWAL_STEPS = {
+  requested: ['approved', 'rejected'],
+  approved: ['paid', 'rejected'],
+};
+export const APPLICATION_STEPS = {
+  new: ['reviewing', 'accepted', 'declined'],
+  reviewing: ['accepted', 'declined'],
+};
+
+export const nextStatuses = (steps, status) => steps[status] ?? [];
+
+/** The statuses in which a record still waits on somebody. */
+export const openStatuses = (steps) => Object.keys(steps);
+
+const allStatuses = (steps) => [
+  ...new Set([...openStatuses(steps), ...Object.values(steps).flat()]),
+];
+
+export const OPEN_ORDER_STATUSES = openStatuses(PREPAID_ORDER_STEPS);
+export const ORDER_STATUSES = [...OPEN_ORDER_STATUSES, 'delivered', 'cancelled', 'returned'];
+export const RETURN_STATUSES = allStatuses(RETURN_STEPS);
+export const WITHDRAWAL_STATUSES = allStatuses(WITHDRAWAL_STEPS);
+export const APPLICATION_STATUSES = allStatuses(APPLICATION_STEPS);
