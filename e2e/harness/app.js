@@ -1,0 +1,96 @@
+import { createRequire } from 'node:module';
+import { DEMO_CODE, apiClient, newPhone } from './api.js';
+import { wordsIn } from './words.js';
+
+const AXE = createRequire(import.meta.url).resolve('axe-core/axe.min.js');
+
+// Chromium logs each refusal and each request made offline, which the app handles and tests cause.
+const EXPECTED_LOG = /Failed to load resource: (net::|.*status of 4\d\d)/;
+
+const saved = (name, state) => ({ name, value: JSON.stringify({ state, version: 0 }) });
+
+/** Opens the app on a phone-sized page, signed in `as` an API client when one is given. */
+export async function openApp(
+  { browser, origin },
+  { language = 'en', as, path = '', width = 390, height = 844, ...options } = {},
+) {
+  const localStorage = [
+    saved('language', { language }),
+    saved('session', { token: as?.token ?? null }),
+  ];
+  const context = await browser.newContext({
+    viewport: { width, height },
+    // Far from Dubai, so that a time shown in the device's zone is caught.
+    timezoneId: 'America/Los_Angeles',
+    storageState: { cookies: [], origins: [{ origin, localStorage }] },
+    ...options,
+  });
+  const page = await context.newPage();
+  const problems = [];
+  page.on('pageerror', (error) => problems.push(error.stack));
+  page.on('console', (message) => {
+    if (message.type() === 'error' && !EXPECTED_LOG.test(message.text()))
+      problems.push(message.text());
+  });
+
+  const { t, format } = wordsIn(language);
+  const byRole = (role) => (key, values) =>
+    page.getByRole(role, { name: t(key, values), exact: true });
+  const shown = (locator) => locator.filter({ visible: true });
+
+  const app = {
+    page,
+    context,
+    language,
+    problems,
+    t,
+    format,
+    go: (to) => page.goto(`${origin}/app/${to}`),
+    button: byRole('button'),
+    radio: byRole('radio'),
+    tab: (name) => page.getByRole('tab', { name: t(`common.tabs.${name}`) }),
+    field: (key) => shown(page.getByLabel(t(key), { exact: true })),
+    text: (key, values) => shown(page.getByText(t(key, values))).first(),
+    see: (key, values) => app.text(key, values).waitFor(),
+    seeText: (text) => shown(page.getByText(text)).first().waitFor(),
+
+    /** Goes through Onboarding from its first screen, and gives an API client for the account. */
+    async signUp({ phone = newPhone(), referralCode, afterLaunch } = {}) {
+      await app.button('onboarding.start').click();
+      await app.field('onboarding.signIn.phone').fill(phone);
+      if (afterLaunch) await page.getByRole('switch').click();
+      if (referralCode) {
+        await app.button('onboarding.referral.ask').click();
+        await app.field('onboarding.referral.label').fill(referralCode);
+      }
+      await app.button('onboarding.signIn.send').click();
+      const reply = page.waitForResponse('**/auth/otp/verify');
+      await app.field('onboarding.code.label').fill(DEMO_CODE);
+      const { token, user } = await (await reply).json();
+      return { ...apiClient(origin, token), user };
+    },
+
+    /** Saves screenshots/<name>-<language>.png, once the page has stopped loading. */
+    async screenshot(name) {
+      await page
+        .getByRole('progressbar', { name: t('common.loading') })
+        .first()
+        .waitFor({ state: 'hidden' });
+      await page.evaluate(() => document.fonts.ready);
+      await page.waitForTimeout(400);
+      await page.screenshot({ path: `screenshots/${name}-${language}.png` });
+    },
+
+    /** What axe finds serious or critical on the page as it stands. */
+    async accessProblems() {
+      await page.route('**/axe.js', (route) => route.fulfill({ path: AXE }));
+      await page.addScriptTag({ url: `${origin}/axe.js` });
+      const { violations } = await page.evaluate(() => window.axe.run());
+      return violations
+        .filter(({ impact }) => ['serious', 'critical'].includes(impact))
+        .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+    },
+  };
+  await app.go(path);
+  return app;
+}

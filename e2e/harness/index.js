@@ -1,0 +1,73 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { LOCALES } from '../../rules/choices.js';
+import { apiClient, signIn } from './api.js';
+import { openApp } from './app.js';
+import { launchBrowser } from './browser.js';
+import { startServer } from './server.js';
+
+export { DEMO_CODE, newPhone } from './api.js';
+
+/** A demo server and a browser, until `stop()`. `options` go to `cashback demo`. */
+export async function startShop(options) {
+  const [server, browser] = await Promise.all([startServer(options), launchBrowser()]);
+  const { origin } = server;
+  const api = apiClient(origin);
+  const { demo } = await api.get('/shop');
+  const accounts = {};
+
+  const account = (role) =>
+    (accounts[role] ??= signIn(origin, {
+      phone: demo.accounts.find((one) => one.role === role).phone,
+    }));
+  const staff = await account('staff');
+
+  return {
+    origin,
+    api,
+    staff,
+    account,
+    newShopper: (extra) => signIn(origin, extra),
+    advanceDays: (days) => staff.post('/demo/clock', { advanceSeconds: Math.round(days * 86_400) }),
+    open: (page) => openApp({ browser, origin }, page),
+    stop: () => Promise.all([browser.close(), server.stop()]),
+  };
+}
+
+// The tests of one file share a shop, started by the first that runs.
+let shared;
+let stopsAfterTests = false;
+
+export function browserTest(name, run, language = 'en') {
+  if (!stopsAfterTests) after(async () => (await shared)?.stop());
+  stopsAfterTests = true;
+
+  test(`${name} (${language})`, async () => {
+    const shop = await (shared ??= startShop());
+    const apps = [];
+    async function open(page) {
+      apps.push(await shop.open({ language, ...page }));
+      return apps.at(-1);
+    }
+    try {
+      await run({ shop, open, language });
+      assert.deepEqual(
+        apps.flatMap(({ problems }) => problems),
+        [],
+      );
+    } catch (error) {
+      await apps
+        .at(-1)
+        ?.page.screenshot({
+          path: `screenshots/failed-${name.replace(/\W+/g, '-')}-${language}.png`,
+        });
+      apps.flatMap(({ problems }) => problems).forEach((problem) => console.error(problem));
+      throw error;
+    } finally {
+      await Promise.all(apps.map(({ context }) => context.close()));
+    }
+  });
+}
+
+export const inBothLanguages = (name, run) =>
+  LOCALES.forEach((language) => browserTest(name, run, language));

@@ -1,0 +1,45 @@
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { persistOptions, queryClient } from './api/cache';
+import { watchConnection } from './api/connection';
+import { ConfirmHost, ToastHost } from './components';
+import { loadFonts } from './device/fonts';
+import { showLanguage } from './i18n';
+import { Navigation } from './navigation/Navigation';
+import { useClock } from './stores/clock';
+import { currentLanguage, useLanguage, useLanguageStore } from './stores/language';
+import { useSession } from './stores/session';
+import { fontFiles, useColors } from './theme';
+
+async function prepare() {
+  watchConnection();
+  const saved = [useSession, useLanguageStore, useClock].map((store) => store.persist.rehydrate());
+  await Promise.all([...saved, loadFonts(fontFiles)]);
+  await showLanguage(currentLanguage());
+}
+
+export function App() {
+  const [ready, setReady] = useState(false);
+  const { direction } = useLanguage();
+  const colors = useColors();
+
+  useEffect(() => {
+    prepare().then(() => setReady(true));
+  }, []);
+
+  return (
+    <View dir={direction} style={{ flex: 1, backgroundColor: colors.page }}>
+      {ready && (
+        <SafeAreaProvider>
+          <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+            <Navigation />
+            <ToastHost />
+            <ConfirmHost />
+          </PersistQueryClientProvider>
+        </SafeAreaProvider>
+      )}
+    </View>
+  );
+}

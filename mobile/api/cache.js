@@ -1,0 +1,56 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import { DAY_MS } from '../../rules/time.js';
+import { useSession } from '../stores/session';
+
+const KEPT_FOR_MS = 14 * DAY_MS;
+// Android reads at most 2 MB under one key.
+const MAX_SAVED_QUERIES = 80;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      gcTime: KEPT_FOR_MS,
+      retry: (failures, error) => failures < 1 && error.code === 'network',
+    },
+    // Money fails fast: a write is never queued to be sent later.
+    mutations: { networkMode: 'always' },
+  },
+});
+
+const firstPage = (data) =>
+  data.pages ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) } : data;
+
+/** The newest answers, each as it last succeeded. */
+function serialize({ clientState, ...saved }) {
+  const queries = [...clientState.queries]
+    .sort((one, other) => other.state.dataUpdatedAt - one.state.dataUpdatedAt)
+    .slice(0, MAX_SAVED_QUERIES)
+    .map(({ state, ...query }) => ({
+      ...query,
+      state: { ...state, data: firstPage(state.data), status: 'success', error: null },
+    }));
+  return JSON.stringify({ ...saved, clientState: { mutations: [], queries } });
+}
+
+const persister = createAsyncStoragePersister({ storage: AsyncStorage, key: 'answers', serialize });
+
+export const persistOptions = {
+  persister,
+  maxAge: KEPT_FOR_MS,
+  dehydrateOptions: {
+    shouldDehydrateQuery: ({ queryKey: [path], state }) =>
+      state.data !== undefined && !path.startsWith('/staff'),
+  },
+};
+
+/** Reads again what is on screen, and everything else when it is next shown. */
+export const refreshAnswers = () => queryClient.invalidateQueries();
+
+/** Returns to Onboarding, leaving nothing of the shopper on the device. */
+export function forgetShopper() {
+  useSession.setState({ token: null });
+  queryClient.clear();
+  return persister.removeClient();
+}

@@ -1,0 +1,61 @@
+import NetInfo from '@react-native-community/netinfo';
+import axios from 'axios';
+import { serverAddress } from '../device/serverAddress';
+import { noteServerTime } from '../stores/clock';
+import { useSession } from '../stores/session';
+import { forgetShopper } from './cache';
+
+const TIMEOUT_MS = 15_000;
+
+/** Every failure of a call. `status` is undefined when no reply came. */
+export class ApiError extends Error {
+  constructor({ code, message, details = [], values = {} }, status) {
+    super(message ?? code);
+    Object.assign(this, { code, details, values, status });
+  }
+}
+
+/** Resolves to the body of the reply, or rejects with an ApiError. */
+export const api = axios.create({
+  baseURL: serverAddress,
+  timeout: TIMEOUT_MS,
+  transitional: { clarifyTimeoutError: true },
+});
+
+const authorization = () => {
+  const { token } = useSession.getState();
+  return token ? `Bearer ${token}` : undefined;
+};
+
+api.interceptors.request.use((request) => {
+  request.headers.Authorization ??= authorization();
+  return request;
+});
+
+function toApiError({ response, code }) {
+  if (response) return new ApiError(response.data?.error ?? { code: 'unknown' }, response.status);
+  return new ApiError({ code: code === 'ETIMEDOUT' ? 'timeout' : 'network' });
+}
+
+// A wrong code is a 401 too, and a late refusal of an old token says nothing of the present one.
+const endsSession = (error, sent) =>
+  error.status === 401 && error.code !== 'wrong_code' && sent && sent === authorization();
+
+api.interceptors.response.use(
+  ({ data }) => {
+    if (data?.now) noteServerTime(data.now);
+    return data;
+  },
+  (failure) => {
+    const error = toApiError(failure);
+    if (error.code === 'network') NetInfo.refresh();
+    if (endsSession(error, failure.config?.headers.Authorization)) forgetShopper();
+    throw error;
+  },
+);
+
+/** Where an uploaded picture is, with the token that a private one needs. */
+export const mediaSource = (id, { thumb, signedIn } = {}) => ({
+  uri: `${serverAddress}/media/${id}${thumb ? '?size=thumb' : ''}`,
+  headers: signedIn ? { Authorization: authorization() } : undefined,
+});

@@ -1,0 +1,62 @@
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { getRandomValues } from 'expo-crypto';
+import { useRef } from 'react';
+import { useOnScreen } from '../hooks/useOnScreen';
+import { refreshAnswers } from './cache';
+import { api } from './client';
+
+/** A GET, shown at once from the cache and read again whenever its screen comes into view. */
+export function useRead(path, { params = {}, ...options } = {}) {
+  return useQuery({
+    queryKey: [path, params],
+    queryFn: () => api.get(path, { params }),
+    subscribed: useOnScreen(),
+    ...options,
+  });
+}
+
+const joinPages = ({ pages }) => ({ ...pages[0], items: pages.flatMap(({ items }) => items) });
+
+/** A list paged by cursor. Its `data` is the first reply, with the `items` of every page so far. */
+export function usePaged(path, { params = {}, ...options } = {}) {
+  return useInfiniteQuery({
+    queryKey: [path, params, 'paged'],
+    queryFn: ({ pageParam }) => api.get(path, { params: { ...params, cursor: pageParam } }),
+    initialPageParam: null,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    select: joinPages,
+    subscribed: useOnScreen(),
+    ...options,
+  });
+}
+
+// randomUUID is missing from a page served over plain HTTP, as the demo is on a local network.
+const newKey = () => getRandomValues(new Uint32Array(4)).join('-');
+
+/**
+ * A write. `describe(input)` gives {url, data, method = 'post'}. The same request keeps its
+ * Idempotency-Key until the server has clearly accepted or refused it, so a retry acts once.
+ */
+export function useWrite(describe, { refresh = true, ...options } = {}) {
+  const unanswered = useRef(new Map()).current;
+
+  async function send(input) {
+    const request = { method: 'post', ...describe(input) };
+    const identity = JSON.stringify(request);
+    if (!unanswered.has(identity)) unanswered.set(identity, newKey());
+    const headers = { 'Idempotency-Key': unanswered.get(identity), ...request.headers };
+    try {
+      const reply = await api.request({ ...request, headers });
+      unanswered.delete(identity);
+      return reply;
+    } catch (error) {
+      // A limit turns a request away unread, so the first attempt may still have acted.
+      if (error.status < 500 && error.status !== 429) unanswered.delete(identity);
+      throw error;
+    } finally {
+      if (refresh) refreshAnswers();
+    }
+  }
+
+  return useMutation({ mutationFn: send, ...options });
+}

@@ -1,0 +1,106 @@
+import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
+import { radius, shadow, size, space, useColors } from '../theme';
+import { Icon } from './Icon';
+import { CountBadge } from './Pill';
+import { Text } from './Text';
+
+/** Anything that can be tapped: it has a role, and shows that it was pressed. */
+export function Tappable({ label, style, pressedStyle = styles.pressed, ...rest }) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      style={({ pressed }) => [style, pressed && pressedStyle]}
+      {...rest}
+    />
+  );
+}
+
+// The theme colours of each kind's fill and of its text.
+const KINDS = {
+  primary: ['primary', 'onPrimary'],
+  secondary: ['tint', 'link'],
+  plain: [null, 'link'],
+  danger: ['badTint', 'bad'],
+  glass: ['glass', 'onPrimary'],
+  points: ['pointsFill', 'onPointsFill'],
+};
+
+export function Button({
+  title,
+  kind = 'primary',
+  icon,
+  small,
+  grow,
+  busy,
+  disabled,
+  onPress,
+  style,
+  ...rest
+}) {
+  const colors = useColors();
+  const [fill, ink] = KINDS[kind];
+  return (
+    <Tappable
+      disabled={Boolean(disabled || busy)}
+      aria-busy={busy}
+      onPress={() => onPress()}
+      pressedStyle={kind === 'primary' ? { backgroundColor: colors.primaryPressed } : undefined}
+      style={[
+        styles.button,
+        small && styles.small,
+        { backgroundColor: colors[fill] },
+        grow && { flex: 1 },
+        disabled && styles.disabled,
+        style,
+      ]}
+      {...rest}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colors[ink]} />
+      ) : (
+        icon && <Icon name={icon} size={18} color={ink} />
+      )}
+      <Text variant={small ? 'body' : 'large'} bold color={ink} align="center" style={styles.title}>
+        {title}
+      </Text>
+    </Tappable>
+  );
+}
+
+/** An icon in a circle, as in a header. `glass` is for a gradient. */
+export function RoundButton({ icon, glass, count, disabled, style, ...rest }) {
+  const colors = useColors();
+  const ground = glass
+    ? { backgroundColor: colors.glass }
+    : { backgroundColor: colors.card, ...shadow.card };
+  return (
+    <Tappable
+      disabled={disabled}
+      style={[styles.round, ground, disabled && styles.disabled, style]}
+      {...rest}
+    >
+      <Icon name={icon} size={21} color={glass ? 'onPrimary' : 'text'} />
+      <CountBadge count={count} style={styles.count} />
+    </Tappable>
+  );
+}
+
+const centred = { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill };
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.45 },
+  button: {
+    ...centred,
+    flexDirection: 'row',
+    gap: space.sm,
+    minHeight: size.control,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  small: { minHeight: size.target, paddingHorizontal: space.page },
+  title: { flexShrink: 1 },
+  round: { ...centred, width: size.target, height: size.target },
+  count: { top: -2, end: -2 },
+});

@@ -1,0 +1,81 @@
+import { ScrollView } from 'react-native';
+import { radius, size, space, themedStyles } from '../theme';
+import { Tappable } from './Button';
+import { Icon } from './Icon';
+import { Row } from './layout';
+import { Text } from './Text';
+
+/** A button, unless it is given the `role` of a radio or a checkbox. */
+export function Chip({ label, icon, selected = false, role = 'button', ...rest }) {
+  const styles = useStyles();
+  const color = selected ? 'onPrimary' : 'text';
+  return (
+    <Tappable
+      role={role}
+      aria-checked={role === 'button' ? undefined : selected}
+      style={styles.target}
+      {...rest}
+    >
+      <Row gap={6} style={[styles.chip, selected && styles.selected]}>
+        {icon && <Icon name={icon} size={16} color={color} />}
+        <Text color={color}>{label}</Text>
+      </Row>
+    </Tappable>
+  );
+}
+
+/** A choice among [{value, label, icon?}]: of several when `value` is an array, else of one. */
+export function Chips({ options, value, onChange, label, wrap }) {
+  const styles = useStyles();
+  const several = Array.isArray(value);
+  const isChosen = (option) => (several ? value.includes(option) : value === option);
+  const toggled = (option) =>
+    isChosen(option) ? value.filter((kept) => kept !== option) : [...value, option];
+  const chips = (
+    <Row
+      role={several ? 'group' : 'radiogroup'}
+      aria-label={label}
+      wrap={wrap}
+      gap={0}
+      style={styles.chips}
+    >
+      {options.map(({ value: option, ...chip }) => (
+        <Chip
+          key={String(option)}
+          role={several ? 'checkbox' : 'radio'}
+          selected={isChosen(option)}
+          onPress={() => onChange(several ? toggled(option) : option)}
+          {...chip}
+        />
+      ))}
+    </Row>
+  );
+  if (wrap) return chips;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.scrolled}
+    >
+      {chips}
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  target: { minHeight: size.target, justifyContent: 'center' },
+  chip: {
+    minHeight: 36,
+    paddingHorizontal: 14,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  selected: { backgroundColor: colors.primary, borderColor: colors.primary },
+  chips: { columnGap: space.sm },
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.page },
+  scrolled: { paddingHorizontal: space.page },
+}));

@@ -1,0 +1,44 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { mediaSource } from '../api/client';
+import { radius, themedStyles } from '../theme';
+import { Icon } from './Icon';
+
+/**
+ * An uploaded picture by `id`, or a local one by `uri`: a square of `size`, or as wide as its
+ * place. `signedIn` sends the token, which return and ticket photos need.
+ */
+export function Picture({ id, uri, size, thumb, signedIn, label = '', fit = 'cover', style }) {
+  const styles = useStyles();
+  const [failed, setFailed] = useState(null);
+  const source = uri ? { uri } : id && mediaSource(id, { thumb, signedIn });
+  return (
+    <View style={[styles.frame, { width: size ?? '100%' }, style]}>
+      {source && failed !== source.uri ? (
+        <Image
+          source={source}
+          alt={label}
+          accessibilityLabel={label}
+          contentFit={fit}
+          recyclingKey={source.uri}
+          onError={() => setFailed(source.uri)}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <Icon name="image-outline" size={24} color="quiet" />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  frame: {
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.md,
+    backgroundColor: colors.neutralTint,
+  },
+}));

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { space } from '../theme';
+import { RoundButton } from './Button';
+import { ConfirmHost } from './confirm';
+import { Row, Stack } from './layout';
+import { SheetFrame } from './SheetFrame';
+import { Text } from './Text';
+
+export function Sheet({ visible = true, title, onClose, footer, children }) {
+  const { t } = useTranslation();
+  if (!visible) return null;
+  return (
+    <SheetFrame label={title} onClose={onClose}>
+      <Row style={styles.edge}>
+        <Text variant="heading" role="heading" grow>
+          {title}
+        </Text>
+        <RoundButton icon="close" label={t('common.close')} onPress={onClose} />
+      </Row>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+        {children}
+      </ScrollView>
+      {Boolean(footer) && (
+        <Stack gap={space.sm} style={[styles.edge, styles.footer]}>
+          {footer}
+        </Stack>
+      )}
+      <ConfirmHost />
+    </SheetFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  edge: { padding: space.page, paddingBottom: space.sm },
+  body: { gap: space.gap, padding: space.page, paddingTop: space.xs },
+  footer: { paddingTop: 0, paddingBottom: space.page },
+});

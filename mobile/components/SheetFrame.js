@@ -1,0 +1,48 @@
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLanguage } from '../stores/language';
+import { radius, space, themedStyles } from '../theme';
+import { Column } from './layout';
+
+/** The scrim and the panel that every sheet stands in. */
+export function SheetFrame({ label, onClose, children }) {
+  const styles = useStyles();
+  const { direction } = useLanguage();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        dir={direction}
+        behavior="padding"
+        style={[styles.scrim, { paddingTop: top + space.lg }]}
+      >
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <Column style={[styles.panel, { paddingBottom: bottom }]}>{children}</Column>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  panel: {
+    flexShrink: 1,
+    overflow: 'hidden',
+    backgroundColor: colors.page,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+}));

@@ -1,0 +1,66 @@
+import { useEffect, useId } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { create } from 'zustand';
+import { space } from '../theme';
+import { Button } from './Button';
+import { IconTile } from './Icon';
+import { Stack } from './layout';
+import { SheetFrame } from './SheetFrame';
+import { Text } from './Text';
+
+const useQuestion = create(() => ({ question: null, hosts: [] }));
+
+/** Asks {title, text, action, cancel?, icon?, danger?} in a sheet, and resolves to the answer. */
+export const confirm = (question) =>
+  new Promise((resolve) => {
+    useQuestion.getState().question?.resolve(false);
+    useQuestion.setState({ question: { ...question, resolve } });
+  });
+
+/** The newest host asks, because iOS shows a modal over another only from inside it. */
+export function ConfirmHost() {
+  const { t } = useTranslation();
+  const id = useId();
+  const { question, hosts } = useQuestion();
+
+  useEffect(() => {
+    useQuestion.setState((state) => ({ hosts: [...state.hosts, id] }));
+    return () =>
+      useQuestion.setState((state) => ({ hosts: state.hosts.filter((host) => host !== id) }));
+  }, [id]);
+
+  if (!question || hosts.at(-1) !== id) return null;
+  const { title, text, action, cancel, icon = 'help-circle-outline', danger, resolve } = question;
+
+  function answer(agreed) {
+    useQuestion.setState({ question: null });
+    resolve(agreed);
+  }
+
+  return (
+    <SheetFrame label={title} onClose={() => answer(false)}>
+      <ScrollView contentContainerStyle={{ gap: space.lg, padding: space.lg }}>
+        <Stack align="center">
+          <IconTile name={icon} tone={danger ? 'bad' : 'brand'} size={64} />
+          <Text variant="title" role="heading" align="center">
+            {title}
+          </Text>
+          {Boolean(text) && (
+            <Text color="quiet" align="center">
+              {text}
+            </Text>
+          )}
+        </Stack>
+        <Stack gap={space.sm}>
+          <Button
+            title={action}
+            kind={danger ? 'danger' : 'primary'}
+            onPress={() => answer(true)}
+          />
+          <Button title={cancel ?? t('common.notNow')} kind="plain" onPress={() => answer(false)} />
+        </Stack>
+      </ScrollView>
+    </SheetFrame>
+  );
+}

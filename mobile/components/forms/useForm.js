@@ -1,0 +1,94 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { getIn, useFormik } from 'formik';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { fieldProblems } from '../../../rules/forms/fields.js';
+import { errorText } from '../../i18n/errorText';
+import { confirm } from '../confirm';
+
+/**
+ * A form over a schema from rules/forms. `onSubmit` gets the clean values. When it throws, the
+ * error shows beside the field that its details or `errorFields` ({code: field}) name, and
+ * otherwise becomes `form.error`. Leaving with unsaved changes asks first, unless `guard` is false.
+ */
+export function useForm({ schema, initialValues, onSubmit, errorFields = {}, guard = true }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [refusal, setRefusal] = useState(null);
+  const sending = useRef(false);
+
+  const formik = useFormik({
+    initialValues,
+    async onSubmit(values, { resetForm }) {
+      const { success, data } = schema.safeParse(values);
+      if (!success || sending.current) return;
+      sending.current = true;
+      setRefusal(null);
+      try {
+        await onSubmit(data, values);
+        resetForm({ values });
+      } catch (error) {
+        if (!error.code) console.error(error);
+        setRefusal({ error, values });
+      } finally {
+        sending.current = false;
+      }
+    },
+  });
+
+  const { values, touched, submitCount } = formik;
+  const isField = ({ field }) => Boolean(field) && field.split('.')[0] in values;
+  const problems = fieldProblems(schema.safeParse(values).error?.issues ?? []);
+  const refused = refusal ? refusedFields(refusal.error, errorFields).filter(isField) : [];
+
+  function problemOf(name) {
+    const concerns = ({ field }) => field === name || field.startsWith(`${name}.`);
+    const unchanged = refusal && getIn(refusal.values, name) === getIn(values, name);
+    // An empty field is not scolded for being passed over, only for being sent.
+    const shown = submitCount > 0 || (getIn(touched, name) && getIn(values, name) !== '');
+    return (shown && problems.find(concerns)) || (unchanged && refused.find(concerns));
+  }
+
+  const unsaved = guard && formik.dirty;
+
+  async function leave(go) {
+    const agreed =
+      !unsaved ||
+      sending.current ||
+      (await confirm({
+        icon: 'create-outline',
+        title: t('common.discard.title'),
+        text: t('common.discard.text'),
+        action: t('common.discard.action'),
+        cancel: t('common.discard.cancel'),
+        danger: true,
+      }));
+    if (agreed) go();
+  }
+
+  usePreventRemove(unsaved, ({ data }) => leave(() => navigation.dispatch(data.action)));
+
+  const unplaced = submitCount > 0 ? problems.find((problem) => !isField(problem)) : null;
+
+  return {
+    values,
+    dirty: formik.dirty,
+    busy: formik.isSubmitting,
+    error: unplaced ?? (refused.length === 0 ? refusal?.error : null),
+    errorOf: (name) => (problemOf(name) ? errorText(problemOf(name)) : null),
+    valueOf: (name) => getIn(values, name),
+    set: (name, value) => formik.setFieldValue(name, value),
+    touch: (name) => formik.setFieldTouched(name),
+    submit: () => formik.submitForm(),
+    reset(next = initialValues) {
+      setRefusal(null);
+      formik.resetForm({ values: next });
+    },
+    leave,
+  };
+}
+
+function refusedFields({ code, values, details }, errorFields) {
+  if (errorFields[code]) return [{ field: errorFields[code], code, values }];
+  return Array.isArray(details) ? details.map((detail) => ({ values, ...detail })) : [];
+}

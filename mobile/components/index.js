@@ -1,0 +1,21 @@
+// Forms are apart, in ./forms, so that Home loads neither zod nor formik.
+export { Button, RoundButton, Tappable } from './Button';
+export { Card, Gradient } from './Card';
+export { Chip, Chips } from './Chips';
+export { ConfirmHost, confirm } from './confirm';
+export { Stepper, SwitchRow } from './controls';
+export { Icon, IconTile } from './Icon';
+export { LanguageChoice } from './LanguageChoice';
+export { Column, Divider, Row, Stack } from './layout';
+export { ErrorNotice, Notice } from './Notice';
+export { PagedList } from './PagedList';
+export { Picture } from './Picture';
+export { CountBadge, Pill } from './Pill';
+export { ProgressBar, Track } from './progress';
+export { FigureRow, ListRow, SectionTitle } from './rows';
+export { Screen } from './Screen';
+export { Sheet } from './Sheet';
+export { EmptyState, Failure, Loading, QueryState } from './states';
+export { Text } from './Text';
+export { TierBadge } from './TierBadge';
+export { ToastHost, toast } from './toast';

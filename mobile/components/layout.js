@@ -1,0 +1,36 @@
+import { View } from 'react-native';
+import { size, space, useColors } from '../theme';
+
+export function Stack({ gap = space.gap, align, justify, grow, style, ...rest }) {
+  return (
+    <View
+      style={[{ gap, alignItems: align, justifyContent: justify }, grow && { flex: 1 }, style]}
+      {...rest}
+    />
+  );
+}
+
+export function Row({ align = 'center', wrap, style, ...rest }) {
+  return (
+    <Stack
+      align={align}
+      style={[{ flexDirection: 'row' }, wrap && { flexWrap: 'wrap' }, style]}
+      {...rest}
+    />
+  );
+}
+
+export const columnStyle = (wide) => ({
+  width: '100%',
+  maxWidth: wide ? size.wide : size.column,
+  alignSelf: 'center',
+});
+
+/** The whole width of a phone, and a centred column in a wide window. */
+export function Column({ wide, style, ...rest }) {
+  return <View style={[columnStyle(wide), style]} {...rest} />;
+}
+
+export function Divider() {
+  return <View style={{ height: 1, backgroundColor: useColors().line }} />;
+}

@@ -1,0 +1,7 @@
+export const TEXT_ALIGN = { start: 'start', center: 'center', end: 'end' };
+
+export const inputAlign = (direction) => (direction === 'rtl' ? 'right' : 'left');
+
+export async function applyDirection(direction, language) {
+  Object.assign(document.documentElement, { dir: direction, lang: language });
+}

@@ -1,0 +1,20 @@
+import { useState } from 'react';
+import { RefreshControl } from 'react-native';
+import { refreshAnswers } from '../api/cache';
+import { useColors } from '../theme';
+
+/** A list's `refreshControl`, which reads again whatever is on screen. */
+export function usePullToRefresh() {
+  const [refreshing, setRefreshing] = useState(false);
+  const { link } = useColors();
+
+  async function refresh() {
+    setRefreshing(true);
+    await refreshAnswers();
+    setRefreshing(false);
+  }
+
+  return (
+    <RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={link} colors={[link]} />
+  );
+}

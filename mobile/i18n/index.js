@@ -1,0 +1,32 @@
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { applyDirection } from '../device/direction';
+import { directionOf, useLanguageStore } from '../stores/language';
+import * as format from '../utils/format';
+import { PROGRAMME_FIGURES, teachFormats } from './formats.mjs';
+
+const LOADERS = {
+  en: () => import('../locales/en'),
+  ar: () => import('../locales/ar'),
+};
+
+i18next.use(initReactI18next).init({
+  resources: {},
+  fallbackLng: false,
+  initAsync: false,
+  interpolation: { escapeValue: false, defaultVariables: PROGRAMME_FIGURES },
+  saveMissing: true,
+  saveMissingPlurals: false,
+  missingKeyHandler: (_languages, _namespace, key) => console.error(`No wording for ${key}`),
+});
+
+teachFormats(i18next, format);
+
+/** Loads a language and turns the app to it. Each file's name is the first part of its keys. */
+export async function showLanguage(language) {
+  const { files } = await LOADERS[language]();
+  const areas = files.keys().map((file) => [file.slice('./'.length, -'.json'.length), files(file)]);
+  i18next.addResourceBundle(language, 'translation', Object.fromEntries(areas));
+  await Promise.all([useLanguageStore.setState({ language }), i18next.changeLanguage(language)]);
+  await applyDirection(directionOf(language), language);
+}

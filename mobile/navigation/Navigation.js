@@ -1,0 +1,60 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useTranslation } from 'react-i18next';
+import { enableScreens } from 'react-native-screens';
+import { useLanguage } from '../stores/language';
+import { useSignedIn } from '../stores/session';
+import { useColors } from '../theme';
+import { useDeferredFiles } from './deferred';
+import { navigationRef } from './open';
+import { linking, onboardingRoutes, stackRoutes, tabRoutes } from './routes';
+import { TabBar } from './TabBar';
+
+// Off by default on the web, where the tabs out of view would stay within the keyboard's reach.
+enableScreens();
+
+const Stack = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
+const OPTIONS = { headerShown: false };
+
+const screensOf = (Navigator, routes) =>
+  routes.map(({ name, component }) => (
+    <Navigator.Screen key={name} name={name} component={component} />
+  ));
+
+function Tabs() {
+  return (
+    <Tab.Navigator
+      screenOptions={OPTIONS}
+      backBehavior="history"
+      tabBar={(bar) => <TabBar {...bar} />}
+    >
+      {screensOf(Tab, tabRoutes)}
+    </Tab.Navigator>
+  );
+}
+
+const signedInRoutes = [{ name: 'Tabs', component: Tabs }, ...stackRoutes];
+
+export function Navigation() {
+  const { t } = useTranslation();
+  const { direction } = useLanguage();
+  const colors = useColors();
+  const signedIn = useSignedIn();
+  const files = useDeferredFiles();
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      direction={direction}
+      linking={linking(signedIn)}
+      documentTitle={{ formatter: () => t('common.appName') }}
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } }}
+    >
+      <Stack.Navigator screenOptions={OPTIONS}>
+        {screensOf(Stack, signedIn ? signedInRoutes : onboardingRoutes)}
+      </Stack.Navigator>
+      {signedIn && files?.overlays().map((Overlay, index) => <Overlay key={index} />)}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,102 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRead } from '../api/hooks';
+import { Column, CountBadge, Gradient, Icon, Tappable, Text } from '../components';
+import { radius, shadow, space, themedStyles } from '../theme';
+import { TAB_ICONS } from './open';
+
+const RAISED_TAB = 'Rewards';
+
+const countUnits = ({ items }) => items.reduce((units, { qty }) => units + qty, 0);
+
+export function TabBar({ state, navigation }) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const { data: unitsInCart } = useRead('/cart', { select: countUnits });
+  return (
+    <View style={[styles.bar, { paddingBottom: bottom }]}>
+      <Column role="tablist" style={styles.tabs}>
+        {state.routes.map(({ key, name }, index) => (
+          <Tab
+            key={key}
+            name={name}
+            selected={index === state.index}
+            count={name === 'Cart' ? unitsInCart : 0}
+            onPress={() => {
+              navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+              navigation.navigate(name);
+            }}
+          />
+        ))}
+      </Column>
+    </View>
+  );
+}
+
+function Tab({ name, selected, count, onPress }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const label = t(`common.tabs.${name}`);
+  const icon = TAB_ICONS[name];
+  const color = selected ? 'link' : 'quiet';
+  return (
+    <Tappable
+      role="tab"
+      aria-selected={selected}
+      label={count ? `${label}, ${t('common.items', { count })}` : label}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      {name === RAISED_TAB ? (
+        <View style={styles.collar}>
+          <Gradient style={styles.raised}>
+            <Icon name={icon} size={24} color={selected ? 'pointsFill' : 'onPrimary'} />
+          </Gradient>
+        </View>
+      ) : (
+        <View>
+          <Icon name={selected ? icon : `${icon}-outline`} size={23} color={color} />
+          <CountBadge count={count} />
+        </View>
+      )}
+      <Text
+        variant="caption"
+        bold={selected}
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.line },
+  tabs: { flexDirection: 'row' },
+  tab: {
+    flex: 1,
+    height: 62,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingBottom: space.sm,
+  },
+  label: { fontSize: 11, marginTop: 2 },
+  collar: {
+    padding: space.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.card,
+    marginBottom: -2,
+  },
+  raised: {
+    width: 48,
+    height: 48,
+    borderRadius: radius.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    ...shadow.raised,
+  },
+}));

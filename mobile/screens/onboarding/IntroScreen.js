@@ -1,0 +1,124 @@
+import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PanResponder, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { POINTS_PER_AED, pointsToAed } from '../../../rules/points.js';
+import { TIERS } from '../../../rules/tiers.js';
+import {
+  Button,
+  Column,
+  Gradient,
+  LanguageChoice,
+  Row,
+  Stack,
+  Tappable,
+  Text,
+} from '../../components';
+import { useOnScreen } from '../../hooks/useOnScreen';
+import { useLanguage } from '../../stores/language';
+import { radius, size, space, themedStyles } from '../../theme';
+import { ClimbArt, CompareArt, EarnArt, Honeycomb } from './art';
+
+const SLIDES = [
+  { name: 'compare', Art: CompareArt, gradient: 'scout' },
+  { name: 'earn', Art: EarnArt, gradient: 'guard' },
+  { name: 'climb', Art: ClimbArt, gradient: 'queen' },
+];
+const FIGURES = {
+  points: POINTS_PER_AED,
+  worth: pointsToAed(POINTS_PER_AED),
+  multiplier: TIERS.queen.multiplier,
+};
+const SWIPE_DISTANCE = 24;
+
+export default function IntroScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { isRtl } = useLanguage();
+  const { top, bottom } = useSafeAreaInsets();
+  const styles = useStyles();
+  const onScreen = useOnScreen();
+  const [shown, setShown] = useState(0);
+  const { name, Art, gradient } = SLIDES[shown];
+
+  const swipe = PanResponder.create({
+    onMoveShouldSetPanResponder: (_event, { dx, dy }) =>
+      Math.abs(dx) > Math.max(SWIPE_DISTANCE / 2, Math.abs(dy)),
+    onPanResponderRelease(_event, { dx }) {
+      if (Math.abs(dx) < SWIPE_DISTANCE) return;
+      const step = Math.sign(isRtl ? dx : -dx);
+      setShown((shown + step + SLIDES.length) % SLIDES.length);
+    },
+  });
+
+  return (
+    <ScrollView contentContainerStyle={[styles.page, { paddingBottom: bottom + space.lg }]}>
+      {onScreen && <StatusBar style="light" />}
+      <View style={styles.carousel} {...swipe.panHandlers}>
+        <Gradient name={gradient} style={[styles.stage, { paddingTop: top + space.lg }]}>
+          <Honeycomb />
+          <Text variant="title" color="onPrimary" role="heading" align="center">
+            {t('common.appName')}
+          </Text>
+          <View aria-hidden style={styles.art}>
+            <Art />
+          </View>
+        </Gradient>
+        <Column aria-live="polite" style={styles.words}>
+          <Text variant="title" role="heading" aria-level={2} align="center">
+            {t(`onboarding.${name}.title`)}
+          </Text>
+          <Text color="quiet" align="center">
+            {t(`onboarding.${name}.text`, FIGURES)}
+          </Text>
+        </Column>
+      </View>
+      <Row gap={0} justify="center">
+        {SLIDES.map((slide, index) => (
+          <Tappable
+            key={slide.name}
+            label={t('onboarding.slide', { number: index + 1, total: SLIDES.length })}
+            onPress={() => setShown(index)}
+            style={styles.dotTarget}
+          >
+            <View style={[styles.dot, index === shown && styles.shownDot]} />
+          </Tappable>
+        ))}
+      </Row>
+      <Column style={styles.actions}>
+        <Stack gap={space.page}>
+          <LanguageChoice />
+          <Button title={t('onboarding.start')} onPress={() => navigation.navigate('SignIn')} />
+        </Stack>
+      </Column>
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  page: { flexGrow: 1 },
+  carousel: { flexGrow: 1, userSelect: 'none' },
+  stage: {
+    flexGrow: 1,
+    overflow: 'hidden',
+    paddingBottom: space.lg,
+    borderBottomLeftRadius: 40,
+    borderBottomRightRadius: 40,
+  },
+  art: { flexGrow: 1, minHeight: 230, alignItems: 'center', justifyContent: 'center' },
+  words: {
+    minHeight: 128,
+    gap: space.sm,
+    paddingTop: space.lg + space.xs,
+    paddingHorizontal: space.lg,
+  },
+  dotTarget: {
+    width: size.target,
+    height: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  dot: { width: 22, height: 6, borderRadius: radius.pill, backgroundColor: colors.line },
+  shownDot: { width: 36, backgroundColor: colors.primary },
+  actions: { paddingHorizontal: space.page, paddingTop: space.sm },
+}));

@@ -1,0 +1,141 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { POINTS_PER_AED, pointsToAed } from '../../../rules/points.js';
+import { TIERS, TIER_NAMES } from '../../../rules/tiers.js';
+import { Card, Icon, IconTile, ProgressBar, Row, Stack, Text, TierBadge } from '../../components';
+import { HEXAGON } from '../../components/TierBadge';
+import { radius, space, useColors } from '../../theme';
+import { formatMultiplier, formatPoints, formatPrice } from '../../utils/format';
+
+// The column and row of each cell, along the edges of a grid of hexagons.
+const CELLS = [
+  [-0.5, 0],
+  [-1, 1],
+  [0, 1],
+  [-0.5, 2],
+  [3.5, 0],
+  [3, -1],
+  [3, 3],
+  [4, 3],
+  [3.5, 4],
+  [2.5, 4],
+  [0, 5],
+  [3, 5],
+];
+
+export function Honeycomb() {
+  const { onPrimary } = useColors();
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <Svg width="100%" height="100%" viewBox="0 0 390 480" preserveAspectRatio="xMidYMid slice">
+        {CELLS.map(([column, row]) => (
+          <Path
+            key={`${column} ${row}`}
+            d={HEXAGON}
+            transform={`translate(${column * 92} ${row * 80})`}
+            fill={onPrimary}
+            opacity={0.06}
+          />
+        ))}
+      </Svg>
+    </View>
+  );
+}
+
+function Coin({ size, icon = 'sparkles', style }) {
+  const { pointsFill, onPrimary } = useColors();
+  return (
+    <View style={[styles.coin, { width: size, height: size }, style]}>
+      <Svg viewBox="0 0 100 100" width={size} height={size} style={StyleSheet.absoluteFill}>
+        <Path d={HEXAGON} fill={pointsFill} />
+        <Path d={HEXAGON} transform="translate(10 10) scale(0.8)" fill={onPrimary} opacity={0.25} />
+      </Svg>
+      <Icon name={icon} size={size * 0.4} color="onPointsFill" />
+    </View>
+  );
+}
+
+export function CompareArt() {
+  const { t } = useTranslation();
+  return (
+    <Card style={styles.product} padding={20} gap={space.page}>
+      <Row>
+        <IconTile name="headset" size={60} />
+        <Stack grow gap={space.sm}>
+          <ProgressBar value={0.9} color="line" ground="card" height={10} />
+          <ProgressBar value={0.55} color="line" ground="card" height={10} />
+        </Stack>
+      </Row>
+      <Stack gap={6}>
+        <Text variant="caption" color="quiet">
+          {t('onboarding.compare.theirs')}
+        </Text>
+        <ProgressBar value={1} color="fieldLine" ground="card" height={12} />
+        <ProgressBar value={0.86} color="fieldLine" ground="card" height={12} />
+      </Stack>
+      <Stack gap={6}>
+        <Row gap={6}>
+          <Text bold color="link">
+            {t('onboarding.compare.ours')}
+          </Text>
+          <Icon name="checkmark-circle" size={18} color="good" />
+        </Row>
+        <ProgressBar value={0.64} ground="card" height={12} />
+      </Stack>
+    </Card>
+  );
+}
+
+export function EarnArt() {
+  return (
+    <Stack align="center" gap={space.page}>
+      <View>
+        <Coin size={150} />
+        <Coin size={52} icon="bag-handle" style={styles.firstSpark} />
+        <Coin size={40} icon="star" style={styles.secondSpark} />
+      </View>
+      <Card>
+        <Row>
+          <Text variant="heading" color="points">
+            {formatPoints(POINTS_PER_AED)}
+          </Text>
+          <Icon name="arrow-forward" color="quiet" />
+          <Text variant="heading" color="link">
+            {formatPrice(pointsToAed(POINTS_PER_AED))}
+          </Text>
+        </Row>
+      </Card>
+    </Stack>
+  );
+}
+
+export function ClimbArt() {
+  const { t } = useTranslation();
+  const { glass } = useColors();
+  return (
+    <Row align="flex-end" gap={space.sm}>
+      {TIER_NAMES.map((tier, rank) => (
+        <Stack key={tier} align="center" gap={space.sm}>
+          <TierBadge tier={tier} size={60 + 14 * rank} />
+          <View style={[styles.podium, { minHeight: 72 + 34 * rank, backgroundColor: glass }]}>
+            <Text variant="title" color="onPrimary">
+              {formatMultiplier(TIERS[tier].multiplier)}
+            </Text>
+            <Text variant="caption" bold color="onPrimary">
+              {t(`common.tiers.${tier}`)}
+            </Text>
+          </View>
+        </Stack>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  product: { width: 260, transform: [{ rotate: '-3deg' }] },
+  coin: { alignItems: 'center', justifyContent: 'center' },
+  firstSpark: { position: 'absolute', top: 76, start: -56, transform: [{ rotate: '-14deg' }] },
+  secondSpark: { position: 'absolute', top: 4, end: -42, transform: [{ rotate: '16deg' }] },
+  podium: { width: 88, alignItems: 'center', paddingVertical: space.gap, borderRadius: radius.lg },
+});

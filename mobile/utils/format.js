@@ -1,0 +1,24 @@
+import i18next from 'i18next';
+import { createFormats } from '../i18n/formats.mjs';
+
+export { TIME_ZONE } from '../i18n/formats.mjs';
+
+export const {
+  ltr,
+  isolate,
+  formatNumber,
+  formatAed,
+  formatPrice,
+  formatPoints,
+  formatMultiplier,
+  formatPercent,
+  formatPhone,
+  formatDate,
+  formatShortDate,
+  formatMonth,
+  formatTime,
+  formatDateTime,
+  formatDay,
+  formatTimeLeft,
+  localised,
+} = createFormats(i18next);

@@ -1,0 +1,30 @@
+// Exports the web app to dist/web, unless that is newer than everything it is made from.
+import { spawnSync } from 'node:child_process';
+import { readdirSync, renameSync, rmSync, statSync, utimesSync } from 'node:fs';
+import { join } from 'node:path';
+
+const OUTPUT = 'dist/web';
+const DRAFT = 'dist/web-draft';
+const PAGE = join(OUTPUT, 'index.html');
+
+const changedAt = (file) => statSync(file, { throwIfNoEntry: false })?.mtimeMs ?? 0;
+
+const sources = ['mobile', 'rules']
+  .flatMap((folder) => readdirSync(folder, { recursive: true }).map((file) => join(folder, file)))
+  .filter((file) => !file.endsWith('.test.js'))
+  .concat('index.js', 'app.json', 'babel.config.js', 'package-lock.json');
+
+if (changedAt(PAGE) < Math.max(...sources.map(changedAt))) {
+  console.log('Building the web app. The first build takes about a minute…');
+  const startedAt = new Date();
+  const { status } = spawnSync(
+    process.execPath,
+    ['node_modules/expo/bin/cli', 'export', '--platform', 'web', '--output-dir', DRAFT],
+    { stdio: 'inherit', env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' } },
+  );
+  if (status !== 0) process.exit(status ?? 1);
+  rmSync(OUTPUT, { recursive: true, force: true });
+  renameSync(DRAFT, OUTPUT);
+  // A file edited while the build ran must make it stale.
+  utimesSync(PAGE, startedAt, startedAt);
+}
