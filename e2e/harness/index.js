@@ -56,11 +56,9 @@ export function browserTest(name, run, language = 'en') {
         [],
       );
     } catch (error) {
-      await apps
-        .at(-1)
-        ?.page.screenshot({
-          path: `screenshots/failed-${name.replace(/\W+/g, '-')}-${language}.png`,
-        });
+      await apps.at(-1)?.page.screenshot({
+        path: `screenshots/failed-${name.replace(/\W+/g, '-')}-${language}.png`,
+      });
       apps.flatMap(({ problems }) => problems).forEach((problem) => console.error(problem));
       throw error;
     } finally {

@@ -7,11 +7,15 @@ import { forgetShopper } from './cache';
 
 const TIMEOUT_MS = 15_000;
 
-/** Every failure of a call. `status` is undefined when no reply came. */
+/**
+ * Every failure of a call. The server's details become `details` when they are a list, and `values`
+ * when they are an object. `status` is undefined when no reply came.
+ */
 export class ApiError extends Error {
-  constructor({ code, message, details = [], values = {} }, status) {
+  constructor({ code, message, details }, status) {
     super(message ?? code);
-    Object.assign(this, { code, details, values, status });
+    const [list, values] = Array.isArray(details) ? [details, {}] : [[], details ?? {}];
+    Object.assign(this, { code, details: list, values, status });
   }
 }
 

@@ -8,6 +8,7 @@ import { serverAddress } from '../device/serverAddress';
 export function watchConnection() {
   NetInfo.configure({
     reachabilityUrl: `${serverAddress}/health`,
+    reachabilityMethod: 'GET',
     reachabilityTest: async ({ status }) => status === 200,
     useNativeReachability: false,
   });

@@ -36,8 +36,8 @@ export function Chips({ options, value, onChange, label, wrap }) {
       role={several ? 'group' : 'radiogroup'}
       aria-label={label}
       wrap={wrap}
-      gap={0}
-      style={styles.chips}
+      gap={space.sm}
+      style={{ rowGap: 0 }}
     >
       {options.map(({ value: option, ...chip }) => (
         <Chip
@@ -75,7 +75,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
-  chips: { columnGap: space.sm },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.page },
   scrolled: { paddingHorizontal: space.page },
 }));

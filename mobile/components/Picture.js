@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { mediaSource } from '../api/client';
 import { radius, themedStyles } from '../theme';
@@ -12,7 +12,11 @@ import { Icon } from './Icon';
 export function Picture({ id, uri, size, thumb, signedIn, label = '', fit = 'cover', style }) {
   const styles = useStyles();
   const [failed, setFailed] = useState(null);
-  const source = uri ? { uri } : id && mediaSource(id, { thumb, signedIn });
+  // On the web, a source with headers is fetched again whenever it is a new object.
+  const source = useMemo(
+    () => (uri ? { uri } : id && mediaSource(id, { thumb, signedIn })),
+    [uri, id, thumb, signedIn],
+  );
   return (
     <View style={[styles.frame, { width: size ?? '100%' }, style]}>
       {source && failed !== source.uri ? (

@@ -136,8 +136,7 @@ const useStyles = themedStyles((colors) => ({
   done: { borderColor: colors.primary, backgroundColor: colors.primary },
   current: {
     borderColor: colors.primary,
-    backgroundColor: colors.card,
-    boxShadow: `0 0 0 4px ${colors.tint}`,
+    backgroundColor: colors.tint,
   },
   todo: { borderColor: colors.line, backgroundColor: colors.card },
   failed: { borderColor: colors.dangerFill, backgroundColor: colors.dangerFill },

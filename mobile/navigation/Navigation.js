@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
-import { enableScreens } from 'react-native-screens';
+import { enableScreens, screensEnabled } from 'react-native-screens';
 import { useLanguage } from '../stores/language';
 import { useSignedIn } from '../stores/session';
 import { useColors } from '../theme';
@@ -12,7 +12,7 @@ import { linking, onboardingRoutes, stackRoutes, tabRoutes } from './routes';
 import { TabBar } from './TabBar';
 
 // Off by default on the web, where the tabs out of view would stay within the keyboard's reach.
-enableScreens();
+if (!screensEnabled()) enableScreens();
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();

@@ -41,13 +41,7 @@ function Tab({ name, selected, count, onPress }) {
   const icon = TAB_ICONS[name];
   const color = selected ? 'link' : 'quiet';
   return (
-    <Tappable
-      role="tab"
-      aria-selected={selected}
-      label={count ? `${label}, ${t('common.items', { count })}` : label}
-      onPress={onPress}
-      style={styles.tab}
-    >
+    <Tappable role="tab" aria-selected={selected} onPress={onPress} style={styles.tab}>
       {name === RAISED_TAB ? (
         <View style={styles.collar}>
           <Gradient style={styles.raised}>
@@ -84,7 +78,7 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'flex-end',
     paddingBottom: space.sm,
   },
-  label: { fontSize: 11, marginTop: 2 },
+  label: { flexShrink: 0, fontSize: 11, marginTop: 2 },
   collar: {
     padding: space.xs,
     borderRadius: radius.pill,

@@ -38,10 +38,7 @@ function BoxedField({ form, name, icon, end, children, ...field }) {
           'aria-label': field.label,
           'aria-invalid': Boolean(error),
           onFocus: () => setFocused(true),
-          onBlur() {
-            setFocused(false);
-            form.touch(name);
-          },
+          onBlur: () => setFocused(false),
         })}
         {end}
       </Row>

@@ -44,8 +44,8 @@ export function useForm({ schema, initialValues, onSubmit, errorFields = {}, gua
   function problemOf(name) {
     const concerns = ({ field }) => field === name || field.startsWith(`${name}.`);
     const unchanged = refusal && getIn(refusal.values, name) === getIn(values, name);
-    // An empty field is not scolded for being passed over, only for being sent.
-    const shown = submitCount > 0 || (getIn(touched, name) && getIn(values, name) !== '');
+    // Not on blur: an error that appeared then would move the button from under the thumb.
+    const shown = submitCount > 0 || getIn(touched, name);
     return (shown && problems.find(concerns)) || (unchanged && refused.find(concerns));
   }
 
@@ -78,7 +78,7 @@ export function useForm({ schema, initialValues, onSubmit, errorFields = {}, gua
     errorOf: (name) => (problemOf(name) ? errorText(problemOf(name)) : null),
     valueOf: (name) => getIn(values, name),
     set: (name, value) => formik.setFieldValue(name, value),
-    touch: (name) => formik.setFieldTouched(name),
+    reveal: (name) => formik.setFieldTouched(name),
     submit: () => formik.submitForm(),
     reset(next = initialValues) {
       setRefusal(null);
@@ -90,5 +90,5 @@ export function useForm({ schema, initialValues, onSubmit, errorFields = {}, gua
 
 function refusedFields({ code, values, details }, errorFields) {
   if (errorFields[code]) return [{ field: errorFields[code], code, values }];
-  return Array.isArray(details) ? details.map((detail) => ({ values, ...detail })) : [];
+  return details ?? [];
 }

@@ -1,0 +1,59 @@
+import { showLanguage } from '../i18n';
+import { errorText } from '../i18n/errorText';
+import {
+  formatAed,
+  formatDate,
+  formatDay,
+  formatPoints,
+  formatTimeLeft,
+  localised,
+} from './format';
+
+jest.mock('../device/direction');
+
+const NOW = '2027-03-01T20:30:00Z';
+const hoursOn = (hours) => new Date(Date.parse(NOW) + hours * 3_600_000);
+
+describe('in English', () => {
+  beforeAll(() => showLanguage('en'));
+
+  test('amounts are grouped and rounded half-up', () => {
+    expect(formatAed('1234.005')).toBe('1,234.01\u00A0AED');
+    expect(formatPoints(300, { signed: true })).toBe('+300 points');
+  });
+
+  test('a day turns at midnight in Dubai', () => {
+    expect(formatDate(NOW)).toBe('2 Mar 2027');
+    expect(formatDay(hoursOn(-1), NOW)).toBe('Yesterday');
+  });
+
+  test('time left is told in its largest unit', () => {
+    const left = [167.99, 5, 0.5, 0].map((hours) => formatTimeLeft(hoursOn(hours), NOW));
+    expect(left).toEqual(['7 days', '5 hours', '30 minutes', '1 minute']);
+  });
+
+  test('an error takes its figures from the rules, and an unknown code is still worded', () => {
+    expect(errorText('cod_limit')).toContain('2,000\u00A0AED');
+    expect(errorText({ code: 'too_long', limit: 80 })).toContain('80');
+    expect(errorText({ code: 'unheard_of' })).toBe(errorText('unknown'));
+  });
+});
+
+describe('in Arabic', () => {
+  beforeAll(() => showLanguage('ar'));
+
+  test('a sign stays with its digits', () => {
+    expect(formatAed('-60.5')).toBe('\u2066−60.50\u2069\u00A0د.إ');
+  });
+
+  test('counts take their plural form', () => {
+    const left = [2, 7, 14].map((days) => formatTimeLeft(hoursOn(24 * days), NOW));
+    expect(left).toEqual(['يومين', '7 أيام', '14 يوماً']);
+  });
+
+  test('content falls back to English', () => {
+    expect(localised({ titleAr: 'هاتف', titleEn: 'Phone' }, 'title')).toBe('هاتف');
+    expect(localised({ titleAr: '', titleEn: 'Phone' }, 'title')).toBe('Phone');
+    expect(localised({ nameAr: null, name: 'Eid' }, 'name')).toBe('Eid');
+  });
+});
