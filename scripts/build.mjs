@@ -1,7 +1,16 @@
 // Exports the web app to dist/web, unless that is newer than everything it is made from.
 import { spawnSync } from 'node:child_process';
-import { readdirSync, renameSync, rmSync, statSync, utimesSync } from 'node:fs';
+import {
+  readFileSync,
+  readdirSync,
+  renameSync,
+  rmSync,
+  statSync,
+  utimesSync,
+  writeFileSync,
+} from 'node:fs';
 import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
 
 const OUTPUT = 'dist/web';
 const DRAFT = 'dist/web-draft';
@@ -9,8 +18,11 @@ const PAGE = join(OUTPUT, 'index.html');
 
 const changedAt = (file) => statSync(file, { throwIfNoEntry: false })?.mtimeMs ?? 0;
 
+const filesIn = (folder) =>
+  readdirSync(folder, { recursive: true }).map((file) => join(folder, file));
+
 const sources = ['mobile', 'rules']
-  .flatMap((folder) => readdirSync(folder, { recursive: true }).map((file) => join(folder, file)))
+  .flatMap(filesIn)
   .filter((file) => !file.endsWith('.test.js'))
   .concat('index.js', 'app.json', 'babel.config.js', 'package-lock.json');
 
@@ -23,6 +35,9 @@ if (changedAt(PAGE) < Math.max(...sources.map(changedAt))) {
     { stdio: 'inherit', env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' } },
   );
   if (status !== 0) process.exit(status ?? 1);
+  for (const file of filesIn(DRAFT).filter((name) => /\.(js|ttf)$/.test(name))) {
+    writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
+  }
   rmSync(OUTPUT, { recursive: true, force: true });
   renameSync(DRAFT, OUTPUT);
   // A file edited while the build ran must make it stale.

@@ -68,6 +68,8 @@ const useStyles = themedStyles((colors) => ({
   target: { minHeight: size.target, justifyContent: 'center' },
   chip: {
     minHeight: 36,
+    minWidth: size.target,
+    justifyContent: 'center',
     paddingHorizontal: 14,
     borderRadius: radius.pill,
     borderWidth: 1,

@@ -52,46 +52,48 @@ export default function IntroScreen({ navigation }) {
   });
 
   return (
-    <ScrollView contentContainerStyle={[styles.page, { paddingBottom: bottom + space.lg }]}>
-      {onScreen && <StatusBar style="light" />}
-      <View style={styles.carousel} {...swipe.panHandlers}>
-        <Gradient name={gradient} style={[styles.stage, { paddingTop: top + space.lg }]}>
-          <Honeycomb />
-          <Text variant="title" color="onPrimary" role="heading" align="center">
-            {t('common.appName')}
-          </Text>
-          <View aria-hidden style={styles.art}>
-            <Art />
-          </View>
-        </Gradient>
-        <Column aria-live="polite" style={styles.words}>
-          <Text variant="title" role="heading" aria-level={2} align="center">
-            {t(`onboarding.${name}.title`)}
-          </Text>
-          <Text color="quiet" align="center">
-            {t(`onboarding.${name}.text`, FIGURES)}
-          </Text>
-        </Column>
-      </View>
-      <Row gap={0} justify="center">
-        {SLIDES.map((slide, index) => (
-          <Tappable
-            key={slide.name}
-            label={t('onboarding.slide', { number: index + 1, total: SLIDES.length })}
-            onPress={() => setShown(index)}
-            style={styles.dotTarget}
-          >
-            <View style={[styles.dot, index === shown && styles.shownDot]} />
-          </Tappable>
-        ))}
-      </Row>
+    <View style={{ flex: 1, paddingBottom: bottom + space.page }}>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.page}>
+        {onScreen && <StatusBar style="light" />}
+        <View style={styles.carousel} {...swipe.panHandlers}>
+          <Gradient name={gradient} style={[styles.stage, { paddingTop: top + space.lg }]}>
+            <Honeycomb />
+            <Text variant="title" color="onPrimary" role="heading" align="center">
+              {t('common.appName')}
+            </Text>
+            <View aria-hidden style={styles.art}>
+              <Art />
+            </View>
+          </Gradient>
+          <Column aria-live="polite" style={styles.words}>
+            <Text variant="title" role="heading" aria-level={2} align="center">
+              {t(`onboarding.${name}.title`)}
+            </Text>
+            <Text color="quiet" align="center">
+              {t(`onboarding.${name}.text`, FIGURES)}
+            </Text>
+          </Column>
+        </View>
+        <Row gap={0} justify="center">
+          {SLIDES.map((slide, index) => (
+            <Tappable
+              key={slide.name}
+              label={t('onboarding.slide', { number: index + 1, total: SLIDES.length })}
+              onPress={() => setShown(index)}
+              style={styles.dotTarget}
+            >
+              <View style={[styles.dot, index === shown && styles.shownDot]} />
+            </Tappable>
+          ))}
+        </Row>
+      </ScrollView>
       <Column style={styles.actions}>
         <Stack gap={space.page}>
           <LanguageChoice />
           <Button title={t('onboarding.start')} onPress={() => navigation.navigate('SignIn')} />
         </Stack>
       </Column>
-    </ScrollView>
+    </View>
   );
 }
 
@@ -105,7 +107,13 @@ const useStyles = themedStyles((colors) => ({
     borderBottomLeftRadius: 40,
     borderBottomRightRadius: 40,
   },
-  art: { flexGrow: 1, minHeight: 230, alignItems: 'center', justifyContent: 'center' },
+  art: {
+    flexGrow: 1,
+    minHeight: 230,
+    marginTop: space.gap,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   words: {
     minHeight: 128,
     gap: space.sm,

@@ -10,13 +10,6 @@ import { SendButton, Step } from './Step';
 
 const codeForm = phoneSignInForm.pick({ code: true, referralCode: true });
 
-const ERROR_FIELDS = {
-  wrong_code: 'code',
-  referral_unknown: 'referralCode',
-  referral_own: 'referralCode',
-  referral_circle: 'referralCode',
-};
-
 export default function SignInCodeScreen({ navigation }) {
   const [attempt] = useState(useAttempt.getState);
 
@@ -37,7 +30,7 @@ function CodeStep({ recipient, referralCode, afterLaunch }) {
   const form = useForm({
     schema: codeForm,
     initialValues: { code: '', referralCode },
-    errorFields: ERROR_FIELDS,
+    errorFields: { wrong_code: 'code' },
     guard: false,
     onSubmit: (values) =>
       signIn.mutateAsync({ ...recipient, ...values, ...(afterLaunch && { afterLaunch }) }),
