@@ -1,0 +1,72 @@
+import { sql } from 'kysely';
+
+// Ids that grow with time keep inserts at the end of their indexes.
+export { v7 as newId } from 'uuid';
+
+/** A jsonb value. The drivers would read a bare array as a PostgreSQL array. */
+export const json = (value) => JSON.stringify(value);
+
+/** The right side of `= any(…)`: one statement for a list of any length. */
+export const anyOf = (values) => sql`any(${values})`;
+
+/** The `set` of an upsert that takes these columns from the refused row. */
+export const fromExcluded = (columns) =>
+  Object.fromEntries(columns.map((column) => [column, sql.ref(`excluded.${column}`)]));
+
+const ROWS_PER_INSERT = 1_000;
+
+/** Inserts any number of rows, within the limit on a statement's parameters. */
+export async function insertRows(db, table, rows, onConflict) {
+  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
+    await db
+      .insertInto(table)
+      .values(rows.slice(start, start + ROWS_PER_INSERT))
+      .$if(Boolean(onConflict), (insert) => insert.onConflict(onConflict))
+      .execute();
+  }
+}
+
+export const anyRow = async (query) =>
+  Boolean(
+    await query
+      .select(sql`1`.as('found'))
+      .limit(1)
+      .executeTakeFirst(),
+  );
+
+/** Holds a named lock until the transaction ends, for work that has no row to lock. */
+export const lockName = (trx, name) =>
+  sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(trx);
+
+/** Runs `work` and undoes it: a preview that cannot differ from the real thing. */
+export async function rehearse(db, work) {
+  const trx = await db.startTransaction().execute();
+  try {
+    return await work(trx);
+  } finally {
+    await trx.rollback().execute();
+  }
+}
+
+export const PAGE_SIZE = 24;
+
+/** One page of a history, newest first. The query must select `seq`. */
+export async function pageOf(query, { cursor }, seqColumn = 'seq') {
+  const rows = await query
+    .$if(cursor != null, (older) => older.where(seqColumn, '<', cursor))
+    .orderBy(seqColumn, 'desc')
+    .limit(sql.lit(PAGE_SIZE + 1))
+    .execute();
+  const items = rows.slice(0, PAGE_SIZE);
+  return { items, nextCursor: rows.length > PAGE_SIZE ? String(items.at(-1).seq) : null };
+}
+
+/** Narrows a query by each of `filters` that has a value. */
+export const whereGiven = (query, filters) =>
+  Object.entries(filters).reduce(
+    (narrowed, [column, value]) => (value == null ? narrowed : narrowed.where(column, '=', value)),
+    query,
+  );
+
+/** One of our own constants, written into the statement so that its plan can use a partial index. */
+export const literal = (constant) => sql.lit(constant);
