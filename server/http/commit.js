@@ -1,0 +1,80 @@
+import { json } from '../db/helpers.js';
+import { digest } from '../digest.js';
+import { logStaffAction } from '../staff/log.js';
+import { againstRule } from './errors.js';
+
+/** The row that stands for this request's Idempotency-Key, less its reply; null with no key. */
+export function idempotencyKeyOf(request, body = request.body) {
+  const key = request.headers['idempotency-key'];
+  if (!key) return null;
+  return {
+    userId: request.user.id,
+    keyHash: digest(`${request.method} ${request.routeOptions.url} ${key}`),
+    requestHash: digest(JSON.stringify([request.params, body])),
+  };
+}
+
+export function requireSameRequest(first, key) {
+  if (first.requestHash !== key.requestHash) {
+    throw againstRule(
+      'idempotency_key_reused',
+      'This Idempotency-Key was used for another request.',
+    );
+  }
+}
+
+async function firstReply(db, key) {
+  const first = await db
+    .selectFrom('idempotencyKeys')
+    .select(['requestHash', 'reply'])
+    .where('userId', '=', key.userId)
+    .where('keyHash', '=', key.keyHash)
+    .executeTakeFirst();
+  if (first) requireSameRequest(first, key);
+  return first?.reply;
+}
+
+/**
+ * Runs `work` in one transaction, at most once for `key`. The key goes in last, so a first request
+ * pays one statement for it; a repeat fails on the way or on the key, and is undone.
+ */
+async function commitOnce(db, key, work) {
+  try {
+    return await db.transaction().execute(async (trx) => {
+      const reply = (await work(trx)) ?? {};
+      if (key)
+        await trx
+          .insertInto('idempotencyKeys')
+          .values({ ...key, reply: json(reply) })
+          .execute();
+      return reply;
+    });
+  } catch (error) {
+    const reply = key && (await firstReply(db, key));
+    if (reply) return reply;
+    throw error;
+  }
+}
+
+/**
+ * Adds `request.commit(work)`, the way that a route writes. A staff route's `config.logAs` is
+ * logged in the same transaction, with what `describe(reply)` returns or else the request's body.
+ */
+export function decorateCommit(app, { db, clock }) {
+  app.decorateRequest('commit', function commit(work, describe = () => this.body) {
+    return commitOnce(db, idempotencyKeyOf(this), async (trx) => {
+      const reply = await work(trx);
+      const action = this.routeOptions.config.logAs;
+      if (action) {
+        const targetId = this.params.id ?? reply?.id;
+        const entry = { staffId: this.user.id, action, targetId, detail: describe(reply) };
+        await logStaffAction(trx, entry, clock.now());
+      }
+      return reply;
+    });
+  });
+}
+
+/** Stored replies hold addresses, so they go with a deleted account. */
+export const forgetReplies = (trx, userId) =>
+  trx.deleteFrom('idempotencyKeys').where('userId', '=', userId).execute();

@@ -1,0 +1,21 @@
+import swagger from '@fastify/swagger';
+import swaggerUi from '@fastify/swagger-ui';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+
+const description = `Money is a string with 2 decimals. A list is {items, nextCursor}, paged by ?cursor=.
+An error is {error: {code, message, details?}}. A write takes an Idempotency-Key header: the same
+key again acts once and returns the first reply.`;
+
+export async function serveDocs(app) {
+  await app.register(swagger, {
+    openapi: {
+      info: { title: 'Cashback Online Marketplace', version: '1', description },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform(route) {
+      const { schema, url } = jsonSchemaTransform(route);
+      return { url, schema: { tags: [url.split('/')[1]], ...schema } };
+    },
+  });
+  await app.register(swaggerUi, { routePrefix: '/docs' });
+}

@@ -1,0 +1,62 @@
+import { nextStatuses } from '../../rules/statuses.js';
+
+/** A refusal that the client is told about. The app words it by `code`. */
+export class ApiError extends Error {
+  constructor(statusCode, code, message, details) {
+    super(message);
+    Object.assign(this, { statusCode, code, details });
+  }
+}
+
+const refusal = (statusCode) => (code, message, details) =>
+  new ApiError(statusCode, code, message, details);
+
+export const malformed = refusal(400);
+export const unauthorised = refusal(401);
+export const declined = refusal(402);
+export const forbidden = refusal(403);
+export const changed = refusal(409);
+export const againstRule = refusal(422);
+export const tooOften = refusal(429);
+export const unavailable = refusal(503);
+
+/** Someone else's record is missing too, so that an id tells nothing. */
+export const missing = (what) => new ApiError(404, 'not_found', `No such ${what}.`);
+
+export function found(record, what) {
+  if (!record) throw missing(what);
+  return record;
+}
+
+/** Enforces one of the tables in rules/statuses.js. */
+export function requireStep(steps, from, to) {
+  if (!nextStatuses(steps, from).includes(to)) {
+    throw changed('status_changed', `It is ${from} now, and cannot become ${to}.`, {
+      status: from,
+    });
+  }
+}
+
+const FRAMEWORK_CODES = {
+  403: 'forbidden',
+  404: 'not_found',
+  413: 'too_large',
+  429: 'too_many_requests',
+};
+
+function asApiError(error) {
+  if (error instanceof ApiError) return error;
+  if (error.statusCode >= 400 && error.statusCode < 500) {
+    const code = FRAMEWORK_CODES[error.statusCode];
+    return code
+      ? new ApiError(error.statusCode, code, error.message)
+      : malformed('invalid', error.message);
+  }
+  return new ApiError(500, 'server_error', 'The server failed. Try again.');
+}
+
+export function sendError(error, request, reply) {
+  const { statusCode, code, message, details } = asApiError(error);
+  if (statusCode >= 500) request.log.error({ err: error }, 'request failed');
+  reply.code(statusCode).send({ error: { code, message, details } });
+}

@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import { oneOf, optional, text } from '../../rules/forms/fields.js';
+import { pageQuery } from '../http/schemas.js';
+
+/** Whose record staff are looking at. */
+export const contact = { shopperName: z.string().nullable(), shopperPhone: z.string().nullable() };
+
+export const withContact = (db, table) =>
+  db
+    .selectFrom(table)
+    .innerJoin('users', 'users.id', `${table}.userId`)
+    .selectAll(table)
+    .select(['users.name as shopperName', 'users.phone as shopperPhone']);
+
+export const queueQuery = (statuses) => pageQuery.extend({ status: optional(oneOf(statuses)) });
+
+export const decision = (statuses) =>
+  z.object({ status: oneOf(statuses), note: optional(text(500)) });
