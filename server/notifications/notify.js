@@ -1,0 +1,12 @@
+import { insertRows, json, newId } from '../db/helpers.js';
+
+/** Stores `messages` of {userId, code, facts, createdAt, orderId?, entryId?}. The app words them. */
+export const notify = (trx, messages) =>
+  insertRows(
+    trx,
+    'notifications',
+    messages.map((message) => ({ id: newId(), ...message, facts: json(message.facts) })),
+  );
+
+export const eraseNotifications = (trx, userId) =>
+  trx.deleteFrom('notifications').where('userId', '=', userId).execute();

@@ -1,0 +1,79 @@
+import { countsTowardTier } from '../../rules/points.js';
+import { outranks, tierFor } from '../../rules/tiers.js';
+import { dubaiMonth } from '../../rules/time.js';
+import { fromExcluded, insertRows, newId } from '../db/helpers.js';
+import { notify } from '../notifications/notify.js';
+
+export const ACCOUNT_TOTALS = [
+  'tier',
+  'lifetimePoints',
+  'clearedPoints',
+  'pendingPoints',
+  'nextClearsAt',
+];
+
+/** Writes the running totals of locked shoppers. The upsert is one indexed statement for many. */
+export const saveShoppers = (trx, shoppers) =>
+  insertRows(
+    trx,
+    'rewardAccounts',
+    shoppers.map((shopper) =>
+      Object.fromEntries(['userId', ...ACCOUNT_TOTALS].map((column) => [column, shopper[column]])),
+    ),
+    (conflict) => conflict.column('userId').doUpdateSet(fromExcluded(ACCOUNT_TOTALS)),
+  );
+
+/** Gathers all that follows from entries clearing, for one shopper or many, and saves it at once. */
+export class Journal {
+  #months = new Map();
+  #tierChanges = [];
+  #messages = [];
+
+  /** Counts an entry as cleared at its `clearsAt`. This is the only way that a tier changes. */
+  clear(shopper, entry) {
+    shopper.clearedPoints += entry.points;
+    if (!countsTowardTier(entry.type)) return;
+    shopper.lifetimePoints += entry.points;
+    this.#addToMonth(shopper.userId, entry);
+    const tier = tierFor(shopper.lifetimePoints);
+    if (tier !== shopper.tier) this.#changeTier(shopper, tier, entry);
+  }
+
+  /** Tells the shopper about an entry, as of the moment that it cleared. */
+  announce(code, entry, facts) {
+    const { userId, id: entryId, clearsAt: createdAt } = entry;
+    this.#messages.push({ userId, code, facts, entryId, createdAt });
+  }
+
+  async save(trx, shoppers) {
+    await saveShoppers(trx, shoppers);
+    await insertRows(trx, 'pointMonths', [...this.#months.values()], (conflict) =>
+      conflict.columns(['userId', 'month']).doUpdateSet((month) => ({
+        points: month('pointMonths.points', '+', month.ref('excluded.points')),
+      })),
+    );
+    await insertRows(trx, 'tierChanges', this.#tierChanges);
+    await notify(trx, this.#messages);
+  }
+
+  #addToMonth(userId, { points, clearsAt }) {
+    const month = dubaiMonth(clearsAt);
+    const key = `${userId} ${month}`;
+    this.#months.set(key, { userId, month, points: points + (this.#months.get(key)?.points ?? 0) });
+  }
+
+  #changeTier(shopper, tier, entry) {
+    this.#tierChanges.push({
+      userId: shopper.userId,
+      id: newId(),
+      fromTier: shopper.tier,
+      toTier: tier,
+      cause: entry.type,
+      entryId: entry.id,
+      lifetimePoints: shopper.lifetimePoints,
+      createdAt: entry.clearsAt,
+    });
+    this.announce(outranks(tier, shopper.tier) ? 'tier_rose' : 'tier_dropped', entry, { tier });
+    shopper.tier = tier;
+  }
+}

@@ -1,0 +1,67 @@
+import { clearingTime } from '../../rules/tiers.js';
+import { literal } from '../db/helpers.js';
+import { entriesOf, postPending, scheduleClearing, voidPending } from './ledger.js';
+import { reverseEntry } from './reversals.js';
+
+/** An order has at most one entry that is not void, and none if it earns nothing. */
+const liveEntry = (trx, { userId, id }) =>
+  entriesOf(trx, userId)
+    .where('orderId', '=', id)
+    .where('type', '=', literal('order'))
+    .where('status', '<>', literal('void'))
+    .executeTakeFirst();
+
+const orderFacts = (order) => ({ orderNumber: order.seq });
+
+async function postForOrder(trx, shopper, order, { points, facts, ...rest }) {
+  if (points === 0) return;
+  await postPending(trx, shopper, {
+    type: 'order',
+    points,
+    multiplier: order.tierMultiplier,
+    orderId: order.id,
+    facts: { ...orderFacts(order), ...facts },
+    ...rest,
+  });
+}
+
+export const postOrderPoints = (trx, shopper, order) =>
+  postForOrder(trx, shopper, order, { points: order.points });
+
+export async function startClearing(trx, shopper, order) {
+  const entry = await liveEntry(trx, order);
+  const clearsAt = clearingTime(shopper.now, order.tier, shopper.tier);
+  if (entry) await scheduleClearing(trx, shopper, entry, clearsAt);
+}
+
+export async function voidOrderPoints(trx, shopper, order) {
+  const entry = await liveEntry(trx, order);
+  if (entry) await voidPending(trx, shopper, entry, 'order_cancelled');
+}
+
+/** Leaves an order with `pointsKept` after a refund. `refundedQtys` goes on the receipt. */
+export async function reduceOrderPoints(
+  trx,
+  shopper,
+  order,
+  { pointsKept, pointsLost, refundedQtys },
+) {
+  const entry = await liveEntry(trx, order);
+  const facts = { ...orderFacts(order), refundedQtys };
+  if (entry?.status === 'pending') {
+    await voidPending(trx, shopper, entry, 'items_returned');
+    const { clearsAt } = entry;
+    await postForOrder(trx, shopper, order, {
+      points: pointsKept,
+      clearsAt,
+      reason: 'kept_after_return',
+      facts,
+    });
+  } else if (pointsLost > 0) {
+    await reverseEntry(trx, shopper, entry, {
+      points: pointsLost,
+      reason: 'items_returned',
+      facts,
+    });
+  }
+}

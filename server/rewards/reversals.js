@@ -1,0 +1,34 @@
+import { TIERS } from '../../rules/tiers.js';
+import { entriesOf, postCleared } from './ledger.js';
+import { rejectUnpaidWithdrawals } from './withdrawals.js';
+
+/**
+ * Takes back `points` of a cleared entry, or all of them, whatever the balance is.
+ * Returns nothing if the whole entry has been reversed before.
+ */
+export async function reverseEntry(trx, shopper, entry, { points, reason, facts }) {
+  const reversal = await postCleared(trx, shopper, {
+    type: 'reversal',
+    points: -(points ?? entry.points),
+    multiplier: entry.multiplier,
+    orderId: entry.orderId,
+    reversesId: entry.id,
+    onceKey: points ? undefined : `reversal:${entry.id}`,
+    reason,
+    facts: { ...facts, reversedType: entry.type },
+    announceAs: 'points_reversed',
+  });
+  if (reversal && (!TIERS[shopper.tier].canWithdraw || shopper.clearedPoints < 0)) {
+    await rejectUnpaidWithdrawals(trx, shopper);
+  }
+  return reversal;
+}
+
+/** Takes back the award that `onceKey` names, if it was made, and returns the points taken. */
+export async function reverseAward(trx, shopper, onceKey, reason) {
+  const award = await entriesOf(trx, shopper.userId)
+    .where('onceKey', '=', onceKey)
+    .executeTakeFirst();
+  const reversal = award && (await reverseEntry(trx, shopper, award, { reason }));
+  return reversal ? award.points : 0;
+}

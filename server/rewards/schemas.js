@@ -1,0 +1,69 @@
+import { z } from 'zod';
+import { maskIban } from '../../rules/forms/banking.js';
+import { oneOf, optional } from '../../rules/forms/fields.js';
+import { ENTRY_STATUSES, ENTRY_TYPES } from '../../rules/points.js';
+import { WITHDRAWAL_STATUSES } from '../../rules/statuses.js';
+import { TIER_NAMES } from '../../rules/tiers.js';
+import { count, facts, money, pageQuery, time } from '../http/schemas.js';
+
+export const tierName = z.enum(TIER_NAMES);
+
+export const pointEntry = z.object({
+  id: z.string(),
+  userId: z.string(),
+  type: z.enum(ENTRY_TYPES),
+  points: count,
+  multiplier: z.number().describe("The tier's multiplier when the order was placed"),
+  orderId: z.string().nullable(),
+  status: z.enum(ENTRY_STATUSES),
+  clearsAt: time.nullable(),
+  reason: z.string().nullable().describe('A code, worded by the app with `facts`'),
+  facts,
+  reversesId: z.string().nullable(),
+  voidReason: z.string().nullable(),
+  createdAt: time,
+});
+
+export const ledgerQuery = pageQuery.extend({
+  type: optional(oneOf(ENTRY_TYPES)),
+  status: optional(oneOf(ENTRY_STATUSES)),
+});
+
+export const tierChange = z.object({
+  id: z.string(),
+  fromTier: tierName.nullable(),
+  toTier: tierName,
+  cause: z.string().describe('`joined`, or the type of the entry that crossed the threshold'),
+  entryId: z.string().nullable(),
+  lifetimePoints: count,
+  createdAt: time,
+});
+
+export const campaign = z.object({
+  id: z.string(),
+  name: z.string(),
+  nameAr: z.string().nullable(),
+  bonusMultiplier: z.number(),
+  startsAt: time,
+  endsAt: time,
+  categoryIds: z.array(z.string()).nullable(),
+});
+
+export const withdrawal = z.object({
+  id: z.string(),
+  userId: z.string(),
+  iban: z.string().nullable().describe('Masked, except to staff'),
+  accountHolder: z.string().nullable(),
+  amountAed: money,
+  points: count,
+  status: z.enum(WITHDRAWAL_STATUSES),
+  rejectionReason: z.enum(['by_staff', 'points_reversed']).nullable(),
+  staffNote: z.string().nullable(),
+  createdAt: time,
+  updatedAt: time,
+});
+
+export const withMaskedIban = (record) => ({
+  ...record,
+  iban: record.iban && maskIban(record.iban),
+});

@@ -1,0 +1,148 @@
+// A "shopper" here is a row of reward_accounts, settled, with the `now` at which that was so.
+import { STARTING_TIER } from '../../rules/tiers.js';
+import { anyOf, literal, newId } from '../db/helpers.js';
+import { found } from '../http/errors.js';
+import { Journal, saveShoppers } from './journal.js';
+
+const SHOPPERS_PER_SWEEP = 200;
+
+const isDue = ({ nextClearsAt }, now) => nextClearsAt != null && nextClearsAt <= now;
+
+export const pendingEntries = (db) =>
+  db.selectFrom('pointEntries').where('status', '=', literal('pending'));
+
+export async function refreshNextClearing(trx, shoppers) {
+  const soonest = await pendingEntries(trx)
+    .select(({ fn }) => ['userId', fn.min('clearsAt').as('clearsAt')])
+    .where('userId', '=', anyOf(shoppers.map(({ userId }) => userId)))
+    .groupBy('userId')
+    .execute();
+  const byUser = new Map(soonest.map(({ userId, clearsAt }) => [userId, clearsAt]));
+  for (const shopper of shoppers) shopper.nextClearsAt = byUser.get(shopper.userId) ?? null;
+}
+
+/** The one way to clear: writes, reads that find something due and the periodic job all end here. */
+async function settle(trx, lockedAccounts, clock) {
+  const now = clock.now();
+  const shoppers = lockedAccounts.map((account) => ({ ...account, now }));
+  const due = new Map(
+    shoppers.filter((shopper) => isDue(shopper, now)).map((shopper) => [shopper.userId, shopper]),
+  );
+  if (due.size === 0) return shoppers;
+
+  const entries = await trx
+    .updateTable('pointEntries')
+    .set({ status: 'cleared' })
+    .where('userId', '=', anyOf([...due.keys()]))
+    .where('status', '=', literal('pending'))
+    .where('clearsAt', '<=', now)
+    .returning(['userId', 'id', 'seq', 'type', 'points', 'clearsAt'])
+    .execute();
+  const journal = new Journal();
+  for (const entry of entries.sort((a, b) => a.clearsAt - b.clearsAt || a.seq - b.seq)) {
+    const shopper = due.get(entry.userId);
+    shopper.pendingPoints -= entry.points;
+    journal.announce('points_cleared', entry, { points: entry.points });
+    journal.clear(shopper, entry);
+  }
+  await refreshNextClearing(trx, [...due.values()]);
+  await journal.save(trx, [...due.values()]);
+  return shoppers;
+}
+
+const accounts = (db) => db.selectFrom('rewardAccounts').selectAll();
+
+/** Locks shoppers in the order of their ids, settles them, and returns them in the order asked. */
+export async function lockShoppers(trx, clock, userIds) {
+  const locked = await accounts(trx)
+    .where('userId', '=', anyOf(userIds))
+    .orderBy('userId')
+    .forUpdate()
+    .execute();
+  const shoppers = await settle(trx, locked, clock);
+  return userIds.map((userId) =>
+    found(
+      shoppers.find((shopper) => shopper.userId === userId),
+      'shopper',
+    ),
+  );
+}
+
+export const lockShopper = async (trx, clock, userId) =>
+  (await lockShoppers(trx, clock, [userId]))[0];
+
+/** A route's write, with the signed-in shopper locked and settled. */
+export const commitAsShopper = (request, clock, work) =>
+  request.commit(async (trx) => work(trx, await lockShopper(trx, clock, request.user.id)));
+
+/** Shoppers for reading, in any order. It takes the lock only when something is due. */
+async function readShoppers({ db, clock }, userIds) {
+  const rows = await accounts(db).where('userId', '=', anyOf(userIds)).execute();
+  const now = clock.now();
+  if (!rows.some((account) => isDue(account, now)))
+    return rows.map((account) => ({ ...account, now }));
+  return db.transaction().execute((trx) => lockShoppers(trx, clock, userIds));
+}
+
+export const readShopper = async (shop, userId) =>
+  found((await readShoppers(shop, [userId]))[0], 'shopper');
+
+/** Adds each owner's tier and balances to `records`, which carry a `userId`. */
+export async function withStanding(shop, records) {
+  const shoppers = await readShoppers(
+    shop,
+    records.map(({ userId }) => userId),
+  );
+  return records.map((record) => ({
+    ...shoppers.find(({ userId }) => userId === record.userId),
+    ...record,
+  }));
+}
+
+/** Settles everyone who is due. It passes over shoppers whom others hold, so processes share it. */
+export async function settleAllDue({ db, clock }) {
+  const sweep = async (trx) => {
+    const locked = await accounts(trx)
+      .where('nextClearsAt', '<=', clock.now())
+      .orderBy('nextClearsAt')
+      .limit(SHOPPERS_PER_SWEEP)
+      .forUpdate()
+      .skipLocked()
+      .execute();
+    return (await settle(trx, locked, clock)).length;
+  };
+  while ((await db.transaction().execute(sweep)) === SHOPPERS_PER_SWEEP);
+}
+
+/** Every account starts as a Scout with nothing. */
+export async function enrolShopper(trx, userId, now) {
+  const shopper = {
+    userId,
+    tier: STARTING_TIER,
+    lifetimePoints: 0,
+    clearedPoints: 0,
+    pendingPoints: 0,
+    nextClearsAt: null,
+    now,
+  };
+  await saveShoppers(trx, [shopper]);
+  await trx
+    .insertInto('tierChanges')
+    .values({
+      userId,
+      id: newId(),
+      toTier: shopper.tier,
+      cause: 'joined',
+      lifetimePoints: 0,
+      createdAt: now,
+    })
+    .execute();
+  return shopper;
+}
+
+export const markTierSeen = (db, userId, tier) =>
+  db
+    .updateTable('rewardAccounts')
+    .set({ seenTier: tier })
+    .where('userId', '=', userId)
+    .executeTakeFirst();

@@ -1,0 +1,124 @@
+import { z } from 'zod';
+import { id } from '../../rules/forms/fields.js';
+import { campaignForm, grantForm, staffReasonForm } from '../../rules/forms/rewards.js';
+import { RETURN_STEPS, WITHDRAWAL_STATUSES, openStatuses } from '../../rules/statuses.js';
+import { anyOf, pageOf, whereGiven } from '../db/helpers.js';
+import { requireSomeoneElse } from '../http/access.js';
+import { count, idParams, listOf, pageQuery } from '../http/schemas.js';
+import { contact, decision, queueQuery, withContact } from '../staff/schemas.js';
+import { grantPoints, reverseGrant } from './bonuses.js';
+import { changeCampaign, createCampaign, endCampaign } from './campaigns.js';
+import { campaign, pointEntry, tierName, withdrawal } from './schemas.js';
+import { lockShopper, withStanding } from './shoppers.js';
+import { decideWithdrawal } from './withdrawals.js';
+
+const queuedWithdrawal = withdrawal.extend({
+  ...contact,
+  tier: tierName,
+  clearedPoints: count,
+  openReturns: count,
+});
+
+const openReturns = ({ selectFrom }) =>
+  selectFrom('returnRequests')
+    .select(({ fn }) => fn.countAll().as('count'))
+    .whereRef('returnRequests.userId', '=', 'withdrawals.userId')
+    .where('returnRequests.status', '=', anyOf(openStatuses(RETURN_STEPS)))
+    .as('openReturns');
+
+export function staffWithdrawalRoutes(app, shop) {
+  app.get(
+    '/staff/withdrawals',
+    {
+      schema: {
+        querystring: queueQuery(WITHDRAWAL_STATUSES),
+        response: { 200: listOf(queuedWithdrawal) },
+      },
+    },
+    async ({ query }) => {
+      const queue = whereGiven(withContact(shop.db, 'withdrawals').select(openReturns), {
+        status: query.status,
+      });
+      const page = await pageOf(queue, query, 'withdrawals.seq');
+      return { ...page, items: await withStanding(shop, page.items) };
+    },
+  );
+
+  app.post(
+    '/staff/withdrawals/:id/status',
+    {
+      config: { logAs: 'withdrawal_status' },
+      schema: {
+        params: idParams,
+        body: decision(WITHDRAWAL_STATUSES),
+        response: { 200: withdrawal },
+      },
+    },
+    (request) =>
+      request.commit((trx) =>
+        decideWithdrawal(trx, shop.clock, request.user, request.params.id, request.body),
+      ),
+  );
+}
+
+export function staffGrantRoutes(app, { clock }) {
+  const adjust = (request, work) => {
+    requireSomeoneElse(request.user, request.params.id);
+    return request.commit(async (trx) =>
+      work(trx, await lockShopper(trx, clock, request.params.id)),
+    );
+  };
+  const response = { 200: pointEntry };
+
+  app.post(
+    '/staff/shoppers/:id/grants',
+    {
+      config: { logAs: 'points_granted' },
+      schema: { params: idParams, body: grantForm, response },
+    },
+    (request) => adjust(request, (trx, shopper) => grantPoints(trx, shopper, request.body)),
+  );
+
+  app.post(
+    '/staff/shoppers/:id/grants/:entryId/reverse',
+    {
+      config: { logAs: 'grant_reversed' },
+      schema: { params: z.object({ id, entryId: id }), body: staffReasonForm, response },
+    },
+    (request) =>
+      adjust(request, (trx, shopper) =>
+        reverseGrant(trx, shopper, request.params.entryId, request.body),
+      ),
+  );
+}
+
+export function staffCampaignRoutes(app, { db, clock }) {
+  const response = { 200: campaign };
+
+  app.get(
+    '/staff/campaigns',
+    { schema: { querystring: pageQuery, response: { 200: listOf(campaign) } } },
+    ({ query }) => pageOf(db.selectFrom('campaigns').selectAll(), query),
+  );
+
+  app.post(
+    '/staff/campaigns',
+    { config: { logAs: 'campaign_created' }, schema: { body: campaignForm, response } },
+    (request) => request.commit((trx) => createCampaign(trx, request.body)),
+  );
+
+  app.put(
+    '/staff/campaigns/:id',
+    {
+      config: { logAs: 'campaign_changed' },
+      schema: { params: idParams, body: campaignForm, response },
+    },
+    (request) => request.commit((trx) => changeCampaign(trx, request.params.id, request.body)),
+  );
+
+  app.post(
+    '/staff/campaigns/:id/end',
+    { config: { logAs: 'campaign_ended' }, schema: { params: idParams, response } },
+    (request) => request.commit((trx) => endCampaign(trx, request.params.id, clock.now())),
+  );
+}

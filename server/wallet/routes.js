@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { pageOf } from '../db/helpers.js';
+import { listOf, money, pageQuery, time } from '../http/schemas.js';
+import { walletBalance } from './wallet.js';
+
+const walletTransaction = z.object({
+  id: z.string(),
+  userId: z.string(),
+  amountAed: money,
+  reason: z.enum(['points', 'refund', 'order']),
+  refId: z.string().describe('The points entry for `points`, else the order'),
+  createdAt: time,
+});
+
+export function walletRoutes(app, { db }) {
+  app.get(
+    '/wallet',
+    {
+      schema: {
+        querystring: pageQuery,
+        response: { 200: listOf(walletTransaction).extend({ balanceAed: money }) },
+      },
+    },
+    async ({ user, query }) => {
+      const history = db.selectFrom('walletTransactions').selectAll().where('userId', '=', user.id);
+      return { balanceAed: await walletBalance(db, user.id), ...(await pageOf(history, query)) };
+    },
+  );
+}
