@@ -15,6 +15,7 @@ const newcomer = { referralCode: optional(referralCode), locale: oneOf(LOCALES).
 
 export const codeRequestForm = z.object({ phone, locale: newcomer.locale });
 export const phoneProofForm = z.object({ phone, code });
+export const emailProofForm = z.object({ email, code });
 export const phoneSignInForm = phoneProofForm.extend(newcomer);
 export const emailSignInForm = z.object({ email, code: optional(code), ...newcomer });
 export const referralForm = z.object({ referralCode });

@@ -17,11 +17,12 @@ export const orderForm = checkoutTermsForm.extend({
   note: optional(text(500)),
 });
 
+export const unitsForm = z
+  .array(z.object({ productId: id, qty: whole(1, MAX_QTY) }))
+  .max(MAX_CART_LINES, 'too_many');
+
 export const returnForm = z.object({
-  items: z
-    .array(z.object({ productId: id, qty: whole(1, MAX_QTY) }))
-    .min(1, 'required')
-    .max(MAX_CART_LINES, 'too_many'),
+  items: unitsForm.min(1, 'required'),
   reason: text(1000),
   photoIds,
   iban: optional(iban),

@@ -1,0 +1,56 @@
+import { z } from 'zod';
+import { EMIRATES } from '../../rules/choices.js';
+import { addressForm } from '../../rules/forms/account.js';
+import { done, idParams, listOf, wholeList } from '../http/schemas.js';
+import { commitAsShopper } from '../rewards/shoppers.js';
+import {
+  addAddress,
+  listAddresses,
+  makeDefault,
+  removeAddress,
+  replaceAddress,
+} from './addresses.js';
+
+const address = z.object({
+  id: z.string(),
+  userId: z.string(),
+  recipient: z.string().nullable(),
+  emirate: z.enum(EMIRATES),
+  area: z.string(),
+  street: z.string(),
+  building: z.string(),
+  phone: z.string(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  isDefault: z.boolean(),
+});
+
+export function addressRoutes(app, { db, clock }) {
+  const response = { 200: address };
+  const changing = (change) => (request) =>
+    commitAsShopper(request, clock, (trx, { userId }) =>
+      change(trx, userId, request.params.id, request.body),
+    );
+
+  app.get('/addresses', { schema: { response: { 200: listOf(address) } } }, async ({ user }) =>
+    wholeList(await listAddresses(db, user.id)),
+  );
+  app.post('/addresses', { schema: { body: addressForm, response } }, (request) =>
+    commitAsShopper(request, clock, (trx, { userId }) => addAddress(trx, userId, request.body)),
+  );
+  app.put(
+    '/addresses/:id',
+    { schema: { params: idParams, body: addressForm, response } },
+    changing(replaceAddress),
+  );
+  app.post(
+    '/addresses/:id/default',
+    { schema: { params: idParams, response } },
+    changing(makeDefault),
+  );
+  app.delete(
+    '/addresses/:id',
+    { schema: { params: idParams, response: { 200: done } } },
+    changing(removeAddress),
+  );
+}

@@ -1,0 +1,59 @@
+import { OPEN_ORDER_STATUSES, RETURN_STEPS, openStatuses } from '../../rules/statuses.js';
+import { anyOf, anyRow } from '../db/helpers.js';
+import { forgetReplies } from '../http/commit.js';
+import { changed } from '../http/errors.js';
+import { eraseNotifications } from '../notifications/notify.js';
+import { emptyCart } from '../orders/cart.js';
+import { anonymiseOrders } from '../orders/records.js';
+import { forfeitBalances } from '../rewards/redemption.js';
+import { eraseBankDetails, unpaidWithdrawals } from '../rewards/withdrawals.js';
+import { eraseAddresses } from './addresses.js';
+import { endAllSessions } from './sessions.js';
+import { findUser, retirePhone, updateUser } from './users.js';
+
+const ERASERS = [
+  endAllSessions,
+  eraseAddresses,
+  emptyCart,
+  anonymiseOrders,
+  eraseBankDetails,
+  eraseNotifications,
+  forgetReplies,
+];
+
+const PERSONAL_FIELDS = [
+  'phone',
+  'provedEmail',
+  'email',
+  'name',
+  'birthday',
+  'gender',
+  'referralCode',
+];
+
+/** Which of `order`, `return` and `withdrawal` the shopper still has open. */
+export async function deletionObstacles(db, userId) {
+  const open = (table, statuses) =>
+    db.selectFrom(table).where('userId', '=', userId).where('status', '=', anyOf(statuses));
+  const queries = {
+    order: open('orders', OPEN_ORDER_STATUSES),
+    return: open('returnRequests', openStatuses(RETURN_STEPS)),
+    withdrawal: unpaidWithdrawals(db, userId),
+  };
+  const obstacles = [];
+  for (const [kind, query] of Object.entries(queries))
+    if (await anyRow(query)) obstacles.push(kind);
+  return obstacles;
+}
+
+export async function deleteAccount(trx, config, shopper) {
+  const { userId, now } = shopper;
+  const open = await deletionObstacles(trx, userId);
+  if (open.length > 0) throw changed('account_in_use', `Still open: ${open.join(', ')}.`, { open });
+  const { phone } = await findUser(trx, { id: userId });
+  if (phone) await retirePhone(trx, config, phone);
+  await forfeitBalances(trx, shopper);
+  for (const erase of ERASERS) await erase(trx, userId);
+  const erased = Object.fromEntries(PERSONAL_FIELDS.map((field) => [field, null]));
+  await updateUser(trx, userId, { ...erased, role: 'shopper', deletedAt: now });
+}

@@ -1,0 +1,38 @@
+import { randomBytes } from 'node:crypto';
+import { daysAfter } from '../../rules/time.js';
+import { digest } from '../digest.js';
+
+const SESSION_DAYS = 60;
+
+export async function startSession(trx, clock, userId) {
+  const token = randomBytes(32).toString('base64url');
+  await trx
+    .insertInto('sessions')
+    .values({
+      tokenHash: digest(token),
+      userId,
+      expiresAt: daysAfter(clock.wallTime(), SESSION_DAYS),
+    })
+    .execute();
+  return token;
+}
+
+/** Read on every request, so a sign-out or a removed role takes effect at once in every process. */
+export const userOfToken = ({ db, clock }, token) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['users.id', 'role', 'phone', 'name', 'locale'])
+    .where('tokenHash', '=', digest(token))
+    .where('expiresAt', '>', clock.wallTime())
+    .where('deletedAt', 'is', null)
+    .executeTakeFirst();
+
+export const endSession = (db, token) =>
+  db.deleteFrom('sessions').where('tokenHash', '=', digest(token)).executeTakeFirst();
+
+export const endAllSessions = (trx, userId) =>
+  trx.deleteFrom('sessions').where('userId', '=', userId).execute();
+
+export const forgetExpiredSessions = ({ db, clock }) =>
+  db.deleteFrom('sessions').where('expiresAt', '<=', clock.wallTime()).execute();

@@ -1,0 +1,31 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { MINUTE_MS } from '../rules/time.js';
+import { forgetOldCodes } from './accounts/codes.js';
+import { forgetExpiredSessions } from './accounts/sessions.js';
+import { runCardActions } from './payments/actions.js';
+import { releaseAbandoned } from './payments/payments.js';
+import { settleAllDue } from './rewards/shoppers.js';
+
+/** Each is safe in several processes at once, and no figure depends on one having run. */
+export const JOBS = [
+  { run: settleAllDue, everyMs: 5_000 },
+  { run: runCardActions, everyMs: 2_000 },
+  { run: releaseAbandoned, everyMs: MINUTE_MS },
+  { run: forgetOldCodes, everyMs: MINUTE_MS },
+  { run: forgetExpiredSessions, everyMs: 10 * MINUTE_MS },
+];
+
+/** Starts the jobs, and returns a function that stops them once their current runs end. */
+export function startJobs(shop, log, jobs = JOBS) {
+  const stopping = new AbortController();
+  const { signal } = stopping;
+  const loops = jobs.map(async ({ run, everyMs }) => {
+    while (await sleep(everyMs, true, { signal }).catch(() => false)) {
+      await run(shop).catch((error) => log.error({ err: error, job: run.name }, 'job failed'));
+    }
+  });
+  return () => {
+    stopping.abort();
+    return Promise.all(loops);
+  };
+}

@@ -1,0 +1,130 @@
+import { aed, sum } from '../../rules/money.js';
+import { RETURN_WINDOW_DAYS, returnDeadline } from '../../rules/returns.js';
+import { RETURN_STEPS } from '../../rules/statuses.js';
+import { json, newId, rehearse } from '../db/helpers.js';
+import { requireSomeoneElse } from '../http/access.js';
+import { againstRule, found, requireStep } from '../http/errors.js';
+import { attachPhotos } from '../media/photos.js';
+import { lockWithReferrer } from '../rewards/referrals.js';
+import { notifyAboutOrder, readOrder, returnsOf } from './records.js';
+import { qtysByItem, refundDestination, refundRequest, restockReturn } from './refunds.js';
+
+export const withRefundTotal = (figures) => ({
+  ...figures,
+  refundAed: figures.toPaymentAed && aed(sum([figures.toPaymentAed, figures.toWalletAed])),
+});
+
+/** The units of each item that no live request has claimed. */
+export function returnableQtys(order, requests) {
+  const claimed = requests
+    .filter(({ status }) => status !== 'rejected')
+    .flatMap(({ items }) => items);
+  return qtysByItem(order, claimed).map((qty, index) => order.items[index].qty - qty);
+}
+
+async function draftRequest(trx, { now }, order, { items: asked, iban }) {
+  if (!order.deliveredAt)
+    throw againstRule('not_delivered', 'Only a delivered order can be returned.');
+  if (now >= returnDeadline(order.deliveredAt)) {
+    throw againstRule(
+      'return_window_closed',
+      `Returns close ${RETURN_WINDOW_DAYS} days after delivery.`,
+    );
+  }
+  const returnable = returnableQtys(order, await returnsOf(trx, order.id));
+  const qtys = qtysByItem(order, asked);
+  const isStray = ({ productId }) => !order.items.some((item) => item.productId === productId);
+  if (asked.some(isStray) || qtys.some((qty, index) => qty > returnable[index])) {
+    throw againstRule(
+      'not_returnable',
+      'These units are not in the order, or are in another return.',
+    );
+  }
+  const items = order.items
+    .map(({ productId, titleEn, titleAr, imageId }, index) => ({
+      productId,
+      titleEn,
+      titleAr,
+      imageId,
+      qty: qtys[index],
+    }))
+    .filter(({ qty }) => qty > 0);
+  return { items, iban: order.payMethod === 'cod' ? iban : null };
+}
+
+export async function requestReturn(trx, shopper, orderId, form) {
+  const { userId } = shopper;
+  const { items, iban } = await draftRequest(
+    trx,
+    shopper,
+    await readOrder(trx, orderId, userId),
+    form,
+  );
+  const { reason, photoIds } = form;
+  await attachPhotos(trx, userId, photoIds);
+  return trx
+    .insertInto('returnRequests')
+    .values({
+      userId,
+      id: newId(),
+      orderId,
+      status: 'requested',
+      items: json(items),
+      reason,
+      photoIds,
+      iban,
+      createdAt: shopper.now,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/** What refunding the request that `findRequest` gives would move now: the real refund, undone. */
+const estimate = ({ db, clock }, userId, orderId, findRequest) =>
+  rehearse(db, async (trx) => {
+    const locked = await lockWithReferrer(trx, clock, userId);
+    const order = await readOrder(trx, orderId, userId);
+    const request = await findRequest(trx, locked.shopper, order);
+    if (!request) return null;
+    const figures = await refundRequest(trx, locked, order, request);
+    return { ...withRefundTotal(figures), destination: refundDestination(order, request) };
+  });
+
+export const estimateNewReturn = (shop, userId, orderId, form) =>
+  estimate(shop, userId, orderId, (trx, shopper, order) => draftRequest(trx, shopper, order, form));
+
+export const readReturn = async (db, id) =>
+  found(
+    await db.selectFrom('returnRequests').selectAll().where('id', '=', id).executeTakeFirst(),
+    'return',
+  );
+
+/** Null once the request is refunded or rejected. */
+export const estimateOpenReturn = (shop, { id, userId, orderId }) =>
+  estimate(shop, userId, orderId, async (trx) => {
+    const request = await readReturn(trx, id);
+    return request.status in RETURN_STEPS && request;
+  });
+
+export async function decideReturn(trx, clock, staff, id, { status, note, unfit }) {
+  const { userId, orderId } = await readReturn(trx, id);
+  requireSomeoneElse(staff, userId);
+  const locked = await lockWithReferrer(trx, clock, userId);
+  const { now } = locked.shopper;
+  const request = await readReturn(trx, id);
+  requireStep(RETURN_STEPS, request.status, status);
+  const order = await readOrder(trx, orderId);
+  await notifyAboutOrder(trx, order, `return_${status}`, now);
+
+  const changes = { status, staffNote: note };
+  if (status === 'refunded') {
+    Object.assign(changes, await refundRequest(trx, locked, order, request), { refundedAt: now });
+    await restockReturn(trx, request, unfit);
+  }
+  return trx
+    .updateTable('returnRequests')
+    .set(changes)
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}

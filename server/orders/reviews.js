@@ -1,0 +1,70 @@
+import { addRating } from '../catalogue/ratings.js';
+import { anyOf, newId, pageOf } from '../db/helpers.js';
+import { againstRule, changed } from '../http/errors.js';
+import { mapItems } from '../http/schemas.js';
+import { attachPhotos } from '../media/photos.js';
+import { awardReview } from '../rewards/bonuses.js';
+import { readOrder } from './records.js';
+
+const RECENT_ORDERS = 50;
+
+const isKept = (order, item) => order.status === 'delivered' && item.refundedQty < item.qty;
+
+export async function writeReview(trx, shopper, form) {
+  const { userId, now } = shopper;
+  const { orderId, productId, rating, photoIds } = form;
+  const order = await readOrder(trx, orderId, userId);
+  const item = order.items.find((line) => line.productId === productId);
+  if (!item || !isKept(order, item)) {
+    throw againstRule('not_reviewable', 'A review is for a product that was delivered and kept.');
+  }
+  const review = await trx
+    .insertInto('reviews')
+    .values({ ...form, userId, id: newId(), createdAt: now })
+    .onConflict((conflict) => conflict.doNothing())
+    .returningAll()
+    .executeTakeFirst();
+  if (!review) throw changed('already_reviewed', 'This product has a review from this order.');
+  await attachPhotos(trx, userId, photoIds, { isPublic: true });
+  await awardReview(trx, shopper, orderId, item);
+  await addRating(trx, productId, rating);
+  return review;
+}
+
+/** The items of one shopper's `orders` that can be reviewed, each with its `orderId`. */
+export async function unreviewedItems(db, userId, orders) {
+  const written = await db
+    .selectFrom('reviews')
+    .select(['orderId', 'productId'])
+    .where('userId', '=', userId)
+    .where('orderId', '=', anyOf(orders.map(({ id }) => id)))
+    .execute();
+  const reviewed = new Set(written.map(({ orderId, productId }) => orderId + productId));
+  return orders.flatMap((order) =>
+    order.items
+      .filter((item) => isKept(order, item) && !reviewed.has(order.id + item.productId))
+      .map((item) => ({ ...item, orderId: order.id })),
+  );
+}
+
+export async function reviewsDue(db, userId) {
+  const orders = await db
+    .selectFrom('orders')
+    .select(['id', 'status', 'items'])
+    .where('userId', '=', userId)
+    .orderBy('seq', 'desc')
+    .limit(RECENT_ORDERS)
+    .execute();
+  return unreviewedItems(db, userId, orders);
+}
+
+export async function listReviews(db, productId, page) {
+  const reviews = db
+    .selectFrom('reviews')
+    .innerJoin('users', 'users.id', 'reviews.userId')
+    .selectAll('reviews')
+    .select('users.name')
+    .where('productId', '=', productId);
+  const signed = (review) => ({ ...review, author: review.name?.split(/\s/)[0] ?? null });
+  return mapItems(await pageOf(reviews, page, 'reviews.seq'), signed);
+}

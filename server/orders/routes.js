@@ -1,0 +1,101 @@
+import { z } from 'zod';
+import { returnForm, reviewForm } from '../../rules/forms/orders.js';
+import { pageOf } from '../db/helpers.js';
+import { PUBLIC } from '../http/access.js';
+import { idParams, listOf, mapItems, pageQuery, wholeList } from '../http/schemas.js';
+import { followUpPayment } from '../payments/actions.js';
+import { commitAsShopper } from '../rewards/shoppers.js';
+import { cancelOwnOrder } from './lifecycle.js';
+import { readOrder } from './records.js';
+import { estimateNewReturn, requestReturn } from './returns.js';
+import { listReviews, reviewsDue, writeReview } from './reviews.js';
+import {
+  namedProduct,
+  order,
+  orderDetail,
+  ownReview,
+  publicReview,
+  refundEstimate,
+  returnRequest,
+} from './schemas.js';
+import { describeOrder, orderView, ownReturnView } from './views.js';
+
+export function orderRoutes(app, shop) {
+  const { db, clock } = shop;
+
+  app.get(
+    '/orders',
+    { schema: { querystring: pageQuery, response: { 200: listOf(order) } } },
+    async ({ user, query }) =>
+      mapItems(
+        await pageOf(db.selectFrom('orders').selectAll().where('userId', '=', user.id), query),
+        orderView,
+      ),
+  );
+
+  app.get(
+    '/orders/:id',
+    { schema: { params: idParams, response: { 200: orderDetail } } },
+    async ({ user, params }) => describeOrder(shop, await readOrder(db, params.id, user.id)),
+  );
+
+  app.post(
+    '/orders/:id/cancel',
+    { schema: { params: idParams, response: { 200: order } } },
+    async (request) => {
+      const cancelled = await commitAsShopper(request, clock, (trx, shopper) =>
+        cancelOwnOrder(trx, shopper, request.params.id).then(orderView),
+      );
+      await followUpPayment(shop, cancelled);
+      return cancelled;
+    },
+  );
+
+  app.post(
+    '/orders/:id/returns/estimate',
+    {
+      schema: {
+        summary: 'What this return would move if it were refunded now',
+        params: idParams,
+        body: returnForm.pick({ items: true, iban: true }),
+        response: { 200: refundEstimate },
+      },
+    },
+    ({ user, params, body }) => estimateNewReturn(shop, user.id, params.id, body),
+  );
+
+  app.post(
+    '/orders/:id/returns',
+    { schema: { params: idParams, body: returnForm, response: { 200: returnRequest } } },
+    (request) =>
+      commitAsShopper(request, clock, (trx, shopper) =>
+        requestReturn(trx, shopper, request.params.id, request.body).then(ownReturnView),
+      ),
+  );
+}
+
+export function reviewRoutes(app, { db, clock }) {
+  app.post('/reviews', { schema: { body: reviewForm, response: { 200: ownReview } } }, (request) =>
+    commitAsShopper(request, clock, (trx, shopper) => writeReview(trx, shopper, request.body)),
+  );
+
+  app.get(
+    '/reviews/due',
+    {
+      schema: {
+        summary: 'Products of recent orders that the shopper can review',
+        response: { 200: listOf(namedProduct.extend({ orderId: z.string() })) },
+      },
+    },
+    async ({ user }) => wholeList(await reviewsDue(db, user.id)),
+  );
+
+  app.get(
+    '/products/:id/reviews',
+    {
+      config: PUBLIC,
+      schema: { params: idParams, querystring: pageQuery, response: { 200: listOf(publicReview) } },
+    },
+    ({ params, query }) => listReviews(db, params.id, query),
+  );
+}

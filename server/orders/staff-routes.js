@@ -1,0 +1,135 @@
+import { z } from 'zod';
+import { oneOf, optional, text } from '../../rules/forms/fields.js';
+import { unitsForm } from '../../rules/forms/orders.js';
+import { ORDER_STATUSES, RETURN_STATUSES } from '../../rules/statuses.js';
+import { compact, readPhone } from '../../rules/typed.js';
+import { pageOf, whereGiven } from '../db/helpers.js';
+import { found, malformed } from '../http/errors.js';
+import { count, idParams, listOf, mapItems } from '../http/schemas.js';
+import { followUpPayment } from '../payments/actions.js';
+import { contact, decision, queueQuery, withContact } from '../staff/schemas.js';
+import { advanceOrder } from './lifecycle.js';
+import { readOrder } from './records.js';
+import { decideReturn, estimateOpenReturn } from './returns.js';
+import { order, orderDetail, refundEstimate, returnRequest } from './schemas.js';
+import { describeOrder, orderView, returnView } from './views.js';
+
+function orderSearch(typed) {
+  if (!typed) return {};
+  const { value: phone } = readPhone(typed);
+  if (phone) return { 'users.phone': phone };
+  const number = /^#?(\d{1,15})$/.exec(compact(typed))?.[1];
+  if (!number)
+    throw malformed('order_search_invalid', 'Search by an order number or a phone number.');
+  return { 'orders.seq': number };
+}
+
+export function staffOrderRoutes(app, shop) {
+  const orders = withContact(shop.db, 'orders');
+
+  app.get(
+    '/staff/orders',
+    {
+      schema: {
+        querystring: queueQuery(ORDER_STATUSES).extend({ q: optional(text(40)) }),
+        response: { 200: listOf(order.extend(contact)) },
+      },
+    },
+    async ({ query }) => {
+      const matching = whereGiven(orders, { status: query.status, ...orderSearch(query.q) });
+      return mapItems(await pageOf(matching, query, 'orders.seq'), orderView);
+    },
+  );
+
+  app.get(
+    '/staff/orders/:id',
+    { schema: { params: idParams, response: { 200: orderDetail.extend(contact) } } },
+    async ({ params }) =>
+      describeOrder(
+        shop,
+        found(await orders.where('orders.id', '=', params.id).executeTakeFirst(), 'order'),
+      ),
+  );
+
+  app.post(
+    '/staff/orders/:id/status',
+    {
+      config: { logAs: 'order_status' },
+      schema: {
+        params: idParams,
+        body: z.object({ status: oneOf(ORDER_STATUSES) }),
+        response: { 200: order },
+      },
+    },
+    async (request) => {
+      const moved = await request.commit(
+        (trx) =>
+          advanceOrder(trx, shop.clock, request.user, request.params.id, request.body.status).then(
+            orderView,
+          ),
+        ({ status, number }) => ({ status, orderNumber: number }),
+      );
+      await followUpPayment(shop, moved);
+      return moved;
+    },
+  );
+}
+
+const queuedReturn = returnRequest.extend({ ...contact, orderNumber: count });
+
+export function staffReturnRoutes(app, shop) {
+  const returns = withContact(shop.db, 'returnRequests')
+    .innerJoin('orders', 'orders.id', 'returnRequests.orderId')
+    .select('orders.seq as orderNumber');
+
+  app.get(
+    '/staff/returns',
+    {
+      schema: { querystring: queueQuery(RETURN_STATUSES), response: { 200: listOf(queuedReturn) } },
+    },
+    async ({ query }) => {
+      const matching = whereGiven(returns, { 'returnRequests.status': query.status });
+      return mapItems(await pageOf(matching, query, 'returnRequests.seq'), returnView);
+    },
+  );
+
+  app.get(
+    '/staff/returns/:id',
+    {
+      schema: {
+        params: idParams,
+        response: { 200: queuedReturn.extend({ estimate: refundEstimate.nullable() }) },
+      },
+    },
+    async ({ params }) => {
+      const request = found(
+        await returns.where('returnRequests.id', '=', params.id).executeTakeFirst(),
+        'return',
+      );
+      return { ...returnView(request), estimate: await estimateOpenReturn(shop, request) };
+    },
+  );
+
+  app.post(
+    '/staff/returns/:id/status',
+    {
+      config: { logAs: 'return_status' },
+      schema: {
+        params: idParams,
+        body: decision(RETURN_STATUSES).extend({
+          unfit: unitsForm.default([]).describe('Units not to sell again'),
+        }),
+        response: { 200: returnRequest },
+      },
+    },
+    async (request) => {
+      const decided = await request.commit((trx) =>
+        decideReturn(trx, shop.clock, request.user, request.params.id, request.body).then(
+          returnView,
+        ),
+      );
+      await followUpPayment(shop, await readOrder(shop.db, decided.orderId));
+      return decided;
+    },
+  );
+}

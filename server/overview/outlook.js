@@ -1,0 +1,111 @@
+import { BONUS_POINTS, ONE_OFF_BONUSES, orderPoints } from '../../rules/points.js';
+import { keptEarning } from '../../rules/returns.js';
+import { STARTING_TIER, TIERS, tierAfter } from '../../rules/tiers.js';
+import { dubaiDay, dubaiMonth } from '../../rules/time.js';
+import { findUser } from '../accounts/users.js';
+import { anyOf, anyRow } from '../db/helpers.js';
+import { isWelcomeUsed } from '../orders/cart.js';
+import { entriesOf } from '../rewards/ledger.js';
+import { hasOrdered } from '../rewards/referrals.js';
+import { readShopper } from '../rewards/shoppers.js';
+import { pendingInOrder } from './standing.js';
+
+const MONTHS_CHARTED = 6;
+const ORDERS_COMPARED = 50;
+
+const total = (points) => points.reduce((sum, next) => sum + next, 0);
+
+async function firstSteps(db, userId, bonuses) {
+  const [user, welcomeUsed, reviewed, friends] = await Promise.all([
+    findUser(db, { id: userId }),
+    isWelcomeUsed(db, userId),
+    anyRow(db.selectFrom('reviews').where('userId', '=', userId)),
+    anyRow(
+      db.selectFrom('referrals').where('referrerId', '=', userId).where('status', '=', 'awarded'),
+    ),
+  ]);
+  const step = (key, done) => ({ key, done, points: BONUS_POINTS[key] ?? null });
+  const oneOff = (key) =>
+    step(
+      key,
+      bonuses.some(({ type }) => type === key),
+    );
+  const welcomeGifts = [...['phone', 'follow', 'profile'].map(oneOff), step('order', welcomeUsed)];
+  return [
+    ...(user.phoneReused ? [] : welcomeGifts),
+    step('review', reviewed),
+    step('referral', friends),
+  ];
+}
+
+function clearingSchedule(pending) {
+  const days = new Map();
+  for (const { points, clearsAt } of pending.filter((entry) => entry.clearsAt)) {
+    const day = days.get(dubaiDay(clearsAt)) ?? { points: 0, orders: 0 };
+    days.set(dubaiDay(clearsAt), { clearsAt, points: day.points + points, orders: day.orders + 1 });
+  }
+  const waiting = pending.filter((entry) => !entry.clearsAt).map(({ points }) => points);
+  return {
+    clearing: [...days.values()],
+    awaitingDelivery: { points: total(waiting), orders: waiting.length },
+  };
+}
+
+async function recentMonths(db, { userId, now }) {
+  const [year, month] = dubaiMonth(now).split('-').map(Number);
+  const months = Array.from({ length: MONTHS_CHARTED }, (_, index) =>
+    dubaiMonth(Date.UTC(year, month - MONTHS_CHARTED + index)),
+  );
+  const rows = await db
+    .selectFrom('pointMonths')
+    .select(['month', 'points'])
+    .where('userId', '=', userId)
+    .where('month', '>=', months[0])
+    .execute();
+  return months.map((name) => ({
+    month: name,
+    points: rows.find((row) => row.month === name)?.points ?? 0,
+  }));
+}
+
+/** For a Scout: what the goods that they kept earned, and would have at the next tier. */
+async function nextTierComparison(db, { userId, tier }) {
+  if (tier !== STARTING_TIER) return null;
+  const orders = await db
+    .selectFrom('orders')
+    .select(['items', 'subtotal', 'total', 'deliveryFee', 'tierMultiplier'])
+    .where('userId', '=', userId)
+    .where('status', 'not in', ['cancelled', 'returned'])
+    .orderBy('seq', 'desc')
+    .limit(ORDERS_COMPARED)
+    .execute();
+  const kept = orders.map((order) =>
+    keptEarning(
+      order,
+      order.items.map(({ refundedQty }) => refundedQty),
+    ),
+  );
+  const tierMultiplier = TIERS[tierAfter(tier)].multiplier;
+  return {
+    orders: orders.length,
+    earnedPoints: total(kept.map(orderPoints)),
+    nextTierPoints: total(kept.map((earning) => orderPoints({ ...earning, tierMultiplier }))),
+  };
+}
+
+export async function describeOutlook(shop, userId) {
+  const { db } = shop;
+  const shopper = await readShopper(shop, userId);
+  const bonuses = await entriesOf(db, userId)
+    .where('onceKey', '=', anyOf(ONE_OFF_BONUSES))
+    .execute();
+  const [steps, pending, months, comparison, ordered] = await Promise.all([
+    firstSteps(db, userId, bonuses),
+    pendingInOrder(db, shopper),
+    recentMonths(db, shopper),
+    nextTierComparison(db, shopper),
+    hasOrdered(db, userId),
+  ]);
+  bonuses.sort((a, b) => a.seq - b.seq);
+  return { bonuses, steps, ...clearingSchedule(pending), months, comparison, hasOrdered: ordered };
+}

@@ -1,0 +1,99 @@
+// A payment goes attempted → authorised → taken (by an order) → captured, or ends declined or released.
+import { sql } from 'kysely';
+import { isPositive } from '../../rules/money.js';
+import { MINUTE_MS } from '../../rules/time.js';
+import { insertRows, newId } from '../db/helpers.js';
+import { againstRule } from '../http/errors.js';
+
+const UNTAKEN_FOR_MS = 15 * MINUTE_MS;
+const isUntaken = sql`status in ('attempted', 'authorised')`;
+
+const queue = (trx, kind, payments) =>
+  insertRows(
+    trx,
+    'cardActions',
+    payments.map(({ id, userId, amountAed }) => ({
+      id: newId(),
+      paymentId: id,
+      userId,
+      kind,
+      amountAed,
+    })),
+  );
+
+const paymentOf = ({ userId, paymentRef }, amountAed) => ({ id: paymentRef, userId, amountAed });
+
+const releasing = (trx) =>
+  trx
+    .updateTable('cardPayments')
+    // A request that never succeeded has not used up its key.
+    .set({ status: 'released', keyHash: sql`case when status <> 'attempted' then key_hash end` })
+    .returning(['id', 'userId', 'amountAed']);
+
+const release = async (trx, update) => queue(trx, 'release', await update.execute());
+
+/** A payment serves one order, of the same shopper and the same amount. */
+export async function takePayment(trx, { userId, paymentRef, total }) {
+  if (!paymentRef) throw againstRule('payment_required', 'Authorise the card first.');
+  const { numUpdatedRows } = await trx
+    .updateTable('cardPayments')
+    .set({ status: 'taken' })
+    .where('id', '=', paymentRef)
+    .where('userId', '=', userId)
+    .where('amountAed', '=', total)
+    .where('status', '=', 'authorised')
+    .executeTakeFirst();
+  if (!numUpdatedRows)
+    throw againstRule('payment_unusable', 'This payment is used, expired or for another amount.');
+}
+
+export const readPayment = (db, { paymentRef }) =>
+  db
+    .selectFrom('cardPayments')
+    .select(['status', 'last4'])
+    .where('id', '=', paymentRef)
+    .executeTakeFirst();
+
+export const capturePayment = (trx, order) =>
+  queue(trx, 'capture', [paymentOf(order, order.total)]);
+
+export async function refundPayment(trx, order, amountAed) {
+  if (isPositive(amountAed)) await queue(trx, 'refund', [paymentOf(order, amountAed)]);
+}
+
+/** Gives a cancelled order's money back. A release also undoes a capture that is not yet confirmed. */
+export async function cancelPayment(trx, order) {
+  const released = await releasing(trx)
+    .where('id', '=', order.paymentRef)
+    .where('status', '=', 'taken')
+    .execute();
+  if (released.length === 0) return refundPayment(trx, order, order.total);
+  await trx
+    .updateTable('cardActions')
+    .set({ status: 'dropped' })
+    .where('paymentId', '=', order.paymentRef)
+    .where('status', '=', 'pending')
+    .execute();
+  return queue(trx, 'release', released);
+}
+
+/** Frees the hold behind a refused order, unless it is for `usableAmount` and can serve a retry. */
+export const releaseUntaken = (trx, { userId, paymentRef }, usableAmount = '0') =>
+  release(
+    trx,
+    releasing(trx)
+      .where('id', '=', paymentRef)
+      .where('userId', '=', userId)
+      .where('amountAed', '<>', usableAmount)
+      .where(isUntaken),
+  );
+
+export const releaseAbandoned = ({ db, clock }) =>
+  db.transaction().execute((trx) =>
+    release(
+      trx,
+      releasing(trx)
+        .where(isUntaken)
+        .where('createdAt', '<=', new Date(clock.now() - UNTAKEN_FOR_MS)),
+    ),
+  );

@@ -1,0 +1,38 @@
+import { addressRoutes } from './accounts/address-routes.js';
+import { profileRoutes, signInRoutes } from './accounts/routes.js';
+import { notificationRoutes } from './notifications/routes.js';
+import { checkoutRoutes } from './orders/checkout-routes.js';
+import { orderRoutes, reviewRoutes } from './orders/routes.js';
+import { staffOrderRoutes, staffReturnRoutes } from './orders/staff-routes.js';
+import { overviewRoutes } from './overview/routes.js';
+import { staffShopperRoutes } from './overview/staff-routes.js';
+import { paymentRoutes } from './payments/routes.js';
+import { rewardRoutes } from './rewards/routes.js';
+import {
+  staffCampaignRoutes,
+  staffGrantRoutes,
+  staffWithdrawalRoutes,
+} from './rewards/staff-routes.js';
+import { shopRoutes } from './shop/routes.js';
+import { walletRoutes } from './wallet/routes.js';
+
+export const routes = [
+  shopRoutes,
+  signInRoutes,
+  profileRoutes,
+  addressRoutes,
+  checkoutRoutes,
+  paymentRoutes,
+  orderRoutes,
+  reviewRoutes,
+  overviewRoutes,
+  rewardRoutes,
+  walletRoutes,
+  notificationRoutes,
+  staffOrderRoutes,
+  staffReturnRoutes,
+  staffWithdrawalRoutes,
+  staffCampaignRoutes,
+  staffShopperRoutes,
+  staffGrantRoutes,
+];
