@@ -22,9 +22,9 @@ test('a 401 ends the session and clears what was read', async () => {
   expect(queryClient.getQueryCache().getAll()).toEqual([]);
 });
 
-test('a wrong code does not end the session', async () => {
-  answerWith(() => refusal(401, 'wrong_code'));
-  await expect(api.post('/me/phone')).rejects.toMatchObject({ code: 'wrong_code' });
+test.each(['wrong_code', 'code_expired'])('%s does not end the session', async (code) => {
+  answerWith(() => refusal(401, code));
+  await expect(api.post('/me/phone')).rejects.toMatchObject({ code });
   expect(token()).toBe('first');
 });
 

@@ -41,9 +41,9 @@ function toApiError({ response, code }) {
   return new ApiError({ code: code === 'ETIMEDOUT' ? 'timeout' : 'network' });
 }
 
-// A wrong code is a 401 too, and a late refusal of an old token says nothing of the present one.
+// A bad sign-in code is a 401 too. A late refusal of an old token says nothing of the present one.
 const endsSession = (error, sent) =>
-  error.status === 401 && error.code !== 'wrong_code' && sent && sent === authorization();
+  error.code === 'not_signed_in' && sent && sent === authorization();
 
 api.interceptors.response.use(
   ({ data }) => {

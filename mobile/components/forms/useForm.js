@@ -88,7 +88,10 @@ export function useForm({ schema, initialValues, onSubmit, errorFields = {}, gua
   };
 }
 
+const CODE_ERRORS = { wrong_code: 'code', code_expired: 'code' };
+
 function refusedFields({ code, values, details }, errorFields) {
-  if (errorFields[code]) return [{ field: errorFields[code], code, values }];
+  const field = errorFields[code] ?? CODE_ERRORS[code];
+  if (field) return [{ field, code, values }];
   return details ?? [];
 }

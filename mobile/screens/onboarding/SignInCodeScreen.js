@@ -30,7 +30,6 @@ function CodeStep({ recipient, referralCode, afterLaunch }) {
   const form = useForm({
     schema: codeForm,
     initialValues: { code: '', referralCode },
-    errorFields: { wrong_code: 'code' },
     guard: false,
     onSubmit: (values) =>
       signIn.mutateAsync({ ...recipient, ...values, ...(afterLaunch && { afterLaunch }) }),
