@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE_MS } from '../rules/time.js';
 import { forgetOldCodes } from './accounts/codes.js';
 import { forgetExpiredSessions } from './accounts/sessions.js';
+import { sweepMedia } from './media/pictures.js';
 import { runCardActions } from './payments/actions.js';
 import { releaseAbandoned } from './payments/payments.js';
 import { settleAllDue } from './rewards/shoppers.js';
@@ -11,6 +12,7 @@ export const JOBS = [
   { run: settleAllDue, everyMs: 5_000 },
   { run: runCardActions, everyMs: 2_000 },
   { run: releaseAbandoned, everyMs: MINUTE_MS },
+  { run: sweepMedia, everyMs: MINUTE_MS },
   { run: forgetOldCodes, everyMs: MINUTE_MS },
   { run: forgetExpiredSessions, everyMs: 10 * MINUTE_MS },
 ];

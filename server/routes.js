@@ -1,5 +1,8 @@
 import { addressRoutes } from './accounts/address-routes.js';
 import { profileRoutes, signInRoutes } from './accounts/routes.js';
+import { catalogueRoutes } from './catalogue/routes.js';
+import { staffCategoryRoutes, staffProductRoutes } from './catalogue/staff-routes.js';
+import { mediaRoutes } from './media/routes.js';
 import { notificationRoutes } from './notifications/routes.js';
 import { checkoutRoutes } from './orders/checkout-routes.js';
 import { orderRoutes, reviewRoutes } from './orders/routes.js';
@@ -21,6 +24,8 @@ export const routes = [
   signInRoutes,
   profileRoutes,
   addressRoutes,
+  catalogueRoutes,
+  mediaRoutes,
   checkoutRoutes,
   paymentRoutes,
   orderRoutes,
@@ -29,6 +34,8 @@ export const routes = [
   rewardRoutes,
   walletRoutes,
   notificationRoutes,
+  staffCategoryRoutes,
+  staffProductRoutes,
   staffOrderRoutes,
   staffReturnRoutes,
   staffWithdrawalRoutes,

@@ -2,6 +2,7 @@ import { OPEN_ORDER_STATUSES, RETURN_STEPS, openStatuses } from '../../rules/sta
 import { anyOf, anyRow } from '../db/helpers.js';
 import { forgetReplies } from '../http/commit.js';
 import { changed } from '../http/errors.js';
+import { erasePhotos } from '../media/photos.js';
 import { eraseNotifications } from '../notifications/notify.js';
 import { emptyCart } from '../orders/cart.js';
 import { anonymiseOrders } from '../orders/records.js';
@@ -18,6 +19,7 @@ const ERASERS = [
   anonymiseOrders,
   eraseBankDetails,
   eraseNotifications,
+  erasePhotos,
   forgetReplies,
 ];
 

@@ -1,16 +1,41 @@
 import { anyOf } from '../db/helpers.js';
 import { againstRule } from '../http/errors.js';
 
-/** Checks that a shopper attaches only their own photos, and publishes them if `isPublic`. */
-export async function attachPhotos(trx, userId, photoIds, { isPublic = false } = {}) {
+async function attach(trx, photoIds, isAllowed, changes) {
   if (photoIds.length === 0) return;
   const { numUpdatedRows } = await trx
     .updateTable('media')
-    .set((photo) => ({ isPublic: isPublic || photo.ref('isPublic') }))
+    .set({ state: 'attached', ...changes })
     .where('id', '=', anyOf(photoIds))
-    .where('userId', '=', userId)
+    .where('state', '<>', 'erased')
+    .where(isAllowed)
     .executeTakeFirst();
   if (Number(numUpdatedRows) !== photoIds.length) {
     throw againstRule('photo_unknown', 'Upload the photo again.');
   }
 }
+
+/**
+ * Checks that someone attaches only their own photos, and keeps them from the sweep. `isPublic`
+ * publishes them; `shownTo` lets one more shopper see them, as when staff answer a ticket.
+ */
+export const attachPhotos = (trx, userId, photoIds, { isPublic, shownTo } = {}) =>
+  attach(trx, photoIds, (photo) => photo('userId', '=', userId), {
+    isPublic: isPublic || undefined,
+    shownTo,
+  });
+
+/** Makes a staff member's uploads the catalogue's. A shopper's photo can never become one. */
+export const publishPictures = (trx, staffId, pictureIds) =>
+  attach(trx, pictureIds, (photo) => photo('userId', '=', staffId).or('userId', 'is', null), {
+    isPublic: true,
+    userId: null,
+  });
+
+/** Stops serving a deleted account's photos at once. The sweep then removes their files. */
+export const erasePhotos = (trx, userId) =>
+  trx
+    .updateTable('media')
+    .set({ state: 'erased' })
+    .where((photo) => photo('userId', '=', userId).or('shownTo', '=', userId))
+    .execute();

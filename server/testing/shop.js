@@ -7,6 +7,7 @@ import { newId } from '../db/helpers.js';
 import { migrate } from '../db/migrate.js';
 import { apiClient, injectInto, signInAsStaff, signInByPhone } from '../demo/driver.js';
 import { DEMO_PHONES, demoConfig, demoGateways, demoSignIns } from '../demo/stand-ins.js';
+import { temporaryMediaStore } from '../gateways/media-store.js';
 import { scratchDatabase, serverUrl } from './database.js';
 
 const START = new Date('2027-01-10T08:00:00Z');
@@ -33,10 +34,10 @@ export async function openTestShop(overrides) {
   const shop = {
     db,
     clock: stoppedClock(),
-    gateways: demoGateways(),
     config: { ...demoConfig },
     demo: demoSignIns(true),
     ...overrides,
+    gateways: { ...demoGateways(), media: temporaryMediaStore(), ...overrides?.gateways },
   };
   const app = await buildApp(shop);
   const transport = injectInto(app);
@@ -46,14 +47,8 @@ export async function openTestShop(overrides) {
 
   let phones = 0;
   const newPhone = () => `+97155${String(++phones).padStart(7, '0')}`;
-  const addCategory = async ({ nameEn = `Category ${newId()}`, parentId } = {}) => {
-    const id = newId();
-    return db
-      .insertInto('categories')
-      .values({ id, nameEn, parentId, path: parentId ? [parentId, id] : [id] })
-      .returningAll()
-      .executeTakeFirst();
-  };
+  const addCategory = (fields) =>
+    staff.post('/staff/categories', { nameEn: `Category ${newId()}`, ...fields });
   const category = await addCategory();
 
   return {
@@ -67,19 +62,14 @@ export async function openTestShop(overrides) {
     signUp: ({ phone = newPhone(), ...extras } = {}) => signInByPhone(transport, phone, extras),
     addCategory,
     addProduct: (priceAed, fields) =>
-      db
-        .insertInto('products')
-        .values({
-          id: newId(),
-          categoryId: category.id,
-          titleEn: 'Kettle',
-          brand: 'Saqr',
-          priceAed,
-          stock: 1_000,
-          ...fields,
-        })
-        .returningAll()
-        .executeTakeFirst(),
+      staff.post('/staff/products', {
+        categoryId: category.id,
+        titleEn: 'Kettle',
+        brand: 'Saqr',
+        priceAed,
+        stock: 1_000,
+        ...fields,
+      }),
     async close() {
       await app.close();
       await db.destroy();

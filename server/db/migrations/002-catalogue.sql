@@ -1,9 +1,17 @@
 create table media (
   id uuid primary key,
+  -- Null once the picture is the catalogue's: it then outlives its uploader's account.
   user_id uuid references users,
+  -- A shopper to whom staff sent this private photo.
+  shown_to uuid references users,
   is_public boolean not null default false,
+  -- An erased photo is never served, and keeps its row until its files are gone.
+  state text not null default 'loose' check (state in ('loose', 'attached', 'erased')),
   created_at timestamptz not null
 );
+create index on media (user_id, created_at);
+create index on media (shown_to) where shown_to is not null;
+create index on media (state, created_at) where state <> 'attached';
 
 create table categories (
   id uuid primary key,
@@ -12,12 +20,18 @@ create table categories (
   path uuid[] not null,
   name_en text not null,
   name_ar text,
-  sort integer not null default 0
+  image_id uuid references media,
+  sort integer not null default 0,
+  words tsvector not null default ''
 );
 
+-- Stock is in no index and pages keep free room, so a checkout's update touches one page (HOT).
 create table products (
   id uuid primary key,
+  seq bigint generated always as identity unique,
   category_id uuid not null references categories,
+  seller_id uuid,
+  sku text not null,
   title_en text not null,
   title_ar text,
   brand text,
@@ -25,6 +39,49 @@ create table products (
   stock integer not null check (stock >= 0),
   image_ids uuid[] not null default '{}',
   active boolean not null default true,
+  featured boolean not null default false,
   rating_total integer not null default 0,
-  review_count integer not null default 0
+  review_count integer not null default 0,
+  avg_rating numeric(3, 2) not null
+    generated always as (rating_total::numeric / greatest(review_count, 1)) stored,
+
+  -- The rest is derived at each save, by catalogue/records.js.
+  category_path uuid[] not null,
+  sku_key text collate "C" not null unique,
+  brand_key text collate "C",
+  words tsvector not null,
+  -- The saving, step by step as reference prices age: the day each step ends, and its figures.
+  saving_ends date[] not null,
+  saving_prices text[] not null,
+  saving_percents integer[] not null,
+  recheck_on date not null
+) with (fillfactor = 85);
+
+-- One index for each order of a list: of the whole shop, a category, and a brand in a category.
+create index on products (price_aed, seq) where active;
+create index on products (avg_rating, seq) where active;
+create index on products (category_id, seq) where active;
+create index on products (category_id, price_aed, seq) where active;
+create index on products (category_id, avg_rating, seq) where active;
+create index on products (category_id, brand_key, seq) where active;
+create index on products (category_id, brand_key, price_aed, seq) where active;
+create index on products (category_id, brand_key, avg_rating, seq) where active;
+create index on products (seq) where active and featured;
+create index on products (recheck_on, seq);
+-- Every search would read a pending list whole.
+create index on products using gin (words) with (fastupdate = off);
+
+-- What lists and checkouts never read.
+create table product_details (
+  product_id uuid primary key references products,
+  desc_en text,
+  desc_ar text,
+  reference_prices jsonb not null
+);
+
+-- Every word that a typo may be corrected to, under each of its spellings with a letter left out.
+create table search_spellings (
+  spelling text collate "C" not null,
+  word text collate "C" not null,
+  primary key (spelling, word)
 );

@@ -1,0 +1,61 @@
+import { sql } from 'kysely';
+import { lockName, newId } from '../db/helpers.js';
+import { againstRule, changed, found } from '../http/errors.js';
+import { publishPictures } from '../media/photos.js';
+import { learnWords } from './typos.js';
+import { indexWords, nameKey } from './words.js';
+
+const MAX_DEPTH = 5;
+const COLUMNS = ['id', 'parentId', 'path', 'nameEn', 'nameAr', 'imageId', 'sort'];
+
+/** Writers of the catalogue take turns, so that checks on names and SKUs hold. Orders never wait. */
+export const lockCatalogue = (trx) => lockName(trx, 'catalogue');
+
+export const listCategories = (db) =>
+  db.selectFrom('categories').select(COLUMNS).orderBy('sort').orderBy('id').execute();
+
+export const nameKeysOf = ({ nameEn, nameAr }) => [nameEn, nameAr].filter(Boolean).map(nameKey);
+
+export const unknownCategory = () => againstRule('category_unknown', 'No such category.');
+
+async function saveCategory(trx, staffId, category, categories) {
+  const names = nameKeysOf(category);
+  const isTwin = (other) =>
+    other.id !== category.id &&
+    other.parentId === category.parentId &&
+    nameKeysOf(other).some((name) => names.includes(name));
+  if (categories.some(isTwin)) {
+    throw changed('category_name_taken', 'A category beside this one has that name.');
+  }
+  await publishPictures(trx, staffId, category.imageId ? [category.imageId] : []);
+  const words = indexWords(category.nameEn, category.nameAr);
+  await learnWords(trx, words);
+  const row = { ...category, words: sql`array_to_tsvector(${words}::text[])` };
+  return trx
+    .insertInto('categories')
+    .values(row)
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
+    .returning(COLUMNS)
+    .executeTakeFirstOrThrow();
+}
+
+export async function createCategory(trx, staffId, { parentId = null, ...form }) {
+  await lockCatalogue(trx);
+  const categories = await listCategories(trx);
+  const above = parentId ? categories.find(({ id }) => id === parentId)?.path : [];
+  if (!above) throw unknownCategory();
+  if (above.length >= MAX_DEPTH) {
+    throw againstRule('category_too_deep', `Categories go at most ${MAX_DEPTH} levels deep.`);
+  }
+  const id = newId();
+  const sort = form.sort ?? (categories.at(-1)?.sort ?? 0) + 1;
+  const category = { ...form, id, parentId, path: [...above, id], sort };
+  return saveCategory(trx, staffId, category, categories);
+}
+
+export async function changeCategory(trx, staffId, id, changes) {
+  await lockCatalogue(trx);
+  const categories = await listCategories(trx);
+  const category = categories.find((candidate) => candidate.id === id);
+  return saveCategory(trx, staffId, { ...found(category, 'category'), ...changes }, categories);
+}

@@ -1,0 +1,107 @@
+import { sql } from 'kysely';
+import { anyRow } from '../db/helpers.js';
+import { againstRule, changed, found } from '../http/errors.js';
+import { publishPictures } from '../media/photos.js';
+import { lockCatalogue, unknownCategory } from './categories.js';
+import { NEWEST, allOf, keysetPage, orderOf, pageLimit } from './keyset.js';
+import {
+  LONG_AGO,
+  blankProduct,
+  describeProduct,
+  replaceReferences,
+  saveProducts,
+  selectProducts,
+  skuKey,
+} from './records.js';
+import { matches, searching } from './search.js';
+
+const SELLER_NAME = sql`, null as seller_name`;
+
+export async function readProduct(db, id, today) {
+  const { rows } = await sql`${selectProducts(SELLER_NAME)} where p.id = ${id}`.execute(db);
+  return describeProduct(found(rows[0], 'product'), today);
+}
+
+const longAgo = sql.raw(`date '${LONG_AGO}'`);
+const MOST_OVERDUE = {
+  ...orderOf(
+    sql`p.recheck_on`,
+    'asc',
+    (days) => sql`${longAgo} + least(abs(${days}::numeric), 1e6)::int`,
+  ),
+  key: sql`p.recheck_on - ${longAgo}`,
+};
+
+/** Products on sale or not. `q` is a SKU or a search; `references: 'stale'` keeps those to recheck. */
+export async function listForStaff(db, { q, references, cursor }, today) {
+  const order = references ? MOST_OVERDUE : NEWEST;
+  const find = async (match) => {
+    const conditions = [
+      match,
+      references && sql`p.recheck_on <= ${today}`,
+      cursor && order.after(cursor),
+    ];
+    const { rows } = await sql`
+      ${selectProducts(sql`, ${order.key} as key ${SELLER_NAME}`)}
+      where ${allOf(conditions)} order by ${order.by} ${pageLimit}`.execute(db);
+    return rows.map((row) => describeProduct(row, today));
+  };
+  const bySku = q ? await find(sql`p.sku_key = ${skuKey(q)}`) : [];
+  if (bySku.length > 0) return keysetPage(bySku);
+  return keysetPage(await searching(db, q, sql`true`, (search) => find(search && matches(search))));
+}
+
+async function requireFreeSku(trx, { id, sku }) {
+  const others = trx.selectFrom('products').where('skuKey', '=', skuKey(sku)).where('id', '<>', id);
+  if (await anyRow(others)) throw changed('sku_taken', 'Another product has this SKU.');
+}
+
+async function requireAcceptedSeller(trx, id) {
+  const seller = trx.selectFrom('sellerApplications').where('id', '=', id);
+  if (!(await anyRow(seller.where('status', '=', 'accepted')))) {
+    throw againstRule('seller_not_accepted', 'Choose a seller whose application was accepted.');
+  }
+}
+
+async function applyForm(trx, staffId, before, form, today) {
+  const product = { ...before, ...form, sku: form.sku ?? before.sku };
+  const category = await trx
+    .selectFrom('categories')
+    .select('path')
+    .where('id', '=', product.categoryId)
+    .executeTakeFirst();
+  if (!category) throw unknownCategory();
+  if (form.referencePrices?.some(({ checkedAt }) => checkedAt > today)) {
+    throw againstRule('checked_in_future', 'A price cannot have been checked after today.');
+  }
+  await requireFreeSku(trx, product);
+  if (form.sellerId && form.sellerId !== before.sellerId) {
+    await requireAcceptedSeller(trx, form.sellerId);
+  }
+  const imageIds = [...new Set(product.imageIds)];
+  if (form.imageIds) await publishPictures(trx, staffId, imageIds);
+  const referencePrices = replaceReferences(before.referencePrices, product.referencePrices);
+  await saveProducts(trx, [{ ...product, categoryPath: category.path, imageIds, referencePrices }]);
+  return readProduct(trx, product.id, today);
+}
+
+export async function createProduct(trx, staffId, form, today) {
+  await lockCatalogue(trx);
+  return applyForm(trx, staffId, blankProduct(), form, today);
+}
+
+/** Changes the fields given. Stock moves by what the form changed, on top of any sales meanwhile. */
+export async function changeProduct(trx, staffId, id, { stockSeen, ...form }, today) {
+  await lockCatalogue(trx);
+  const { rows } = await sql`${selectProducts()} where p.id = ${id} for no key update of p`.execute(
+    trx,
+  );
+  const before = found(rows[0], 'product');
+  const stock = before.stock + (form.stock === undefined ? 0 : form.stock - stockSeen);
+  if (stock < 0) {
+    throw changed('stock_changed', `Only ${before.stock} are left to take from stock.`, {
+      stock: before.stock,
+    });
+  }
+  return applyForm(trx, staffId, before, { ...form, stock }, today);
+}

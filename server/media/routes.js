@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import { MAX_PHOTO_MB } from '../../rules/forms/catalogue.js';
+import { oneOf } from '../../rules/forms/fields.js';
+import { userOfToken } from '../accounts/sessions.js';
+import { PUBLIC, bearerToken } from '../http/access.js';
+import { found, missing } from '../http/errors.js';
+import { idParams } from '../http/schemas.js';
+import { uploadSchema, uploadedFile, withUploads } from '../http/uploads.js';
+import { SIZES, fileName, storePicture } from './pictures.js';
+
+function cacheControl({ isPublic, userId }) {
+  if (!isPublic) return 'private, no-store';
+  // A review's photo goes with its author's account, so caches keep it for a day, not a year.
+  return userId ? 'public, max-age=86400' : 'public, max-age=31536000, immutable';
+}
+
+export function mediaRoutes(app, shop) {
+  async function maySee(request, photo) {
+    if (photo.isPublic) return true;
+    const token = bearerToken(request);
+    const user = token && (await userOfToken(shop, token));
+    return user && (user.role === 'staff' || [photo.userId, photo.shownTo].includes(user.id));
+  }
+
+  withUploads(app, (uploads) =>
+    uploads.post(
+      '/media',
+      { schema: uploadSchema('Stores a photo', z.object({ id: z.string(), url: z.string() })) },
+      async (request) =>
+        storePicture(shop, await uploadedFile(request, MAX_PHOTO_MB), request.user),
+    ),
+  );
+
+  app.get(
+    '/media/:id',
+    {
+      config: PUBLIC,
+      schema: {
+        summary: 'A WebP picture. A private one needs the token of its owner or of staff',
+        params: idParams,
+        querystring: z.object({ size: oneOf(SIZES).default('full') }),
+      },
+    },
+    async (request, reply) => {
+      const photo = await shop.db
+        .selectFrom('media')
+        .select(['id', 'userId', 'shownTo', 'isPublic'])
+        .where('id', '=', request.params.id)
+        .where('state', '<>', 'erased')
+        .executeTakeFirst();
+      if (!photo || !(await maySee(request, photo))) throw missing('picture');
+      const bytes = await shop.gateways.media.read(fileName(photo.id, request.query.size));
+      found(bytes, 'picture');
+      return reply.type('image/webp').header('cache-control', cacheControl(photo)).send(bytes);
+    },
+  );
+}
