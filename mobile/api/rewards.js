@@ -1,0 +1,21 @@
+// A `prefix` such as /staff/shoppers/:id reads the same figures for staff.
+import { usePaged, useRead, useWrite } from './hooks';
+
+export const useStanding = (prefix = '') => useRead(`${prefix}/rewards`);
+
+export const useOutlook = (prefix = '') => useRead(`${prefix}/rewards/outlook`);
+
+export const useTierChanges = (prefix = '') => usePaged(`${prefix}/rewards/tier-changes`);
+
+export const useEntries = (filters, prefix = '') =>
+  usePaged(`${prefix}/points`, { params: filters });
+
+export const useEntry = (id, prefix = '') => useRead(`${prefix}/points/${encodeURIComponent(id)}`);
+
+export const useMarkSeen = () => useWrite((tier) => ({ url: '/rewards/seen', data: { tier } }));
+
+export const useFollow = () => useWrite(() => ({ url: '/rewards/follow', data: {} }));
+
+export const useFriends = () => usePaged('/referrals');
+
+export const useEnterReferral = () => useWrite((data) => ({ url: '/me/referral', data }));

@@ -1,0 +1,141 @@
+import { useTranslation } from 'react-i18next';
+import { lineValue } from '../../../rules/money.js';
+import { bestCampaign, listPricePoints, pointsToAed } from '../../../rules/points.js';
+import { TIERS, promotionByOrder } from '../../../rules/tiers.js';
+import { useStanding } from '../../api/rewards';
+import { useShop } from '../../api/session';
+import { useNow } from '../../stores/clock';
+import { radius, space } from '../../theme';
+import { formatAed, formatMultiplier, isolate, localised } from '../../utils/format';
+import { Card } from '../Card';
+import { Icon } from '../Icon';
+import { Row, Stack } from '../layout';
+import { Pill } from '../Pill';
+import { Text } from '../Text';
+import { TierBadge } from '../TierBadge';
+import { workingOfOrder } from './arithmetic';
+import { Working, leftOutText } from './Working';
+
+/** The points of a `cart` as GET /cart gives it, or of a `product` and `qty` at list price. */
+export function EarnPreview({ cart, product, qty = 1 }) {
+  if (product) return <ProductPreview product={product} qty={qty} />;
+  return cart.items.length > 0 ? <Preview quote={cart} /> : null;
+}
+
+function ProductPreview({ product, qty }) {
+  const { data: standing } = useStanding();
+  const { data: shop } = useShop();
+  const now = useNow();
+  if (!standing || !shop) return null;
+
+  const { tier, nextTier } = standing;
+  const campaign = bestCampaign(shop.campaigns, product.categoryPath, now);
+  const line = {
+    unitPrice: product.priceAed,
+    qty,
+    campaignMultiplier: campaign?.bonusMultiplier ?? 1,
+    campaignName: campaign?.name,
+    campaignNameAr: campaign?.nameAr,
+  };
+  const points = listPricePoints(line, tier);
+  const quote = {
+    items: [line],
+    subtotal: lineValue(line),
+    total: lineValue(line),
+    deliveryFee: 0,
+    tier,
+    tierMultiplier: TIERS[tier].multiplier,
+    points,
+    nextTier,
+    nextTierPoints: nextTier && listPricePoints(line, nextTier),
+    promotesTo: promotionByOrder(standing, points),
+  };
+  return <Preview quote={quote} atListPrice />;
+}
+
+function formula(t, { base, tierMultiplier, groups: [group], exact }, tier) {
+  const factors = [
+    formatAed(base),
+    `${tierMultiplier} (${t(`common.tiers.${tier}`)})`,
+    group.campaignMultiplier > 1 &&
+      `${group.campaignMultiplier} (${isolate(localised(group, 'campaignName'))})`,
+  ];
+  const product = factors.filter(Boolean).join(' × ');
+  return exact.isInteger() ? product : t('rewards.earn.roundedDown', { product });
+}
+
+function Preview({ quote, atListPrice }) {
+  const { t } = useTranslation();
+  const { tier, points, nextTier, nextTierPoints, promotesTo } = quote;
+  if (points === 0) {
+    return (
+      <Card tone="neutral" gap={space.xs}>
+        <Text bold>{t('rewards.earn.nothing')}</Text>
+        <Text variant="caption" color="quiet">
+          {t('rewards.earn.nothingText')}
+        </Text>
+      </Card>
+    );
+  }
+  const working = workingOfOrder(quote);
+  const boost = working.plain ? working.groups[0].campaignMultiplier : 1;
+  const note = atListPrice ? t('rewards.earn.atListPrice') : leftOutText(t, quote);
+  return (
+    <Card tone="points" gap={space.sm}>
+      <Row gap={space.sm}>
+        <Icon name="sparkles" color="points" />
+        <Stack grow gap={0}>
+          <Text variant="heading" color="points">
+            {t('rewards.earn.title', { points })}
+          </Text>
+          <Text variant="caption">
+            {t('rewards.earn.worth', {
+              amount: pointsToAed(points),
+              days: TIERS[tier].clearingDays,
+            })}
+          </Text>
+        </Stack>
+        {boost > 1 && <Pill tone="campaign" icon="flash" label={formatMultiplier(boost)} />}
+      </Row>
+      <Card padding={space.gap} gap={2} style={{ borderRadius: radius.md, boxShadow: 'none' }}>
+        {working.plain ? (
+          <>
+            <Text variant="caption" bold>
+              {formula(t, working, tier)}
+            </Text>
+            {Boolean(note) && (
+              <Text variant="caption" color="quiet">
+                {note}
+              </Text>
+            )}
+          </>
+        ) : (
+          <Working working={working} order={quote} />
+        )}
+      </Card>
+      {nextTier && nextTierPoints > points && (
+        <TierLine tier={nextTier}>
+          {t('rewards.earn.nextTier', { tier: nextTier, points: nextTierPoints })}
+        </TierLine>
+      )}
+      {promotesTo && (
+        <TierLine tier={promotesTo} bold>
+          {t(atListPrice ? 'rewards.earn.couldPromote' : 'rewards.earn.promotes', {
+            tier: promotesTo,
+          })}
+        </TierLine>
+      )}
+    </Card>
+  );
+}
+
+function TierLine({ tier, bold, children }) {
+  return (
+    <Row gap={space.sm}>
+      <TierBadge tier={tier} size={22} />
+      <Text variant="caption" bold={bold} grow>
+        {children}
+      </Text>
+    </Row>
+  );
+}

@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { useNow } from '../../stores/clock';
+import { space } from '../../theme';
+import { formatNumber, formatShortDate, formatTime } from '../../utils/format';
+import { Card } from '../Card';
+import { IconTile } from '../Icon';
+import { Row, Stack } from '../layout';
+import { Pill } from '../Pill';
+import { Text } from '../Text';
+import { STATUS_LOOKS, TYPE_ICONS, entryOutlook, entryTone, entryWords } from './entries';
+
+export const STRUCK = { textDecorationLine: 'line-through' };
+
+export function StatusPill({ status }) {
+  const { t } = useTranslation();
+  return <Pill label={t(`rewards.statuses.${status}`)} {...STATUS_LOOKS[status]} />;
+}
+
+/** A line of any history: points, wallet credit or friends. */
+export function HistoryCard({ icon, tone, title, detail, figure, pill, onPress }) {
+  return (
+    <Card edge={tone} padding={space.gap} onPress={onPress}>
+      <Row>
+        <IconTile name={icon} tone={tone} />
+        <Stack grow gap={2}>
+          <Row align="flex-start" gap={space.sm}>
+            <Text bold grow>
+              {title}
+            </Text>
+            {figure}
+          </Row>
+          <Row gap={space.sm}>
+            <Text variant="caption" color="quiet" grow>
+              {detail}
+            </Text>
+            {pill}
+          </Row>
+        </Stack>
+      </Row>
+    </Card>
+  );
+}
+
+export function EntryFigure({ entry, variant = 'large' }) {
+  const isVoid = entry.status === 'void';
+  const color = { brand: 'text', neutral: 'quiet' }[entryTone(entry)] ?? entryTone(entry);
+  return (
+    <Text variant={variant} bold color={color} style={isVoid && STRUCK}>
+      {formatNumber(entry.points, { signed: true })}
+    </Text>
+  );
+}
+
+/** `dated` is for a list that has no day headings. */
+export function EntryCard({ entry, dated, onOpen }) {
+  const { t } = useTranslation();
+  const now = useNow();
+  return (
+    <HistoryCard
+      icon={TYPE_ICONS[entry.type]}
+      tone={entryTone(entry)}
+      title={entryWords(t, entry, 'title')}
+      detail={
+        entryOutlook(t, entry, now) ?? (dated ? formatShortDate : formatTime)(entry.createdAt)
+      }
+      figure={<EntryFigure entry={entry} />}
+      pill={<StatusPill status={entry.status} />}
+      onPress={() => onOpen(entry)}
+    />
+  );
+}

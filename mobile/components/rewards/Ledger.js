@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ENTRY_STATUSES } from '../../../rules/points.js';
+import { useEntries } from '../../api/rewards';
+import { Chips } from '../Chips';
+import { Stack } from '../layout';
+import { PagedList } from '../PagedList';
+import { EmptyState } from '../states';
+import { STATUS_LOOKS, TYPE_ICONS } from './entries';
+import { EntryCard } from './EntryCard';
+import { openReceipt } from './open';
+
+/** Every entry by day, under its filters. It is a list, so its screen must not scroll. */
+export function Ledger({ prefix, header, onOpenEntry = openReceipt }) {
+  const { t } = useTranslation();
+  const [filters, setFilters] = useState({});
+  const entries = useEntries(filters, prefix);
+
+  const filter = (name, options) => (
+    <Chips
+      label={t(`rewards.ledger.${name}`)}
+      options={[{ value: undefined, label: t(`rewards.ledger.any.${name}`) }, ...options]}
+      value={filters[name]}
+      onChange={(value) => setFilters({ ...filters, [name]: value })}
+    />
+  );
+  const statuses = ENTRY_STATUSES.map((value) => ({
+    value,
+    label: t(`rewards.statuses.${value}`),
+    icon: STATUS_LOOKS[value].icon,
+  }));
+  const types = Object.keys(TYPE_ICONS).map((value) => ({
+    value,
+    label: t(`rewards.types.${value}`),
+  }));
+
+  return (
+    <PagedList
+      query={entries}
+      byDay="createdAt"
+      header={
+        <>
+          {header}
+          <Stack gap={0}>
+            {filter('status', statuses)}
+            {filter('type', types)}
+          </Stack>
+        </>
+      }
+      renderItem={(entry) => <EntryCard entry={entry} onOpen={onOpenEntry} />}
+      empty={
+        filters.status || filters.type ? (
+          <EmptyState
+            icon="funnel-outline"
+            title={t('rewards.ledger.noMatch')}
+            action={t('rewards.ledger.clearFilters')}
+            onPress={() => setFilters({})}
+          />
+        ) : (
+          <EmptyState
+            icon="sparkles-outline"
+            tone="points"
+            title={t('rewards.ledger.empty')}
+            text={t('rewards.ledger.emptyText')}
+          />
+        )
+      }
+    />
+  );
+}

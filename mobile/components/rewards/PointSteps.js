@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { TIERS, outranks } from '../../../rules/tiers.js';
+import { useStanding } from '../../api/rewards';
+import { formatShortDate, formatTime } from '../../utils/format';
+import { Track } from '../progress';
+
+/** The way of an order's entry: ordered, delivered, clears. */
+export function PointSteps({ entry, order, prefix }) {
+  const { t } = useTranslation();
+  const tierNow = useStanding(prefix).data?.tier ?? order.tier;
+  const { clearingDays } = TIERS[outranks(tierNow, order.tier) ? tierNow : order.tier];
+  const { status, clearsAt } = entry;
+  const at = (instant) => `${formatShortDate(instant)}\n${formatTime(instant)}`;
+  const step = (name, state, icon, detail) => ({
+    label: t(`rewards.steps.${name}`),
+    state,
+    icon,
+    detail,
+  });
+
+  const ordered = step('ordered', 'done', 'bag-handle', at(order.createdAt));
+  const delivered = order.deliveredAt
+    ? step('delivered', 'done', 'home', at(order.deliveredAt))
+    : status !== 'void' && step('delivery', 'current', 'cube-outline', t('rewards.steps.waiting'));
+
+  function lastStep() {
+    if (status === 'void')
+      return step('void', 'failed', null, t(`rewards.voids.${entry.voidReason}.title`));
+    if (status === 'cleared') return step('cleared', 'done', 'checkmark', at(clearsAt));
+    return clearsAt
+      ? step('clears', 'current', 'time-outline', at(clearsAt))
+      : step(
+          'clears',
+          'todo',
+          'time-outline',
+          t('rewards.steps.afterDelivery', { days: clearingDays }),
+        );
+  }
+
+  return <Track steps={[ordered, delivered, lastStep()].filter(Boolean)} />;
+}

@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import { pointsToAed } from '../../../rules/points.js';
+import { useStanding } from '../../api/rewards';
+import { openScreen } from '../../navigation/open';
+import { radius, space, themedStyles, useColors } from '../../theme';
+import { formatPoints } from '../../utils/format';
+import { Tappable } from '../Button';
+import { Gradient } from '../Card';
+import { Icon } from '../Icon';
+import { Row, Stack } from '../layout';
+import { Text } from '../Text';
+import { TierBadge } from '../TierBadge';
+import { TierProgress } from './TierProgress';
+
+/** The badge, balance and progress, leading to Rewards. `glass` is for standing on a gradient. */
+export function TierSummary({ glass }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const colors = useColors();
+  const { data: standing, isFetching } = useStanding();
+  const Ground = glass ? View : Gradient;
+  return (
+    <Tappable onPress={() => openScreen('Rewards')}>
+      <Ground
+        {...(!glass && { name: standing?.tier })}
+        style={[styles.card, glass && styles.glass]}
+      >
+        {standing ? (
+          <Figures standing={standing} />
+        ) : (
+          <Row justify="center">
+            {isFetching && <ActivityIndicator aria-hidden color={colors.onPrimary} />}
+            <Text bold color="onPrimary">
+              {t('rewards.openRewards')}
+            </Text>
+          </Row>
+        )}
+      </Ground>
+    </Tappable>
+  );
+}
+
+function Figures({ standing }) {
+  const { t } = useTranslation();
+  const { tier, clearedPoints, pendingPoints, nextTier, pointsToNextTier } = standing;
+  return (
+    <>
+      <Row>
+        <TierBadge tier={tier} size={48} />
+        <Stack grow gap={0}>
+          <Text variant="title" color="onPrimary">
+            {formatPoints(clearedPoints)}
+          </Text>
+          <Text variant="caption" color="onPrimary">
+            {t(`common.tiers.${tier}`)}
+            {clearedPoints > 0 &&
+              ` · ${t('rewards.worth', { amount: pointsToAed(clearedPoints) })}`}
+          </Text>
+        </Stack>
+        <Icon name="chevron-forward" size={18} color="onPrimary" />
+      </Row>
+      <Stack gap={6}>
+        {nextTier && <TierProgress standing={standing} height={6} />}
+        <Row wrap justify="space-between" style={{ rowGap: 0 }}>
+          <Text variant="caption" color="onPrimary">
+            {nextTier
+              ? t('rewards.progress.toGo', { points: pointsToNextTier, tier: nextTier })
+              : t('rewards.progress.top')}
+          </Text>
+          {pendingPoints > 0 && (
+            <Text variant="caption" bold color="onPrimary">
+              {t('rewards.progress.pending', { points: pendingPoints })}
+            </Text>
+          )}
+        </Row>
+      </Stack>
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: {
+    minHeight: 120,
+    justifyContent: 'center',
+    gap: space.gap,
+    padding: space.page,
+    borderRadius: radius.lg,
+  },
+  glass: { backgroundColor: colors.glass },
+}));

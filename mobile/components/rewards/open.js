@@ -1,0 +1,3 @@
+import { openScreen } from '../../navigation/open';
+
+export const openReceipt = ({ id }) => openScreen('Receipt', { id });
