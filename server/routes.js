@@ -1,5 +1,6 @@
 import { addressRoutes } from './accounts/address-routes.js';
 import { profileRoutes, signInRoutes } from './accounts/routes.js';
+import { csvRoutes } from './catalogue/csv/routes.js';
 import { catalogueRoutes } from './catalogue/routes.js';
 import { staffCategoryRoutes, staffProductRoutes } from './catalogue/staff-routes.js';
 import { mediaRoutes } from './media/routes.js';
@@ -36,6 +37,7 @@ export const routes = [
   notificationRoutes,
   staffCategoryRoutes,
   staffProductRoutes,
+  csvRoutes,
   staffOrderRoutes,
   staffReturnRoutes,
   staffWithdrawalRoutes,

@@ -9,12 +9,16 @@ export const MAX_SEARCH_LENGTH = 200;
 export const MAX_PHOTO_MB = 10;
 export const MAX_IMPORT_MB = 20;
 
+const line = (maxLength) => text(maxLength).overwrite((input) => input.replace(/\s+/g, ' '));
+const paragraphs = (maxLength) =>
+  text(maxLength).overwrite((input) => input.replace(/\r\n?/g, '\n'));
+
 export const searchText = optional(text(MAX_SEARCH_LENGTH));
 
 export const productFilterForm = z.object({
   q: searchText,
   categoryId: optional(id),
-  brand: optional(text(80)),
+  brand: optional(line(80)),
   minPrice: optional(amount),
   maxPrice: optional(amount),
   inStock: optional(flag),
@@ -23,8 +27,8 @@ export const productFilterForm = z.object({
 });
 
 export const categoryForm = z.object({
-  nameEn: text(80),
-  nameAr: optional(text(80)),
+  nameEn: line(80),
+  nameAr: optional(line(80)),
   parentId: optional(id),
   imageId: optional(id),
   sort: whole(0, 100_000).optional(),
@@ -34,19 +38,19 @@ export const categoryForm = z.object({
 export const categoryChangeForm = categoryForm.omit({ parentId: true }).partial();
 
 export const referencePriceForm = z.object({
-  sourceName: text(80),
+  sourceName: line(80),
   priceAed: positiveAmount,
   checkedAt: day,
 });
 
 export const productForm = z.object({
   categoryId: id,
-  sku: optional(text(64)),
-  titleEn: text(200),
-  titleAr: optional(text(200)),
-  descEn: optional(text(5000)),
-  descAr: optional(text(5000)),
-  brand: optional(text(80)),
+  sku: optional(line(64)),
+  titleEn: line(200),
+  titleAr: optional(line(200)),
+  descEn: optional(paragraphs(5000)),
+  descAr: optional(paragraphs(5000)),
+  brand: optional(line(80)),
   priceAed: positiveAmount,
   stock: whole(0, MAX_STOCK),
   imageIds: z.array(id).max(MAX_PRODUCT_PICTURES, 'too_many').optional(),

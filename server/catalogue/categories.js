@@ -14,7 +14,7 @@ export const lockCatalogue = (trx) => lockName(trx, 'catalogue');
 export const listCategories = (db) =>
   db.selectFrom('categories').select(COLUMNS).orderBy('sort').orderBy('id').execute();
 
-export const nameKeysOf = ({ nameEn, nameAr }) => [nameEn, nameAr].filter(Boolean).map(nameKey);
+const nameKeysOf = ({ nameEn, nameAr }) => [nameEn, nameAr].filter(Boolean).map(nameKey);
 
 export const unknownCategory = () => againstRule('category_unknown', 'No such category.');
 

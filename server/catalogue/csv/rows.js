@@ -1,0 +1,57 @@
+import { productForm, referencePriceForm } from '../../../rules/forms/catalogue.js';
+import { fieldProblems, isBlank, typed } from '../../../rules/forms/fields.js';
+import { readSheetDay } from './dates.js';
+import { PRODUCT_COLUMNS, REFERENCE_COLUMNS } from './format.js';
+
+const SCIENTIFIC = /^\d[.,]\d+E\+\d+$/i;
+
+const linesOf = (cell) => cell?.split('\n') ?? [];
+
+/** Returns a reader of one row's cells, which gives {form, problems}. It checks as the editor does. */
+export function rowReader(labels, today) {
+  const rowForm = productForm.omit({ categoryId: true }).extend({
+    sku: productForm.shape.sku
+      .refine((sku) => !isBlank(sku), 'required')
+      .refine((sku) => !SCIENTIFIC.test(sku), 'sku_rounded')
+      .nonoptional('required'),
+    stock: productForm.shape.stock.optional(),
+    category: typed((label) => {
+      const [category, another] = labels.named(label);
+      if (!category) return { problem: 'category_unknown' };
+      return another ? { problem: 'category_ambiguous' } : { value: category };
+    }),
+  });
+  const referenceForm = referencePriceForm.extend({
+    checkedAt: typed(readSheetDay)
+      .pipe(referencePriceForm.shape.checkedAt)
+      .refine((day) => day <= today, 'checked_in_future'),
+  });
+
+  return (cells) => {
+    const problems = [];
+    function read(form, columns, cellOf) {
+      const filled = Object.keys(columns).filter((column) => cellOf(column) !== undefined);
+      const { data, error } = form.safeParse(
+        Object.fromEntries(filled.map((column) => [columns[column], cellOf(column)])),
+      );
+      for (const { field, ...problem } of fieldProblems(error?.issues ?? [])) {
+        const column = Object.keys(columns).find((name) => columns[name] === field);
+        problems.push({ ...problem, column, value: cellOf(column)?.slice(0, 80) });
+      }
+      return data;
+    }
+
+    const textOf = (column) => cells[column]?.replace(/\r\n?/g, '\n');
+    const { category, ...form } = read(rowForm, PRODUCT_COLUMNS, textOf) ?? {};
+    // Each reference price is one line in each of its three cells.
+    const lines = Object.fromEntries(
+      Object.keys(REFERENCE_COLUMNS).map((column) => [column, linesOf(textOf(column))]),
+    );
+    const length = Math.max(...Object.values(lines).map((cell) => cell.length));
+    const referencePrices = [];
+    for (let at = 0; at < length && (at === 0 || problems.length === 0); at++) {
+      referencePrices.push(read(referenceForm, REFERENCE_COLUMNS, (column) => lines[column][at]));
+    }
+    return { form: { ...form, categoryId: category?.id, referencePrices }, problems };
+  };
+}
