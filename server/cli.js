@@ -1,17 +1,61 @@
 #!/usr/bin/env node
-import { program } from 'commander';
+// Each command imports its own code, so that none pays for another's at the start.
+import { InvalidArgumentError, program } from 'commander';
+import { readPhone } from '../rules/typed.js';
 
-program.name('cashback').description('The Cashback Online Marketplace server');
+function portNumber(text) {
+  if (/^\d+$/.test(text) && Number(text) <= 65_535) return Number(text);
+  throw new InvalidArgumentError('A port is a whole number up to 65535.');
+}
+
+function phoneNumber(parts) {
+  const { value } = readPhone(parts.join(' '));
+  if (!value) throw new Error('Give a UAE mobile number, such as 050 123 4567.');
+  return value;
+}
+
+const NO_IP_LIMIT = ['--no-ip-limit', 'no limits per network address, for load tests'];
+
+program
+  .name('cashback')
+  .description('The Cashback Online Marketplace server')
+  .showHelpAfterError('(--help lists the options)');
 
 program
   .command('demo')
   .description('run the whole product with demo data, a fixed code and test cards')
-  .option('--port <port>', 'the port to listen on', Number, 3000)
+  .option('--port <port>', 'the port to listen on', portNumber, 3000)
   .option('--host <host>', 'the address to listen on', '127.0.0.1')
   .option('--data-dir <folder>', 'where the embedded database and photos are kept', '.data')
   .option('--memory', 'keep nothing after the process ends')
   .option('--bare', 'only the categories and the staff account')
-  .option('--no-ip-limit', 'no limits per network address, for load tests')
+  .option(...NO_IP_LIMIT)
   .action(async (options) => (await import('./demo/start.js')).startDemo(options));
 
-await program.parseAsync().catch((error) => program.error(error.message));
+program
+  .command('serve')
+  .description('run a real shop; with no settings, it lists those that it needs')
+  .option('--port <port>', 'the port to listen on (default: PORT, or 3000)', portNumber)
+  .option('--host <host>', 'the address to listen on (default: HOST, or 127.0.0.1)')
+  .option(...NO_IP_LIMIT)
+  .action(async (options) => (await import('./serve.js')).serve(options));
+
+const staff = program.command('staff').description('grant or end the staff role');
+
+for (const [verb, description] of [
+  ['add', 'make this number staff, with a new account if it has none'],
+  ['remove', 'end the staff role at once; the account stays, as a shopper'],
+]) {
+  staff
+    .command(`${verb} <phone...>`)
+    .description(description)
+    .option('--data-dir <folder>', "a stopped demo's folder, in place of DATABASE_URL")
+    .action(async (parts, options) =>
+      (await import('./staff-command.js')).changeStaff(phoneNumber(parts), verb === 'add', options),
+    );
+}
+
+await program.parseAsync().catch((error) => {
+  console.error(error.message);
+  process.exit(1);
+});

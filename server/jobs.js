@@ -7,6 +7,8 @@ import { runCardActions } from './payments/actions.js';
 import { releaseAbandoned } from './payments/payments.js';
 import { settleAllDue } from './rewards/shoppers.js';
 
+const FIRST_RUN_MS = 1_000;
+
 /** Each is safe in several processes at once, and no figure depends on one having run. */
 export const JOBS = [
   { run: settleAllDue, everyMs: 5_000 },
@@ -18,12 +20,15 @@ export const JOBS = [
 ];
 
 /** Starts the jobs, and returns a function that stops them once their current runs end. */
-export function startJobs(shop, log, jobs = JOBS) {
+export function startJobs(shop, jobs = JOBS) {
   const stopping = new AbortController();
   const { signal } = stopping;
   const loops = jobs.map(async ({ run, everyMs }) => {
-    while (await sleep(everyMs, true, { signal }).catch(() => false)) {
-      await run(shop).catch((error) => log.error({ err: error, job: run.name }, 'job failed'));
+    // The first run comes soon, or a process that keeps restarting would never reach a slow job.
+    let wait = FIRST_RUN_MS;
+    while (await sleep(wait, true, { signal }).catch(() => false)) {
+      await run(shop, signal).catch((err) => shop.log.error({ err, job: run.name }, 'job failed'));
+      wait = everyMs;
     }
   });
   return () => {

@@ -4,6 +4,7 @@ import { csvRoutes } from './catalogue/csv/routes.js';
 import { catalogueRoutes } from './catalogue/routes.js';
 import { staffCategoryRoutes, staffProductRoutes } from './catalogue/staff-routes.js';
 import { mediaRoutes } from './media/routes.js';
+import { healthRoutes } from './http/health.js';
 import { notificationRoutes } from './notifications/routes.js';
 import { checkoutRoutes } from './orders/checkout-routes.js';
 import { orderRoutes, reviewRoutes } from './orders/routes.js';
@@ -11,6 +12,7 @@ import { staffOrderRoutes, staffReturnRoutes } from './orders/staff-routes.js';
 import { overviewRoutes } from './overview/routes.js';
 import { staffShopperRoutes } from './overview/staff-routes.js';
 import { paymentRoutes } from './payments/routes.js';
+import { staffCardRoutes } from './payments/staff-routes.js';
 import { rewardRoutes } from './rewards/routes.js';
 import {
   staffCampaignRoutes,
@@ -21,6 +23,7 @@ import { shopRoutes } from './shop/routes.js';
 import { walletRoutes } from './wallet/routes.js';
 
 export const routes = [
+  healthRoutes,
   shopRoutes,
   signInRoutes,
   profileRoutes,
@@ -40,6 +43,7 @@ export const routes = [
   csvRoutes,
   staffOrderRoutes,
   staffReturnRoutes,
+  staffCardRoutes,
   staffWithdrawalRoutes,
   staffCampaignRoutes,
   staffShopperRoutes,

@@ -9,6 +9,7 @@ import {
   referralForm,
 } from '../../rules/forms/account.js';
 import { PUBLIC, bearerToken } from '../http/access.js';
+import { addressOf } from '../http/limits.js';
 import { count, done, money } from '../http/schemas.js';
 import { enterReferralCode } from '../rewards/referrals.js';
 import { commitAsShopper, readShopper } from '../rewards/shoppers.js';
@@ -26,8 +27,9 @@ const session = z.object({ token: z.string(), user });
 export function signInRoutes(app, shop) {
   const demoChoices = shop.demo ? { afterLaunch: z.boolean().optional() } : {};
 
-  const send = async ({ ip, body }, channel, recipient) => {
-    await sendCode(shop, { channel, recipient, requester: ip, locale: body.locale });
+  const send = async (request, channel, recipient) => {
+    const { locale } = request.body;
+    await sendCode(shop, { channel, recipient, requester: addressOf(request), locale });
     return {};
   };
 

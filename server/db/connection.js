@@ -8,7 +8,7 @@ const parsers = { [BIGINT]: Number, [DATE]: String };
 /** Opens the PostgreSQL server at `url`, or else the embedded one in `dataDir` or in memory. */
 export async function openDatabase({ url, dataDir, poolSize }) {
   const pool = url
-    ? (await import('./server-pool.js')).serverPool({ url, poolSize, parsers })
+    ? await (await import('./server-pool.js')).serverPool({ url, poolSize, parsers })
     : await (await import('./embedded-pool.js')).embeddedPool({ dataDir, parsers });
   return new Kysely({
     dialect: new PostgresDialect({ pool }),

@@ -1,4 +1,5 @@
 import { nextStatuses } from '../../rules/statuses.js';
+import { Outage } from '../outage.js';
 
 /** A refusal that the client is told about. The app words it by `code`. */
 export class ApiError extends Error {
@@ -18,7 +19,9 @@ export const forbidden = refusal(403);
 export const changed = refusal(409);
 export const againstRule = refusal(422);
 export const tooOften = refusal(429);
-export const unavailable = refusal(503);
+/** `cause` goes to the log, never to the client. */
+export const unavailable = (code, message, cause) =>
+  Object.assign(new ApiError(503, code, message), { cause });
 
 /** Someone else's record is missing too, so that an id tells nothing. */
 export const missing = (what) => new ApiError(404, 'not_found', `No such ${what}.`);
@@ -46,6 +49,8 @@ const FRAMEWORK_CODES = {
 
 function asApiError(error) {
   if (error instanceof ApiError) return error;
+  if (error instanceof Outage)
+    return unavailable('unavailable', 'The shop cannot answer just now. Try again shortly.');
   if (error.statusCode >= 400 && error.statusCode < 500) {
     const code = FRAMEWORK_CODES[error.statusCode];
     return code

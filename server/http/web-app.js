@@ -2,6 +2,7 @@ import { extname } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import staticFiles from '@fastify/static';
 import { missing } from './errors.js';
+import { securePages } from './security.js';
 
 const root = fileURLToPath(new URL('../../dist/web', import.meta.url));
 
@@ -13,6 +14,7 @@ export async function webApp(app) {
     preCompressed: true,
     suppressWarning: true,
   });
+  securePages(app);
   const hidden = { schema: { hide: true } };
 
   for (const url of ['/', '/app'])

@@ -1,41 +1,33 @@
+// Actions need no order among themselves: a refund is queued only once the capture is confirmed,
+// and a release undoes a capture whichever of the two reaches the acquirer first.
+import { setTimeout as sleep } from 'node:timers/promises';
+import { sql } from 'kysely';
 import { literal } from '../db/helpers.js';
+import { Outage } from '../outage.js';
 
 // Longer than a call may take, so that only a crash hands an action to another process.
-const LEASE_MS = 30_000;
+const LEASE_MS = 20_000;
 const FIRST_RETRY_MS = 2_000;
 const LONGEST_RETRY_MS = 600_000;
+const CALLS_AT_ONCE = 4;
+const FOLLOW_UP_WAIT_MS = 1_000;
 
-const pending = (db, alias) =>
-  db.selectFrom(`cardActions as ${alias}`).where(`${alias}.status`, '=', literal('pending'));
-
-/** Leases the oldest action that is due and has none before it for the same payment. */
+/** Leases the action that has waited longest, new ones first, so that failing ones delay nobody. */
 function claimAction(db, now, paymentId) {
-  const next = pending(db, 'action')
-    .select('action.id')
-    .where(({ or, eb }) =>
-      or([eb('action.nextAttemptAt', 'is', null), eb('action.nextAttemptAt', '<=', now)]),
-    )
-    .where(({ not, exists }) =>
-      not(
-        exists(
-          pending(db, 'earlier')
-            .select('earlier.id')
-            .whereRef('earlier.paymentId', '=', 'action.paymentId')
-            .whereRef('earlier.seq', '<', 'action.seq'),
-        ),
-      ),
-    )
-    .$if(Boolean(paymentId), (query) => query.where('action.paymentId', '=', paymentId))
-    .orderBy('action.seq')
+  const next = db
+    .selectFrom('cardActions')
+    .select('id')
+    .where('status', '=', literal('pending'))
+    .where('nextAttemptAt', '<=', now)
+    .$if(Boolean(paymentId), (query) => query.where('paymentId', '=', paymentId))
+    .orderBy('nextAttemptAt')
+    .orderBy('seq')
     .limit(1)
     .forUpdate()
     .skipLocked();
   return db
     .updateTable('cardActions')
-    .set((action) => ({
-      attempts: action('attempts', '+', 1),
-      nextAttemptAt: new Date(+now + LEASE_MS),
-    }))
+    .set({ attempts: sql`attempts + 1`, nextAttemptAt: new Date(+now + LEASE_MS) })
     .where('id', '=', next)
     .returningAll()
     .executeTakeFirst();
@@ -61,31 +53,48 @@ async function confirm(trx, action) {
   await updateAction(trx, action, { status: 'done', lastError: null });
 }
 
-async function carryOut({ db, clock, gateways }, action) {
+async function carryOut({ db, clock, gateways, log }, action) {
   const { id: actionId, paymentId, amountAed, kind, attempts } = action;
   try {
+    if (!gateways.acquirer) throw new Outage('No acquirer is configured.');
     await gateways.acquirer[kind]({ actionId, paymentId, amountAed });
   } catch (error) {
+    log?.warn({ err: error, actionId, kind, attempts }, 'card action failed');
     const wait = Math.min(FIRST_RETRY_MS * 2 ** (attempts - 1), LONGEST_RETRY_MS);
-    await updateAction(db, action, {
+    return updateAction(db, action, {
       lastError: error.message,
       nextAttemptAt: new Date(+clock.wallTime() + wait),
     });
-    return false;
   }
-  await db.transaction().execute((trx) => confirm(trx, action));
-  return true;
+  return db.transaction().execute((trx) => confirm(trx, action));
 }
 
-/** Tells the acquirer what is due, for one payment or all, and stops at the first failure. */
-export async function runCardActions(shop, paymentId) {
-  if (!shop.gateways.acquirer) return;
-  let action;
-  do action = await claimAction(shop.db, shop.clock.wallTime(), paymentId);
-  while (action && (await carryOut(shop, action)));
+async function workThrough(shop, { paymentId, signal }) {
+  while (!signal?.aborted) {
+    const action = await claimAction(shop.db, shop.clock.wallTime(), paymentId);
+    if (!action) return;
+    await carryOut(shop, action);
+  }
 }
 
-/** Acts on an order's payment straight after its commit. The periodic job retries what fails. */
+/** Tells the acquirer everything that is due, until `signal` stops it. */
+export async function runCardActions(shop, signal) {
+  const workers = Array.from({ length: CALLS_AT_ONCE }, () => workThrough(shop, { signal }));
+  await Promise.allSettled(workers);
+  await Promise.all(workers);
+}
+
+/**
+ * Acts on a payment straight after its commit. The change is saved by then, so the reply waits only
+ * briefly and never fails here: the periodic job takes up whatever is left.
+ */
 export async function followUpPayment(shop, { paymentRef }) {
-  if (paymentRef) await runCardActions(shop, paymentRef);
+  if (!paymentRef) return;
+  const acting = workThrough(shop, { paymentId: paymentRef }).catch((error) =>
+    shop.log?.warn({ err: error }, 'card action left to the job'),
+  );
+  await Promise.race([acting, sleep(FOLLOW_UP_WAIT_MS, null, { ref: false })]);
 }
+
+/** Makes a waiting action due now. */
+export const hurryAction = (trx, id) => updateAction(trx, { id }, { nextAttemptAt: sql`default` });

@@ -1,25 +1,74 @@
-import { dubaiMonth } from '../../rules/time.js';
-import { newId } from '../db/helpers.js';
+import { sql } from 'kysely';
+import { HOUR_MS, dubaiMonth } from '../../rules/time.js';
+import { lockName, newId } from '../db/helpers.js';
 import { requireSameRequest } from '../http/commit.js';
-import { againstRule, declined, unavailable } from '../http/errors.js';
+import { againstRule, declined, tooOften, unavailable } from '../http/errors.js';
+import { releaseUntaken, unusablePayment } from './payments.js';
+
+// Stops an account from trying out stolen cards. Attempts that became orders do not count.
+export const UNUSED_ATTEMPTS_PER_HOUR = 20;
 
 const hasExpired = (expiry, today) =>
   `20${expiry.slice(3)}-${expiry.slice(0, 2)}` < dubaiMonth(today);
 
-/** The attempt holds the Idempotency-Key, so a retry asks the acquirer about the same payment. */
-async function recordAttempt(db, attempt, key) {
-  const recorded = await db
-    .insertInto('cardPayments')
-    .values({ ...attempt, ...key, id: newId(), status: 'attempted' })
-    .onConflict((conflict) =>
-      conflict
-        .columns(['userId', 'keyHash'])
-        .doUpdateSet((first) => ({ keyHash: first.ref('cardPayments.keyHash') })),
-    )
-    .returning(['id', 'status', 'requestHash'])
+async function limitAttempts(trx, { userId, createdAt }) {
+  const { unused } = await trx
+    .selectFrom('cardPayments')
+    .select(({ fn }) => fn.countAll().as('unused'))
+    .where('userId', '=', userId)
+    .where('createdAt', '>', new Date(createdAt - HOUR_MS))
+    .where(sql`not ordered`)
     .executeTakeFirstOrThrow();
-  if (key) requireSameRequest(recorded, key);
-  return recorded;
+  if (unused >= UNUSED_ATTEMPTS_PER_HOUR)
+    throw tooOften('too_many_cards', 'Too many card attempts. Try later, or pay another way.');
+}
+
+/** The attempt that holds this key, unless it failed and the key now comes with another request. */
+async function earlierAttempt(trx, key) {
+  const first = await trx
+    .selectFrom('cardPayments')
+    .select(['id', 'status', 'requestHash', 'unanswered'])
+    .where('userId', '=', key.userId)
+    .where('keyHash', '=', key.keyHash)
+    .forUpdate()
+    .executeTakeFirst();
+  if (!first) return undefined;
+  if (first.status === 'attempted' && first.unanswered && first.requestHash !== key.requestHash) {
+    await releaseUntaken(trx, { userId: key.userId, paymentRef: first.id });
+    return undefined;
+  }
+  requireSameRequest(first, key);
+  return first;
+}
+
+/** The attempt holds the Idempotency-Key, so a retry asks the acquirer about the same payment. */
+const recordAttempt = (db, attempt, key) =>
+  db.transaction().execute(async (trx) => {
+    await lockName(trx, `cards ${attempt.userId}`);
+    const earlier = key && (await earlierAttempt(trx, key));
+    if (earlier) return earlier;
+    await limitAttempts(trx, attempt);
+    const recorded = { ...attempt, ...key, id: newId(), status: 'attempted' };
+    await trx.insertInto('cardPayments').values(recorded).execute();
+    return recorded;
+  });
+
+const updateAttempt = (db, id, changes) =>
+  db
+    .updateTable('cardPayments')
+    .set(changes)
+    .where('id', '=', id)
+    .where('status', '=', 'attempted')
+    .returning('status')
+    .executeTakeFirst();
+
+/** Saves the acquirer's answer and returns the status. A repeat or a release may have come first. */
+async function recordAnswer(db, id, approved) {
+  const changes = approved ? { status: 'authorised' } : { status: 'declined', keyHash: null };
+  const { status } =
+    (await updateAttempt(db, id, changes)) ??
+    (await db.selectFrom('cardPayments').select('status').where('id', '=', id).executeTakeFirst());
+  return status;
 }
 
 export async function authoriseCard({ db, clock, gateways }, userId, { amountAed, ...card }, key) {
@@ -35,15 +84,12 @@ export async function authoriseCard({ db, clock, gateways }, userId, { amountAed
 
   const { approved } = await gateways.acquirer
     .authorise({ paymentId: id, amountAed, card })
-    .catch(() => {
-      throw unavailable('card_unavailable', 'The bank did not answer. Try again.');
+    .catch(async (cause) => {
+      await updateAttempt(db, id, { unanswered: true });
+      throw unavailable('card_unavailable', 'The bank did not answer. Try again.', cause);
     });
-  await db
-    .updateTable('cardPayments')
-    .set(approved ? { status: 'authorised' } : { status: 'declined', keyHash: null })
-    .where('id', '=', id)
-    .where('status', '=', 'attempted')
-    .execute();
-  if (!approved) throw declined('card_declined', 'The bank declined this card.');
+  const outcome = await recordAnswer(db, id, approved);
+  if (outcome === 'declined') throw declined('card_declined', 'The bank declined this card.');
+  if (outcome === 'released') throw unusablePayment();
   return id;
 }

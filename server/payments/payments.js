@@ -32,19 +32,21 @@ const releasing = (trx) =>
 
 const release = async (trx, update) => queue(trx, 'release', await update.execute());
 
+export const unusablePayment = () =>
+  againstRule('payment_unusable', 'This payment is used, expired or for another amount.');
+
 /** A payment serves one order, of the same shopper and the same amount. */
 export async function takePayment(trx, { userId, paymentRef, total }) {
   if (!paymentRef) throw againstRule('payment_required', 'Authorise the card first.');
   const { numUpdatedRows } = await trx
     .updateTable('cardPayments')
-    .set({ status: 'taken' })
+    .set({ status: 'taken', ordered: true })
     .where('id', '=', paymentRef)
     .where('userId', '=', userId)
     .where('amountAed', '=', total)
     .where('status', '=', 'authorised')
     .executeTakeFirst();
-  if (!numUpdatedRows)
-    throw againstRule('payment_unusable', 'This payment is used, expired or for another amount.');
+  if (!numUpdatedRows) throw unusablePayment();
 }
 
 export const readPayment = (db, { paymentRef }) =>

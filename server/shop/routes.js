@@ -29,12 +29,6 @@ export function shopRoutes(app, { db, clock, gateways, demo }) {
     };
   });
 
-  app.get(
-    '/health',
-    { config: PUBLIC, schema: { response: { 200: z.object({ status: z.string() }) } } },
-    () => ({ status: 'ok' }),
-  );
-
   app.get('/staff/settings', { schema: { response: { 200: settings } } }, () => readSettings(db));
 
   app.patch(
