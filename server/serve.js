@@ -1,5 +1,6 @@
 import { access, constants, mkdir } from 'node:fs/promises';
 import { buildApp } from './app.js';
+import { addStandardCategories } from './catalogue/standard-categories.js';
 import { systemClock } from './clock.js';
 import { readConfig } from './config.js';
 import { httpAcquirer } from './gateways/acquirer.js';
@@ -35,6 +36,7 @@ export async function serve(options) {
   };
   await withDatabase(database, async (db) => {
     await prepareDatabase(db, { kind: 'production', secret: config.secret });
+    await addStandardCategories(db);
     const shop = { db, clock: systemClock, gateways, config };
     await runShop(shop, await buildApp(shop), config);
   });

@@ -19,7 +19,7 @@ export const changeStaff = (phone, isStaff, { dataDir }) =>
       ? (await import('./demo/stand-ins.js')).demoConfig
       : readConfig(process.env, ['SECRET']);
     const kind = isDemo ? 'demo' : 'production';
-    await prepareDatabase(db, { kind, secret: config.secret, isEmbedded: Boolean(dataDir) });
+    await prepareDatabase(db, { kind, secret: config.secret });
     await setStaffRole({ db, clock: systemClock, config }, phone, isStaff);
     await db.destroy();
     console.log(isStaff ? `${phone} is staff.` : `${phone} is no longer staff.`);

@@ -1,6 +1,6 @@
 // The steps that `serve` and `demo` share.
 import closeWithGrace from 'close-with-grace';
-import { requireArabicLetters, requireDurableCommits } from './db/checks.js';
+import { requireDurableCommits, requireUnicode } from './db/checks.js';
 import { openDatabase } from './db/connection.js';
 import { claimDatabase } from './db/installation.js';
 import { migrate } from './db/migrate.js';
@@ -22,9 +22,9 @@ export async function withDatabase(location, work) {
 }
 
 /** Checks that the database is fit to be of this `kind`, and brings its tables up to date. */
-export async function prepareDatabase(db, { kind, secret, isEmbedded }) {
+export async function prepareDatabase(db, { kind, secret }) {
   if (kind === 'production') await requireDurableCommits(db);
-  if (!isEmbedded) await requireArabicLetters(db);
+  await requireUnicode(db);
   await claimDatabase(db, kind, secret);
   await migrate(db);
 }

@@ -10,14 +10,11 @@ export async function requireDurableCommits(db) {
   }
 }
 
-/** In the C locale, Arabic letters are not letters, and search would find no Arabic word. */
-export async function requireArabicLetters(db) {
-  const { rows } = await sql`select pg_encoding_to_char(encoding) = 'UTF8'
-    and datctype not in ('C', 'POSIX') as fit
-    from pg_database where datname = current_database()`.execute(db);
-  if (!rows[0].fit) {
+export async function requireUnicode(db) {
+  const { rows } = await sql`select current_setting('server_encoding') as encoding`.execute(db);
+  if (rows[0].encoding !== 'UTF8') {
     throw new Error(
-      'This database cannot search Arabic. Create it with: createdb --template=template0 --encoding=UTF8 --locale=C.UTF-8 <name>',
+      'This database cannot hold Arabic. Create it with: createdb --template=template0 --encoding=UTF8 <name>',
     );
   }
 }
