@@ -25,6 +25,8 @@ export const APPLICATION_STEPS = {
   new: ['reviewing', 'accepted', 'declined'],
   reviewing: ['accepted', 'declined'],
 };
+// What staff can do by hand. Messages move a ticket between open and answered.
+export const TICKET_STEPS = { open: ['closed'], answered: ['closed'], closed: ['open'] };
 
 export const nextStatuses = (steps, status) => steps[status] ?? [];
 
@@ -40,3 +42,4 @@ export const ORDER_STATUSES = [...OPEN_ORDER_STATUSES, 'delivered', 'cancelled',
 export const RETURN_STATUSES = allStatuses(RETURN_STEPS);
 export const WITHDRAWAL_STATUSES = allStatuses(WITHDRAWAL_STEPS);
 export const APPLICATION_STATUSES = allStatuses(APPLICATION_STEPS);
+export const TICKET_STATUSES = allStatuses(TICKET_STEPS);

@@ -19,7 +19,9 @@ import {
   staffGrantRoutes,
   staffWithdrawalRoutes,
 } from './rewards/staff-routes.js';
+import { sellerRoutes, staffSellerRoutes } from './sellers/routes.js';
 import { shopRoutes } from './shop/routes.js';
+import { staffTicketRoutes, ticketRoutes } from './support/routes.js';
 import { walletRoutes } from './wallet/routes.js';
 
 export const routes = [
@@ -41,6 +43,10 @@ export const routes = [
   staffCategoryRoutes,
   staffProductRoutes,
   csvRoutes,
+  ticketRoutes,
+  staffTicketRoutes,
+  sellerRoutes,
+  staffSellerRoutes,
   staffOrderRoutes,
   staffReturnRoutes,
   staffCardRoutes,

@@ -8,6 +8,8 @@ import { emptyCart } from '../orders/cart.js';
 import { anonymiseOrders } from '../orders/records.js';
 import { forfeitBalances } from '../rewards/redemption.js';
 import { eraseBankDetails, unpaidWithdrawals } from '../rewards/withdrawals.js';
+import { eraseApplications } from '../sellers/applications.js';
+import { eraseTickets } from '../support/tickets.js';
 import { eraseAddresses } from './addresses.js';
 import { endAllSessions } from './sessions.js';
 import { findUser, retirePhone, updateUser } from './users.js';
@@ -18,6 +20,8 @@ const ERASERS = [
   emptyCart,
   anonymiseOrders,
   eraseBankDetails,
+  eraseTickets,
+  eraseApplications,
   eraseNotifications,
   erasePhotos,
   forgetReplies,

@@ -1,0 +1,143 @@
+import { z } from 'zod';
+import { oneOf } from '../../rules/forms/fields.js';
+import {
+  TICKET_TOPICS,
+  messageForm,
+  staffMessageForm,
+  ticketForm,
+} from '../../rules/forms/support.js';
+import { TICKET_STATUSES } from '../../rules/statuses.js';
+import { pageOf, whereGiven } from '../db/helpers.js';
+import { count, idParams, listOf, pageQuery, time } from '../http/schemas.js';
+import { commitAsShopper } from '../rewards/shoppers.js';
+import { contact, queueQuery } from '../staff/schemas.js';
+import {
+  MAX_MESSAGES,
+  MAX_WAITING_TICKETS,
+  allTickets,
+  answerTicket,
+  moveTicket,
+  openTicket,
+  readTicket,
+  writeToStaff,
+} from './tickets.js';
+
+const ticket = z.object({
+  id: z.string(),
+  number: count,
+  userId: z.string(),
+  orderId: z.string().nullable(),
+  orderNumber: count.nullable(),
+  topic: z.enum(TICKET_TOPICS),
+  status: z.enum(TICKET_STATUSES),
+  preview: z.string().describe('The start of the latest message'),
+  createdAt: time,
+  updatedAt: time,
+});
+
+const message = z.object({
+  id: z.string(),
+  ticketId: z.string(),
+  fromStaff: z.boolean(),
+  text: z.string(),
+  photoId: z.string().nullable(),
+  createdAt: time,
+});
+
+const thread = ticket.extend({
+  messages: z.array(message).describe(`Oldest first; at most ${MAX_MESSAGES}`),
+});
+
+const listTickets = (db, filters, page) =>
+  pageOf(whereGiven(allTickets(db), filters), page, 'tickets.seq');
+
+export function ticketRoutes(app, { db, clock }) {
+  const response = { 200: thread };
+
+  app.get(
+    '/tickets',
+    { schema: { querystring: pageQuery, response: { 200: listOf(ticket) } } },
+    ({ user, query }) => listTickets(db, { 'tickets.userId': user.id }, query),
+  );
+
+  app.post(
+    '/tickets',
+    {
+      schema: {
+        summary: `Opens a ticket. At most ${MAX_WAITING_TICKETS} can wait for an answer`,
+        body: ticketForm,
+        response,
+      },
+    },
+    (request) =>
+      commitAsShopper(request, clock, (trx, shopper) => openTicket(trx, shopper, request.body)),
+  );
+
+  app.get('/tickets/:id', { schema: { params: idParams, response } }, ({ user, params }) =>
+    readTicket(db, params.id, user.id),
+  );
+
+  app.post(
+    '/tickets/:id/messages',
+    { schema: { params: idParams, body: messageForm, response } },
+    (request) =>
+      commitAsShopper(request, clock, (trx, shopper) =>
+        writeToStaff(trx, shopper, request.params.id, request.body),
+      ),
+  );
+}
+
+export function staffTicketRoutes(app, { db, clock }) {
+  const response = { 200: thread.extend(contact) };
+
+  // The log and the stored reply outlive the shopper's account, so neither holds the thread.
+  const change = (apply) => async (request) => {
+    const { user, params, body } = request;
+    await request.commit(
+      async (trx) => {
+        const { number, status } = await apply(trx, clock, user, params.id, body);
+        return { ticketNumber: number, status };
+      },
+      (summary) => summary,
+    );
+    return readTicket(db, params.id);
+  };
+
+  app.get(
+    '/staff/tickets',
+    {
+      schema: {
+        querystring: queueQuery(TICKET_STATUSES),
+        response: { 200: listOf(ticket.extend(contact)) },
+      },
+    },
+    ({ query }) => listTickets(db, { 'tickets.status': query.status }, query),
+  );
+
+  app.get('/staff/tickets/:id', { schema: { params: idParams, response } }, ({ params }) =>
+    readTicket(db, params.id),
+  );
+
+  app.post(
+    '/staff/tickets/:id/messages',
+    {
+      config: { logAs: 'ticket_answer' },
+      schema: { params: idParams, body: staffMessageForm, response },
+    },
+    change(answerTicket),
+  );
+
+  app.post(
+    '/staff/tickets/:id/status',
+    {
+      config: { logAs: 'ticket_status' },
+      schema: {
+        summary: 'Closes a ticket, or opens a closed one again',
+        params: idParams,
+        body: z.object({ status: oneOf(TICKET_STATUSES) }),
+        response,
+      },
+    },
+    change(moveTicket),
+  );
+}
