@@ -1,0 +1,41 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { prepareOrder } from '../server/demo/driver.js';
+import { until } from '../server/testing/until.js';
+import { useSite } from './harness/site.js';
+
+const BUYERS = 200;
+const STOCK = 10;
+
+const site = useSite();
+
+test(`${BUYERS} buyers at once for ${STOCK} in stock`, async () => {
+  const product = await site.addProduct({ stock: STOCK });
+  const buyers = [];
+  while (buyers.length < BUYERS) {
+    const arrivals = Array.from({ length: 10 }, async () => {
+      const shopper = await site.signIn();
+      return { shopper, order: await prepareOrder(shopper, [[product]]) };
+    });
+    buyers.push(...(await Promise.all(arrivals)));
+  }
+  assert.equal(site.acquirer.held().length, BUYERS);
+
+  const replies = await Promise.all(
+    buyers.map(({ shopper, order }) => shopper.send('POST', '/orders', order, 'rush')),
+  );
+
+  const orders = replies.filter(({ status }) => status === 200).map(({ body }) => body);
+  const refusals = replies.filter(({ status }) => status !== 200);
+  assert.equal(orders.length, STOCK);
+  assert.deepEqual(
+    refusals.map(({ status, body }) => [status, body.error.code]),
+    Array(BUYERS - STOCK).fill([409, 'out_of_stock']),
+  );
+  assert.equal((await site.query('select from orders')).length, STOCK);
+  assert.equal((await site.staff.get(`/products/${product.id}`)).stock, 0);
+
+  await until('the other holds are released', () => site.acquirer.held().length <= STOCK);
+  assert.deepEqual(site.acquirer.held().sort(), orders.map(({ paymentRef }) => paymentRef).sort());
+  await site.audit();
+});
