@@ -57,7 +57,7 @@ async function stockUp(shopper, photo) {
 
 /** Makes the shopper a Queen, and leaves a card action failing. */
 async function reachTheRarerRoutes(shopper) {
-  const grants = `/staff/shoppers/${shopper.user.id}/points`;
+  const grants = `/staff/shoppers/${shopper.user.id}/grants`;
   for (let grant = 0; grant < 8; grant++)
     await site.staff.post(grants, { points: 5_000, reason: 'Drill' });
   site.acquirer.mood = (step) => (step === 'release' ? 'refusing' : 'fine');
