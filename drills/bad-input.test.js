@@ -11,7 +11,7 @@ const ROUNDS = 3;
 const REQUESTS_PER_ROUND = 20;
 const ENDS_THE_SESSION = ['POST /auth/sign-out', 'DELETE /me'];
 
-const site = useSite({ LOG_LEVEL: 'error' });
+const site = useSite();
 const dice = chance(SEED);
 
 /** Real values, by the name of a field (orderId) or of a collection in a path (orders). */
@@ -153,7 +153,9 @@ test('generated bad input to every route gives no server error', async (t) => {
     }
   }
 
-  const log = site.servers.map((server) => server.output().replace(/.*listening.*\n/, '')).join('');
+  const log = site.servers
+    .flatMap((server) => server.output().match(/^\{"level":50.{0,600}/gm))
+    .join('\n');
   assert.equal(failures.length, 0, `${failures.slice(0, 20).join('\n')}\n${log.slice(0, 8_000)}`);
   assert.ok(succeeded.size > routes.length * 0.8, 'Too few requests got past the guards.');
   await site.audit();

@@ -12,7 +12,7 @@ const SHOPPERS = 12;
 const STOCK = 100_000;
 const MOODS = [...Array(20).fill('fine'), 'silent', 'late', 'down', 'twice', 'twice'];
 
-const site = useSite({ GATEWAY_TIMEOUT_MS: 400, LOG_LEVEL: 'error' });
+const site = useSite({ GATEWAY_TIMEOUT_MS: 400 });
 
 async function wreak(dice) {
   for (let kill = 1; kill <= API_KILLS; kill++) {

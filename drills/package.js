@@ -22,11 +22,7 @@ function pack(folder) {
 
 test(`from ${fromGit ? 'a git URL' : 'the tarball'}, the demo serves the app and takes an order`, async (t) => {
   const cwd = mkdtempSync(join(tmpdir(), 'cashback-package-'));
-  let demo;
-  t.after(async () => {
-    await demo?.stop();
-    rmSync(cwd, { recursive: true, force: true });
-  });
+  t.after(() => rmSync(cwd, { recursive: true, force: true, maxRetries: 3 }));
   const source = fromGit ? `git+${pathToFileURL(checkout)}` : pack(cwd);
   npm(cwd, 'install', '--global', '--install-links', '--no-audit', '--prefix', cwd, source);
 
@@ -39,7 +35,8 @@ test(`from ${fromGit ? 'a git URL' : 'the tarball'}, the demo serves the app and
   assert.deepEqual(strays, []);
 
   const options = { cwd, command: [join(cwd, 'bin/cashback')] };
-  demo = await startServer(['demo'], options);
+  const demo = await startServer(['demo'], options);
+  t.after(() => demo.stop('SIGKILL'));
   const page = await (await fetch(demo.origin)).text();
   const [, script] = /<script src="([^"]+)"/.exec(page);
   for (const path of [script, '/docs', '/docs/json'])
