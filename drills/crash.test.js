@@ -58,7 +58,7 @@ function checkCards(history) {
 
 test(`nothing is lost or doubled through ${API_KILLS} kills of the API and ${DATABASE_KILLS} of PostgreSQL`, async (t) => {
   const products = [];
-  for (const priceAed of ['49.95', '120.00', '333.33'])
+  for (const priceAed of ['59.95', '120.00', '333.33'])
     products.push(await site.addProduct({ priceAed, stock: STOCK }));
   const accounts = await Promise.all(Array.from({ length: SHOPPERS }, () => site.signIn()));
 

@@ -51,8 +51,10 @@ export async function keepShopping({ shopper, staff, products, dice, isOpen }) {
     const product = dice.pick(products);
     const qty = 2 + dice.below(2);
     const useWallet = history.length < 40 && dice.percent(30);
-    if (useWallet) await shopper.post('/wallet/convert', { points: 100 });
-    const payMethod = dice.percent(75) ? 'card' : 'cod';
+    const credit = useWallet && (await shopper.post('/wallet/convert', { points: 100 }));
+    const method = dice.percent(75) ? 'card' : 'cod';
+    const isCovered = credit && new Decimal(product.priceAed).times(qty).lte(credit.balanceAed);
+    const payMethod = isCovered ? 'wallet' : method;
     const order = await buy(shopper, [[product, qty]], { payMethod, useWallet });
     const seen = { order, productId: product.id, qty, returnedQty: 0, refundedAed: '0' };
     history.push(seen);
