@@ -11,12 +11,10 @@ export const TICKET_TOPICS = [
   'account',
   'other',
 ];
-export const MAX_MESSAGE_LENGTH = 2000;
+const MAX_MESSAGE_LENGTH = 2000;
 const MAX_SELLER_CATEGORIES = 30;
 
-export const staffMessageForm = z.object({ text: text(MAX_MESSAGE_LENGTH) });
-
-export const messageForm = staffMessageForm.extend({ photoId: optional(id) });
+export const messageForm = z.object({ text: text(MAX_MESSAGE_LENGTH), photoId: optional(id) });
 
 export const ticketForm = messageForm.extend({
   topic: oneOf(TICKET_TOPICS),

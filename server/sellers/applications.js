@@ -1,7 +1,8 @@
 import { APPLICATION_STEPS } from '../../rules/statuses.js';
+import { unknownCategory } from '../catalogue/categories.js';
 import { anyOf, newId } from '../db/helpers.js';
 import { requireSomeoneElse } from '../http/access.js';
-import { againstRule, changed, found, requireStep } from '../http/errors.js';
+import { changed, found, requireStep } from '../http/errors.js';
 import { notify } from '../notifications/notify.js';
 import { lockShopper } from '../rewards/shoppers.js';
 
@@ -16,8 +17,7 @@ export async function submitApplication(trx, { userId, now }, form) {
     .select('id')
     .where('id', '=', anyOf(form.categories))
     .execute();
-  if (known.length < form.categories.length)
-    throw againstRule('category_unknown', 'No such category.');
+  if (known.length < form.categories.length) throw unknownCategory();
   const application = await trx
     .insertInto('sellerApplications')
     .values({ ...form, userId, id: newId(), status: 'new', createdAt: now, updatedAt: now })

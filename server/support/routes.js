@@ -1,11 +1,6 @@
 import { z } from 'zod';
 import { oneOf } from '../../rules/forms/fields.js';
-import {
-  TICKET_TOPICS,
-  messageForm,
-  staffMessageForm,
-  ticketForm,
-} from '../../rules/forms/support.js';
+import { TICKET_TOPICS, messageForm, ticketForm } from '../../rules/forms/support.js';
 import { TICKET_STATUSES } from '../../rules/statuses.js';
 import { pageOf, whereGiven } from '../db/helpers.js';
 import { count, idParams, listOf, pageQuery, time } from '../http/schemas.js';
@@ -122,7 +117,7 @@ export function staffTicketRoutes(app, { db, clock }) {
     '/staff/tickets/:id/messages',
     {
       config: { logAs: 'ticket_answer' },
-      schema: { params: idParams, body: staffMessageForm, response },
+      schema: { params: idParams, body: messageForm, response },
     },
     change(answerTicket),
   );

@@ -37,11 +37,12 @@ async function updateTicket(trx, id, changes) {
   return readTicket(trx, id);
 }
 
-async function addMessage(trx, { userId, now }, ticket, { text, photoId, fromStaff = false }) {
+async function addMessage(trx, { userId, now }, ticket, { text, photoId }, staff) {
+  const fromStaff = Boolean(staff);
   if (ticket.status === 'closed') throw changed('ticket_closed', 'This ticket is closed.');
   if (ticket.messages.length >= MAX_MESSAGES)
     throw againstRule('ticket_full', `A ticket holds at most ${MAX_MESSAGES} messages.`);
-  if (photoId) await attachPhotos(trx, userId, [photoId]);
+  if (photoId) await attachPhotos(trx, staff?.id ?? userId, [photoId], { shownTo: userId });
   await trx
     .insertInto('ticketMessages')
     .values({ userId, ticketId: ticket.id, id: newId(), fromStaff, text, photoId, createdAt: now })
@@ -88,9 +89,9 @@ async function handleTicket(trx, clock, staff, id, change) {
   return ticket;
 }
 
-export const answerTicket = (trx, clock, staff, id, { text }) =>
+export const answerTicket = (trx, clock, staff, id, message) =>
   handleTicket(trx, clock, staff, id, (shopper, ticket) =>
-    addMessage(trx, shopper, ticket, { text, fromStaff: true }),
+    addMessage(trx, shopper, ticket, message, staff),
   );
 
 export const moveTicket = (trx, clock, staff, id, { status }) =>

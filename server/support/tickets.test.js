@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { PAGE_SIZE, newId } from '../db/helpers.js';
 import { advance, buy } from '../demo/driver.js';
 import { useTestShop } from '../testing/shop.js';
+import { uploadPhoto } from '../testing/uploads.js';
 import { MAX_MESSAGES, MAX_WAITING_TICKETS } from './tickets.js';
 
 const shop = useTestShop();
@@ -13,11 +14,7 @@ const write = (shopper, ticket, text) => shopper.post(`/tickets/${ticket.id}/mes
 const answer = (ticket, text = 'On its way.', key) =>
   shop.staff.post(`/staff/tickets/${ticket.id}/messages`, { text }, key);
 
-async function photoOf({ user }) {
-  const photo = { id: newId(), userId: user.id, createdAt: shop.clock.now() };
-  await shop.db.insertInto('media').values(photo).execute();
-  return photo.id;
-}
+const photoOf = (client) => uploadPhoto(shop, client);
 
 test('a thread goes from open to answered and back, and ends when staff close it', async () => {
   const shopper = await shop.signUp();
@@ -65,6 +62,18 @@ test("someone else's ticket, order and photo are out of reach", async () => {
   await assert.rejects(ask(other, { orderId: order.id }), { status: 404 });
   await assert.rejects(ask(other, { photoId: await photoOf(owner) }), { code: 'photo_unknown' });
   assert.deepEqual((await other.get('/tickets')).items, []);
+});
+
+test("a photo in staff's answer is shown to that shopper alone", async () => {
+  const [owner, other] = [await shop.signUp(), await shop.signUp()];
+  const { id } = await ask(owner);
+  const photoId = await photoOf(shop.staff);
+  await shop.staff.post(`/staff/tickets/${id}/messages`, { text: 'The label', photoId });
+  const statusFor = async ({ token }) => {
+    const headers = { authorization: `Bearer ${token}` };
+    return (await shop.app.inject({ url: `/media/${photoId}`, headers })).statusCode;
+  };
+  assert.deepEqual([await statusFor(owner), await statusFor(other)], [200, 404]);
 });
 
 test('staff do not handle their own tickets', async () => {
