@@ -35,6 +35,9 @@ export function createFormats(words) {
   /** Lets text of either language, such as a name or a title, keep its own order in a sentence. */
   const isolate = (text) => `\u2068${text}\u2069`;
 
+  /** The same for a message, since a line break ends an isolate. */
+  const isolateLines = (text) => text.replace(/.+/g, isolate);
+
   function withSign(style, value, signed) {
     const digits = style.format(Math.abs(value));
     if (value < 0) return ltr(`−${digits}`);
@@ -103,6 +106,7 @@ export function createFormats(words) {
   return {
     ltr,
     isolate,
+    isolateLines,
     formatNumber,
     formatAed,
     formatPrice,

@@ -6,6 +6,7 @@ export { TIME_ZONE } from '../i18n/formats.mjs';
 export const {
   ltr,
   isolate,
+  isolateLines,
   formatNumber,
   formatAed,
   formatPrice,

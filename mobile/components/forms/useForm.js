@@ -10,8 +10,16 @@ import { confirm } from '../confirm';
  * A form over a schema from rules/forms. `onSubmit` gets the clean values. When it throws, the
  * error shows beside the field that its details or `errorFields` ({code: field}) name, and
  * otherwise becomes `form.error`. Leaving with unsaved changes asks first, unless `guard` is false.
+ * A form that `clears` starts afresh after each success.
  */
-export function useForm({ schema, initialValues, onSubmit, errorFields = {}, guard = true }) {
+export function useForm({
+  schema,
+  initialValues,
+  onSubmit,
+  errorFields = {},
+  guard = true,
+  clears,
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [refusal, setRefusal] = useState(null);
@@ -26,7 +34,7 @@ export function useForm({ schema, initialValues, onSubmit, errorFields = {}, gua
       setRefusal(null);
       try {
         await onSubmit(data, values);
-        resetForm({ values });
+        resetForm({ values: clears ? initialValues : values });
       } catch (error) {
         if (!error.code) console.error(error);
         setRefusal({ error, values });
