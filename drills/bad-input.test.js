@@ -140,7 +140,9 @@ test('generated bad input to every route gives no server error', async (t) => {
           signal: AbortSignal.timeout(15_000),
         });
         const text = await reply.text();
-        const answer = /json/.test(reply.headers.get('content-type')) ? JSON.parse(text) : {};
+        const answer = /^application\/json/.test(reply.headers.get('content-type'))
+          ? JSON.parse(text)
+          : {};
         if (reply.ok) {
           succeeded.add(route.name);
           learnFrom(route.path, answer);

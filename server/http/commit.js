@@ -56,12 +56,15 @@ async function commitOnce(db, key, work) {
   }
 }
 
+/** A route that declares no body has not checked one, so whatever was sent stays out of the log. */
+const checkedBody = ({ routeOptions, body }) => (routeOptions.schema?.body ? body : undefined);
+
 /**
  * Adds `request.commit(work)`, the way that a route writes. A staff route's `config.logAs` is
  * logged in the same transaction, with what `describe(reply)` returns or else the request's body.
  */
 export function decorateCommit(app, { db, clock }) {
-  app.decorateRequest('commit', function commit(work, describe = () => this.body) {
+  app.decorateRequest('commit', function commit(work, describe = () => checkedBody(this)) {
     return commitOnce(db, idempotencyKeyOf(this), async (trx) => {
       const reply = await work(trx);
       const action = this.routeOptions.config.logAs;

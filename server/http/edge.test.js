@@ -38,6 +38,18 @@ test('a body may be empty, but not too large, too deep or broken', async () => {
     assert.equal((await patchProfile(body)).status, status, body.slice(0, 40));
 });
 
+test('a body that its route never checks stays out of the staff log', async () => {
+  const { id } = await shop.staff.post('/staff/campaigns', {
+    name: 'Eid',
+    bonusMultiplier: 2,
+    startsAt: '2027-01-01T00:00',
+    endsAt: '2027-02-01T00:00',
+  });
+  await shop.staff.post(`/staff/campaigns/${id}/end`, { note: '\0' });
+  const logged = await shop.db.selectFrom('staffActions').select('detail').execute();
+  assert.doesNotMatch(JSON.stringify(logged), /note/);
+});
+
 test('the rate is counted by address, which only a trusted proxy may report', async (t) => {
   const app = await appWith(t, { ipLimit: true, requestsPerMinute: 2, trustProxy: ['10.0.0.1'] });
   await app.listen({ host: '127.0.0.1', port: 0 });
