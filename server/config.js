@@ -92,7 +92,7 @@ export function readConfig(env, required = NEEDED_TO_SERVE) {
       env: false,
       data: Object.fromEntries(given.map((name) => [name, env[name].trim()])),
       schema: { type: 'object', properties: SETTINGS, required, dependencies: NEEDED_TOGETHER },
-      ajv: { customOptions: { formats: FORMATS } },
+      ajv: { customOptions: { formats: FORMATS, validateSchema: false, meta: false } },
     });
   } catch (cause) {
     throw new Error(explain(cause.errors), { cause });

@@ -24,6 +24,8 @@ export async function webApp(app) {
     const path = request.params['*'];
     if (path.includes('\0')) throw missing('file');
     if (!extname(path)) return reply.sendFile('index.html');
+    // Home's address is /app, with no slash, which is outside the worker's own folder.
+    if (path === 'sw.js') reply.header('service-worker-allowed', '/app');
     // Bundles and assets have their content's hash in their names.
     const lasting = /^(?:_expo|assets)\//.test(path);
     return reply.sendFile(path, lasting ? { immutable: true, maxAge: '1y' } : {});
