@@ -1,0 +1,131 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import sharp from 'sharp';
+import { DAY_MS } from '../../rules/time.js';
+import { askToReturn, buy, deliver } from '../demo/driver.js';
+import { useTestShop } from '../testing/shop.js';
+import { picture, sendFile, uploadPhoto } from '../testing/uploads.js';
+import { attachPhotos } from './photos.js';
+import { MAX_DAILY_UPLOADS, SIZES, fileName, sweepMedia } from './pictures.js';
+
+const shop = useTestShop();
+
+const view = (id, client) =>
+  shop.app.inject({
+    url: `/media/${id}`,
+    headers: client?.token && { authorization: `Bearer ${client.token}` },
+  });
+const statuses = (id, ...clients) =>
+  Promise.all(clients.map(async (client) => (await view(id, client)).statusCode));
+const fileCount = async (id) =>
+  (await Promise.all(SIZES.map((size) => shop.gateways.media.read(fileName(id, size))))).filter(
+    Boolean,
+  ).length;
+
+async function shopperWithOrder() {
+  const shopper = await shop.signUp();
+  const product = await shop.addProduct('40');
+  const order = await deliver(shop.staff, await buy(shopper, [[product]]));
+  const review = (photoIds) =>
+    shopper.post('/reviews', { orderId: order.id, productId: product.id, rating: 5, photoIds });
+  return { shopper, product, order, review };
+}
+
+test('a photo comes back upright, smaller and with no metadata', async () => {
+  const original = await picture(3200, 1600)
+    .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '25/1 12/1 0/1' } })
+    .withMetadata({ orientation: 6 })
+    .jpeg()
+    .toBuffer();
+  const { id } = (await sendFile(shop, shop.staff, '/media', original)).json();
+  for (const [query, size] of [
+    ['', [800, 1600]],
+    ['?size=thumb', [200, 400]],
+  ]) {
+    const { rawPayload } = await view(id + query, shop.staff);
+    const { width, height, exif, xmp } = await sharp(rawPayload).metadata();
+    assert.deepEqual([width, height, exif, xmp], [...size, undefined, undefined]);
+  }
+});
+
+test('what is not a whole photo of a sane size is refused', async () => {
+  const jpeg = await picture(600, 600).jpeg().toBuffer();
+  const cases = [
+    ['hello', 422, 'not_an_image'],
+    ['', 422, 'not_an_image'],
+    ['<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>', 422, 'not_an_image'],
+    [jpeg.subarray(0, jpeg.length / 2), 422, 'not_an_image'],
+    [await picture(7200, 7200).png().toBuffer(), 422, 'photo_too_many_pixels'],
+    [Buffer.concat([jpeg], 10 * 1024 * 1024 + 1), 413, 'too_large'],
+  ];
+  for (const [bytes, status, code] of cases) {
+    const reply = await sendFile(shop, shop.staff, '/media', bytes);
+    assert.deepEqual([reply.statusCode, reply.json().error.code], [status, code]);
+  }
+  await assert.rejects(shop.staff.post('/media', {}), { code: 'file_required' });
+  await assert.rejects(shop.guest.post('/media', {}), { status: 401 });
+});
+
+test('a return’s photo is for its owner and staff only', async () => {
+  const { shopper, product, order } = await shopperWithOrder();
+  const id = await uploadPhoto(shop, shopper);
+  await askToReturn(shopper, order, [[product]], { photoIds: [id] });
+  assert.deepEqual(
+    await statuses(id, shopper, shop.staff, await shop.signUp(), shop.guest, { token: 'stale' }),
+    [200, 200, 404, 404, 404],
+  );
+  assert.equal((await view(id, shopper)).headers['cache-control'], 'private, no-store');
+  await assert.rejects(shop.addProduct('5', { imageIds: [id] }), { code: 'photo_unknown' });
+});
+
+test('staff can show a private photo to one shopper', async () => {
+  const [shopper, id] = [await shop.signUp(), await uploadPhoto(shop, shop.staff)];
+  await attachPhotos(shop.db, shop.staff.user.id, [id], { shownTo: shopper.user.id });
+  assert.deepEqual(await statuses(id, shopper, await shop.signUp()), [200, 404]);
+});
+
+test('a product or a category makes its picture public', async () => {
+  const uses = [
+    (id) => shop.addProduct('5', { imageIds: [id] }),
+    (id) => shop.addCategory({ imageId: id }),
+  ];
+  for (const use of uses) {
+    const id = await uploadPhoto(shop, shop.staff);
+    assert.equal((await view(id)).statusCode, 404);
+    await use(id);
+    assert.match((await view(id)).headers['cache-control'], /^public.*immutable/);
+  }
+});
+
+test('a deleted account’s photos go at once, and their files with the next sweep', async () => {
+  const { shopper, review } = await shopperWithOrder();
+  const id = await uploadPhoto(shop, shopper);
+  await assert.rejects(review([await uploadPhoto(shop, shop.staff)]), { code: 'photo_unknown' });
+  await review([id]);
+  assert.deepEqual(await statuses(id, shop.guest), [200]);
+  await shopper.delete('/me');
+  assert.deepEqual(await statuses(id, shop.guest, shop.staff), [404, 404]);
+  await sweepMedia(shop);
+  assert.equal(await fileCount(id), 0);
+});
+
+test('a shopper’s uploads are limited by the day, also when sent at once', async () => {
+  const shopper = await shop.signUp();
+  const send = () => uploadPhoto(shop, shopper);
+  const ids = await Promise.all(Array.from({ length: MAX_DAILY_UPLOADS + 3 }, send));
+  assert.equal(ids.filter(Boolean).length, MAX_DAILY_UPLOADS);
+  assert.equal((await sendFile(shop, shopper, '/media', 'x')).statusCode, 429);
+  shop.clock.advanceWallTime(DAY_MS);
+  assert.ok(await send());
+});
+
+test('an upload that nothing takes up is swept after a day', async () => {
+  const [used, loose] = [await uploadPhoto(shop, shop.staff), await uploadPhoto(shop, shop.staff)];
+  await shop.addProduct('5', { imageIds: [used] });
+  await sweepMedia(shop);
+  assert.equal(await fileCount(loose), 2);
+  shop.clock.advanceWallTime(DAY_MS + 1);
+  await sweepMedia(shop);
+  assert.deepEqual([await fileCount(used), await fileCount(loose)], [2, 0]);
+  await assert.rejects(shop.addProduct('5', { imageIds: [loose] }), { code: 'photo_unknown' });
+});
