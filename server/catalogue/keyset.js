@@ -28,6 +28,13 @@ export function orderOf(key, direction, bound = (value) => sql`${value}::numeric
 
 export const NEWEST = orderOf(null, 'desc');
 
+/** The same order, by the index of all products. Only for lists that leave few of them out. */
+export const NEWEST_OF_ALL = {
+  key: sql`0`,
+  by: sql`-p.seq`,
+  after: ([, seq]) => sql`-p.seq > -${seq}::bigint`,
+};
+
 export function keysetPage(rows) {
   const items = rows.slice(0, PAGE_SIZE);
   const last = items.at(-1);

@@ -31,25 +31,37 @@ const categoriesUnder = (categoryId) =>
 async function findProducts(db, filters, search, today) {
   const { categoryId, brand, minPrice, maxPrice, inStock, featured, sort, cursor } = filters;
   const order = ORDERS[sort] ?? (search ? orderOf(relevance(search), 'desc') : NEWEST);
+  const isByCategory = !search && !featured;
+  const isByPrice = isByCategory && sort?.startsWith('price');
+  const inRange = allOf([
+    minPrice && sql`price_aed >= ${minPrice}`,
+    maxPrice && sql`price_aed <= ${maxPrice}`,
+  ]);
   const conditions = [
     ON_SALE,
     brand && sql`p.brand_key = ${nameKey(brand)}`,
-    minPrice && sql`p.price_aed >= ${minPrice}`,
-    maxPrice && sql`p.price_aed <= ${maxPrice}`,
+    // A prepared plan takes any range for a narrow one, and would sort it whole. Coalesce hides it.
+    isByPrice ? inRange : sql`coalesce(${inRange}, false)`,
     inStock && sql`p.stock > 0`,
     featured && sql`p.featured`,
     search && matches(search),
     cursor && order.after(cursor),
   ];
-  const firstPage = (scope) => sql`
-    select p.* from products p where ${allOf([...conditions, scope])}
+  const firstPage = (...scope) => sql`
+    select p.* from products p where ${allOf([...conditions, ...scope])}
     order by ${order.by} ${pageLimit}`;
-  // The best of a category and those below it are among the best of each, which its index gives.
-  const page =
-    (categoryId || brand) && !search && !featured
-      ? sql`select p.* from ${categoriesUnder(categoryId)} c,
-            lateral (${firstPage(sql`p.category_id = c.id`)}) p order by ${order.by} ${pageLimit}`
-      : firstPage(inCategory(categoryId));
+  // One probe spares a walk through a category that has nothing at these prices.
+  const hasSomeInRange =
+    (minPrice || maxPrice) &&
+    !isByPrice &&
+    sql`(select true from products where active and category_id = c.id and ${inRange}
+      order by price_aed limit 1)`;
+  // The first of several categories are among the first of each, which its index gives in order.
+  const page = isByCategory
+    ? sql`select p.* from ${categoriesUnder(categoryId)} c,
+        lateral (${firstPage(sql`p.category_id = c.id`, hasSomeInRange)}) p
+        order by ${order.by} ${pageLimit}`
+    : firstPage(inCategory(categoryId));
   const { rows } = await sql`
     select ${card(today)} as card, ${order.key} as key, p.seq
     from (${page}) p order by ${order.by}`.execute(db);

@@ -3,7 +3,7 @@ import { anyRow } from '../db/helpers.js';
 import { againstRule, changed, found } from '../http/errors.js';
 import { publishPictures } from '../media/photos.js';
 import { lockCatalogue, unknownCategory } from './categories.js';
-import { NEWEST, allOf, keysetPage, orderOf, pageLimit } from './keyset.js';
+import { NEWEST, NEWEST_OF_ALL, allOf, keysetPage, orderOf, pageLimit } from './keyset.js';
 import {
   LONG_AGO,
   blankProduct,
@@ -15,7 +15,7 @@ import {
 } from './records.js';
 import { matches, searching } from './search.js';
 
-const SELLER_NAME = sql`, null as seller_name`;
+const SELLER_NAME = sql`, (select company from seller_applications where id = p.seller_id) as seller_name`;
 
 export async function readProduct(db, id, today) {
   const { rows } = await sql`${selectProducts(SELLER_NAME)} where p.id = ${id}`.execute(db);
@@ -34,7 +34,8 @@ const MOST_OVERDUE = {
 
 /** Products on sale or not. `q` is a SKU or a search; `references: 'stale'` keeps those to recheck. */
 export async function listForStaff(db, { q, references, cursor }, today) {
-  const order = references ? MOST_OVERDUE : NEWEST;
+  const newest = q ? NEWEST : NEWEST_OF_ALL;
+  const order = references ? MOST_OVERDUE : newest;
   const find = async (match) => {
     const conditions = [
       match,
@@ -43,7 +44,9 @@ export async function listForStaff(db, { q, references, cursor }, today) {
     ];
     const { rows } = await sql`
       ${selectProducts(sql`, ${order.key} as key ${SELLER_NAME}`)}
-      where ${allOf(conditions)} order by ${order.by} ${pageLimit}`.execute(db);
+      where p.id = any(array(
+        select p.id from products p where ${allOf(conditions)} order by ${order.by} ${pageLimit}
+      )) order by ${order.by}`.execute(db);
     return rows.map((row) => describeProduct(row, today));
   };
   const bySku = q ? await find(sql`p.sku_key = ${skuKey(q)}`) : [];

@@ -36,8 +36,8 @@ export async function* exportProducts(db) {
   yield TEMPLATE;
   for (let lastSeq = 0; ;) {
     const { rows } = await sql`
-      ${selectProducts()} where p.seq > ${lastSeq}
-      order by p.seq limit ${sql.lit(BATCH_ROWS)}`.execute(db);
+      ${selectProducts()} where -p.seq < ${-lastSeq}
+      order by -p.seq desc limit ${sql.lit(BATCH_ROWS)}`.execute(db);
     if (rows.length === 0) return;
     // Read after the products, so that a category added meanwhile is known.
     const { labelOf } = categoryLabels(await listCategories(db));

@@ -28,7 +28,7 @@ create table categories (
 -- Stock is in no index and pages keep free room, so a checkout's update touches one page (HOT).
 create table products (
   id uuid primary key,
-  seq bigint generated always as identity unique,
+  seq bigint generated always as identity,
   category_id uuid not null references categories,
   seller_id uuid,
   sku text not null,
@@ -57,9 +57,10 @@ create table products (
   recheck_on date not null
 ) with (fillfactor = 85);
 
--- One index for each order of a list: of the whole shop, a category, and a brand in a category.
-create index on products (price_aed, seq) where active;
-create index on products (avg_rating, seq) where active;
+-- For lists of every product. A plain index on seq would tempt the planner to walk the whole shop
+-- in search of one category or word.
+create unique index on products ((-seq));
+-- One index for each order of a category's list, and of a brand's within it.
 create index on products (category_id, seq) where active;
 create index on products (category_id, price_aed, seq) where active;
 create index on products (category_id, avg_rating, seq) where active;
