@@ -31,7 +31,7 @@ export function usePaged(path, { params = {}, ...options } = {}) {
 }
 
 // randomUUID is missing from a page served over plain HTTP, as the demo is on a local network.
-const newKey = () => getRandomValues(new Uint32Array(4)).join('-');
+export const newKey = () => getRandomValues(new Uint32Array(4)).join('-');
 
 /**
  * A write. `describe(input)` gives {url, data, method = 'post'}. The same request keeps its

@@ -1,7 +1,105 @@
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components';
+import { ScrollView, StyleSheet } from 'react-native';
+import { isWithin } from '../../../rules/time.js';
+import { childrenOf, useCategories, useProducts } from '../../api/catalogue';
+import { useRead } from '../../api/hooks';
+import { useShop } from '../../api/session';
+import { EmptyState, QueryState, RoundButton, Screen, SectionTitle } from '../../components';
+import { CampaignCard } from '../../components/rewards/CampaignCard';
+import { TierSummary } from '../../components/rewards/TierSummary';
+import { openScreen } from '../../navigation/open';
+import { useNow } from '../../stores/clock';
+import { space } from '../../theme';
+import { CategoryGrid } from './CategoryGrid';
+import { Grid } from './Grid';
+import { useProductCards } from './ProductCard';
+import { SearchLink } from './SearchBox';
+
+const CATEGORIES_SHOWN = 8;
 
 export default function HomeScreen() {
   const { t } = useTranslation();
-  return <Screen title={t('common.tabs.Home')} />;
+  const categories = useCategories();
+  const featured = useProducts({ featured: true });
+  // A shop that features nothing shows its newest products.
+  const noneFeatured = featured.data?.length === 0;
+  const newest = useProducts({ sort: 'newest' }, { enabled: noneFeatured });
+  const renderCard = useProductCards();
+  return (
+    <Screen
+      gradient
+      refreshable
+      heading={<SearchLink />}
+      actions={<InboxBell />}
+      hero={<TierSummary glass />}
+    >
+      <RunningCampaigns />
+      <QueryState query={[categories, noneFeatured ? newest : featured]}>
+        {(all, products) => (
+          <>
+            <SectionTitle
+              title={t('shop.home.categories')}
+              link={t('common.seeAll')}
+              onPress={() => openScreen('Categories')}
+            />
+            <CategoryGrid categories={childrenOf(all).slice(0, CATEGORIES_SHOWN)} />
+            <SectionTitle
+              title={t(noneFeatured ? 'shop.home.newest' : 'shop.home.featured')}
+              link={t('shop.allProducts')}
+              onPress={() => openScreen('Products')}
+            />
+            {products.length > 0 ? (
+              <Grid items={products} columns={2} renderItem={renderCard} />
+            ) : (
+              <EmptyState
+                icon="storefront-outline"
+                title={t('shop.home.empty')}
+                text={t('shop.home.emptyText')}
+              />
+            )}
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
 }
+
+function InboxBell() {
+  const { t } = useTranslation();
+  const unread = useRead('/notifications').data?.unread ?? 0;
+  return (
+    <RoundButton
+      glass
+      icon="notifications-outline"
+      count={unread}
+      label={t(unread > 0 ? 'shop.home.inboxUnread' : 'shop.home.inbox', { unread })}
+      onPress={() => openScreen('Inbox')}
+    />
+  );
+}
+
+function RunningCampaigns() {
+  const now = useNow();
+  const campaigns = useShop().data?.campaigns ?? [];
+  const running = campaigns.filter(({ startsAt, endsAt }) => isWithin(now, startsAt, endsAt));
+  if (running.length === 0) return null;
+  if (running.length === 1) return <CampaignCard campaign={running[0]} />;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.campaigns}
+    >
+      {running.map((campaign) => (
+        <CampaignCard key={campaign.id} campaign={campaign} style={styles.campaign} />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, marginHorizontal: -space.page },
+  campaigns: { gap: space.gap, paddingHorizontal: space.page },
+  campaign: { width: 300 },
+});

@@ -1,0 +1,27 @@
+import { queryClient } from './cache';
+import { useRead, useWrite } from './hooks';
+
+const itemsOf = ({ items }) => items;
+
+/** The default first, then the newest. */
+export const useAddresses = () => useRead('/addresses', { select: itemsOf });
+
+/** The saved address joins the list at once, so that Checkout never offers the one before it. */
+export const useSaveAddress = (id) =>
+  useWrite(
+    (data) => (id ? { method: 'put', url: `/addresses/${id}`, data } : { url: '/addresses', data }),
+    {
+      onSuccess: (saved) =>
+        queryClient.setQueryData(
+          ['/addresses', {}],
+          (list) =>
+            list && { items: [...list.items.filter((other) => other.id !== saved.id), saved] },
+        ),
+    },
+  );
+
+export const useMakeDefault = () =>
+  useWrite((id) => ({ url: `/addresses/${id}/default`, data: {} }));
+
+export const useDeleteAddress = () =>
+  useWrite((id) => ({ method: 'delete', url: `/addresses/${id}` }));

@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+import { lineValue } from '../../../rules/money.js';
+import { MAX_QTY } from '../../../rules/pricing.js';
+import { useOnline } from '../../api/connection';
+import {
+  Card,
+  Notice,
+  Picture,
+  Pill,
+  RoundButton,
+  Row,
+  Stack,
+  Stepper,
+  Tappable,
+  Text,
+} from '../../components';
+import { openScreen } from '../../navigation/open';
+import { space } from '../../theme';
+import { formatAed, formatMultiplier, isolate, localised } from '../../utils/format';
+
+export function CartLine({ line, onQty }) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const { productId, qty, stock, unitPrice, campaignMultiplier } = line;
+  const title = localised(line, 'title');
+  return (
+    <Card padding={space.gap} gap={space.sm}>
+      <Tappable onPress={() => openScreen('Product', { id: productId })}>
+        <Row align="flex-start">
+          <Picture id={line.imageId} size={68} thumb />
+          <Stack grow gap={2}>
+            <Text numberOfLines={2}>{isolate(title)}</Text>
+            <Text variant="caption" color="quiet">
+              {t('checkout.cart.each', { unitPrice })}
+            </Text>
+            {campaignMultiplier > 1 && (
+              <Pill
+                tone="campaign"
+                icon="flash"
+                label={`${formatMultiplier(campaignMultiplier)} ${isolate(localised(line, 'campaignName'))}`}
+              />
+            )}
+          </Stack>
+        </Row>
+      </Tappable>
+      {qty > stock && (
+        <Notice
+          tone="bad"
+          text={t(stock === 0 ? 'checkout.cart.soldOut' : 'checkout.cart.short', { stock })}
+        />
+      )}
+      <Row wrap gap={space.sm}>
+        <Stepper
+          label={title}
+          value={qty}
+          min={0}
+          max={Math.min(MAX_QTY, stock)}
+          disabled={!online}
+          onChange={onQty}
+        />
+        {qty > 1 && (
+          <RoundButton
+            icon="trash-outline"
+            label={t('checkout.cart.remove')}
+            disabled={!online}
+            onPress={() => onQty(0)}
+            style={{ boxShadow: 'none' }}
+          />
+        )}
+        <Text variant="large" bold align="end" style={{ flexGrow: 1 }}>
+          {formatAed(lineValue(line))}
+        </Text>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { Icon, SectionTitle, Stack, Text } from '../../components';
+import { RadioCard } from '../../components/RadioCard';
+import { errorText } from '../../i18n/errorText';
+import { space } from '../../theme';
+
+const ICONS = { card: 'card-outline', cod: 'cash-outline', wallet: 'wallet-outline' };
+
+export function PayMethods({ methods, chosen, hold, onChange }) {
+  const { t } = useTranslation();
+
+  function detailOf({ method, obstacle, cart }) {
+    const amount = cart.walletBalanceAed;
+    if (obstacle === 'wallet_too_low') return t('checkout.walletShort', { amount });
+    if (obstacle) return errorText(obstacle);
+    if (method === 'card' && hold) return t('checkout.card.held', { last4: hold.last4 });
+    return t(`checkout.methodDetails.${method}`, { amount });
+  }
+
+  return (
+    <>
+      <SectionTitle title={t('checkout.payWith')} />
+      <Stack role="radiogroup" aria-label={t('checkout.payWith')} gap={space.sm}>
+        {methods.map((option) => (
+          <RadioCard
+            key={option.method}
+            selected={option === chosen}
+            disabled={Boolean(option.obstacle)}
+            onPress={() => onChange(option.method)}
+            end={
+              <Icon
+                name={ICONS[option.method]}
+                size={24}
+                color={option.obstacle ? 'fieldLine' : 'link'}
+              />
+            }
+          >
+            <Text bold color={option.obstacle ? 'quiet' : 'text'}>
+              {t(`checkout.methods.${option.method}`)}
+            </Text>
+            <Text variant="caption" color="quiet">
+              {detailOf(option)}
+            </Text>
+          </RadioCard>
+        ))}
+      </Stack>
+    </>
+  );
+}

@@ -1,0 +1,17 @@
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../theme';
+
+/** A short list in equal columns. A long one is a PagedList. */
+export function Grid({ items, columns, gap = space.gap, renderItem }) {
+  return (
+    <View style={[styles.grid, { margin: -gap / 2 }]}>
+      {items.map((item) => (
+        <View key={item.id} style={{ width: `${100 / columns}%`, padding: gap / 2 }}>
+          {renderItem(item)}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ grid: { flexDirection: 'row', flexWrap: 'wrap' } });

@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+import { Decimal } from '../../../../rules/money.js';
+import { REFERENCE_FRESH_DAYS } from '../../../../rules/savings.js';
+import {
+  Card,
+  Divider,
+  FigureRow,
+  Pill,
+  Row,
+  SectionTitle,
+  Stack,
+  Text,
+} from '../../../components';
+import { formatAed, isolate } from '../../../utils/format';
+
+const freshThenCheapest = (one, other) =>
+  one.outdated - other.outdated || one.priceAed - other.priceAed;
+
+function verdictOn({ priceAed, referencePriceAed, savingsPercent }) {
+  if (savingsPercent > 0) return 'saving';
+  if (!referencePriceAed) return 'allOutdated';
+  return new Decimal(referencePriceAed).lt(priceAed) ? 'cheaper' : 'same';
+}
+
+/** Every reference price, also when it beats ours, and what the saving is measured against. */
+export function PricesElsewhere({ product }) {
+  const { t } = useTranslation();
+  const { priceAed, referencePrices, referencePriceAed } = product;
+  if (referencePrices.length === 0) return null;
+  const verdict = verdictOn(product);
+  return (
+    <>
+      <SectionTitle title={t('shop.elsewhere.title')} />
+      <Card>
+        <FigureRow
+          strong
+          label={t('shop.elsewhere.ours')}
+          value={formatAed(priceAed)}
+          color="link"
+        />
+        <Divider />
+        {[...referencePrices].sort(freshThenCheapest).map((reference) => (
+          <Reference key={reference.id} {...reference} />
+        ))}
+        <Divider />
+        <Text variant="caption" color={verdict === 'saving' ? 'good' : 'quiet'}>
+          {t(`shop.elsewhere.${verdict}`, {
+            amount: new Decimal(referencePriceAed ?? priceAed).minus(priceAed),
+            period: t('common.days', { count: REFERENCE_FRESH_DAYS }),
+          })}
+        </Text>
+      </Card>
+    </>
+  );
+}
+
+function Reference({ sourceName, priceAed, checkedAt, outdated }) {
+  const { t } = useTranslation();
+  const color = outdated ? 'quiet' : 'text';
+  return (
+    <Row>
+      <Stack grow gap={0}>
+        <Text color={color}>{isolate(sourceName)}</Text>
+        <Text variant="caption" color="quiet">
+          {t('shop.elsewhere.checked', { checkedAt })}
+        </Text>
+      </Stack>
+      <Stack gap={2} align="flex-end">
+        <Text bold={!outdated} color={color}>
+          {formatAed(priceAed)}
+        </Text>
+        {outdated && <Pill icon="time-outline" label={t('shop.elsewhere.outdated')} />}
+      </Stack>
+    </Row>
+  );
+}

@@ -1,0 +1,24 @@
+import { create } from 'zustand';
+import { useSession } from './session';
+
+const EMPTY = {
+  /** Quantities by product id that the server has not confirmed yet. */
+  wanted: {},
+  useWallet: false,
+  addressId: null,
+  payMethod: null,
+  note: '',
+  /** A card approval that no order has taken yet: {paymentRef, amountAed, last4}. */
+  hold: null,
+  /** A request for an approval that has had no answer: {subject, key}. */
+  cardAttempt: null,
+};
+
+/** What the shopper has chosen on the way to an order. The cart itself is on the server. */
+export const useCartChoices = create(() => EMPTY);
+
+export const choose = (choices) => useCartChoices.setState(choices);
+
+export const forgetChoices = () => choose(EMPTY);
+
+useSession.subscribe(({ token }, before) => token !== before.token && forgetChoices());
