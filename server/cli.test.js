@@ -31,10 +31,13 @@ test('a data folder serves one process at a time, and keeps its data through kil
   });
   const { token } = await signInByPhone(fetchFrom(server.origin), '+971551234567');
 
+  // Suspended, as by Ctrl-Z, the first cannot refresh its lock.
+  server.child.kill('SIGSTOP');
   const second = await cashback([...demo, '--port', '0']);
+  server.child.kill('SIGCONT');
   assert.equal(second.status, 1);
   assert.match(second.output, /Another process is using/);
-  assert.doesNotMatch(server.output(), /failed/);
+  assert.equal((await fetch(`${server.origin}/ready`)).status, 200);
 
   await server.stop('SIGKILL');
   assert.equal((await cashback(['staff', 'add', '055 123 4567', '--data-dir', folder])).status, 0);
