@@ -103,6 +103,18 @@ test('CSV', async (t) => {
     },
   );
 
+  await t.test('a column of the sender’s own is passed over, and named', async () => {
+    assert.deepEqual(await imported(`Notes,${HEAD}\nAsk first,N1,Kitchen,Pan,5`), {
+      created: 1,
+      updated: 0,
+      ignoredColumns: ['Notes'],
+    });
+    assert.deepEqual(await refusals(`${HEAD},Qty,Description\nN2,Kitchen,Pan,5,1,x`), [
+      '1 Qty column_unknown',
+      '1 Description column_unknown',
+    ]);
+  });
+
   await t.test('a file that cannot be read says why', async () => {
     const good = `${HEAD}\nC1,Kitchen,Café,5\n`;
     for (const encoding of ['latin1', 'utf16le']) {

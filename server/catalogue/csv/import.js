@@ -15,14 +15,14 @@ import { nameKey } from '../words.js';
 import { categoryLabels } from './format.js';
 import { MAX_PROBLEMS, requireNone } from './problems.js';
 import { rowReader } from './rows.js';
-import { readSheet } from './sheet.js';
+import { openSheet } from './sheet.js';
 
 const BATCH_ROWS = 500;
 const CHECKING_SHARE = 0.25;
 const ANALYSE_FROM_ROWS = 1_000;
 
 /** Checks every row and keeps it in a temporary table, so that memory holds one batch at a time. */
-async function stage(trx, bytes, readRow, report) {
+async function stage(trx, sheet, readRow, report) {
   await sql`
     create temporary table import_rows (row integer primary key, sku_key text collate "C", form jsonb)
     on commit drop`.execute(trx);
@@ -38,7 +38,7 @@ async function stage(trx, bytes, readRow, report) {
     batch = [];
   }
 
-  for await (const { row, cells, strays, share } of readSheet(bytes)) {
+  for await (const { row, cells, strays, share } of sheet.rows) {
     const read = strays ? { problems: [{ code: 'csv_extra_cells' }] } : readRow(cells);
     problems.push(...read.problems.map((problem) => ({ row, ...problem })));
     batch.push({ row, sku_key: cells.sku && skuKey(cells.sku), form: read.form });
@@ -86,10 +86,11 @@ async function saveBatch(trx, rows, paths) {
 export async function importProducts(trx, bytes, today, onProgress) {
   // The embedded database never yields to the event loop by itself.
   const report = (share) => letOthersRun(onProgress(Math.floor(100 * share)));
+  const sheet = await openSheet(bytes);
   await lockCatalogue(trx);
   const categories = await listCategories(trx);
   const readRow = rowReader(categoryLabels(categories), today);
-  const total = await stage(trx, bytes, readRow, (share) => report(share * CHECKING_SHARE));
+  const total = await stage(trx, sheet, readRow, (share) => report(share * CHECKING_SHARE));
 
   // In the order of their ids, as a checkout locks them.
   await sql`
@@ -112,5 +113,10 @@ export async function importProducts(trx, bytes, today, onProgress) {
   if (total - updated >= ANALYSE_FROM_ROWS) {
     await sql`analyze products, product_details, search_spellings, categories`.execute(trx);
   }
-  return { created: total - updated, updated };
+  const { ignoredColumns } = sheet;
+  return {
+    created: total - updated,
+    updated,
+    ...(ignoredColumns.length > 0 && { ignoredColumns }),
+  };
 }

@@ -11,7 +11,10 @@ import { TEMPLATE, exportProducts } from './export.js';
 import { importProducts } from './import.js';
 
 const importSchema = {
-  ...uploadSchema('Imports products from CSV', z.object({ created: count, updated: count })),
+  ...uploadSchema(
+    'Imports products from CSV',
+    z.object({ created: count, updated: count, ignoredColumns: z.array(z.string()).optional() }),
+  ),
   description:
     'With progress=true the reply is lines of JSON: {percent} as it goes, then the result or {error}.',
   querystring: z.object({ progress: flag.default(false) }),

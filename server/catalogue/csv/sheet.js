@@ -2,6 +2,7 @@ import { isUtf8 } from 'node:buffer';
 import { Readable } from 'node:stream';
 import { parse } from 'csv-parse';
 import { isBlank } from '../../../rules/forms/fields.js';
+import { startsWithinOneTypo } from '../typos.js';
 import { wordsOf } from '../words.js';
 import { COLUMNS, REQUIRED_COLUMNS, restore } from './format.js';
 import { requireNone } from './problems.js';
@@ -47,39 +48,52 @@ async function findHeader(bytes) {
   return best;
 }
 
-const headerProblems = ({ row, cells, columns }) => [
-  ...REQUIRED_COLUMNS.filter((column) => !columns.includes(column)).map((column) => ({
-    row,
-    column,
-    code: 'column_missing',
-  })),
-  // A misspelt column, passed over, would lose its values without a word.
-  ...cells.flatMap((cell, at) => {
-    const column = columns[at];
-    if (!column)
-      return isBlank(cell) ? [] : { row, column: cell.slice(0, 80), code: 'column_unknown' };
-    return columns.indexOf(column) < at ? { row, column, code: 'column_repeated' } : [];
-  }),
-];
+const OTHER_NAMES = { stock: ['qty', 'quantity', 'inventory', 'الكمية', 'المخزون'] };
+
+/** Whether a heading looks meant for `column`. Passing over it would lose the values below it. */
+const resembles = (heading, column) =>
+  startsWithinOneTypo(spelling(heading), spelling(column).slice(0, 4)) ||
+  OTHER_NAMES[column]?.map(spelling).includes(spelling(heading));
+
+function headerProblems({ row, cells, columns }) {
+  const absent = COLUMNS.filter((column) => !columns.includes(column));
+  const missing = absent.filter((column) => REQUIRED_COLUMNS.includes(column));
+  const misnamed = cells.filter(
+    (cell, at) => !columns[at] && absent.some((column) => resembles(cell, column)),
+  );
+  const repeated = columns.filter((column, at) => column && columns.indexOf(column) < at);
+  const each = (names, code) => names.map((name) => ({ row, column: name.slice(0, 80), code }));
+  return [
+    ...each(missing, 'column_missing'),
+    ...each(misnamed, 'column_unknown'),
+    ...each(repeated, 'column_repeated'),
+  ];
+}
+
+/** Checks the file and its header. `ignoredColumns` are the headings that are none of ours. */
+export async function openSheet(bytes) {
+  if (!isUtf8(bytes) || bytes.includes(0)) requireNone([{ row: 1, code: 'csv_not_utf8' }]);
+  const header = await findHeader(bytes);
+  requireNone(headerProblems(header));
+  const ignoredColumns = header.cells.filter((cell, at) => !header.columns[at] && !isBlank(cell));
+  return { ignoredColumns, rows: rowsBelow(header, bytes) };
+}
 
 /**
  * The rows below the header that hold anything: {row, cells, strays, share}. `cells` has those that
  * are filled, by column; `strays` says that one has no column; `share` is how much has been read.
  */
-export async function* readSheet(bytes) {
-  if (!isUtf8(bytes) || bytes.includes(0)) requireNone([{ row: 1, code: 'csv_not_utf8' }]);
-  const header = await findHeader(bytes);
-  requireNone(headerProblems(header));
+async function* rowsBelow(header, bytes) {
   const records = recordsOf(bytes, { delimiter: header.delimiter });
   let row = 0;
   try {
     for await (const record of records) {
       if (++row <= header.row) continue;
       const filled = record.flatMap((cell, at) =>
-        isBlank(cell) ? [] : [[header.columns[at], restore(cell.trim())]],
+        isBlank(cell) || !header.columns[at] ? [] : [[header.columns[at], restore(cell.trim())]],
       );
-      if (filled.length === 0) continue;
-      const strays = filled.some(([column]) => !column);
+      const strays = record.some((cell, at) => isBlank(header.cells[at]) && !isBlank(cell));
+      if (filled.length === 0 && !strays) continue;
       yield {
         row,
         cells: Object.fromEntries(filled),
