@@ -24,7 +24,7 @@ const filesIn = (folder) =>
 const sources = ['mobile', 'rules']
   .flatMap(filesIn)
   .filter((file) => !file.endsWith('.test.js'))
-  .concat('index.js', 'app.json', 'babel.config.js', 'package-lock.json');
+  .concat('index.js', 'app.json', 'app.config.js', 'babel.config.js', 'package-lock.json');
 
 if (changedAt(PAGE) < Math.max(...sources.map(changedAt))) {
   console.log('Building the web app. The first build takes about a minute…');

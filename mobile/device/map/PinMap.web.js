@@ -1,0 +1,3 @@
+export { OutlineMap as PinMap } from './OutlineMap';
+
+export const hasStreetMap = () => false;

@@ -1,0 +1,101 @@
+import { useTranslation } from 'react-i18next';
+import { EMIRATES } from '../../../../rules/choices.js';
+import { addressForm } from '../../../../rules/forms/account.js';
+import { useAddresses, useSaveAddress } from '../../../api/addresses';
+import { useOnline } from '../../../api/connection';
+import { useMe } from '../../../api/session';
+import { Button, ErrorNotice, QueryState, Screen, SwitchRow } from '../../../components';
+import { SelectField, TextField, useForm } from '../../../components/forms';
+import { choose } from '../../../stores/cart';
+import { PinField } from './PinField';
+
+const BLANK = {
+  emirate: '',
+  area: '',
+  street: '',
+  building: '',
+  recipient: '',
+  lat: null,
+  lng: null,
+  isDefault: false,
+};
+
+/** With `forOrder`, the saved address becomes Checkout's choice. */
+export default function AddressScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { id, forOrder } = route.params ?? {};
+  const addresses = useAddresses();
+  const me = useMe();
+  const title = t(id ? 'addresses.edit' : 'addresses.new');
+  const saved = addresses.data?.find((address) => address.id === id);
+
+  if (!me.data || !addresses.data || (id && !saved)) {
+    return (
+      <Screen title={title}>
+        <QueryState query={[addresses, me]}>{() => <ErrorNotice error="not_found" />}</QueryState>
+      </Screen>
+    );
+  }
+
+  function finish(address) {
+    if (forOrder) choose({ addressId: address.id });
+    navigation.goBack();
+  }
+
+  return (
+    <AddressForm
+      key={id}
+      title={title}
+      address={saved ?? { ...BLANK, phone: me.data.phone?.replace('+971', '0') ?? '' }}
+      canBeMadeDefault={addresses.data.length > 0 && !saved?.isDefault}
+      onSaved={finish}
+    />
+  );
+}
+
+function AddressForm({ title, address, canBeMadeDefault, onSaved }) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const save = useSaveAddress(address.id);
+  const form = useForm({
+    schema: addressForm,
+    initialValues: address,
+    onSubmit: async (clean) => onSaved(await save.mutateAsync(clean)),
+  });
+  const field = (name) => ({ form, name, label: t(`addresses.fields.${name}`) });
+  const incomplete = Object.keys(form.values).some(form.errorOf);
+  return (
+    <Screen
+      title={title}
+      footer={
+        <>
+          <ErrorNotice error={form.error ?? (incomplete && 'fields_to_fix')} />
+          <Button
+            title={t('addresses.save')}
+            busy={form.busy}
+            disabled={!online}
+            onPress={form.submit}
+          />
+        </>
+      }
+    >
+      <SelectField
+        {...field('emirate')}
+        options={EMIRATES.map((value) => ({ value, label: t(`addresses.emirates.${value}`) }))}
+      />
+      <PinField form={form} />
+      <TextField {...field('area')} />
+      <TextField {...field('street')} />
+      <TextField {...field('building')} placeholder={t('addresses.fields.buildingPlaceholder')} />
+      <TextField {...field('phone')} kind="phone" hint={t('addresses.fields.phoneHint')} />
+      <TextField {...field('recipient')} optional autoComplete="name" />
+      {canBeMadeDefault && (
+        <SwitchRow
+          title={t('addresses.useAsDefault')}
+          value={form.values.isDefault}
+          onChange={(on) => form.set('isDefault', on)}
+        />
+      )}
+    </Screen>
+  );
+}
