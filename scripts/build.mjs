@@ -35,6 +35,7 @@ if (changedAt(PAGE) < Math.max(...sources.map(changedAt))) {
     { stdio: 'inherit', env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' } },
   );
   if (status !== 0) process.exit(status ?? 1);
+  await (await import('./offline-worker.mjs')).writeOfflineWorker(DRAFT);
   for (const file of filesIn(DRAFT).filter((name) => /\.(js|ttf)$/.test(name))) {
     writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
   }

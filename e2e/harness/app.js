@@ -22,6 +22,8 @@ export async function openApp(
     viewport: { width, height },
     // Far from Dubai, so that a time shown in the device's zone is caught.
     timezoneId: 'America/Los_Angeles',
+    // Only the offline tests need the app's files copied into each new browser profile.
+    serviceWorkers: 'block',
     storageState: { cookies: [], origins: [{ origin, localStorage }] },
     ...options,
   });

@@ -2,13 +2,17 @@ import { useEffect } from 'react';
 import { create } from 'zustand';
 import { useOnline } from '../api/connection';
 import { Failure, Loading, Screen } from '../components';
+import { keepAppOffline } from '../device/offlineCopy';
 
 const useChunk = create(() => ({ files: null, error: null }));
 
 function loadChunk() {
   useChunk.setState({ error: null });
   import('./deferredFiles').then(
-    (files) => useChunk.setState({ files }),
+    (files) => {
+      useChunk.setState({ files });
+      keepAppOffline();
+    },
     () => useChunk.setState({ error: { code: 'network' } }),
   );
 }
@@ -18,7 +22,8 @@ export function useDeferredFiles() {
   const { files } = useChunk();
   const online = useOnline();
   useEffect(() => {
-    if (!files && online) loadChunk();
+    // Offline too, where the device may hold a copy; and again when the connection returns.
+    if (!files) loadChunk();
   }, [files, online]);
   return files;
 }
