@@ -42,8 +42,11 @@ export function Thread({ messages, asStaff = false }) {
   );
 }
 
-/** Writes the next message, in a screen's footer. If `onSend` fails, the draft stays. */
-export function Composer({ onSend }) {
+/**
+ * Writes the next message, in a screen's footer. If `onSend` fails, the draft stays. Once the
+ * ticket is `closed` its children show instead, beside any draft that the closing interrupted.
+ */
+export function Composer({ onSend, closed, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
@@ -56,8 +59,10 @@ export function Composer({ onSend }) {
   });
   const photos = usePhotos(form, 'photoId');
   const problem = photos.blocksForm ? t('support.photos.unsent') : form.errorOf('text');
+  if (closed && !form.dirty) return children;
   return (
     <>
+      {closed && children}
       <PhotoTiles photos={photos} />
       {problem ? <Notice tone="bad" text={problem} /> : <ErrorNotice error={form.error} />}
       <Row gap={space.sm} align="flex-end">
@@ -82,7 +87,7 @@ export function Composer({ onSend }) {
           glass
           icon="send"
           label={t('support.send')}
-          disabled={form.busy || isBlank(form.values.text)}
+          disabled={closed || form.busy || isBlank(form.values.text)}
           onPress={form.submit}
           style={styles.send}
         />

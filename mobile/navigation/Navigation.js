@@ -4,7 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import { enableScreens, screensEnabled } from 'react-native-screens';
 import { useLanguage } from '../stores/language';
-import { useSignedIn } from '../stores/session';
+import { useSession, useSignedIn } from '../stores/session';
 import { useColors } from '../theme';
 import { useDeferredFiles } from './deferred';
 import { navigationRef } from './open';
@@ -42,6 +42,8 @@ export function Navigation() {
   const { direction } = useLanguage();
   const colors = useColors();
   const signedIn = useSignedIn();
+  // Going straight from one account to another starts the screens and the overlays afresh.
+  const { token } = useSession();
   const files = useDeferredFiles();
   return (
     <NavigationContainer
@@ -52,9 +54,11 @@ export function Navigation() {
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } }}
     >
       <Stack.Navigator screenOptions={OPTIONS}>
-        {screensOf(Stack, signedIn ? signedInRoutes : onboardingRoutes)}
+        <Stack.Group navigationKey={token ?? undefined}>
+          {screensOf(Stack, signedIn ? signedInRoutes : onboardingRoutes)}
+        </Stack.Group>
       </Stack.Navigator>
-      {signedIn && files?.overlays().map((Overlay, index) => <Overlay key={index} />)}
+      {signedIn && files?.overlays().map((Overlay, index) => <Overlay key={token + index} />)}
     </NavigationContainer>
   );
 }

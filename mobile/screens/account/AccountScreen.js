@@ -1,7 +1,141 @@
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components';
+import { BONUS_POINTS } from '../../../rules/points.js';
+import { useUnreadCount } from '../../api/account';
+import { signOut, useMe } from '../../api/session';
+import {
+  Button,
+  Card,
+  Icon,
+  LanguageChoice,
+  ListRow,
+  Pill,
+  RoundButton,
+  Row,
+  Screen,
+  SectionTitle,
+  Stack,
+  Text,
+  TierBadge,
+  confirm,
+} from '../../components';
+import { openScreen } from '../../navigation/open';
+import { space } from '../../theme';
+import { formatPhone, isolate, ltr } from '../../utils/format';
+
+// Each link is its screen, its icon and its wording.
+const GROUPS = {
+  shopping: [
+    ['Orders', 'cube-outline', 'orders.title'],
+    ['ReviewsDue', 'star-outline', 'orders.review.due'],
+    ['Wallet', 'wallet-outline', 'account.wallet'],
+    ['Referral', 'gift-outline', 'account.referral'],
+  ],
+  you: [
+    ['Profile', 'person-outline', 'account.profile.title'],
+    ['Addresses', 'location-outline', 'account.addresses'],
+  ],
+  more: [
+    ['Tickets', 'chatbubbles-outline', 'support.title'],
+    ['Seller', 'storefront-outline', 'support.seller.title'],
+  ],
+};
 
 export default function AccountScreen() {
   const { t } = useTranslation();
-  return <Screen title={t('common.tabs.Account')} />;
+  const me = useMe().data;
+
+  async function leave() {
+    const agreed = await confirm({
+      icon: 'log-out-outline',
+      title: t('account.signOut.title'),
+      text: t('account.signOut.text'),
+      action: t('account.signOut.action'),
+    });
+    if (agreed) signOut();
+  }
+
+  return (
+    <Screen
+      title={t('common.tabs.Account')}
+      gradient
+      refreshable
+      hero={me ? <Identity me={me} /> : <Row />}
+      actions={
+        <RoundButton
+          glass
+          icon="notifications-outline"
+          label={t('inbox.title')}
+          count={useUnreadCount()}
+          onPress={() => openScreen('Inbox')}
+        />
+      }
+    >
+      {me && !me.phone && (
+        <Card tone="points" onPress={() => openScreen('VerifyPhone')}>
+          <Prompt
+            icon="call"
+            tone="points"
+            title={t('account.phone.title')}
+            detail={t('account.phone.why', { points: BONUS_POINTS.phone })}
+          />
+        </Card>
+      )}
+      {me?.role === 'staff' && (
+        <Card onPress={() => openScreen('Staff')}>
+          <Prompt icon="speedometer" title={t('account.staff')} detail={t('account.staffText')} />
+        </Card>
+      )}
+      {Object.entries(GROUPS).map(([group, links]) => (
+        <Card
+          key={group}
+          role="group"
+          aria-label={t(`account.groups.${group}`)}
+          gap={space.sm}
+          padding={space.gap}
+        >
+          {links.map(([screen, icon, title]) => (
+            <ListRow key={screen} icon={icon} title={t(title)} onPress={() => openScreen(screen)} />
+          ))}
+        </Card>
+      ))}
+      <SectionTitle title={t('common.language')} />
+      <LanguageChoice />
+      <Stack gap={space.xs} style={{ marginTop: space.gap }}>
+        <Button
+          kind="secondary"
+          icon="log-out-outline"
+          title={t('account.signOut.action')}
+          onPress={leave}
+        />
+        <Button
+          small
+          kind="plain"
+          title={t('account.deletion.title')}
+          onPress={() => openScreen('DeleteAccount')}
+        />
+      </Stack>
+    </Screen>
+  );
+}
+
+const Prompt = (row) => (
+  <ListRow {...row} end={<Icon name="chevron-forward" size={18} color="quiet" />} />
+);
+
+function Identity({ me: { name, phone, provedEmail, tier } }) {
+  const { t } = useTranslation();
+  return (
+    <Row>
+      <TierBadge tier={tier} size={56} />
+      <Stack grow gap={0}>
+        <Text variant="heading" color="onPrimary" numberOfLines={2}>
+          {name ? isolate(name) : t('account.welcome')}
+        </Text>
+        <Text color="onPrimaryQuiet" numberOfLines={1}>
+          {phone ? formatPhone(phone) : ltr(provedEmail)}
+        </Text>
+      </Stack>
+      <Pill tone="glass" label={t(`common.tiers.${tier}`)} />
+    </Row>
+  );
 }

@@ -1,1 +1,7 @@
-export default [{ name: 'Account', path: 'account' }];
+export default [
+  { name: 'Account', path: 'account' },
+  { name: 'Profile', path: 'account/profile' },
+  { name: 'VerifyPhone', path: 'account/phone' },
+  { name: 'DeleteAccount', path: 'account/delete' },
+  { name: 'Inbox', path: 'inbox' },
+];

@@ -1,1 +1,7 @@
-export default [];
+export default [
+  { name: 'Orders', path: 'orders' },
+  { name: 'Order', path: 'orders/:id' },
+  { name: 'Return', path: 'orders/:orderId/return' },
+  { name: 'Review', path: 'orders/:orderId/review/:productId' },
+  { name: 'ReviewsDue', path: 'reviews' },
+];

@@ -1,1 +1,6 @@
-export default [];
+export default [
+  { name: 'Tickets', path: 'support' },
+  { name: 'NewTicket', path: 'support/new' },
+  { name: 'Ticket', path: 'support/tickets/:id' },
+  { name: 'Seller', path: 'sell' },
+];

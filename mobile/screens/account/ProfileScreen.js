@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import { GENDERS } from '../../../rules/choices.js';
+import { profileForm } from '../../../rules/forms/account.js';
+import { isBlank } from '../../../rules/forms/fields.js';
+import { BONUS_POINTS, PROFILE_FIELDS } from '../../../rules/points.js';
+import { dubaiDay } from '../../../rules/time.js';
+import { useSaveProfile } from '../../api/account';
+import { useOutlook } from '../../api/rewards';
+import { useMe } from '../../api/session';
+import { Card, ListRow, ProgressBar, toast } from '../../components';
+import { DateField, SelectField, TextField, useForm } from '../../components/forms';
+import { FormScreen, LoadingScreen } from '../../components/frames';
+import { serverNow } from '../../stores/clock';
+import { EmailProof } from './EmailProof';
+
+const fieldsOf = (user) =>
+  Object.fromEntries(PROFILE_FIELDS.map((field) => [field, user[field] ?? '']));
+
+export default function ProfileScreen() {
+  const { t } = useTranslation();
+  const me = useMe();
+  if (!me.data) return <LoadingScreen title={t('account.profile.title')} query={me} />;
+  return <ProfileForm me={me.data} />;
+}
+
+function ProfileForm({ me }) {
+  const { t } = useTranslation();
+  const save = useSaveProfile();
+  const form = useForm({
+    schema: profileForm,
+    initialValues: fieldsOf(me),
+    onSubmit: (profile) => save.mutateAsync(profile).then(() => toast(t('common.saved'))),
+  });
+  const field = (name) => ({ form, name, label: t(`account.profile.${name}`) });
+  const typedEmail = profileForm.shape.email.safeParse(form.values.email).data;
+  const isProved = Boolean(typedEmail) && typedEmail === me.provedEmail;
+
+  return (
+    <FormScreen title={t('account.profile.title')} form={form} action={t('common.save')}>
+      <Meter values={form.values} />
+      <TextField {...field('name')} autoComplete="name" />
+      <TextField {...field('email')} kind="email" hint={isProved && t('account.email.proved')} />
+      {typedEmail && typedEmail === me.email && !isProved && <EmailProof me={me} />}
+      <DateField {...field('birthday')} max={dubaiDay(serverNow())} />
+      <SelectField
+        {...field('gender')}
+        options={GENDERS.map((value) => ({ value, label: t(`account.profile.genders.${value}`) }))}
+      />
+    </FormScreen>
+  );
+}
+
+function Meter({ values }) {
+  const { t } = useTranslation();
+  const outlook = useOutlook().data;
+  const total = PROFILE_FIELDS.length;
+  const filled = PROFILE_FIELDS.filter((field) => !isBlank(values[field])).length;
+  const earned = outlook?.bonuses.some(({ type }) => type === 'profile');
+  const offered = outlook?.steps.some(
+    ({ key, done, points }) => key === 'profile' && !done && points,
+  );
+  const bonus = earned ? 'earned' : offered && 'offer';
+  const complete = filled === total && !offered;
+  return (
+    <Card>
+      <ListRow
+        icon={complete ? 'checkmark-circle' : 'sparkles'}
+        tone={complete ? 'good' : 'points'}
+        title={t(`account.profile.${complete ? 'complete' : 'filled'}`, { filled, total })}
+        detail={bonus && t(`account.profile.${bonus}`, { points: BONUS_POINTS.profile })}
+      />
+      <ProgressBar value={filled / total} label={t('account.profile.meter')} />
+    </Card>
+  );
+}

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { useOrders } from '../../api/orders';
+import { Card, EmptyState, PagedList, Picture, Row, Screen, Stack, Text } from '../../components';
+import { RecordStatus, statusTone } from '../../components/RecordStatus';
+import { openScreen } from '../../navigation/open';
+import { space } from '../../theme';
+import { formatAed, isolate, localised } from '../../utils/format';
+
+export default function OrdersScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('orders.title')} scroll={false}>
+      <PagedList
+        query={useOrders()}
+        byDay="createdAt"
+        renderItem={(order) => <OrderCard order={order} />}
+        empty={
+          <EmptyState
+            icon="cube-outline"
+            title={t('orders.empty')}
+            text={t('orders.emptyText')}
+            action={t('checkout.cart.browse')}
+            onPress={() => openScreen('Home')}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+function OrderCard({ order: { id, number, status, items, total } }) {
+  const { t } = useTranslation();
+  const count = items.reduce((units, { qty }) => units + qty, 0);
+  return (
+    <Card edge={statusTone(status)} padding={space.gap} onPress={() => openScreen('Order', { id })}>
+      <Row>
+        <Picture id={items[0].imageId} size={68} thumb />
+        <Stack grow gap={2}>
+          <Row justify="space-between" gap={space.xs} wrap>
+            <Text bold>{t('orders.number', { number })}</Text>
+            <RecordStatus kind="order" status={status} />
+          </Row>
+          <Text color="quiet" numberOfLines={1}>
+            {items.map((item) => isolate(localised(item, 'title'))).join(' · ')}
+          </Text>
+          <Row justify="space-between" gap={space.xs} wrap>
+            <Text variant="caption" color="quiet">
+              {t('common.items', { count })}
+            </Text>
+            <Text bold>{formatAed(total)}</Text>
+          </Row>
+        </Stack>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { useOrder } from '../../../api/orders';
+import { Card, Screen, SectionTitle, Stack, Text } from '../../../components';
+import { AddressLines } from '../../../components/AddressLines';
+import { LoadingScreen } from '../../../components/frames';
+import { OrderTimeline } from '../../../components/OrderTimeline';
+import { OrderPoints } from '../../../components/rewards/OrderPoints';
+import { space } from '../../../theme';
+import { Actions } from './Actions';
+import { Items } from './Items';
+import { Payment } from './Payment';
+import { ReturnCard } from './ReturnCard';
+
+export default function OrderScreen({ route }) {
+  const { t } = useTranslation();
+  const query = useOrder(route.params.id);
+  const order = query.data;
+  if (!order) return <LoadingScreen gradient title={t('support.order')} query={query} />;
+
+  return (
+    <Screen
+      gradient
+      refreshable
+      title={t('orders.number', { number: order.number })}
+      hero={
+        <Stack gap={space.xs}>
+          <Text variant="title" color="onPrimary">
+            {t(`orders.headline.${order.status}`)}
+          </Text>
+          <Text color="onPrimaryQuiet">{t('orders.placedOn', { at: order.createdAt })}</Text>
+        </Stack>
+      }
+    >
+      <Card style={{ paddingHorizontal: space.xs }}>
+        <OrderTimeline order={order} />
+      </Card>
+      <OrderPoints order={order} />
+      {order.returns.length > 0 && <SectionTitle title={t('orders.returns.title')} />}
+      {[...order.returns].reverse().map((request) => (
+        <ReturnCard key={request.id} request={request} />
+      ))}
+      <SectionTitle title={t('orders.items')} />
+      <Items order={order} />
+      <SectionTitle title={t('orders.payment.title')} />
+      <Payment order={order} />
+      <SectionTitle title={t('orders.address')} />
+      <Card gap={space.sm}>
+        <AddressLines address={order.addressSnapshot} />
+        {order.note && <Text color="quiet">{t('orders.note', { note: order.note })}</Text>}
+      </Card>
+      <Actions order={order} />
+    </Screen>
+  );
+}
