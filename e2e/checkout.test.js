@@ -1,0 +1,218 @@
+import assert from 'node:assert/strict';
+import { apiClient } from './harness/api.js';
+import { DEMO_CODE, inBothLanguages } from './harness/index.js';
+import {
+  addProduct,
+  enterCard,
+  holding,
+  orderShown,
+  payMethod,
+  seeFigure,
+  shopperWithCart,
+} from './harness/store.js';
+
+const ordersOf = async (shopper) => (await shopper.get('/orders')).items;
+
+/** A new Guard at Checkout with a 200 AED product, which the welcome discount brings to 150. */
+async function atCheckout({ shop, open }, ...others) {
+  const product = await addProduct(shop, '200');
+  const shopper = await shopperWithCart(shop, product, ...others);
+  const app = await open({ as: shopper, path: 'checkout' });
+  await app.button('checkout.toCard').waitFor();
+  return { app, shopper, product };
+}
+
+function posts({ page }, path) {
+  const sent = [];
+  page.on('request', (request) => {
+    if (request.method() === 'POST' && request.url().endsWith(path)) sent.push(request);
+  });
+  return sent;
+}
+
+/** The next POST reaches the server, and its reply never comes back. Gives the reply's body. */
+function loseReply({ page }, path) {
+  return new Promise((resolve) => {
+    page.route(
+      `**${path}`,
+      async (route) => {
+        resolve((await route.fetch()).json());
+        await route.abort();
+      },
+      { times: 1 },
+    );
+  });
+}
+
+const keyOf = (request) => request.headers()['idempotency-key'];
+
+inBothLanguages('the welcome discount on 600 AED is capped at 100', async ({ shop, open }) => {
+  const app = await open({
+    as: await shopperWithCart(shop, await addProduct(shop, '600')),
+    path: 'cart',
+  });
+  await app.button('checkout.cart.checkOut').click();
+  await app.see('checkout.payWith');
+  await seeFigure(app, 'welcomeDiscount', app.format.formatAed('-100.00'));
+  await seeFigure(app, 'total', app.format.formatAed('500.00'));
+  assert.deepEqual(await app.accessProblems(), []);
+});
+
+inBothLanguages('cash is disabled and explained on 2,500 AED', async ({ shop, open }) => {
+  const app = await open({
+    as: await shopperWithCart(shop, await addProduct(shop, '2500')),
+    path: 'checkout',
+  });
+  await payMethod(app, 'cod').getByText(app.t('errors.cod_limit')).waitFor();
+  assert.ok(await payMethod(app, 'cod').isDisabled());
+  assert.ok(await payMethod(app, 'wallet').isDisabled());
+  assert.ok(await payMethod(app, 'card').isChecked());
+});
+
+inBothLanguages('a cash order keeps its note, and Back leads Home', async (test) => {
+  const { app, shopper } = await atCheckout(test);
+  await payMethod(app, 'cod').click();
+  await app.field('checkout.note').fill('Gate 3');
+  await app.button('checkout.place').dblclick();
+  const id = await orderShown(app);
+  assert.deepEqual(
+    (await ordersOf(shopper)).map((order) => [order.id, order.payMethod, order.note]),
+    [[id, 'cod', 'Gate 3']],
+  );
+  await app.button('common.back').click();
+  await app.see('shop.home.categories');
+});
+
+inBothLanguages('the wallet says beforehand that it earns nothing', async ({ shop, open }) => {
+  const shopper = await shopperWithCart(shop, await addProduct(shop, '60'));
+  await shopper.post('/wallet/convert', { points: 5000 });
+  const app = await open({ as: shopper, path: 'checkout' });
+  await app.see('checkout.methodDetails.wallet', { amount: '50' });
+  await holding(app, 'switch', app.t('checkout.wallet.use')).click();
+  await payMethod(app, 'card').getByText(app.t('errors.wallet_covers_order')).waitFor();
+  await app.see('rewards.earn.nothing');
+  await app.button('checkout.place').click();
+  await orderShown(app);
+  const [{ payMethod: method, walletUsed, points }] = await ordersOf(shopper);
+  assert.deepEqual([method, walletUsed, points], ['wallet', '45.00', 0]);
+});
+
+inBothLanguages('a shortage names what it removed, before any card is asked', async (test) => {
+  const scarce = await addProduct(test.shop, '80', {
+    titleEn: 'Oud chips',
+    titleAr: 'رقائق عود',
+    stock: 1,
+  });
+  const { app, shopper } = await atCheckout(test, scarce);
+  const approvals = posts(app, '/payments/card');
+  const pay = await enterCard(app, '210');
+  await test.shop.staff.patch(`/staff/products/${scarce.id}`, { stock: 0, stockSeen: 1 });
+  await pay.click();
+  const notice = app.page.getByRole('alert').filter({ hasText: app.t('errors.out_of_stock') });
+  await notice.getByText(app.format.localised(scarce, 'title')).waitFor();
+  await seeFigure(app, 'total', app.format.formatAed('150'));
+  await app.screenshot('checkout-shortage');
+  assert.equal(approvals.length, 0);
+  assert.equal((await shopper.get('/cart')).items.length, 1);
+});
+
+inBothLanguages('a changed price shows the new figures and orders nothing', async (test) => {
+  const { app, shopper, product } = await atCheckout(test);
+  await test.shop.staff.patch(`/staff/products/${product.id}`, { priceAed: '240' });
+  await app.button('checkout.toCard').click();
+  await app.see('errors.total_changed', { total: '180' });
+  assert.deepEqual(await ordersOf(shopper), []);
+  await (await enterCard(app, '180')).click();
+  await orderShown(app);
+});
+
+inBothLanguages('a decline keeps the cart and the form, and no card is stored', async (test) => {
+  const { app, shopper } = await atCheckout(test);
+  const pay = await enterCard(app, '150', 'declined');
+  await pay.click();
+  await app.see('errors.card_declined');
+  await app.screenshot('checkout-declined');
+  assert.equal(await app.field('checkout.card.number').inputValue(), '4000 0000 0000 0002');
+  assert.equal((await shopper.get('/cart')).items.length, 1);
+  assert.deepEqual(await ordersOf(shopper), []);
+
+  await app.field('checkout.card.number').fill('٤٢٤٢ ٤٢٤٢ ٤٢٤٢ ٤٢٤٢');
+  await pay.click();
+  const id = await orderShown(app);
+  await app.page.waitForFunction((order) => localStorage.answers?.includes(order), id);
+  const stored = await app.page.evaluate(() => JSON.stringify([localStorage, sessionStorage]));
+  assert.doesNotMatch(stored, /4242 ?4242|4000 ?0000 ?0000|٤٢٤٢|Test Card/);
+});
+
+inBothLanguages('a double tap makes one approval and one order', async (test) => {
+  const { app, shopper } = await atCheckout(test);
+  const [approvals, orders] = [posts(app, '/payments/card'), posts(app, '/orders')];
+  const pay = await enterCard(app, '150');
+  await pay.evaluate((button) => [button.click(), button.click()]);
+  await orderShown(app);
+  assert.deepEqual([approvals.length, orders.length, (await ordersOf(shopper)).length], [1, 1, 1]);
+});
+
+inBothLanguages('lost replies make one approval and one order', async (test) => {
+  const { app, shopper } = await atCheckout(test);
+  const [approvals, orders, checks] = ['/payments/card', '/orders', '/cart/check'].map((path) =>
+    posts(app, path),
+  );
+  const pay = await enterCard(app, '150');
+  const lostApproval = loseReply(app, '/payments/card');
+  await pay.click();
+  await app.see('errors.network');
+
+  const lostOrder = loseReply(app, '/orders');
+  await pay.click();
+  await app.see('checkout.unanswered.title');
+  await app.screenshot('checkout-unanswered');
+  const checksSoFar = checks.length;
+  await app.button('checkout.unanswered.action').click();
+
+  assert.equal(await orderShown(app), (await lostOrder).id);
+  assert.deepEqual(
+    (await ordersOf(shopper)).map(({ paymentRef }) => paymentRef),
+    [(await lostApproval).paymentRef],
+  );
+  assert.deepEqual(approvals.map(keyOf), [keyOf(approvals[0]), keyOf(approvals[0])]);
+  assert.deepEqual(orders.map(keyOf), [keyOf(orders[0]), keyOf(orders[0])]);
+  assert.equal(checks.length, checksSoFar);
+});
+
+inBothLanguages('an approval outlasts leaving Checkout', async (test) => {
+  const { app, shopper } = await atCheckout(test);
+  const approvals = posts(app, '/payments/card');
+  await app.page.route('**/orders', (route) => route.abort(), { times: 1 });
+  await (await enterCard(app, '150')).click();
+  await app.see('checkout.unanswered.title');
+  await app.button('common.back').click();
+  await app.tab('Cart').click();
+  await app.button('checkout.cart.checkOut').click();
+  await app.see('checkout.card.held', { last4: '4242' });
+  await app.button('checkout.place').click();
+  await orderShown(app);
+  assert.deepEqual([approvals.length, (await ordersOf(shopper)).length], [1, 1]);
+});
+
+inBothLanguages('a shop that takes no cards offers none', async ({ shop, open }) => {
+  const app = await open({ as: await shopperWithCart(shop, await addProduct(shop, '200')) });
+  const front = { ...(await shop.api.get('/shop')), cardPayments: false };
+  await app.page.route('**/shop', (route) => route.fulfill({ json: front }));
+  await app.page.addInitScript(() => localStorage.removeItem('answers'));
+  await app.go('checkout');
+  await app.button('checkout.place').waitFor();
+  assert.ok(await payMethod(app, 'cod').isChecked());
+  assert.equal(await payMethod(app, 'card').count(), 0);
+});
+
+inBothLanguages('an email account is led to verify a phone', async ({ shop, open, language }) => {
+  const email = `no-phone-${language}@example.com`;
+  await shop.api.post('/auth/email', { email });
+  const { token } = await shop.api.post('/auth/email', { email, code: DEMO_CODE });
+  const shopper = apiClient(shop.origin, token);
+  await shopper.put(`/cart/items/${(await addProduct(shop, '200')).id}`, { qty: 1 });
+  const app = await open({ as: shopper, path: 'checkout' });
+  await app.button('checkout.phone.action').click();
+  await app.page.waitForURL(/phone/);
+});
