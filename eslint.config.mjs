@@ -66,6 +66,8 @@ export default [
       globals: {
         ...globals['shared-node-browser'],
         __DEV__: false,
+        requestAnimationFrame: false,
+        cancelAnimationFrame: false,
         process: false,
         require: false,
       },

@@ -9,11 +9,15 @@ const EXPECTED_LOG = /Failed to load resource: (net::|.*status of 4\d\d)/;
 
 const saved = (name, state) => ({ name, value: JSON.stringify({ state, version: 0 }) });
 
-/** Opens the app on a phone-sized page, signed in `as` an API client when one is given. */
+/**
+ * Opens the app on a phone-sized page, signed in `as` an API client when one is given. The Welcome
+ * and tier changes are closed as they come, unless the test is about that `news`.
+ */
 export async function openApp(
   { browser, origin },
-  { language = 'en', as, path = '', width = 390, height = 844, ...options } = {},
+  { language = 'en', as, path = '', width = 390, height = 844, news, ...options } = {},
 ) {
+  if (as?.get && !news) await as.post('/rewards/seen', { tier: (await as.get('/rewards')).tier });
   const localStorage = [
     saved('language', { language }),
     saved('session', { token: as?.token ?? null }),
@@ -34,6 +38,10 @@ export async function openApp(
     if (message.type() === 'error' && !EXPECTED_LOG.test(message.text()))
       problems.push(message.text());
   });
+
+  const closeNews = page.getByTestId('close-news');
+  const closeNewsAsItComes = () => page.addLocatorHandler(closeNews, (button) => button.click());
+  if (!news) await closeNewsAsItComes();
 
   const { t, format } = wordsIn(language);
   const byRole = (role) => (key, values) =>
@@ -69,6 +77,11 @@ export async function openApp(
       const reply = page.waitForResponse('**/auth/otp/verify');
       await app.field('onboarding.code.label').fill(DEMO_CODE);
       const { token, user } = await (await reply).json();
+      if (!news && (await apiClient(origin, token).get('/rewards')).news) {
+        await page.removeLocatorHandler(closeNews);
+        await Promise.all([page.waitForResponse('**/rewards/seen'), closeNews.click()]);
+        await closeNewsAsItComes();
+      }
       return { ...apiClient(origin, token), user };
     },
 

@@ -5,6 +5,7 @@ const shared = {
   onPrimary: '#FFFFFF',
   onPrimaryQuiet: '#F0DEFF',
   glass: 'rgba(255, 255, 255, 0.16)',
+  shade: 'rgba(20, 10, 31, 0.26)',
   pointsFill: '#FFA400',
   onPointsFill: '#241433',
   dangerFill: '#C81A34',

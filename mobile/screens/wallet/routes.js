@@ -1,1 +1,4 @@
-export default [];
+export default [
+  { name: 'Wallet', path: 'wallet' },
+  { name: 'Withdraw', path: 'withdraw' },
+];

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { TIERS } from '../../../../rules/tiers.js';
+import { useEntry } from '../../../api/rewards';
+import { Button, Card, Icon, Notice, Row, Sheet, Text, TierBadge } from '../../../components';
+import { entryWords } from '../../../components/rewards/entries';
+import { openReceipt } from '../../../components/rewards/open';
+import { PerkList } from '../PerkList';
+
+/** A drop, said plainly: what caused it, what applies now, and the way back. */
+export function Drop({ standing: { tier, lifetimePoints, news }, onClose }) {
+  const { t } = useTranslation();
+  const { fromTier, change } = news;
+  const { data: cause } = useEntry(change.entryId);
+  const threshold = TIERS[fromTier].fromPoints;
+
+  function showReceipt() {
+    onClose();
+    openReceipt({ id: change.entryId });
+  }
+
+  return (
+    <Sheet
+      title={t('rewards.drop.title', { tier })}
+      onClose={onClose}
+      footer={
+        <>
+          <Button testID="close-news" title={t('rewards.drop.close')} onPress={onClose} />
+          <Button kind="plain" title={t('rewards.drop.receipt')} onPress={showReceipt} />
+        </>
+      }
+    >
+      <Row justify="center">
+        <TierBadge tier={fromTier} size={48} muted />
+        <Icon name="arrow-forward" color="quiet" />
+        <TierBadge tier={tier} size={72} />
+      </Row>
+      <Text>{t('rewards.drop.text', { tier: fromTier, points: lifetimePoints, threshold })}</Text>
+      {cause?.type === 'reversal' && (
+        <Notice
+          tone="neutral"
+          icon="arrow-undo"
+          title={entryWords(t, cause, 'title')}
+          text={entryWords(t, cause, 'text')}
+        />
+      )}
+      <Card>
+        <PerkList tier={tier} />
+      </Card>
+      <Text bold>
+        {t('rewards.drop.wayBack', { tier: fromTier, points: threshold - lifetimePoints })}
+      </Text>
+    </Sheet>
+  );
+}

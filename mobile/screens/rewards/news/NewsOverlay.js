@@ -1,0 +1,45 @@
+import { useEffect, useState } from 'react';
+import { refreshAnswers } from '../../../api/cache';
+import { useMarkSeen, useStanding } from '../../../api/rewards';
+import { Drop } from './Drop';
+
+const SOONEST_REFRESH_MS = 500;
+
+/** Reads everything again at the instant that points clear, by the server's clock. */
+function useRefreshOnClearing({ data, dataUpdatedAt }) {
+  const { nextClearsAt, now } = data ?? {};
+  useEffect(() => {
+    if (!nextClearsAt) return;
+    const leftMs = new Date(nextClearsAt) - new Date(now) - (Date.now() - dataUpdatedAt);
+    const timer = setTimeout(refreshAnswers, Math.max(SOONEST_REFRESH_MS, leftMs));
+    return () => clearTimeout(timer);
+  }, [nextClearsAt, now, dataUpdatedAt]);
+}
+
+// Required late, so that Reanimated starts only for a shopper with something to celebrate.
+const VIEWS = {
+  welcome: () => require('./Welcome').Welcome,
+  rise: () => require('./Promotion').Promotion,
+  drop: () => Drop,
+};
+
+/** Shows the Welcome, a promotion or a drop, once each, over whatever screen is open. */
+export default function NewsOverlay() {
+  const query = useStanding();
+  const markSeen = useMarkSeen();
+  const [closedId, setClosedId] = useState(null);
+  useRefreshOnClearing(query);
+
+  // News saved on this device may have been seen since, here or on another.
+  const [mountedAt] = useState(Date.now);
+  const news = query.dataUpdatedAt >= mountedAt && query.data.news;
+  if (!news || news.change.id === closedId) return null;
+
+  function close() {
+    setClosedId(news.change.id);
+    markSeen.mutate(query.data.tier);
+  }
+
+  const News = VIEWS[news.kind]();
+  return <News standing={query.data} onClose={close} />;
+}

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { Button, Stack, Text } from '../../../components';
+import { space } from '../../../theme';
+import { PerkList } from '../PerkList';
+import { Crest } from './Crest';
+import { Panel, Stage } from './Stage';
+import { TierTrail } from './TierTrail';
+
+export function Promotion({ standing: { tier, lifetimePoints }, onClose }) {
+  const { t } = useTranslation();
+  const title = t('rewards.rise.title', { tier });
+  return (
+    <Stage
+      tier={tier}
+      label={title}
+      onClose={onClose}
+      footer={
+        <Button
+          testID="close-news"
+          kind="points"
+          title={t('rewards.rise.close')}
+          onPress={onClose}
+        />
+      }
+    >
+      <Crest burst tier={tier} size={112} />
+      <Stack gap={space.xs}>
+        <Text variant="figure" role="heading" color="onPrimary" align="center">
+          {title}
+        </Text>
+        <Text color="onPrimary" align="center">
+          {t('rewards.rise.text', { points: lifetimePoints })}
+        </Text>
+      </Stack>
+      <Panel>
+        <PerkList onGradient tier={tier} />
+      </Panel>
+      <TierTrail points={lifetimePoints} />
+    </Stage>
+  );
+}

@@ -1,0 +1,46 @@
+import { StatusBar } from 'expo-status-bar';
+import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Column, Gradient, Stack } from '../../../components';
+import { useLanguage } from '../../../stores/language';
+import { radius, space, useColors } from '../../../theme';
+
+/** The whole screen in a tier's colours, with `footer` held in reach. */
+export function Stage({ tier, label, footer, onClose, children }) {
+  const { direction } = useLanguage();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={useReducedMotion() ? 'none' : 'fade'}
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <Gradient
+        name={tier}
+        dir={direction}
+        style={{ flex: 1, paddingTop: top, paddingBottom: bottom }}
+      >
+        <StatusBar style="light" />
+        <ScrollView tabIndex={0} contentContainerStyle={styles.scrolled}>
+          <Column style={styles.body}>{children}</Column>
+        </ScrollView>
+        <Column style={styles.footer}>{footer}</Column>
+      </Gradient>
+    </Modal>
+  );
+}
+
+export function Panel({ children }) {
+  return <Stack style={[styles.panel, { backgroundColor: useColors().shade }]}>{children}</Stack>;
+}
+
+const styles = StyleSheet.create({
+  scrolled: { flexGrow: 1, justifyContent: 'center', overflow: 'hidden' },
+  body: { gap: space.page, padding: space.lg, paddingBottom: space.sm },
+  panel: { padding: space.page, borderRadius: radius.lg },
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.page },
+});

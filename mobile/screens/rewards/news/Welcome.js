@@ -1,0 +1,119 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useReducedMotion } from 'react-native-reanimated';
+import { pointsToAed } from '../../../../rules/points.js';
+import { STARTING_TIER, TIERS, tierFor } from '../../../../rules/tiers.js';
+import { useOutlook } from '../../../api/rewards';
+import { Button, Icon, Row, Stack, Text } from '../../../components';
+import { TYPE_ICONS, entryWords } from '../../../components/rewards/entries';
+import { openScreen } from '../../../navigation/open';
+import { space } from '../../../theme';
+import { formatNumber, formatPoints } from '../../../utils/format';
+import { Crest } from './Crest';
+import { Panel, Stage } from './Stage';
+import { TierTrail } from './TierTrail';
+
+const MS_PER_BONUS = 750;
+
+/** Runs evenly from 0 to `steps`. With reduced motion it starts at the end. */
+function useCount(steps) {
+  const still = useReducedMotion();
+  const [count, setCount] = useState(0);
+  useEffect(() => {
+    if (still) return;
+    const startedAt = Date.now();
+    let frame = requestAnimationFrame(function advance() {
+      const reached = Math.min(steps, (Date.now() - startedAt) / MS_PER_BONUS);
+      setCount(reached);
+      if (reached < steps) frame = requestAnimationFrame(advance);
+    });
+    return () => cancelAnimationFrame(frame);
+  }, [steps, still]);
+  return still ? steps : count;
+}
+
+export function Welcome(props) {
+  const { data: outlook } = useOutlook();
+  if (!outlook) return null;
+  // The largest comes last, so that a launch sign-up is seen as a Scout before it rises.
+  const bonuses = [...outlook.bonuses].sort((one, other) => one.points - other.points);
+  return <CountedWelcome bonuses={bonuses} {...props} />;
+}
+
+function CountedWelcome({ bonuses, standing, onClose }) {
+  const { t } = useTranslation();
+  const count = useCount(bonuses.length);
+  const finished = count === bonuses.length;
+  const shareOf = (index) => Math.min(1, Math.max(0, count - index));
+  const counted = bonuses.map(({ points }, index) => Math.floor(points * shareOf(index)));
+  const total = counted.reduce((sum, points) => sum + points, 0);
+  const tier = finished ? standing.tier : tierFor(total);
+  const rose = tier !== STARTING_TIER;
+
+  function showRewards() {
+    onClose();
+    openScreen('Rewards');
+  }
+
+  return (
+    <Stage
+      tier={tier}
+      label={t('rewards.welcome.title')}
+      onClose={onClose}
+      footer={
+        <>
+          <Button
+            testID="close-news"
+            kind="points"
+            title={t('rewards.startShopping')}
+            onPress={onClose}
+          />
+          <Button small kind="glass" title={t('rewards.openRewards')} onPress={showRewards} />
+        </>
+      }
+    >
+      <Crest key={tier} tier={tier} size={88} burst={rose} />
+      <Stack gap={space.xs}>
+        <Text variant="title" role="heading" color="onPrimary" align="center">
+          {t(rose ? 'rewards.welcome.rose' : 'rewards.welcome.starts', { tier })}
+        </Text>
+        <Text color="onPrimary" align="center">
+          {t(rose ? 'rewards.welcome.roseText' : 'rewards.welcome.startsText', {
+            multiplier: TIERS[tier].multiplier,
+            points: TIERS[tier].multiplier,
+            days: TIERS[tier].clearingDays,
+          })}
+        </Text>
+      </Stack>
+      <Panel>
+        {bonuses.length === 0 ? (
+          <Text color="onPrimary">{t('rewards.entries.phone_reused.text')}</Text>
+        ) : (
+          <Stack gap={0}>
+            <Text variant="figure" color="onPrimary" align="center">
+              {formatPoints(total)}
+            </Text>
+            <Text variant="caption" color="onPrimary" align="center">
+              {t('rewards.welcome.worth', { amount: pointsToAed(total) })}
+            </Text>
+          </Stack>
+        )}
+        {bonuses.map((bonus, index) => (
+          <Row key={bonus.id} style={{ opacity: shareOf(index) > 0 ? 1 : 0.35 }}>
+            <Icon
+              name={shareOf(index) === 1 ? 'checkmark-circle' : TYPE_ICONS[bonus.type]}
+              color="pointsFill"
+            />
+            <Text color="onPrimary" grow>
+              {entryWords(t, bonus, 'title')}
+            </Text>
+            <Text bold color="onPrimary">
+              {formatNumber(counted[index], { signed: true })}
+            </Text>
+          </Row>
+        ))}
+      </Panel>
+      <TierTrail points={finished ? standing.lifetimePoints : total} />
+    </Stage>
+  );
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { Card, IconTile, Row, Tappable, Text } from '../../../components';
+import { openScreen } from '../../../navigation/open';
+import { space } from '../../../theme';
+
+const WITHDRAW = { screen: 'Withdraw', icon: 'business', tone: 'good' };
+const FOR_EVERYONE = [
+  { screen: 'Wallet', icon: 'wallet', tone: 'brand' },
+  { screen: 'Ledger', icon: 'receipt', tone: 'points' },
+  { screen: 'Referral', icon: 'people', tone: 'campaign' },
+];
+
+export function Shortcuts({ canWithdraw }) {
+  const { t } = useTranslation();
+  const shortcuts = canWithdraw ? [...FOR_EVERYONE, WITHDRAW] : FOR_EVERYONE;
+  return (
+    <Card padding={space.gap}>
+      <Row gap={space.xs} align="flex-start">
+        {shortcuts.map(({ screen, icon, tone }) => (
+          <Tappable
+            key={screen}
+            onPress={() => openScreen(screen)}
+            style={{ flex: 1, alignItems: 'center', gap: 6 }}
+          >
+            <IconTile name={icon} tone={tone} size={46} />
+            <Text variant="caption" bold align="center">
+              {t(`rewards.shortcuts.${screen}`)}
+            </Text>
+          </Tappable>
+        ))}
+      </Row>
+    </Card>
+  );
+}

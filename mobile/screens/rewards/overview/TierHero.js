@@ -1,0 +1,131 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { pointsToAed } from '../../../../rules/points.js';
+import { TIERS, spendToEarn } from '../../../../rules/tiers.js';
+import { Icon, Row, Stack, Tappable, Text, TierBadge } from '../../../components';
+import { Balance } from '../../../components/rewards/Balance';
+import { TierProgress } from '../../../components/rewards/TierProgress';
+import { openScreen } from '../../../navigation/open';
+import { radius, space, themedStyles } from '../../../theme';
+import { formatNumber, formatShortDate } from '../../../utils/format';
+import { perksOf } from '../perks';
+
+export function TierHero({ standing }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { tier, clearedPoints, nextTier } = standing;
+  return (
+    <>
+      <Row style={styles.balance}>
+        <Balance
+          label={t('rewards.clearedPoints')}
+          figure={formatNumber(clearedPoints)}
+          detail={clearedPoints >= 0 && t('rewards.worth', { amount: pointsToAed(clearedPoints) })}
+          style={{ flex: 1 }}
+        />
+        <Stack align="center" gap={2}>
+          <TierBadge tier={tier} size={72} />
+          <Text variant="heading" color="onPrimary" role="heading" aria-level={2}>
+            {t(`common.tiers.${tier}`)}
+          </Text>
+        </Stack>
+      </Row>
+      <Tappable onPress={() => openScreen('Tiers')} style={styles.panel}>
+        {nextTier ? <Climb standing={standing} /> : <Summit standing={standing} />}
+      </Tappable>
+    </>
+  );
+}
+
+function whatIsLeft(t, { tier, promotion, pointsToNextTier, pendingPoints }) {
+  if (promotion?.at) {
+    return t('rewards.progress.promotionOn', {
+      tier: promotion.tier,
+      date: formatShortDate(promotion.at),
+    });
+  }
+  if (promotion) return t('rewards.progress.promotionAfterDelivery', { tier: promotion.tier });
+  return t(pendingPoints > 0 ? 'rewards.progress.spendMore' : 'rewards.progress.spend', {
+    amount: spendToEarn(pointsToNextTier - pendingPoints, tier),
+  });
+}
+
+function Climb({ standing }) {
+  const { t } = useTranslation();
+  const { nextTier, pointsToNextTier, lifetimePoints, pendingPoints, promotion } = standing;
+  return (
+    <>
+      <Row>
+        <Stack grow gap={0}>
+          <Text variant="large" bold color="onPrimary">
+            {t('rewards.progress.toGo', { points: pointsToNextTier, tier: nextTier })}
+          </Text>
+          <Text variant="caption" bold={Boolean(promotion)} color="onPrimary">
+            {whatIsLeft(t, standing)}
+          </Text>
+        </Stack>
+        <TierBadge tier={nextTier} size={36} />
+      </Row>
+      <TierProgress standing={standing} height={10} />
+      <Row wrap style={{ rowGap: 0 }}>
+        <Key text={t('rewards.progress.earned', { points: lifetimePoints })} />
+        {pendingPoints > 0 && (
+          <Key pale text={t('rewards.progress.pending', { points: pendingPoints })} />
+        )}
+        <Text variant="caption" bold color="onPrimary" align="end" style={{ flexGrow: 1 }}>
+          {formatNumber(TIERS[nextTier].fromPoints)}
+        </Text>
+      </Row>
+    </>
+  );
+}
+
+function Key({ text, pale }) {
+  const styles = useStyles();
+  return (
+    <Row gap={6}>
+      <View style={[styles.dot, pale && styles.pale]} />
+      <Text variant="caption" color="onPrimary">
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+function Summit({ standing: { tier, lifetimePoints } }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <>
+      <Row wrap justify="space-between" style={{ rowGap: 0 }}>
+        <Text variant="large" bold color="onPrimary">
+          {t('rewards.progress.top')}
+        </Text>
+        <Key text={t('rewards.progress.earned', { points: lifetimePoints })} />
+      </Row>
+      <Row wrap gap={0} style={{ rowGap: 6 }}>
+        {perksOf(t, tier).map(({ icon, short }) => (
+          <Row key={icon} gap={6} style={styles.perk}>
+            <Icon name={icon} size={15} color="onPrimary" />
+            <Text variant="caption" color="onPrimary" grow>
+              {short}
+            </Text>
+          </Row>
+        ))}
+      </Row>
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  balance: { paddingHorizontal: space.xs },
+  panel: {
+    gap: space.sm,
+    padding: space.page,
+    borderRadius: radius.lg,
+    backgroundColor: colors.shade,
+  },
+  dot: { width: 9, height: 9, borderRadius: radius.pill, backgroundColor: colors.pointsFill },
+  pale: { opacity: 0.45 },
+  perk: { width: '50%', paddingEnd: space.xs },
+}));

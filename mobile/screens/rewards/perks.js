@@ -1,0 +1,19 @@
+import { isPositive } from '../../../rules/money.js';
+import { TIERS } from '../../../rules/tiers.js';
+
+/** What a tier gives, each as a sentence and in `short`. */
+export function perksOf(t, tier) {
+  const { multiplier, clearingDays, freeDeliveryFromAed, canWithdraw } = TIERS[tier];
+  const values = { multiplier, days: clearingDays, amount: freeDeliveryFromAed };
+  const perk = (name, icon) => ({
+    icon,
+    text: t(`rewards.perks.${name}.text`, values),
+    short: t(`rewards.perks.${name}.short`, values),
+  });
+  return [
+    perk('rate', 'sparkles'),
+    perk('clearing', 'time'),
+    perk(isPositive(freeDeliveryFromAed) ? 'delivery' : 'freeDelivery', 'cube'),
+    canWithdraw && perk('withdraw', 'business'),
+  ].filter(Boolean);
+}

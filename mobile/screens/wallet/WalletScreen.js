@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isPositive } from '../../../rules/money.js';
+import { useStanding } from '../../api/rewards';
+import { useWallet } from '../../api/wallet';
+import { Button, EmptyState, QueryState, Screen, SectionTitle, Text } from '../../components';
+import { Balance } from '../../components/rewards/Balance';
+import { HistoryCard } from '../../components/rewards/EntryCard';
+import { History } from '../../components/rewards/History';
+import { openScreen } from '../../navigation/open';
+import { formatAed, formatDateTime } from '../../utils/format';
+import { ConvertForm } from './ConvertForm';
+
+const ICONS = { points: 'sparkles', refund: 'arrow-undo', order: 'bag-handle' };
+
+export default function WalletScreen() {
+  const { t } = useTranslation();
+  const wallet = useWallet();
+  const standing = useStanding();
+  const [conversions, setConversions] = useState(0);
+  return (
+    <Screen
+      refreshable
+      gradient
+      title={t('wallet.title')}
+      actions={
+        standing.data?.canWithdraw && (
+          <Button
+            small
+            kind="glass"
+            icon="business-outline"
+            title={t('wallet.withdraw.short')}
+            onPress={() => openScreen('Withdraw')}
+          />
+        )
+      }
+      hero={
+        wallet.data && (
+          <Balance
+            label={t('wallet.credit')}
+            figure={formatAed(wallet.data.balanceAed)}
+            detail={t('wallet.creditText')}
+          />
+        )
+      }
+    >
+      <QueryState query={[standing, wallet]}>
+        {() => (
+          <>
+            <SectionTitle title={t('wallet.convert.title')} />
+            <ConvertForm
+              key={conversions}
+              standing={standing.data}
+              onDone={() => setConversions(conversions + 1)}
+            />
+            <History
+              title={t('wallet.history')}
+              query={wallet}
+              renderItem={(transaction) => <Transaction {...transaction} />}
+              empty={
+                <EmptyState
+                  icon="wallet-outline"
+                  title={t('wallet.empty')}
+                  text={t('wallet.emptyText')}
+                />
+              }
+            />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
+
+function Transaction({ amountAed, reason, refId, createdAt }) {
+  const { t } = useTranslation();
+  const isCredit = isPositive(amountAed);
+  return (
+    <HistoryCard
+      icon={ICONS[reason]}
+      tone={isCredit ? 'good' : 'brand'}
+      title={t(`wallet.reasons.${reason === 'points' && !isCredit ? 'shortfall' : reason}`)}
+      detail={formatDateTime(createdAt)}
+      figure={
+        <Text bold color={isCredit ? 'good' : 'text'}>
+          {formatAed(amountAed, { signed: true })}
+        </Text>
+      }
+      onPress={() => openScreen(reason === 'points' ? 'Receipt' : 'Order', { id: refId })}
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import { useTranslation } from 'react-i18next';
+import { UAE_IBAN_LENGTH, readIban, withdrawalForm } from '../../../rules/forms/banking.js';
+import { aedToPoints, pointsToAed, withdrawalObstacle } from '../../../rules/points.js';
+import { compact } from '../../../rules/typed.js';
+import { useWithdraw } from '../../api/wallet';
+import { Card, ErrorNotice, Icon, Text, toast } from '../../components';
+import { TextField, useForm } from '../../components/forms';
+import { AllButton, SpendButton, withObstacle } from './spending';
+
+/** An IBAN is wrong as soon as typing on cannot mend it. A pasted "IBAN" label is passed over. */
+function isBeyondMending(typed) {
+  const text = compact(typed);
+  if (['AE', 'IBANAE', 'IBAN:AE'].some((start) => start.startsWith(text))) return false;
+  const { problem } = readIban(typed);
+  return problem === 'iban_length' ? lengthOf(typed) > UAE_IBAN_LENGTH : Boolean(problem);
+}
+
+const lengthOf = (typed) => compact(typed).replace(/^.*?(?=AE)/, '').length;
+
+export function WithdrawForm({ standing, name, onDone }) {
+  const { t } = useTranslation();
+  const withdraw = useWithdraw();
+  const schema = withObstacle(withdrawalForm, 'amountAed', (amount) =>
+    withdrawalObstacle(standing, amount),
+  );
+  const form = useForm({
+    schema,
+    initialValues: { amountAed: '', iban: '', accountHolder: name ?? '' },
+    async onSubmit(request) {
+      const { amountAed } = await withdraw.mutateAsync(request);
+      toast(t('wallet.withdraw.done', { amount: amountAed }));
+      onDone();
+    },
+  });
+  const { clearedPoints } = standing;
+  if (clearedPoints < 0) return <ErrorNotice error="balance_negative" />;
+
+  const amount = schema.shape.amountAed.safeParse(form.values.amountAed).data;
+  const ibanIsValid = Boolean(readIban(form.values.iban).value);
+
+  function typeIban(typed) {
+    form.set('iban', typed);
+    if (isBeyondMending(typed)) form.reveal('iban');
+  }
+
+  return (
+    <Card>
+      <TextField
+        form={form}
+        name="amountAed"
+        kind="amount"
+        label={t('wallet.withdraw.amount')}
+        hint={
+          amount
+            ? t('wallet.withdraw.uses', {
+                points: aedToPoints(amount),
+                left: clearedPoints - aedToPoints(amount),
+              })
+            : t('errors.withdrawal_too_small')
+        }
+        end={<AllButton onPress={() => form.set('amountAed', pointsToAed(clearedPoints))} />}
+      />
+      <TextField
+        form={form}
+        name="iban"
+        kind="code"
+        label={t('wallet.withdraw.iban')}
+        placeholder="AE00 0000 0000 0000 0000 000"
+        hint={
+          ibanIsValid
+            ? t('wallet.withdraw.ibanValid')
+            : t('wallet.withdraw.ibanSoFar', {
+                typed: lengthOf(form.values.iban),
+                length: UAE_IBAN_LENGTH,
+              })
+        }
+        end={ibanIsValid && <Icon name="checkmark-circle" color="good" />}
+        onChangeText={typeIban}
+      />
+      <TextField
+        optional
+        form={form}
+        name="accountHolder"
+        autoComplete="name"
+        label={t('wallet.withdraw.holder')}
+      />
+      <SpendButton form={form} title={t('wallet.withdraw.action')} />
+      <Text variant="caption" color="quiet" align="center">
+        {t('wallet.withdraw.terms')}
+      </Text>
+    </Card>
+  );
+}

@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { pointsToAed } from '../../../rules/points.js';
+import { useStanding } from '../../api/rewards';
+import { useMe } from '../../api/session';
+import { useWithdrawals } from '../../api/wallet';
+import { EmptyState, QueryState, Screen } from '../../components';
+import { Balance } from '../../components/rewards/Balance';
+import { History } from '../../components/rewards/History';
+import { openScreen } from '../../navigation/open';
+import { formatAed } from '../../utils/format';
+import { WithdrawalCard } from './WithdrawalCard';
+import { WithdrawForm } from './WithdrawForm';
+
+export default function WithdrawScreen() {
+  const { t } = useTranslation();
+  const standing = useStanding();
+  const me = useMe();
+  const withdrawals = useWithdrawals();
+  const [requests, setRequests] = useState(0);
+  const { tier, canWithdraw, clearedPoints, pointsToNextTier, nextTier } = standing.data ?? {};
+  return (
+    <Screen
+      refreshable
+      gradient={tier ?? true}
+      title={t('wallet.withdraw.title')}
+      hero={
+        canWithdraw && (
+          <Balance
+            label={t('wallet.withdraw.available')}
+            figure={formatAed(pointsToAed(Math.max(0, clearedPoints)))}
+            detail={t('wallet.withdraw.from', { points: clearedPoints })}
+          />
+        )
+      }
+    >
+      <QueryState query={[standing, me]}>
+        {() => (
+          <>
+            {canWithdraw ? (
+              <WithdrawForm
+                key={requests}
+                standing={standing.data}
+                name={me.data.name}
+                onDone={() => setRequests(requests + 1)}
+              />
+            ) : (
+              <EmptyState
+                icon="lock-closed-outline"
+                title={t('errors.queen_only')}
+                text={t('rewards.progress.toGo', { points: pointsToNextTier, tier: nextTier })}
+                action={t('rewards.comparison.link')}
+                onPress={() => openScreen('Tiers')}
+              />
+            )}
+            {(canWithdraw || withdrawals.data?.items.length > 0) && (
+              <History
+                title={t('wallet.withdraw.history')}
+                query={withdrawals}
+                renderItem={(withdrawal) => <WithdrawalCard withdrawal={withdrawal} />}
+                empty={
+                  <EmptyState
+                    icon="business-outline"
+                    title={t('wallet.withdraw.empty')}
+                    text={t('wallet.withdraw.emptyText')}
+                  />
+                }
+              />
+            )}
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
