@@ -1,0 +1,99 @@
+import assert from 'node:assert/strict';
+import { browserTest, inBothLanguages } from './harness/index.js';
+import { addProduct, buy } from './harness/orders.js';
+
+const saved = (app) => app.page.evaluate(() => JSON.stringify(localStorage));
+
+const waitUntilSaved = (app, text) =>
+  app.page.waitForFunction((wanted) => localStorage.answers?.includes(wanted), text);
+
+/** A shopper who has looked at Home, a product, the cart and an order. */
+async function browse({ shop, open }, options) {
+  const shopper = await shop.newShopper();
+  const product = await addProduct(shop, '80.00');
+  const order = await buy(shopper, [[product]]);
+  await shopper.put(`/cart/items/${product.id}`, { qty: 3 });
+  const app = await open({ as: shopper, ...options });
+  await waitUntilSaved(app, '"/categories"');
+  const title = app.format.localised(product, 'title');
+  const pages = [`products/${product.id}`, 'cart', 'orders', `orders/${order.id}`];
+  for (const path of pages) {
+    await app.go(path);
+    await app.seeText(title);
+    await waitUntilSaved(app, `"/${path}"`);
+  }
+  return { app, order, title, pages };
+}
+
+async function seeSavedPages({ app, title, pages }) {
+  for (const path of pages) {
+    await app.go(path);
+    await app.see('common.offline');
+    await app.seeText(title);
+  }
+  assert.ok(await app.button('orders.cancel.action').isDisabled());
+}
+
+async function recover(shop, { app, order }, reconnect) {
+  await shop.staff.post(`/staff/orders/${order.id}/status`, { status: 'paid' });
+  await reconnect();
+  await app.see('orders.headline.paid');
+  await app.text('common.offline').waitFor({ state: 'detached' });
+}
+
+inBothLanguages('with no network, the app restarts on what was saved', async (test) => {
+  const visit = await browse(test, { serviceWorkers: 'allow' });
+  const { app } = visit;
+  await app.page.waitForFunction(() => navigator.serviceWorker.controller);
+  const session = await app.context.newCDPSession(app.page);
+  await session.send('Network.clearBrowserCache');
+  await app.context.setOffline(true);
+
+  await app.page.goto(`${test.shop.origin}/app`);
+  await app.see('common.offline');
+  await app.tab('Cart').click();
+  assert.ok(await app.button('checkout.cart.checkOut').isDisabled());
+  await seeSavedPages(visit);
+  await app.screenshot('offline-order');
+  await recover(test.shop, visit, () => app.context.setOffline(false));
+
+  const kept = await app.page.evaluate(async () => {
+    const lists = (await caches.keys()).map(async (name) => (await caches.open(name)).keys());
+    return (await Promise.all(lists)).flat().map(({ url }) => new URL(url).pathname);
+  });
+  assert.deepEqual(
+    kept.filter((path) => !path.startsWith('/app/')),
+    [],
+  );
+});
+
+browserTest('the page comes from the server whenever it answers', async ({ open }) => {
+  const app = await open({ serviceWorkers: 'allow' });
+  await app.page.waitForFunction(() => navigator.serviceWorker.controller);
+  await app.context.route('**/app/start', (route) => route.fulfill({ body: 'A newer build' }));
+  await app.go('start');
+  await app.seeText('A newer build');
+});
+
+browserTest('with the server down, saved pages open and recover by themselves', async (test) => {
+  const visit = await browse(test);
+  const isApi = ({ pathname }) => !pathname.startsWith('/app');
+  await visit.app.page.route(isApi, (route) => route.abort());
+  await seeSavedPages(visit);
+  await recover(test.shop, visit, () => visit.app.page.unroute(isApi));
+});
+
+browserTest('signing out leaves nothing of the shopper on the device', async (test) => {
+  const { app, order } = await browse(test);
+  await app.go('account');
+  await app.button('account.signOut.action').click();
+  await app.page
+    .getByRole('dialog')
+    .getByText(app.t('account.signOut.action'), { exact: true })
+    .click();
+  await app.button('onboarding.start').waitFor();
+  // The last save comes after the sign-out, so a late one cannot bring anything back.
+  await waitUntilSaved(app, '"queries"');
+  for (const trace of [order.id, order.userId, order.addressSnapshot.phone, '/cart'])
+    assert.ok(!(await saved(app)).includes(trace), trace);
+});
