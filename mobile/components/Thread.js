@@ -28,8 +28,8 @@ export function Thread({ messages, asStaff = false }) {
         const when = `${formatDay(createdAt, serverNow())} ${formatTime(createdAt)}`;
         return (
           <Stack key={id} role="listitem" gap={space.xs} align={own ? 'flex-end' : 'flex-start'}>
-            <Stack gap={space.sm} style={[styles.bubble, own ? styles.own : styles.other]}>
-              {photoId && <PrivatePicture id={photoId} size={160} />}
+            {photoId && <PrivatePicture id={photoId} size={160} />}
+            <Stack style={[styles.bubble, own ? styles.own : styles.other]}>
               <Text color={own ? 'onPrimary' : 'text'}>{isolateLines(text)}</Text>
             </Stack>
             <Text variant="caption" color="quiet">
@@ -74,7 +74,7 @@ export function Composer({ onSend, closed, children }) {
         />
         <TextInput
           multiline
-          dir={direction}
+          dir={form.values.text ? 'auto' : direction}
           readOnly={form.busy}
           value={form.values.text}
           onChangeText={(text) => form.set('text', text)}

@@ -54,7 +54,7 @@ export function TextField({ form, name, label, optional, hint, grow, icon, end, 
     <BoxedField {...{ form, name, label, optional, hint, grow, icon, end }}>
       {({ style, ...control }) => (
         <TextInput
-          dir={kind ? 'ltr' : direction}
+          dir={kind ? 'ltr' : control.value ? 'auto' : direction}
           placeholderTextColor={colors.quiet}
           onChangeText={(text) => form.set(name, text)}
           style={[style, { textAlign: inputAlign(direction) }, input.multiline && styles.multiline]}

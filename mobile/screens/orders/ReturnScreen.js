@@ -120,7 +120,7 @@ function Units({ form, lines }) {
       error={form.errorOf('items') && t('orders.returns.chooseUnits')}
     >
       <Card padding={space.gap}>
-        {lines.map(({ qty, returnableQty, ...item }) => (
+        {lines.map(({ qty, unitPrice, returnableQty, ...item }) => (
           <OrderLine
             key={item.productId}
             item={item}

@@ -13,7 +13,7 @@ import {
   Text,
 } from '../../../components';
 import { useOnScreen } from '../../../hooks/useOnScreen';
-import { space } from '../../../theme';
+import { radius, space } from '../../../theme';
 import { formatTime } from '../../../utils/format';
 import { describeMessage, openTarget, targetOf } from './messages';
 
@@ -65,6 +65,7 @@ function MessageCard({ message, isNew }) {
     <Card
       edge={isNew ? 'brand' : undefined}
       padding={space.gap}
+      style={{ borderRadius: radius.md }}
       onPress={() => openTarget(targetOf(message))}
     >
       <ListRow

@@ -26,6 +26,7 @@ export default function NotifierOverlay() {
         clearTimeout(refresh);
         refresh = setTimeout(refreshAnswers);
       }),
+      () => clearTimeout(refresh),
       clearTray,
     ];
     return () => stops.forEach((stop) => stop());

@@ -34,13 +34,14 @@ export default function OrderScreen({ route }) {
       <Card style={{ paddingHorizontal: space.xs }}>
         <OrderTimeline order={order} />
       </Card>
-      <OrderPoints order={order} />
       {order.returns.length > 0 && <SectionTitle title={t('orders.returns.title')} />}
       {[...order.returns].reverse().map((request) => (
         <ReturnCard key={request.id} request={request} />
       ))}
       <SectionTitle title={t('orders.items')} />
       <Items order={order} />
+      <OrderPoints order={order} />
+      <Actions order={order} />
       <SectionTitle title={t('orders.payment.title')} />
       <Payment order={order} />
       <SectionTitle title={t('orders.address')} />
@@ -48,7 +49,6 @@ export default function OrderScreen({ route }) {
         <AddressLines address={order.addressSnapshot} />
         {order.note && <Text color="quiet">{t('orders.note', { note: order.note })}</Text>}
       </Card>
-      <Actions order={order} />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRead } from '../../../api/hooks';
+import { childrenOf, useCategories } from '../../../api/catalogue';
 import { useApplications } from '../../../api/support';
 import { LoadingScreen } from '../../../components/frames';
 import { ApplicationForm } from './ApplicationForm';
@@ -9,14 +9,14 @@ import { ApplicationStatus } from './ApplicationStatus';
 export default function SellerScreen() {
   const { t } = useTranslation();
   const applications = useApplications();
-  const categories = useRead('/categories');
+  const categories = useCategories();
   // The decided application that the shopper is following with a new one.
   const [followedId, setFollowedId] = useState(null);
   if (!applications.data || !categories.data) {
     return <LoadingScreen title={t('support.seller.title')} query={[applications, categories]} />;
   }
   const [latest] = applications.data.items;
-  const roots = categories.data.items.filter(({ parentId }) => !parentId);
+  const roots = childrenOf(categories.data);
   if (!latest || latest.id === followedId) {
     const previous = latest?.status === 'declined' ? latest : null;
     return <ApplicationForm categories={roots} previous={previous} />;
@@ -24,7 +24,7 @@ export default function SellerScreen() {
   return (
     <ApplicationStatus
       application={latest}
-      categories={categories.data.items}
+      categories={categories.data}
       onApplyAgain={() => setFollowedId(latest.id)}
     />
   );
