@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { buy } from '../server/demo/driver.js';
 import { apiClient } from './harness/api.js';
 import { DEMO_CODE, browserTest, inBothLanguages, newPhone } from './harness/index.js';
-import { addProduct, buy } from './harness/orders.js';
+import { addProduct } from './harness/store.js';
 
 const newEmail = () => `${randomUUID().slice(0, 8)}@example.com`;
 

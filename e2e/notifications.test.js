@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
+import { buy, deliver } from '../server/demo/driver.js';
 import { browserTest, inBothLanguages } from './harness/index.js';
-import { addProduct, buy, deliver } from './harness/orders.js';
+import { addProduct } from './harness/store.js';
 
 inBothLanguages('with no permission, news shows in the app, once', async ({ shop, open }) => {
   const shopper = await shop.newShopper();

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
+import { buy } from '../server/demo/driver.js';
 import { browserTest, inBothLanguages } from './harness/index.js';
-import { addProduct, buy } from './harness/orders.js';
+import { addProduct } from './harness/store.js';
 
 const saved = (app) => app.page.evaluate(() => JSON.stringify(localStorage));
 

@@ -1,15 +1,9 @@
 import assert from 'node:assert/strict';
 import sharp from 'sharp';
+import { buy, deliver, refund } from '../server/demo/driver.js';
 import { browserTest, inBothLanguages } from './harness/index.js';
-import {
-  addProduct,
-  attachPhoto,
-  buy,
-  deliver,
-  pickPhoto,
-  refund,
-  seePrivatePhoto,
-} from './harness/orders.js';
+import { attachPhoto, pickPhoto, seePrivatePhoto } from './harness/photos.js';
+import { addProduct } from './harness/store.js';
 
 const SHOES = { titleEn: 'Rimal running shoes', titleAr: 'حذاء رمال للجري' };
 
@@ -65,12 +59,12 @@ browserTest('an order that moved on meanwhile is not cancelled', async ({ shop, 
 });
 
 inBothLanguages('a partial return shows its shortfall beforehand', async ({ shop, open }) => {
-  const [headphones, shoes] = [
+  const [dallah, shoes] = [
     await addProduct(shop, '400.00'),
     await addProduct(shop, '200.00', SHOES),
   ];
   // 900 AED paid earn 1,350 points, which clear, and are spent with all but 50 of the rest.
-  const { shopper, order } = await deliveredOrder(shop, [[headphones, 2], [shoes]]);
+  const { shopper, order } = await deliveredOrder(shop, [[dallah, 2], [shoes]]);
   await shop.advanceDays(7);
   await shopper.post('/wallet/convert', { points: 6600 });
   await buy(shopper, [[shoes]], { payMethod: 'cod', useWallet: true });
@@ -81,10 +75,10 @@ inBothLanguages('a partial return shows its shortfall beforehand', async ({ shop
   await app.button('orders.returns.send').click();
   await app.see('orders.returns.chooseUnits');
   await app.page
-    .getByRole('group', { name: localised(headphones, 'title') })
+    .getByRole('group', { name: localised(dallah, 'title') })
     .getByLabel(app.t('common.more'))
     .click();
-  await app.field('orders.returns.reason').fill('The left side crackles');
+  await app.field('orders.returns.reason').fill('The lid is dented');
   await attachPhoto(app);
 
   const seeFigures = async () => {
@@ -101,7 +95,7 @@ inBothLanguages('a partial return shows its shortfall beforehand', async ({ shop
   await seePrivatePhoto(app);
 
   const [request] = (await shopper.get(`/orders/${order.id}`)).returns;
-  assert.deepEqual([request.itemIds, request.items[0].qty], [[headphones.id], 1]);
+  assert.deepEqual([request.itemIds, request.items[0].qty], [[dallah.id], 1]);
   await refund(shop.staff, request);
   await app.page.reload();
   await seeFigures();
@@ -143,7 +137,7 @@ inBothLanguages('a review with a photo earns its points, once', async ({ shop, o
   await app.screenshot('reviews-due');
   await app.text('orders.review.earn', { points: 50 }).click();
   await app.radio('orders.review.outOf', { rating: 4, best: 5 }).click();
-  await app.field('orders.review.text').fill('صوت ممتاز!');
+  await app.field('orders.review.text').fill('جودة ممتازة!');
   await attachPhoto(app);
   assert.deepEqual(await app.accessProblems(), []);
   await app.screenshot('review');
@@ -151,7 +145,7 @@ inBothLanguages('a review with a photo earns its points, once', async ({ shop, o
   await app.see('orders.review.noneDue');
 
   const [review] = (await shop.api.get(`/products/${product.id}/reviews`)).items;
-  assert.deepEqual([review.rating, review.text], [4, 'صوت ممتاز!']);
+  assert.deepEqual([review.rating, review.text], [4, 'جودة ممتازة!']);
   const photo = await fetch(`${shop.origin}/media/${review.photoIds[0]}`);
   const { width, height } = await sharp(await photo.arrayBuffer()).metadata();
   assert.equal(width / height, 4 / 3);

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
+import { buy } from '../server/demo/driver.js';
 import { browserTest, inBothLanguages } from './harness/index.js';
-import { addProduct, attachPhoto, buy, seePrivatePhoto } from './harness/orders.js';
+import { attachPhoto, seePrivatePhoto } from './harness/photos.js';
+import { addProduct } from './harness/store.js';
 
 inBothLanguages('a ticket is opened from an order, answered and closed', async ({ shop, open }) => {
   const shopper = await shop.newShopper();

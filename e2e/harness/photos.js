@@ -1,21 +1,4 @@
-import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
-
-export { askToReturn, buy, deliver, refund } from '../../server/demo/driver.js';
-
-/** A product of the test's own, in a category with no campaign, so that its points are known. */
-export async function addProduct(shop, priceAed, fields) {
-  const category = await shop.staff.post('/staff/categories', { nameEn: randomUUID(), sort: 999 });
-  return shop.staff.post('/staff/products', {
-    categoryId: category.id,
-    titleEn: 'Saqr wireless headphones',
-    titleAr: 'سماعات صقر اللاسلكية',
-    brand: 'Saqr',
-    priceAed,
-    stock: 100,
-    ...fields,
-  });
-}
 
 /** Presses the form's photo button, and picks a picture as large as a camera's, or `buffer`. */
 export async function pickPhoto(app, buffer) {
