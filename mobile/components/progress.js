@@ -6,12 +6,13 @@ import { Text } from './Text';
 
 const percent = (share) => Math.min(1, Math.max(0, share)) * 100;
 
-/** `value` is a share from 0 to 1. `coming` is a further share, drawn paler. */
+/** `value` is a share from 0 to 1. `coming` is a further share, drawn paler or in `comingColor`. */
 export function ProgressBar({
   value,
   coming = 0,
   label,
   color = 'primary',
+  comingColor,
   ground = 'line',
   height = 8,
 }) {
@@ -33,7 +34,14 @@ export function ProgressBar({
       }}
     >
       <View style={{ width: `${percent(value)}%`, backgroundColor }} />
-      <View style={{ width: `${percent(coming)}%`, backgroundColor, opacity: 0.45 }} />
+      <View
+        style={[
+          { width: `${percent(coming)}%` },
+          comingColor
+            ? { backgroundColor: colors[comingColor] }
+            : { backgroundColor, opacity: 0.45 },
+        ]}
+      />
     </View>
   );
 }

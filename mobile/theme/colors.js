@@ -7,6 +7,7 @@ const shared = {
   glass: 'rgba(255, 255, 255, 0.16)',
   shade: 'rgba(20, 10, 31, 0.26)',
   pointsFill: '#FFA400',
+  pendingFill: '#FFE7BD',
   onPointsFill: '#241433',
   dangerFill: '#C81A34',
   scrim: 'rgba(20, 10, 31, 0.6)',

@@ -11,8 +11,10 @@ import { STATUS_LOOKS, TYPE_ICONS, entryOutlook, entryTone, entryWords } from '.
 
 export const STRUCK = { textDecorationLine: 'line-through' };
 
-export function StatusPill({ status }) {
+/** "Cleared" would read as "yours to spend", so points that left the balance say so. */
+export function StatusPill({ entry: { status, points } }) {
   const { t } = useTranslation();
+  if (points < 0) return <Pill icon="remove-circle" label={t('rewards.deducted')} />;
   return <Pill label={t(`rewards.statuses.${status}`)} {...STATUS_LOOKS[status]} />;
 }
 
@@ -64,7 +66,7 @@ export function EntryCard({ entry, dated, onOpen }) {
         entryOutlook(t, entry, now) ?? (dated ? formatShortDate : formatTime)(entry.createdAt)
       }
       figure={<EntryFigure entry={entry} />}
-      pill={<StatusPill status={entry.status} />}
+      pill={<StatusPill entry={entry} />}
       onPress={() => onOpen(entry)}
     />
   );

@@ -50,7 +50,7 @@ export function OrderPoints({ order, prefix, onOpenEntry = openReceipt }) {
             {entryOutlook(t, entry, now) ?? clearedText}
           </Text>
         </Stack>
-        <StatusPill status={entry.status} />
+        <StatusPill entry={entry} />
       </Row>
       <PointSteps {...{ entry, order, prefix }} />
       <Divider />

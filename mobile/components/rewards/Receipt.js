@@ -79,7 +79,7 @@ function Headline({ entry }) {
           {entryWords(t, entry, 'title')}
         </Text>
         <EntryFigure entry={entry} variant="figure" />
-        <StatusPill status={entry.status} />
+        <StatusPill entry={entry} />
       </Stack>
       {entry.status === 'void' ? (
         <Notice tone="neutral" text={t(`rewards.voids.${entry.voidReason}.text`)} />

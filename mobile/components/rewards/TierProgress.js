@@ -13,6 +13,7 @@ export function TierProgress({ standing, height }) {
       value={lifetimePoints / goal}
       coming={pendingPoints / goal}
       color="pointsFill"
+      comingColor="pendingFill"
       ground="glass"
       height={height}
     />

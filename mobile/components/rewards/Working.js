@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { isPositive } from '../../../rules/money.js';
+import { Decimal, isPositive } from '../../../rules/money.js';
 import { space } from '../../theme';
 import { formatAed, formatPoints, localised, ltr } from '../../utils/format';
 import { Divider, Stack } from '../layout';
 import { FigureRow } from '../rows';
+import { Text } from '../Text';
 import { exactFigure } from './arithmetic';
 
 const times = (factor) => `×\u00A0${factor}`;
+
+const figure = (amount) => exactFigure(new Decimal(amount), 2);
 
 const LEFT_OUT = ['welcomeDiscount', 'walletUsed', 'deliveryFee'];
 
@@ -28,9 +31,9 @@ export function Working({ working, order }) {
   return (
     <Stack gap={space.sm}>
       {plain ? (
-        <FigureRow
+        <NotedRow
           label={t('rewards.working.paid')}
-          detail={leftOut}
+          note={leftOut}
           value={formatAed(working.base)}
         />
       ) : (
@@ -61,6 +64,19 @@ export function Working({ working, order }) {
   );
 }
 
+function NotedRow({ note, ...row }) {
+  return (
+    <Stack gap={0}>
+      <FigureRow {...row} />
+      {Boolean(note) && (
+        <Text variant="caption" color="quiet">
+          {note}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
 function GoodsRows({ working, leftOut }) {
   const { t } = useTranslation();
   const { groups, whole, base, subtotal } = working;
@@ -77,26 +93,20 @@ function GoodsRows({ working, leftOut }) {
                 : t(whole ? 'rewards.working.otherGoods' : 'rewards.working.keptGoods')
             }
             detail={boosted && `${formatAed(group.value)} ${times(group.campaignMultiplier)}`}
-            value={`${index > 0 ? '+\u00A0' : ''}${exactFigure(group.weighted, 2)}`}
+            value={`${index > 0 ? '+\u00A0' : ''}${figure(group.weighted)}`}
             color={boosted ? 'campaign' : undefined}
           />
         );
       })}
       {groups.length > 1 && (
-        <FigureRow label={t('rewards.working.together')} value={exactFigure(working.weighted, 2)} />
+        <FigureRow label={t('rewards.working.together')} value={figure(working.weighted)} />
       )}
       {!working.paidInFull && (
-        <>
-          <FigureRow
-            label={t('rewards.working.paid')}
-            detail={leftOut}
-            value={times(formatAed(base))}
-          />
-          <FigureRow
-            label={t('rewards.working.listValue')}
-            value={`÷\u00A0${formatAed(subtotal)}`}
-          />
-        </>
+        <NotedRow
+          label={t('rewards.working.share')}
+          value={[times(figure(base)), `÷\u00A0${figure(subtotal)}`].join(' ')}
+          note={`${t('rewards.working.shareText', { paid: base, subtotal })} ${leftOut}`}
+        />
       )}
     </>
   );

@@ -127,7 +127,7 @@ function Invitation({ code }) {
         <Button
           grow
           small
-          kind="points"
+          kind="secondary"
           icon="share-social"
           title={t('rewards.referral.share')}
           onPress={share}

@@ -6,6 +6,7 @@ import {
   convertiblePoints,
   pointsToAed,
 } from '../../../rules/points.js';
+import { readWhole } from '../../../rules/typed.js';
 import { useConvert } from '../../api/wallet';
 import { Card, ErrorNotice, FigureRow, Notice, Text, toast } from '../../components';
 import { TextField, useForm } from '../../components/forms';
@@ -47,6 +48,12 @@ export function ConvertForm({ standing, onDone }) {
     );
   }
 
+  function type(typed) {
+    form.set('points', typed);
+    // Typing on can mend a number that is not yet a multiple, but not one that is too large.
+    if (readWhole(typed).value > clearedPoints) form.reveal('points');
+  }
+
   const points = schema.safeParse(form.values).data?.points ?? 0;
   return (
     <Card>
@@ -58,6 +65,7 @@ export function ConvertForm({ standing, onDone }) {
         label={t('wallet.convert.label')}
         hint={t('wallet.convert.rate', { amount: 1 })}
         end={<AllButton onPress={() => form.set('points', String(most))} />}
+        onChangeText={type}
         onSubmitEditing={() => form.reveal('points')}
       />
       <Card tone="brand" gap={space.xs} padding={space.gap} style={{ borderRadius: radius.md }}>

@@ -17,7 +17,7 @@ export function Promotion({ standing: { tier, lifetimePoints }, onClose }) {
       footer={
         <Button
           testID="close-news"
-          kind="points"
+          kind="secondary"
           title={t('rewards.rise.close')}
           onPress={onClose}
         />

@@ -25,7 +25,7 @@ export function Stage({ tier, label, footer, onClose, children }) {
         style={{ flex: 1, paddingTop: top, paddingBottom: bottom }}
       >
         <StatusBar style="light" />
-        <ScrollView tabIndex={0} contentContainerStyle={styles.scrolled}>
+        <ScrollView tabIndex={0} style={styles.scroller} contentContainerStyle={styles.scrolled}>
           <Column style={styles.body}>{children}</Column>
         </ScrollView>
         <Column style={styles.footer}>{footer}</Column>
@@ -39,6 +39,8 @@ export function Panel({ children }) {
 }
 
 const styles = StyleSheet.create({
+  // The modal focuses it on opening, which would frame the whole stage.
+  scroller: { outlineStyle: 'solid', outlineWidth: 0 },
   scrolled: { flexGrow: 1, justifyContent: 'center', overflow: 'hidden' },
   body: { gap: space.page, padding: space.lg, paddingBottom: space.sm },
   panel: { padding: space.page, borderRadius: radius.lg },

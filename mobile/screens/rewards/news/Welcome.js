@@ -64,7 +64,7 @@ function CountedWelcome({ bonuses, standing, onClose }) {
         <>
           <Button
             testID="close-news"
-            kind="points"
+            kind="secondary"
             title={t('rewards.startShopping')}
             onPress={onClose}
           />

@@ -10,6 +10,9 @@ const FOR_EVERYONE = [
   { screen: 'Referral', icon: 'people', tone: 'campaign' },
 ];
 
+// Four across, every label breaks alike.
+const TWO_LINES = { maxWidth: 66 };
+
 export function Shortcuts({ canWithdraw }) {
   const { t } = useTranslation();
   const shortcuts = canWithdraw ? [...FOR_EVERYONE, WITHDRAW] : FOR_EVERYONE;
@@ -23,7 +26,7 @@ export function Shortcuts({ canWithdraw }) {
             style={{ flex: 1, alignItems: 'center', gap: 6 }}
           >
             <IconTile name={icon} tone={tone} size={46} />
-            <Text variant="caption" bold align="center">
+            <Text variant="caption" bold align="center" style={canWithdraw && TWO_LINES}>
               {t(`rewards.shortcuts.${screen}`)}
             </Text>
           </Tappable>

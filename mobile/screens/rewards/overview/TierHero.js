@@ -9,6 +9,7 @@ import { openScreen } from '../../../navigation/open';
 import { radius, space, themedStyles } from '../../../theme';
 import { formatNumber, formatShortDate } from '../../../utils/format';
 import { perksOf } from '../perks';
+import { Honeycomb } from './Honeycomb';
 
 export function TierHero({ standing }) {
   const { t } = useTranslation();
@@ -17,6 +18,7 @@ export function TierHero({ standing }) {
   return (
     <>
       <Row style={styles.balance}>
+        <Honeycomb />
         <Balance
           label={t('rewards.clearedPoints')}
           figure={formatNumber(clearedPoints)}
@@ -126,6 +128,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.shade,
   },
   dot: { width: 9, height: 9, borderRadius: radius.pill, backgroundColor: colors.pointsFill },
-  pale: { opacity: 0.45 },
+  pale: { backgroundColor: colors.pendingFill },
   perk: { width: '50%', paddingEnd: space.xs },
 }));
