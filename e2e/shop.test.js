@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { daysAfter, dubaiDay } from '../rules/time.js';
 import { inBothLanguages } from './harness/index.js';
-import { addCategory, addProduct, holding, receive } from './harness/store.js';
+import { addCategory, addProduct, holding, receive, uploadPicture } from './harness/store.js';
 
 const named = (title) => ({ titleEn: title, titleAr: title });
 
@@ -163,11 +163,14 @@ inBothLanguages(
       productId: product.id,
       rating: 4,
       text: 'Pours well',
+      photoIds: [await uploadPicture(shop, reviewer)],
     });
     const app = await open({ as: buyer, path: `products/${product.id}` });
     const write = holding(app, 'button', app.t('shop.reviews.write'));
     await app.seeText('Pours well');
     assert.equal(await write.count(), 0);
+    await app.button('shop.reviews.photo').click();
+    await app.page.getByRole('dialog').getByAltText(app.t('shop.reviews.photo')).waitFor();
     await receive(shop, buyer, product);
     await app.page.reload();
     await write.click();
@@ -194,3 +197,18 @@ inBothLanguages(
     assert.equal(await app.page.getAttribute('html', 'dir'), toArabic ? 'rtl' : 'ltr');
   },
 );
+
+inBothLanguages('the gallery turns by a swipe or a thumbnail', async ({ shop, open, language }) => {
+  const imageIds = [await uploadPicture(shop, shop.staff), await uploadPicture(shop, shop.staff)];
+  const product = await addProduct(shop, '200', { imageIds });
+  const app = await open({ as: await shop.newShopper(), path: `products/${product.id}` });
+  const large = (index) => app.page.locator(`img[src$="${imageIds[index]}"]`);
+  await large(0).waitFor();
+  await app.page.mouse.move(195, 250);
+  await app.page.mouse.down();
+  await app.page.mouse.move(language === 'ar' ? 295 : 95, 250, { steps: 3 });
+  await app.page.mouse.up();
+  await large(1).waitFor();
+  await app.button('shop.picture', { position: 1, total: 2 }).click();
+  await large(1).waitFor({ state: 'detached' });
+});

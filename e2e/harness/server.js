@@ -2,12 +2,13 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 
-/** Starts the demo in memory on a free port. */
+/** Starts the demo on a free port, in memory unless `options` give a --data-dir. */
 export async function startServer(options = []) {
   const { DATABASE_URL, ...env } = process.env;
+  const storage = options.includes('--data-dir') ? [] : ['--memory'];
   const child = spawn(
     process.execPath,
-    ['server/cli.js', 'demo', '--memory', '--port', '0', '--no-ip-limit', ...options],
+    ['server/cli.js', 'demo', ...storage, '--port', '0', '--no-ip-limit', ...options],
     { cwd: new URL('../..', import.meta.url), env, stdio: ['ignore', 'pipe', 'inherit'] },
   );
   const exited = once(child, 'exit');

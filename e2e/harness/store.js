@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { buy, deliver } from '../../server/demo/driver.js';
+import { picture } from '../../server/testing/uploads.js';
 
 export const ADDRESS = {
   emirate: 'sharjah',
@@ -29,6 +30,17 @@ export const addProduct = async (shop, priceAed, fields = {}) =>
     stock: 50,
     ...fields,
   });
+
+export async function uploadPicture(shop, { token }) {
+  const body = new FormData();
+  body.append('file', new Blob([await picture().jpeg().toBuffer()]), 'picture.jpg');
+  const reply = await fetch(`${shop.origin}/media`, {
+    method: 'POST',
+    body,
+    headers: { authorization: `Bearer ${token}` },
+  });
+  return (await reply.json()).id;
+}
 
 export const addAddress = (shopper, fields) =>
   shopper.post('/addresses', { ...ADDRESS, phone: shopper.user.phone, ...fields });

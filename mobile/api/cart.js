@@ -5,7 +5,9 @@ import { useRead } from './hooks';
 
 const WITH_CREDIT = { useWallet: true };
 
-export const useCart = () => useRead('/cart');
+export const useCart = (options) => useRead('/cart', options);
+
+export const countUnits = ({ items }) => items.reduce((units, { qty }) => units + qty, 0);
 
 /** The cart as it is priced with wallet credit. */
 export const useCartWithCredit = (options) => useRead('/cart', { params: WITH_CREDIT, ...options });

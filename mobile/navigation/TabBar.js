@@ -1,19 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useRead } from '../api/hooks';
+import { countUnits, useCart } from '../api/cart';
 import { Column, CountBadge, Gradient, Icon, Tappable, Text } from '../components';
 import { radius, shadow, space, themedStyles } from '../theme';
 import { TAB_ICONS } from './open';
 
 const RAISED_TAB = 'Rewards';
 
-const countUnits = ({ items }) => items.reduce((units, { qty }) => units + qty, 0);
-
 export function TabBar({ state, navigation }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const { data: unitsInCart } = useRead('/cart', { select: countUnits });
+  const { data: unitsInCart } = useCart({ select: countUnits });
   return (
     <View style={[styles.bar, { paddingBottom: bottom }]}>
       <Column role="tablist" style={styles.tabs}>

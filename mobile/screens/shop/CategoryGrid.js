@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { IconTile, Picture, Tappable, Text } from '../../components';
 import { openScreen } from '../../navigation/open';
 import { space } from '../../theme';
@@ -7,6 +7,8 @@ import { localised } from '../../utils/format';
 import { Grid } from './Grid';
 
 const TILE = 68;
+// Below this, a long word no longer fits a quarter of the screen.
+const FOUR_ACROSS_FROM = 360;
 
 export const openCategory = ({ id }) => openScreen('Products', { categoryId: id });
 
@@ -17,15 +19,16 @@ export function CategoryPicture({ category: { imageId }, size }) {
 
 export function CategoryGrid({ categories }) {
   useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   return (
     <Grid
       items={categories}
-      columns={4}
+      columns={width / fontScale < FOUR_ACROSS_FROM ? 3 : 4}
       gap={space.xs}
       renderItem={(category) => (
         <Tappable onPress={() => openCategory(category)} style={styles.shortcut}>
           <CategoryPicture category={category} size={TILE} />
-          <Text variant="caption" align="center" numberOfLines={2} style={styles.name}>
+          <Text variant="caption" align="center" numberOfLines={3} style={styles.name}>
             {localised(category, 'name')}
           </Text>
         </Tappable>
@@ -36,5 +39,5 @@ export function CategoryGrid({ categories }) {
 
 const styles = StyleSheet.create({
   shortcut: { alignItems: 'center', gap: 6, paddingVertical: space.xs },
-  name: { maxWidth: '100%' },
+  name: { marginHorizontal: -2, fontSize: 11, lineHeight: 16 },
 });

@@ -48,14 +48,14 @@ const ProductCard = memo(function ProductCard({ product, tier, boost }) {
         <Text numberOfLines={2} style={styles.title}>
           {isolate(localised(product, 'title'))}
         </Text>
-        <Text variant="large" bold>
-          {formatPrice(priceAed)}
-        </Text>
         {savingsPercent > 0 && (
           <Text variant="caption" color="quiet">
             {t('shop.elsewhere.from', { price: referencePriceAed })}
           </Text>
         )}
+        <Text variant="large" bold>
+          {formatPrice(priceAed)}
+        </Text>
         {tier && (
           <Row gap={space.xs}>
             <Icon name="sparkles" size={13} color="points" />
@@ -65,7 +65,7 @@ const ProductCard = memo(function ProductCard({ product, tier, boost }) {
           </Row>
         )}
       </Stack>
-      <Row wrap gap={space.xs} justify="space-between" style={styles.tags}>
+      <Row wrap gap={space.xs} style={styles.tags}>
         {stock === 0 ? (
           <Pill label={t('shop.stock.none')} />
         ) : (
@@ -73,7 +73,9 @@ const ProductCard = memo(function ProductCard({ product, tier, boost }) {
             <Pill tone="good" label={t('shop.save', { percent: formatPercent(savingsPercent) })} />
           )
         )}
-        {boost && <Pill tone="campaign" icon="flash" label={formatMultiplier(boost)} />}
+        {boost && (
+          <Pill tone="campaign" icon="flash" label={formatMultiplier(boost)} style={styles.boost} />
+        )}
       </Row>
     </Card>
   );
@@ -85,5 +87,6 @@ const styles = StyleSheet.create({
   faded: { opacity: 0.45 },
   words: { flexGrow: 1, padding: 6, paddingTop: space.sm },
   title: { marginBottom: 'auto' },
+  boost: { marginStart: 'auto' },
   tags: { position: 'absolute', top: space.gap, start: space.gap, end: space.gap },
 });

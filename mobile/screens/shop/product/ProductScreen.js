@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_QTY } from '../../../../rules/pricing.js';
-import { useCart } from '../../../api/cart';
+import { countUnits, useCart } from '../../../api/cart';
 import { useRead, usePaged } from '../../../api/hooks';
 import { useStanding } from '../../../api/rewards';
 import { useShop } from '../../../api/session';
@@ -40,12 +40,12 @@ function Product({ id }) {
   const due = useRead('/reviews/due').data?.items.find(({ productId }) => productId === id);
   const tier = useStanding().data?.tier;
   const shop = useShop().data;
-  const lines = useCart().data?.items;
+  const cart = useCart().data;
   const [chosenQty, setQty] = useState(1);
 
   const gone = [400, 404].includes(query.error?.status);
   const product = gone ? undefined : query.data;
-  const inCart = lines && (lines.find(({ productId }) => productId === id)?.qty ?? 0);
+  const inCart = cart && (cart.items.find(({ productId }) => productId === id)?.qty ?? 0);
   const room = Math.max(0, Math.min(MAX_QTY, product?.stock ?? 0) - (inCart ?? 0));
   const qty = Math.max(1, Math.min(chosenQty, room));
 
@@ -57,7 +57,7 @@ function Product({ id }) {
         <RoundButton
           icon="bag-handle-outline"
           label={t('common.tabs.Cart')}
-          count={lines?.reduce((units, line) => units + line.qty, 0)}
+          count={cart && countUnits(cart)}
           onPress={() => openScreen('Cart')}
         />
       }
@@ -96,7 +96,7 @@ function Headline({ product }) {
     stock === 0 ? ['none', 'bad'] : stock < MAX_QTY ? ['few', 'bad'] : ['plenty', 'good'];
   return (
     <Stack gap={space.xs}>
-      <Text variant="large" bold role="heading" aria-level={2}>
+      <Text variant="heading" role="heading" aria-level={2}>
         {isolate(localised(product, 'title'))}
       </Text>
       <Row wrap>
