@@ -55,6 +55,12 @@ for (const [verb, description] of [
     );
 }
 
+program
+  .command('audit')
+  .description('recompute every balance, tier, refund and total; exit 1 on a mismatch')
+  .option('--data-dir <folder>', "a stopped demo's folder, in place of DATABASE_URL")
+  .action(async (options) => (await import('./audit/command.js')).runAudit(options));
+
 await program.parseAsync().catch((error) => {
   console.error(error.message);
   process.exit(1);

@@ -13,6 +13,9 @@ export const anyOf = (values) => sql`any(${values})`;
 export const fromExcluded = (columns) =>
   Object.fromEntries(columns.map((column) => [column, sql.ref(`excluded.${column}`)]));
 
+/** A number above the `seq` of every row that `table` has, and below that of every later one. */
+export const nextSeqOf = (table) => sql`nextval(pg_get_serial_sequence(${table}, 'seq'))`;
+
 const ROWS_PER_INSERT = 1_000;
 
 /** Inserts any number of rows, within the limit on a statement's parameters. */

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS } from '../../rules/time.js';
 import { askToReturn, buy, deliver, refund } from '../demo/driver.js';
+import { assertBooksAgree } from '../testing/books.js';
 import { useTestShop } from '../testing/shop.js';
 
 const shop = useTestShop();
@@ -53,4 +54,5 @@ test('sign up, buy, clear, convert, spend the credit, review and return', async 
   const { clearedPoints, lifetimePoints, pendingPoints } = await shopper.get('/rewards');
   assert.deepEqual([clearedPoints, lifetimePoints, pendingPoints], [0, 5_300, 316]);
   assert.equal((await shopper.get(`/orders/${order.id}`)).status, 'returned');
+  await assertBooksAgree(shop.db);
 });

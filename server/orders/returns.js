@@ -1,7 +1,7 @@
 import { aed, sum } from '../../rules/money.js';
 import { RETURN_WINDOW_DAYS, returnDeadline } from '../../rules/returns.js';
 import { RETURN_STEPS } from '../../rules/statuses.js';
-import { json, newId, rehearse } from '../db/helpers.js';
+import { json, newId, nextSeqOf, rehearse } from '../db/helpers.js';
 import { requireSomeoneElse } from '../http/access.js';
 import { againstRule, found, requireStep } from '../http/errors.js';
 import { attachPhotos } from '../media/photos.js';
@@ -73,6 +73,7 @@ export async function requestReturn(trx, shopper, orderId, form) {
       reason,
       photoIds,
       iban,
+      toBank: Boolean(iban),
       createdAt: shopper.now,
     })
     .returningAll()
@@ -118,7 +119,11 @@ export async function decideReturn(trx, clock, staff, id, { status, note, unfit 
 
   const changes = { status, staffNote: note };
   if (status === 'refunded') {
-    Object.assign(changes, await refundRequest(trx, locked, order, request), { refundedAt: now });
+    Object.assign(changes, await refundRequest(trx, locked, order, request), {
+      refundedAt: now,
+      entryMark: nextSeqOf('point_entries'),
+      walletMark: nextSeqOf('wallet_transactions'),
+    });
     await restockReturn(trx, request, unfit);
   }
   return trx

@@ -49,6 +49,8 @@ create table return_requests (
   reason text not null,
   photo_ids uuid[] not null,
   iban text,
+  -- Outlives the IBAN, which goes with a deleted account.
+  to_bank boolean not null,
   staff_note text,
   -- The rest is set by the refund. The payout is what the card or bank gets after any shortfall.
   to_payment_aed numeric(14, 2),
@@ -57,6 +59,9 @@ create table return_requests (
   payout_aed numeric(14, 2),
   points_lost bigint,
   refunded_at timestamptz,
+  -- The refund's place in the `seq` of point_entries and of wallet_transactions, for the audit.
+  entry_mark bigint,
+  wallet_mark bigint,
   created_at timestamptz not null
 );
 create index on return_requests (order_id);

@@ -1,0 +1,57 @@
+import { sql } from 'kysely';
+import { awardChecks } from './awards.js';
+import { balanceChecks } from './balances.js';
+import { cardChecks } from './cards.js';
+import { orderChecks } from './orders.js';
+import { refundChecks } from './refunds.js';
+import { spendingChecks } from './spending.js';
+
+const CHECKS = [
+  balanceChecks,
+  orderChecks,
+  refundChecks,
+  awardChecks,
+  spendingChecks,
+  cardChecks,
+].flat();
+
+const MISMATCHES_PER_FETCH = 1_000;
+
+const COUNTS = `select (select count(*) from users) as accounts,
+  (select count(*) from point_entries) as entries, (select count(*) from orders) as orders`;
+
+// Every check reads whole tables, however long that takes, and compiling one costs more than it saves.
+const SETTINGS =
+  'set local cursor_tuple_fraction = 1; set local jit = off; set local statement_timeout = 0';
+
+/**
+ * Runs every check in `trx`, calls `report` with each {record, shopper, figure, stored, expected},
+ * and returns the counts of what it read and found.
+ */
+export async function checkBooks(trx, report) {
+  const run = async (text) => (await sql.raw(text).execute(trx)).rows;
+  await run(SETTINGS);
+  let mismatches = 0;
+  for (const query of CHECKS) {
+    await run(`declare mismatches no scroll cursor for ${query}`);
+    let rows;
+    do {
+      rows = await run(`fetch ${MISMATCHES_PER_FETCH} from mismatches`);
+      for (const row of rows) await report(row);
+      mismatches += rows.length;
+    } while (rows.length === MISMATCHES_PER_FETCH);
+    await run('close mismatches');
+  }
+  return { ...(await run(COUNTS))[0], mismatches };
+}
+
+/** Checks the books as of one instant. It writes nothing, and the shop need not stop. */
+export const audit = (db, report) =>
+  db
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .setAccessMode('read only')
+    .execute((trx) => checkBooks(trx, report));
+
+export const describeMismatch = ({ record, shopper, figure, stored, expected }) =>
+  `Shopper ${shopper}, ${record}, ${figure}: stored ${stored ?? 'nothing'}, should be ${expected ?? 'nothing'}`;
