@@ -14,29 +14,30 @@ const ENDS_THE_SESSION = ['POST /auth/sign-out', 'DELETE /me'];
 const site = useSite();
 const dice = chance(SEED);
 
-/** Real values, by the name of a field (orderId) or of a collection in a path (orders). */
+/** Real values, by the name of a field (orderId) or of a collection in a path (/orders). */
 const real = new Map();
 const remember = (name, value) => real.set(name, [value, ...(real.get(name) ?? [])].slice(0, 6));
 const ALIASES = {
   parentId: 'categoryId',
-  categories: 'categoryId',
-  imageId: 'media',
-  photoId: 'media',
+  '/categories': 'categoryId',
+  '/shoppers': 'userId',
+  imageId: '/media',
+  photoId: '/media',
 };
 
 function known(name) {
   const single = name.replace(/Ids$/, 'Id');
-  const values = real.get(ALIASES[single] ?? single) ?? real.get(single.replace(/Id$/, 's'));
+  const values = real.get(ALIASES[single] ?? single) ?? real.get(single.replace(/(.+)Id$/, '/$1s'));
   return values && dice.pick(values);
 }
 
-/** The last fixed part of a path before its id: `orders` in /staff/orders/{id}/status. */
-const collectionOf = (path) => path.split('/{')[0].split('/').at(-1);
+/** The last fixed part of a path before its id: /orders in /staff/orders/{id}/status. */
+const collectionOf = (path) => `/${path.split('/{')[0].split('/').at(-1)}`;
 
 function learnFrom(path, body) {
   const last = path.split('/').at(-1);
   for (const record of body.nextCursor === undefined ? [body] : body.items)
-    if (record?.id && !last.startsWith('{')) remember(last, record.id);
+    if (record?.id && !last.startsWith('{')) remember(`/${last}`, record.id);
   if (body.nextCursor) remember('cursor', body.nextCursor);
 }
 
@@ -44,15 +45,19 @@ function learnFrom(path, body) {
 async function stockUp(shopper, photo) {
   const product = await site.addProduct({ priceAed: '9000.00' });
   const delivered = await deliver(site.staff, await buy(shopper, [[product, 6]]));
-  remember('returns', (await askToReturn(shopper, delivered, [[product]])).id);
-  for (const order of [delivered, await buy(shopper, [[product]])]) remember('orders', order.id);
+  remember('/returns', (await askToReturn(shopper, delivered, [[product]])).id);
+  for (const order of [delivered, await buy(shopper, [[product]])]) remember('/orders', order.id);
   const ready = await prepareOrder(shopper, [[product]]);
   for (const name of ['addressId', 'paymentRef', 'expectedTotal']) real.set(name, [ready[name]]);
   real.set('productId', [product.id]);
   real.set('categoryId', [product.categoryId]);
   real.set('orderId', [delivered.id]);
+  real.set('userId', [shopper.user.id]);
+  const grant = { points: 5_000, reason: 'Drill' };
+  const { id } = await site.staff.post(`/staff/shoppers/${shopper.user.id}/grants`, grant);
+  real.set('entryId', [id]);
   const stored = await upload(`${site.nextOrigin()}/media`, shopper.token, photo);
-  remember('media', (await stored.json()).id);
+  remember('/media', (await stored.json()).id);
 }
 
 /** Makes the shopper a Queen, and leaves a card action failing. */
@@ -64,6 +69,21 @@ async function reachTheRarerRoutes(shopper) {
   const order = await buy(shopper, [[await site.addProduct()]]);
   await shopper.post(`/orders/${order.id}/cancel`);
 }
+
+let codesSent = 0;
+
+/** Has a live code sent to a new number or address, for the routes that take one. */
+async function sendLiveCode({ path }) {
+  const serial = String(++codesSent).padStart(7, '0');
+  const [phone, email] = [`+97158${serial}`, `shopper${serial}@example.com`];
+  const byEmail = path.endsWith('email');
+  await site.staff.post(byEmail ? '/auth/email' : '/auth/otp/request', { phone, email });
+  const { text } = (byEmail ? site.smtp.messages : site.sms.sentTo(phone)).at(-1);
+  real.set('phone', [phone]).set('email', [email]).set('code', text.match(/\d{6}/));
+}
+
+const takesCode = ({ operation }) =>
+  operation.requestBody?.content['application/json']?.schema.properties?.code;
 
 function fileForm(make, files) {
   const whole = dice.pick(files);
@@ -82,7 +102,7 @@ function fileForm(make, files) {
 function requestFor({ method, path, operation }, make, files) {
   const badPercent = dice.pick([0, 10, 25, 50]);
   const url = path.replace(/\{(\w+)\}/g, (_part, name) => {
-    const id = known(name === 'id' ? collectionOf(path) : name) ?? known('orders');
+    const id = known(name === 'id' ? collectionOf(path) : name) ?? known('/orders');
     return make.inUrl(dice.percent(15) ? make.bad() : id);
   });
   const request = {
@@ -132,6 +152,7 @@ test('generated bad input to every route gives no server error', async (t) => {
     await stockUp(shopper, photo);
     for (const route of routes) {
       for (let sent = 0; sent < REQUESTS_PER_ROUND; sent++) {
+        if (takesCode(route) && sent % 4 === 0) await sendLiveCode(route);
         const { url, headers, body } = requestFor(route, make, [photo, Buffer.from(sheet)]);
         const reply = await fetch(site.nextOrigin() + url, {
           method: route.method,

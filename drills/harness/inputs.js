@@ -32,7 +32,7 @@ const RIGHT = [
   [/^birthday$|^checkedAt$/, '2020-02-29'],
   [/^startsAt$/, '2020-01-01T00:00:00Z'],
   [/endsAt$/i, '2190-01-01T00:00:00Z'],
-  [/^(?:qty|rating|stock|stockSeen|sort|cursor|lat|lng)$/, 1],
+  [/^(?:qty|rating|stock|stockSeen|sort|cursor|lat|lng|upToSeq)$/, 1],
   [/^licenceNo$/, '1234567'],
 ];
 

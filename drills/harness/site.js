@@ -10,6 +10,9 @@ import { query, startCluster } from './postgres.js';
 
 const STAFF_PHONE = '+971520000001';
 
+// A signal would skip the exit handlers, which end the servers.
+for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit(1));
+
 export const serve = (env) => startServer(['serve', '--no-ip-limit'], { env });
 
 export async function requireAudit(url) {
