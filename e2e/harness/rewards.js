@@ -4,22 +4,26 @@ import { TIERS } from '../../rules/tiers.js';
 
 export { advance, askToReturn, buy, deliver, refund } from '../../server/demo/driver.js';
 
-/** A product in a category of its own, which no campaign of the demo covers. */
-export async function stockProduct(shop, priceAed, fields) {
-  const category = await shop.staff.post('/staff/categories', {
-    nameEn: `Shelf ${crypto.randomUUID()}`,
-    nameAr: `رف ${crypto.randomUUID()}`,
-  });
-  return shop.staff.post('/staff/products', {
-    categoryId: category.id,
-    titleEn: 'Steel kettle',
-    titleAr: 'غلاية فولاذية',
-    brand: 'Hearth',
-    priceAed,
-    stock: 100,
-    ...fields,
-  });
-}
+/** Waits for the large figure under a header's label. */
+export const seeBalance = (app, label, figure) =>
+  app.page
+    .getByText(app.t(label), { exact: true })
+    .filter({ visible: true })
+    .locator('..')
+    .getByText(figure, { exact: true })
+    .waitFor();
+
+export const seeCleared = (app, points) =>
+  seeBalance(app, 'rewards.clearedPoints', app.format.formatNumber(points));
+
+export const seeTier = (app, tier) =>
+  app.page.getByRole('heading', { name: app.t(`common.tiers.${tier}`), exact: true }).waitFor();
+
+/** The card of a ledger entry, by its kind and signed points. */
+export const entryCard = (app, kind, points, facts) =>
+  app.page
+    .getByRole('button', { name: app.t(`rewards.entries.${kind}.title`, facts) })
+    .filter({ hasText: app.format.formatNumber(points, { signed: true }) });
 
 export const grant = (shop, { user }, points) =>
   shop.staff.post(`/staff/shoppers/${user.id}/grants`, { points, reason: 'Goodwill' });

@@ -1,0 +1,89 @@
+import assert from 'node:assert/strict';
+import { apiClient } from './harness/api.js';
+import { DEMO_CODE, browserTest, inBothLanguages } from './harness/index.js';
+import { grant, newQueen, seeBalance, seeCleared } from './harness/rewards.js';
+
+const TYPED_IBAN = 'ae07 0331 2345 6789 0123 456';
+
+inBothLanguages('1,000 points become 10.00 AED, once back online', async ({ shop, open }) => {
+  const shopper = await shop.newShopper({ afterLaunch: true });
+  await grant(shop, shopper, 700);
+  const app = await open({ as: shopper, path: 'rewards' });
+  await seeCleared(app, 1000);
+  await app.button('rewards.shortcuts.Wallet').click();
+  const [field, convert] = [app.field('wallet.convert.label'), app.button('wallet.convert.action')];
+
+  await field.fill('1100');
+  await app.see('errors.not_enough_points');
+  await field.fill('٢٥٠');
+  await app.see('errors.points_not_multiple');
+  await app.button('wallet.all').click();
+  await seeBalance(app, 'wallet.credit', app.format.formatAed(0));
+  await app.seeText(app.format.formatAed(10));
+  assert.deepEqual(await app.accessProblems(), []);
+
+  await app.context.setOffline(true);
+  await app.see('wallet.offline');
+  assert.ok(await convert.isDisabled());
+  await app.context.setOffline(false);
+  assert.equal(await field.inputValue(), '1000');
+  await convert.click();
+  await seeBalance(app, 'wallet.credit', app.format.formatAed(10));
+  await app.seeText(app.format.formatAed(10, { signed: true }));
+  await app.button('common.back').click();
+  await seeCleared(app, 0);
+});
+
+inBothLanguages('only a Queen withdraws, and follows the request', async ({ shop, open }) => {
+  const scouts = await open({ as: await shop.newShopper({ afterLaunch: true }), path: 'rewards' });
+  await scouts.button('rewards.shortcuts.Wallet').waitFor();
+  assert.equal(await scouts.button('rewards.shortcuts.Withdraw').count(), 0);
+  await scouts.go('withdraw');
+  await scouts.see('errors.queen_only');
+
+  const queen = await newQueen(shop);
+  const app = await open({ as: queen, path: 'rewards' });
+  await app.button('rewards.shortcuts.Withdraw').click();
+  const [amount, iban] = ['amount', 'iban'].map((name) => app.field(`wallet.withdraw.${name}`));
+  const send = app.button('wallet.withdraw.action');
+  await iban.fill('gb');
+  await app.see('errors.iban_not_uae');
+  await iban.fill(TYPED_IBAN.replace(/6$/, '7'));
+  await app.see('errors.iban_checksum');
+  await iban.fill(TYPED_IBAN);
+  await app.see('wallet.withdraw.ibanValid');
+  await amount.fill('254');
+  await send.click();
+  await app.see('errors.not_enough_points');
+  await amount.fill('٦٠٫٥٠');
+  await app.see('wallet.withdraw.uses', { points: 6050, left: 19_250 });
+  assert.deepEqual(await app.accessProblems(), []);
+
+  await app.context.setOffline(true);
+  await app.see('wallet.offline');
+  assert.ok(await send.isDisabled());
+  await app.context.setOffline(false);
+  await send.click();
+  await app.page.getByText(app.t('wallet.withdraw.statuses.requested'), { exact: true }).waitFor();
+  await app.seeText('AE07 •••• 3456');
+  assert.equal(await iban.inputValue(), '');
+
+  const [request, ...others] = (await queen.get('/withdrawals')).items;
+  assert.deepEqual([request.amountAed, others], ['60.50', []]);
+  await shop.staff.post(`/staff/withdrawals/${request.id}/status`, {
+    status: 'rejected',
+    note: 'The name does not match',
+  });
+  await app.page.reload();
+  await app.see('wallet.withdraw.rejections.by_staff', { points: 6050 });
+  await app.seeText('The name does not match');
+});
+
+browserTest('an email account is led to verify its phone', async ({ shop, open }) => {
+  const email = 'no-phone@example.com';
+  await shop.api.post('/auth/email', { email });
+  const { token } = await shop.api.post('/auth/email', { email, code: DEMO_CODE });
+  const app = await open({ as: apiClient(shop.origin, token), path: 'wallet' });
+  await app.button('wallet.verifyPhone').click();
+  await app.page.waitForURL('**/account/phone');
+});
