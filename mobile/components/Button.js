@@ -23,6 +23,7 @@ const KINDS = {
   plain: [null, 'link'],
   danger: ['badTint', 'bad'],
   glass: ['glass', 'onPrimary'],
+  light: ['onPrimary', 'deep'],
   points: ['pointsFill', 'onPointsFill'],
 };
 

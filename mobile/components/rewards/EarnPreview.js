@@ -8,7 +8,7 @@ import { useNow } from '../../stores/clock';
 import { radius, space } from '../../theme';
 import { formatAed, formatMultiplier, isolate, localised } from '../../utils/format';
 import { Card } from '../Card';
-import { Icon } from '../Icon';
+import { IconTile } from '../Icon';
 import { Row, Stack } from '../layout';
 import { Pill } from '../Pill';
 import { Text } from '../Text';
@@ -81,14 +81,14 @@ function Preview({ quote, atListPrice }) {
   const boost = working.plain ? working.groups[0].campaignMultiplier : 1;
   const note = atListPrice ? t('rewards.earn.atListPrice') : leftOutText(t, quote);
   return (
-    <Card tone="points" gap={space.sm}>
-      <Row gap={space.sm}>
-        <Icon name="sparkles" color="points" />
+    <Card>
+      <Row>
+        <IconTile name="sparkles" tone="points" />
         <Stack grow gap={0}>
           <Text variant="heading" color="points">
             {t('rewards.earn.title', { points })}
           </Text>
-          <Text variant="caption">
+          <Text variant="caption" color="quiet">
             {t('rewards.earn.worth', {
               amount: pointsToAed(points),
               days: TIERS[tier].clearingDays,
@@ -97,7 +97,7 @@ function Preview({ quote, atListPrice }) {
         </Stack>
         {boost > 1 && <Pill tone="campaign" icon="flash" label={formatMultiplier(boost)} />}
       </Row>
-      <Card padding={space.gap} gap={2} style={{ borderRadius: radius.md, boxShadow: 'none' }}>
+      <Card tone="neutral" padding={space.gap} gap={2} style={{ borderRadius: radius.md }}>
         {working.plain ? (
           <>
             <Text variant="caption" bold>

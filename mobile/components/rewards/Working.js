@@ -7,7 +7,7 @@ import { FigureRow } from '../rows';
 import { Text } from '../Text';
 import { exactFigure } from './arithmetic';
 
-const times = (factor) => `×\u00A0${factor}`;
+const times = (factor) => ltr(`×\u00A0${factor}`);
 
 const figure = (amount) => exactFigure(new Decimal(amount), 2);
 
@@ -92,8 +92,8 @@ function GoodsRows({ working, leftOut }) {
                 ? t('rewards.working.goodsIn', { campaign: localised(group, 'campaignName') })
                 : t(whole ? 'rewards.working.otherGoods' : 'rewards.working.keptGoods')
             }
-            detail={boosted && `${formatAed(group.value)} ${times(group.campaignMultiplier)}`}
-            value={`${index > 0 ? '+\u00A0' : ''}${figure(group.weighted)}`}
+            detail={boosted && `${formatAed(group.value)} × ${group.campaignMultiplier}`}
+            value={ltr(`${index > 0 ? '+\u00A0' : ''}${figure(group.weighted)}`)}
             color={boosted ? 'campaign' : undefined}
           />
         );
@@ -104,7 +104,7 @@ function GoodsRows({ working, leftOut }) {
       {!working.paidInFull && (
         <NotedRow
           label={t('rewards.working.share')}
-          value={[times(figure(base)), `÷\u00A0${figure(subtotal)}`].join(' ')}
+          value={times(`${figure(base)} ÷\u00A0${figure(subtotal)}`)}
           note={`${t('rewards.working.shareText', { paid: base, subtotal })} ${leftOut}`}
         />
       )}

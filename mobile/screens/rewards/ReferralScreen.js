@@ -127,7 +127,7 @@ function Invitation({ code }) {
         <Button
           grow
           small
-          kind="secondary"
+          kind="light"
           icon="share-social"
           title={t('rewards.referral.share')}
           onPress={share}

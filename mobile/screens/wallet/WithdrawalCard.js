@@ -30,7 +30,7 @@ export function WithdrawalCard({ withdrawal }) {
           <Pill label={t(`wallet.withdraw.statuses.${status}`)} {...LOOKS[status]} />
         </Row>
         <Text variant="caption" color="quiet">
-          {`${ltr(iban)} · ${formatDate(withdrawal.createdAt)}`}
+          {ltr(iban) + t('rewards.separator') + formatDate(withdrawal.createdAt)}
         </Text>
       </Stack>
       {status === 'rejected' ? (

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import Animated, {
   Easing,
   interpolate,
@@ -18,8 +18,12 @@ const SPARKS = 22;
 const BURST_MS = 1800;
 const HALOS = [1.75, 1.35];
 
+// On a short phone the badge gives way to the figures under it.
+const badgeSizeFor = (screenHeight) => Math.min(104, Math.max(44, (screenHeight - 480) * 0.3));
+
 /** A large badge that springs in. With `burst` it throws sparks, unless motion is reduced. */
-export function Crest({ tier, size, burst }) {
+export function Crest({ tier, burst }) {
+  const size = badgeSizeFor(useWindowDimensions().height);
   const colors = useColors();
   const still = useReducedMotion();
   const entrance = useSharedValue(still ? 1 : 0.3);

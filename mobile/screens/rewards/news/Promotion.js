@@ -17,13 +17,13 @@ export function Promotion({ standing: { tier, lifetimePoints }, onClose }) {
       footer={
         <Button
           testID="close-news"
-          kind="secondary"
+          kind="light"
           title={t('rewards.rise.close')}
           onPress={onClose}
         />
       }
     >
-      <Crest burst tier={tier} size={112} />
+      <Crest burst tier={tier} />
       <Stack gap={space.xs}>
         <Text variant="figure" role="heading" color="onPrimary" align="center">
           {title}

@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
   // The modal focuses it on opening, which would frame the whole stage.
   scroller: { outlineStyle: 'solid', outlineWidth: 0 },
   scrolled: { flexGrow: 1, justifyContent: 'center', overflow: 'hidden' },
-  body: { gap: space.page, padding: space.lg, paddingBottom: space.sm },
+  body: { gap: space.gap, paddingHorizontal: space.lg, paddingVertical: space.sm },
   panel: { padding: space.page, borderRadius: radius.lg },
   footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.page },
 });

@@ -64,7 +64,7 @@ function CountedWelcome({ bonuses, standing, onClose }) {
         <>
           <Button
             testID="close-news"
-            kind="secondary"
+            kind="light"
             title={t('rewards.startShopping')}
             onPress={onClose}
           />
@@ -72,7 +72,7 @@ function CountedWelcome({ bonuses, standing, onClose }) {
         </>
       }
     >
-      <Crest key={tier} tier={tier} size={88} burst={rose} />
+      <Crest key={tier} tier={tier} burst={rose} />
       <Stack gap={space.xs}>
         <Text variant="title" role="heading" color="onPrimary" align="center">
           {t(rose ? 'rewards.welcome.rose' : 'rewards.welcome.starts', { tier })}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Card, IconTile, Row, Tappable, Text } from '../../../components';
 import { openScreen } from '../../../navigation/open';
 import { space } from '../../../theme';
@@ -10,12 +11,14 @@ const FOR_EVERYONE = [
   { screen: 'Referral', icon: 'people', tone: 'campaign' },
 ];
 
-// Four across, every label breaks alike.
+const ROOMY_WIDTH = 120;
+// Where one label would break, they all do.
 const TWO_LINES = { maxWidth: 66 };
 
 export function Shortcuts({ canWithdraw }) {
   const { t } = useTranslation();
   const shortcuts = canWithdraw ? [...FOR_EVERYONE, WITHDRAW] : FOR_EVERYONE;
+  const tight = useWindowDimensions().width / shortcuts.length < ROOMY_WIDTH;
   return (
     <Card padding={space.gap}>
       <Row gap={space.xs} align="flex-start">
@@ -26,7 +29,7 @@ export function Shortcuts({ canWithdraw }) {
             style={{ flex: 1, alignItems: 'center', gap: 6 }}
           >
             <IconTile name={icon} tone={tone} size={46} />
-            <Text variant="caption" bold align="center" style={canWithdraw && TWO_LINES}>
+            <Text variant="caption" bold align="center" style={tight && TWO_LINES}>
               {t(`rewards.shortcuts.${screen}`)}
             </Text>
           </Tappable>
