@@ -21,6 +21,7 @@ import {
 } from './rewards/staff-routes.js';
 import { sellerRoutes, staffSellerRoutes } from './sellers/routes.js';
 import { shopRoutes } from './shop/routes.js';
+import { consoleRoutes } from './staff/routes.js';
 import { staffTicketRoutes, ticketRoutes } from './support/routes.js';
 import { walletRoutes } from './wallet/routes.js';
 
@@ -54,4 +55,5 @@ export const routes = [
   staffCampaignRoutes,
   staffShopperRoutes,
   staffGrantRoutes,
+  consoleRoutes,
 ];

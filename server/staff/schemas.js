@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { oneOf, optional, text } from '../../rules/forms/fields.js';
+import { oneOf, optional } from '../../rules/forms/fields.js';
+import { noteForm } from '../../rules/forms/staff.js';
 import { pageQuery } from '../http/schemas.js';
 
 /** Whose record staff are looking at. */
@@ -14,5 +15,4 @@ export const withContact = (db, table) =>
 
 export const queueQuery = (statuses) => pageQuery.extend({ status: optional(oneOf(statuses)) });
 
-export const decision = (statuses) =>
-  z.object({ status: oneOf(statuses), note: optional(text(500)) });
+export const decision = (statuses) => noteForm.extend({ status: oneOf(statuses) });

@@ -1,0 +1,89 @@
+import { useTranslation } from 'react-i18next';
+import { categoryForm } from '../../../../rules/forms/catalogue.js';
+import { childrenOf, useCategories } from '../../../api/catalogue';
+import { staffUrl } from '../../../api/staff';
+import { Card, ListRow, Picture, QueryState, Row, Stack } from '../../../components';
+import { SelectField, TextField } from '../../../components/forms';
+import { space } from '../../../theme';
+import { isolate, localised } from '../../../utils/format';
+import { TabPage } from '../frame/layout';
+import { DecisionButton } from '../queue/decisions';
+import { categoryOptions } from './tree';
+
+/** With `parents` to choose from, it asks for a new category. */
+const askNames = (t, { nameEn, nameAr }, parents) => ({
+  action: t('common.save'),
+  schema: categoryForm,
+  initialValues: { nameEn, nameAr: nameAr ?? '', ...(parents && { parentId: '' }) },
+  fields: (form) => (
+    <>
+      <TextField form={form} name="nameEn" label={t('staff.nameEn')} />
+      <TextField form={form} name="nameAr" label={t('staff.nameAr')} optional />
+      {parents && (
+        <SelectField
+          form={form}
+          name="parentId"
+          label={t('staff.categories.parent')}
+          placeholder={t('staff.categories.top')}
+          hint={t('staff.categories.parentHint')}
+          options={parents}
+        />
+      )}
+    </>
+  ),
+});
+
+function Branch({ category, categories }) {
+  const { t } = useTranslation();
+  const name = localised(category, 'name');
+  const otherName = name === category.nameEn ? category.nameAr : category.nameEn;
+  const rename = {
+    label: t('staff.categories.rename'),
+    subject: isolate(name),
+    ask: askNames(t, category),
+    request: (data) => ({ method: 'patch', url: staffUrl('categories', category.id), data }),
+  };
+  return (
+    <>
+      <ListRow
+        role="article"
+        start={<Picture id={category.imageId} size={40} thumb />}
+        title={isolate(name)}
+        detail={otherName && isolate(otherName)}
+        end={<DecisionButton kind="plain" decision={rename} />}
+      />
+      {childrenOf(categories, category.id).map((child) => (
+        <Stack key={child.id} style={{ paddingStart: space.lg }}>
+          <Branch category={child} categories={categories} />
+        </Stack>
+      ))}
+    </>
+  );
+}
+
+export function Categories() {
+  const { t } = useTranslation();
+  const create = (categories) => ({
+    label: t('staff.categories.create'),
+    ask: askNames(t, { nameEn: '' }, categoryOptions(categories)),
+    request: (data) => ({ url: '/staff/categories', data }),
+  });
+  return (
+    <TabPage>
+      <QueryState query={useCategories()}>
+        {(categories) => (
+          <>
+            <Row>
+              <DecisionButton icon="add" decision={create(categories)} />
+            </Row>
+            {childrenOf(categories).map((category) => (
+              <Card key={category.id} padding={space.gap}>
+                <Branch {...{ category, categories }} />
+              </Card>
+            ))}
+          </>
+        )}
+      </QueryState>
+    </TabPage>
+  );
+}

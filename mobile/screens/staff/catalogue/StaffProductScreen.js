@@ -1,0 +1,115 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MAX_PRODUCT_PICTURES, productForm } from '../../../../rules/forms/catalogue.js';
+import { useCategories } from '../../../api/catalogue';
+import { useWrite } from '../../../api/hooks';
+import { staffUrl, useRecord, useSellers } from '../../../api/staff';
+import { Row, SwitchRow, toast } from '../../../components';
+import { SelectField, TextField, useForm } from '../../../components/forms';
+import { FormScreen, LoadingScreen } from '../../../components/frames';
+import { PhotoField } from '../../../components/PhotoField';
+import { Panel, Split } from '../frame/layout';
+import { staffScreen } from '../frame/staffScreen';
+import { productChanges, productValues } from './productValues';
+import { ReferencePrices } from './ReferencePrices';
+import { categoryOptions } from './tree';
+
+const ERROR_FIELDS = {
+  sku_taken: 'sku',
+  stock_changed: 'stock',
+  category_unknown: 'categoryId',
+  seller_not_accepted: 'sellerId',
+};
+
+function ProductForm({ product, categories, sellers, onSaved, ...screen }) {
+  const { t } = useTranslation();
+  // The product is read again while the form is open; changes are measured from what was shown.
+  const [opened] = useState(() => productValues(product));
+  const save = useWrite((data) =>
+    product
+      ? { method: 'patch', url: staffUrl('products', product.id), data }
+      : { url: '/staff/products', data },
+  );
+  const form = useForm({
+    schema: productForm,
+    initialValues: opened,
+    errorFields: ERROR_FIELDS,
+    async onSubmit(clean, typed) {
+      await save.mutateAsync(product ? productChanges(opened, typed, clean) : clean);
+      toast(t('common.saved'));
+      onSaved();
+    },
+  });
+  const field = (name) => ({ form, name, label: t(`staff.products.${name}`) });
+  const toggle = (name) => (
+    <SwitchRow
+      title={field(name).label}
+      value={form.values[name]}
+      onChange={(value) => form.set(name, value)}
+    />
+  );
+  return (
+    <FormScreen form={form} action={t('common.save')} {...screen}>
+      <Split>
+        <Panel title={t('staff.products.about')}>
+          <TextField {...field('titleEn')} dir="ltr" />
+          <TextField {...field('titleAr')} dir="rtl" optional />
+          <SelectField {...field('categoryId')} options={categoryOptions(categories)} />
+          <PhotoField {...field('imageIds')} max={MAX_PRODUCT_PICTURES} />
+          <TextField {...field('descEn')} dir="ltr" optional multiline />
+          <TextField {...field('descAr')} dir="rtl" optional multiline />
+          <TextField {...field('brand')} optional />
+        </Panel>
+        <>
+          <Panel title={t('staff.products.selling')}>
+            <Row align="flex-start">
+              <TextField {...field('priceAed')} kind="amount" grow />
+              <TextField
+                {...field('stock')}
+                kind="number"
+                grow
+                hint={product && t('staff.products.stockHint')}
+              />
+            </Row>
+            <TextField {...field('sku')} optional autoCapitalize="none" autoCorrect={false} />
+            <SelectField
+              {...field('sellerId')}
+              placeholder={t('staff.products.ownStock')}
+              options={sellers.map(({ id, company }) => ({ value: id, label: company }))}
+            />
+            {toggle('active')}
+            {toggle('featured')}
+          </Panel>
+          <ReferencePrices form={form} />
+        </>
+      </Split>
+    </FormScreen>
+  );
+}
+
+export default staffScreen(function Product({ navigation, route }) {
+  const { t } = useTranslation();
+  const { id } = route.params;
+  const isNew = id === 'new';
+  // With no cache, a form never opens on an earlier visit's stock.
+  const product = useRecord('products', id, { enabled: !isNew, gcTime: 0 });
+  const categories = useCategories();
+  const sellers = useSellers();
+  const queries = [categories, sellers, ...(isNew ? [] : [product])];
+  const screen = {
+    gradient: true,
+    wide: true,
+    title: t(`staff.products.${isNew ? 'create' : 'edit'}`),
+  };
+  if (queries.some(({ data }) => !data)) return <LoadingScreen query={queries} {...screen} />;
+  return (
+    <ProductForm
+      key={id}
+      product={product.data}
+      categories={categories.data}
+      sellers={sellers.data}
+      onSaved={() => navigation.popTo('Staff', { tab: 'products' })}
+      {...screen}
+    />
+  );
+});

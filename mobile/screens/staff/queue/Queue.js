@@ -1,0 +1,86 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePaged } from '../../../api/hooks';
+import { LIVE, useWaiting } from '../../../api/staff';
+import { Chips, EmptyState, PagedList, Row, Stack } from '../../../components';
+import { space } from '../../../theme';
+import { ltr } from '../../../utils/format';
+import { SearchField } from '../../shop/SearchBox';
+import { TABS, countText } from '../frame/tabs';
+
+const TYPING_PAUSE_MS = 300;
+
+function useSettled(value) {
+  const [settled, setSettled] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(value), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [value]);
+  return settled;
+}
+
+/**
+ * The list of a tab, opening on the first of its `statuses`. A search looks through every status.
+ * `action` stands beside the search, and `children` under it.
+ */
+export function Queue({ tab, path, statuses, searchable, params, action, children, ...list }) {
+  const { t } = useTranslation();
+  const [chosen, setChosen] = useState(statuses?.[0]);
+  const [typed, setTyped] = useState('');
+  const q = useSettled(typed.trim()) || undefined;
+  const status = q ? undefined : chosen;
+  const query = usePaged(path ?? `/staff/${tab}`, { params: { ...params, status, q }, ...LIVE });
+  const counts = useWaiting().data?.[tab] ?? {};
+
+  const chip = (value) => ({
+    value,
+    label: [t(`staff.statuses.${value}`), counts[value] && ltr(countText(counts[value]))]
+      .filter(Boolean)
+      .join(' · '),
+  });
+
+  const header = (
+    <Stack gap={space.sm} style={{ paddingTop: 10 }}>
+      {(searchable || action) && (
+        <Row gap={space.sm}>
+          {searchable && (
+            <Stack grow>
+              <SearchField
+                value={typed}
+                onChangeText={setTyped}
+                aria-label={t(`staff.search.${tab}`)}
+                placeholder={t(`staff.search.${tab}`)}
+              />
+            </Stack>
+          )}
+          {action}
+        </Row>
+      )}
+      {statuses && (
+        <Chips
+          label={t('staff.status')}
+          options={[...statuses.map(chip), { value: undefined, label: t('common.all') }]}
+          value={status}
+          onChange={(value) => {
+            setTyped('');
+            setChosen(value);
+          }}
+        />
+      )}
+      {children}
+    </Stack>
+  );
+
+  const empty = q ? (
+    <EmptyState
+      icon="search-outline"
+      title={t('staff.noMatch')}
+      action={t('shop.clearSearch')}
+      onPress={() => setTyped('')}
+    />
+  ) : (
+    <EmptyState icon={TABS[tab]} title={t('staff.empty.title')} text={t(`staff.empty.${tab}`)} />
+  );
+
+  return <PagedList {...{ query, header, empty }} {...list} />;
+}

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { TierBadge } from '../../../components';
+import { openScreen } from '../../../navigation/open';
+import { formatPoints } from '../../../utils/format';
+import { person } from '../queue/people';
+import { Queue } from '../queue/Queue';
+import { QueueCard } from '../queue/QueueCard';
+
+export function Shoppers() {
+  const { t } = useTranslation();
+  return (
+    <Queue
+      tab="shoppers"
+      searchable
+      renderItem={(shopper) => {
+        const { title, detail } = person(t, shopper);
+        return (
+          <QueueCard
+            start={<TierBadge tier={shopper.tier} size={40} />}
+            title={title}
+            detail={[t(`common.tiers.${shopper.tier}`), detail].filter(Boolean).join(' · ')}
+            facts={['clearedPoints', 'pendingPoints'].map((balance) => ({
+              title: formatPoints(shopper[balance]),
+              detail: t(`staff.balances.${balance}`),
+              color: 'points',
+            }))}
+            onPress={() => openScreen('StaffShopper', { id: shopper.id })}
+          />
+        );
+      }}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { TICKET_STEPS } from '../../../../rules/statuses.js';
+import { useWrite } from '../../../api/hooks';
+import { LIVE, staffUrl, useRecord } from '../../../api/staff';
+import { Notice, QueryState, Screen } from '../../../components';
+import { Composer, Thread } from '../../../components/Thread';
+import { Panel, Split } from '../frame/layout';
+import { staffScreen } from '../frame/staffScreen';
+import { decisionButtons, statusDecisions } from '../queue/decisions';
+import { OrderLink, ShopperLink } from '../queue/people';
+import { Status } from '../queue/QueueCard';
+
+export default staffScreen(function Ticket({ route }) {
+  const { t } = useTranslation();
+  const { id } = route.params;
+  const query = useRecord('tickets', id, LIVE);
+  const answer = useWrite((data) => ({ url: `${staffUrl('tickets', id)}/messages`, data }));
+  const { number, status } = query.data ?? {};
+  const subject = number ? t('staff.tickets.number', { number }) : t('staff.title');
+  return (
+    <Screen
+      gradient
+      wide
+      refreshable
+      title={subject}
+      footer={
+        status && (
+          <Composer closed={status === 'closed'} onSend={answer.mutateAsync}>
+            <Notice tone="neutral" icon="lock-closed" text={t('staff.tickets.closed')} />
+          </Composer>
+        )
+      }
+    >
+      <QueryState query={query}>
+        {(ticket) => (
+          <Split>
+            <Panel title={t(`support.topics.${ticket.topic}`)} end={<Status status={status} />}>
+              <ShopperLink record={ticket} />
+              {Boolean(ticket.orderId) && <OrderLink record={ticket} />}
+              {decisionButtons(
+                statusDecisions(t, {
+                  kind: 'tickets',
+                  record: ticket,
+                  steps: TICKET_STEPS,
+                  subject,
+                }),
+                { kind: 'secondary' },
+              )}
+            </Panel>
+            <Thread asStaff messages={ticket.messages} />
+          </Split>
+        )}
+      </QueryState>
+    </Screen>
+  );
+});

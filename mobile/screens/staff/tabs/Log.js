@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { Card, Row, Stack, Text } from '../../../components';
+import { formatTime, isolate, localised } from '../../../utils/format';
+import { person, shopperOf } from '../queue/people';
+import { Queue } from '../queue/Queue';
+
+/** What an entry's sentence leaves out: the shopper, any note, and the settings or fields changed. */
+function particulars(t, { action, subject, detail }) {
+  const note = localised(detail, 'reason') || detail.note;
+  const { deliveryFeeAed: fee, launchPeriodEndsAt: end } = detail;
+  const fields = action === 'product_changed' ? Object.keys(detail) : [];
+  const fieldName = (name) => {
+    if (name === 'referencePrices') return t('staff.references.title');
+    if (name === 'stock')
+      return t('staff.log.stock', { before: detail.stockSeen, after: detail.stock });
+    if (name === 'priceAed') return t('staff.log.price', { price: detail.priceAed });
+    return t(`staff.products.${name}`);
+  };
+  return [
+    'shopperPhone' in subject && shopperOf(t, subject).title,
+    note && isolate(note),
+    fee && t('staff.log.fee', { fee }),
+    end && t('staff.log.launch', { end }),
+    end === null && t('staff.settings.launch.none'),
+    ...fields.filter((name) => name !== 'stockSeen').map(fieldName),
+  ].filter(Boolean);
+}
+
+function Entry({ entry }) {
+  const { t } = useTranslation();
+  const { action, subject, detail } = entry;
+  const values = {
+    ...detail,
+    ...subject,
+    name: localised(subject, 'name'),
+    status: detail.status && t(`staff.statuses.${detail.status}`),
+    kind: detail.kind && t(`staff.cards.kinds.${detail.kind}`),
+  };
+  const more = particulars(t, entry);
+  const who = person(t, { name: entry.staffName, phone: entry.staffPhone });
+  return (
+    <Card role="article" padding={14}>
+      <Row align="flex-start">
+        <Stack grow gap={2}>
+          <Text bold>{t(`staff.log.actions.${action}`, { replace: values })}</Text>
+          {more.length > 0 && <Text>{more.join(' · ')}</Text>}
+          <Text variant="caption" color="quiet">
+            {t('staff.log.by', { who: [who.title, who.detail].filter(Boolean).join(' · ') })}
+          </Text>
+        </Stack>
+        <Text variant="caption" color="quiet">
+          {formatTime(entry.createdAt)}
+        </Text>
+      </Row>
+    </Card>
+  );
+}
+
+export function Log() {
+  return <Queue tab="log" byDay="createdAt" renderItem={(entry) => <Entry entry={entry} />} />;
+}

@@ -1,0 +1,50 @@
+import {
+  APPLICATION_STEPS,
+  OPEN_ORDER_STATUSES,
+  RETURN_STEPS,
+  WITHDRAWAL_STEPS,
+  openStatuses,
+} from '../../rules/statuses.js';
+import { literal } from '../db/helpers.js';
+
+/** A count stops here, so that a long queue costs no more than a short one. */
+export const MAX_COUNTED = 100;
+
+const inStatus = (table, status) => (db) =>
+  db.selectFrom(table).where('status', '=', literal(status));
+
+const byStatus = (table, statuses) =>
+  Object.fromEntries(statuses.map((status) => [status, inStatus(table, status)]));
+
+const QUEUES = {
+  orders: byStatus('orders', OPEN_ORDER_STATUSES),
+  returns: byStatus('returnRequests', openStatuses(RETURN_STEPS)),
+  withdrawals: byStatus('withdrawals', openStatuses(WITHDRAWAL_STEPS)),
+  tickets: byStatus('tickets', ['open']),
+  applications: byStatus('sellerApplications', openStatuses(APPLICATION_STEPS)),
+  cards: {
+    failing: (db) => inStatus('cardActions', 'pending')(db).where('lastError', 'is not', null),
+  },
+};
+
+export const QUEUE_NAMES = Object.keys(QUEUES);
+
+// Ordered as the queue's index is, or the planner may scan the table in hope of early matches.
+const cappedCount = (db, rows) =>
+  db
+    .selectFrom(
+      rows(db).select('seq').orderBy('seq', 'desc').limit(literal(MAX_COUNTED)).as('some'),
+    )
+    .select(({ fn }) => fn.countAll().as('count'));
+
+/** What waits on staff, as {queue: {status: count}}. */
+export async function countWaiting(db) {
+  const waiting = {};
+  for (const [queue, statuses] of Object.entries(QUEUES)) {
+    const counts = Object.entries(statuses).map(([status, rows]) =>
+      cappedCount(db, rows).as(status),
+    );
+    waiting[queue] = await db.selectNoFrom(counts).executeTakeFirstOrThrow();
+  }
+  return waiting;
+}
