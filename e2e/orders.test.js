@@ -69,7 +69,7 @@ inBothLanguages('a partial return shows its shortfall beforehand', async ({ shop
   await shopper.post('/wallet/convert', { points: 6600 });
   await buy(shopper, [[shoes]], { payMethod: 'cod', useWallet: true });
 
-  const app = await open({ as: shopper, path: `orders/${order.id}`, height: 1500 });
+  const app = await open({ as: shopper, path: `orders/${order.id}` });
   const { formatAed, formatPoints, localised } = app.format;
   await app.text('orders.returns.action').click();
   await app.button('orders.returns.send').click();

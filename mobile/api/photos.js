@@ -4,8 +4,8 @@ import { photoForm } from '../device/photoForm';
 import { ApiError, api } from './client';
 
 /** Resizes and uploads a picked photo, and resolves to its id. */
-export async function uploadPhoto(uri) {
-  const small = await shrinkPhoto(uri).catch(() => {
+export async function uploadPhoto(picked) {
+  const small = await shrinkPhoto(picked).catch(() => {
     throw new ApiError({ code: 'not_an_image' });
   });
   return (await api.post('/media', await photoForm(small), { timeout: MINUTE_MS })).id;

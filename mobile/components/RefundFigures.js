@@ -19,7 +19,7 @@ export function RefundFigures({ figures }) {
   );
   return (
     <Stack gap={space.sm}>
-      {row('total', formatAed(refundAed))}
+      {row('total', formatAed(refundAed), { detail: t('orders.refund.basis') })}
       {isPositive(shortfallAed) &&
         row('shortfall', formatAed(`-${shortfallAed}`), { color: 'bad' })}
       <Divider />

@@ -12,7 +12,7 @@ jest.mock('../navigation/open');
 jest.useFakeTimers();
 
 const SHIPPED = { seq: 1, code: 'order_shipped', facts: { orderNumber: 100001 }, orderId: 'o1' };
-const TITLE = 'Order 100001 is on its way';
+const TITLE = 'Order #100001 is on its way';
 const tapOn = (data) => ({ notification: { request: { content: { data } } } });
 
 async function receive(message) {

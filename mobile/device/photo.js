@@ -2,9 +2,9 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
 const LONGEST_SIDE = 1600;
-const JPEG = { format: SaveFormat.JPEG, compress: 0.8 };
+const MAY_BE_TRANSPARENT = ['image/png', 'image/webp', 'image/gif'];
 
-/** The addresses of up to `limit` photos from the system's picker, which needs no permission. */
+/** Up to `limit` photos, each {uri, mimeType}, from the system's picker, which needs no permission. */
 export async function pickPhotos(limit) {
   const { assets } = await launchImageLibraryAsync({
     mediaTypes: ['images'],
@@ -12,11 +12,11 @@ export async function pickPhotos(limit) {
     selectionLimit: limit,
   });
   // A browser's picker takes no limit.
-  return (assets ?? []).slice(0, limit).map(({ uri }) => uri);
+  return (assets ?? []).slice(0, limit).map(({ uri, mimeType }) => ({ uri, mimeType }));
 }
 
-/** The address of a JPEG copy that is small enough to upload. */
-export async function shrinkPhoto(uri) {
+/** A copy that is small enough to upload, as {uri, name, type}. */
+export async function shrinkPhoto({ uri, mimeType }) {
   const context = ImageManipulator.manipulate(uri);
   // Measured here, as the picker's own sizes can be missing, or from before the photo was turned.
   let image = await context.renderAsync();
@@ -24,5 +24,8 @@ export async function shrinkPhoto(uri) {
     const side = image.width > image.height ? 'width' : 'height';
     image = await context.resize({ [side]: LONGEST_SIDE }).renderAsync();
   }
-  return (await image.saveAsync(JPEG)).uri;
+  // JPEG would turn a transparent background black.
+  const format = MAY_BE_TRANSPARENT.includes(mimeType) ? SaveFormat.PNG : SaveFormat.JPEG;
+  const copy = await image.saveAsync({ format, compress: 0.8 });
+  return { uri: copy.uri, name: `photo.${format}`, type: `image/${format}` };
 }

@@ -1,6 +1,6 @@
 /** A multipart body. React Native reads the file from its address as it sends. */
-export async function photoForm(uri) {
+export async function photoForm(file) {
   const body = new FormData();
-  body.append('file', { uri, name: 'photo.jpg', type: 'image/jpeg' });
+  body.append('file', file);
   return body;
 }

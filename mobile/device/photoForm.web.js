@@ -1,5 +1,5 @@
-export async function photoForm(uri) {
+export async function photoForm({ uri, name }) {
   const body = new FormData();
-  body.append('file', await (await fetch(uri)).blob(), 'photo.jpg');
+  body.append('file', await (await fetch(uri)).blob(), name);
   return body;
 }

@@ -4,7 +4,7 @@ import { pickPhotos } from '../device/photo';
 
 /**
  * The photos of a form's field, whose value is a list of ids, or one id or ''. Until its upload
- * succeeds a photo stands there as {uri, error?}, which no schema accepts, so the form waits for it.
+ * succeeds a photo stands there as it was picked, which no schema accepts, so the form waits for it.
  */
 export function usePhotos(form, name, max) {
   const value = form.valueOf(name);
@@ -24,15 +24,15 @@ export function usePhotos(form, name, max) {
     form.set(name, several ? latest.current : (latest.current[0] ?? ''));
   }
 
-  async function send(uri) {
+  async function send({ uri, mimeType }) {
     const become = (next) => change((all) => all.map((one) => (one.uri === uri ? next : one)));
-    become({ uri });
+    become({ uri, mimeType });
     try {
-      const id = await uploadPhoto(uri);
+      const id = await uploadPhoto({ uri, mimeType });
       setPreviews((known) => ({ ...known, [id]: uri }));
       become(id);
     } catch ({ code, values }) {
-      become({ uri, error: { code, values } });
+      become({ uri, mimeType, error: { code, values } });
     }
   }
 
@@ -44,9 +44,9 @@ export function usePhotos(form, name, max) {
       setPickError('not_an_image');
       return [];
     });
-    const uris = picked.filter((uri) => !latest.current.some((one) => one.uri === uri));
-    change((all) => [...all, ...uris.map((uri) => ({ uri }))]);
-    uris.forEach(send);
+    const added = picked.filter(({ uri }) => !latest.current.some((one) => one.uri === uri));
+    change((all) => [...all, ...added]);
+    added.forEach(send);
   }
 
   const failed = entries.filter(({ error }) => error);
@@ -58,6 +58,6 @@ export function usePhotos(form, name, max) {
     error: failed[0]?.error ?? pickError,
     add,
     remove: (index) => change((all) => all.filter((_, at) => at !== index)),
-    retry: failed.length > 0 ? () => failed.forEach(({ uri }) => send(uri)) : null,
+    retry: failed.length > 0 ? () => failed.forEach(send) : null,
   };
 }

@@ -2,16 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { readIban } from '../../../rules/forms/banking.js';
 import { returnForm } from '../../../rules/forms/orders.js';
 import { useOrder, useRequestReturn, useReturnEstimate } from '../../api/orders';
-import {
-  Card,
-  EmptyState,
-  QueryState,
-  Screen,
-  SectionTitle,
-  Stepper,
-  Text,
-  toast,
-} from '../../components';
+import { Card, EmptyState, QueryState, Screen, Stepper, Text, toast } from '../../components';
 import { Field, TextField, useForm } from '../../components/forms';
 import { FormScreen, LoadingScreen } from '../../components/frames';
 import { OrderLine } from '../../components/OrderLine';
@@ -73,8 +64,22 @@ function ReturnForm({ order, onSent }) {
       disabled={items.length > 0 && (!estimate.data || estimate.isPlaceholderData)}
     >
       <Units form={form} lines={lines} />
-      <TextField form={form} name="reason" label={t('orders.returns.reason')} multiline />
-      <PhotoField form={form} name="photoIds" hint={t('support.photos.private')} />
+      <Field label={t('orders.returns.estimate')}>
+        {items.length === 0 ? (
+          <Text color="quiet">{t('orders.returns.estimateEmpty')}</Text>
+        ) : (
+          <QueryState query={estimate}>
+            {(figures) => (
+              <Card aria-live="polite" style={estimate.isPlaceholderData && { opacity: 0.5 }}>
+                <RefundFigures figures={figures} />
+                <Text variant="caption" color="quiet">
+                  {t('orders.returns.estimateNote')}
+                </Text>
+              </Card>
+            )}
+          </QueryState>
+        )}
+      </Field>
       {order.payMethod === 'cod' && (
         <TextField
           form={form}
@@ -85,21 +90,8 @@ function ReturnForm({ order, onSent }) {
           hint={t('orders.returns.ibanHint')}
         />
       )}
-      <SectionTitle title={t('orders.returns.estimate')} />
-      {items.length === 0 ? (
-        <Text color="quiet">{t('orders.returns.estimateEmpty')}</Text>
-      ) : (
-        <QueryState query={estimate}>
-          {(figures) => (
-            <Card aria-live="polite" style={estimate.isPlaceholderData && { opacity: 0.5 }}>
-              <RefundFigures figures={figures} />
-              <Text variant="caption" color="quiet">
-                {t('orders.returns.estimateNote')}
-              </Text>
-            </Card>
-          )}
-        </QueryState>
-      )}
+      <TextField form={form} name="reason" label={t('orders.returns.reason')} multiline />
+      <PhotoField form={form} name="photoIds" hint={t('support.photos.private')} />
     </FormScreen>
   );
 }
