@@ -11,6 +11,8 @@ const ROUNDS = 3;
 const REQUESTS_PER_ROUND = 20;
 const ENDS_THE_SESSION = ['POST /auth/sign-out', 'DELETE /me'];
 
+const NEEDS_FRESH_ORDERS = ['POST /orders', 'POST /staff/orders/{id}/status'];
+
 const site = useSite();
 const dice = chance(SEED);
 
@@ -20,6 +22,7 @@ const remember = (name, value) => real.set(name, [value, ...(real.get(name) ?? [
 const ALIASES = {
   parentId: 'categoryId',
   '/categories': 'categoryId',
+  categories: 'categoryId',
   '/shoppers': 'userId',
   imageId: '/media',
   photoId: '/media',
@@ -43,6 +46,10 @@ function learnFrom(path, body) {
 
 /** Gives the shopper orders at each stage, a return, a full cart and a card hold. */
 async function stockUp(shopper, photo) {
+  // Earlier requests may have used up the shopper's card attempts.
+  await site.query(
+    "update card_payments set created_at = created_at - interval '1 hour' where not ordered",
+  );
   const product = await site.addProduct({ priceAed: '9000.00' });
   const delivered = await deliver(site.staff, await buy(shopper, [[product, 6]]));
   remember('/returns', (await askToReturn(shopper, delivered, [[product]])).id);
@@ -145,12 +152,9 @@ test('generated bad input to every route gives no server error', async (t) => {
   const failures = [];
   const succeeded = new Set();
   for (let round = 0; round < ROUNDS; round++) {
-    // Earlier rounds may have used up the shopper's card attempts.
-    await site.query(
-      "update card_payments set created_at = created_at - interval '1 hour' where not ordered",
-    );
     await stockUp(shopper, photo);
     for (const route of routes) {
+      if (NEEDS_FRESH_ORDERS.includes(route.name)) await stockUp(shopper, photo);
       for (let sent = 0; sent < REQUESTS_PER_ROUND; sent++) {
         if (takesCode(route) && sent % 4 === 0) await sendLiveCode(route);
         const { url, headers, body } = requestFor(route, make, [photo, Buffer.from(sheet)]);
