@@ -9,7 +9,7 @@ import { Products } from './catalogue/Products';
 import { useWide } from './frame/layout';
 import { staffScreen } from './frame/staffScreen';
 import { TabList } from './frame/TabList';
-import { total, useTabCounts } from './frame/tabs';
+import { countText, total, useTabCounts } from './frame/tabs';
 import { Cards } from './orders/Cards';
 import { Orders } from './orders/Orders';
 import { Returns } from './returns/Returns';
@@ -44,6 +44,7 @@ export default staffScreen(function Console({ navigation, route }) {
   const { t } = useTranslation();
   const wide = useWide();
   const counts = useTabCounts();
+  const waiting = total(counts);
   const [menuOpen, setMenuOpen] = useState(false);
   const tab = Object.keys(CONTENTS).find((name) => name === route.params?.tab) ?? 'overview';
   const Content = CONTENTS[tab];
@@ -74,8 +75,10 @@ export default staffScreen(function Console({ navigation, route }) {
           <RoundButton
             glass
             icon="menu"
-            label={t('staff.menu')}
-            count={total(counts)}
+            label={
+              waiting ? t('staff.menuWaiting', { waiting: countText(waiting) }) : t('staff.menu')
+            }
+            count={waiting}
             onPress={() => setMenuOpen(true)}
           />
         )

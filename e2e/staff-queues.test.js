@@ -1,0 +1,145 @@
+import assert from 'node:assert/strict';
+import { advance } from '../server/demo/driver.js';
+import { browserTest, inBothLanguages } from './harness/index.js';
+import { seePrivatePhoto } from './harness/photos.js';
+import { newRecords, openConsole } from './harness/staff.js';
+
+browserTest('a shopper is kept out of the console', async ({ shop, open }) => {
+  const app = await open({ as: await shop.newShopper(), path: 'staff/orders' });
+  await app.see('staff.staffOnly');
+});
+
+inBothLanguages('Orders: find one by phone, and take it to delivered', async (test) => {
+  const { shopper, placed } = await newRecords(test.shop);
+  const app = await openConsole(test, 'orders');
+  const row = app.row(String(placed.number));
+  await row.waitFor();
+  await app.look('orders');
+  await app.field('staff.search.orders').fill(shopper.user.phone.replace('+971', '0'));
+  await app.page.getByRole('radio', { name: app.t('common.all'), checked: true }).waitFor();
+  await app.press(row, 'staff.steps.paid');
+  await app.press(row, 'staff.steps.shipped');
+  await row.getByRole('button', { name: String(placed.number) }).click();
+  await app.seeText('Al Barsha');
+  await app.look('order');
+  await app.button('staff.steps.delivered').click();
+  await app.see('staff.orders.askDelivered');
+  assert.equal((await shopper.get(`/orders/${placed.id}`)).status, 'shipped');
+  await app.agree('staff.steps.delivered');
+  assert.equal((await shopper.get(`/orders/${placed.id}`)).status, 'delivered');
+});
+
+inBothLanguages('Orders: a colleague acted first', async (test) => {
+  const { placed } = await newRecords(test.shop);
+  const app = await openConsole(test, 'orders', 'wide');
+  const row = app.row(String(placed.number));
+  await app.press(row, 'staff.steps.cancelled');
+  await advance(test.shop.staff, 'orders', placed, 'cancelled');
+  await app.press(app.sheet, 'staff.steps.cancelled');
+  await app.see('staff.overtaken.text', { status: app.t('staff.statuses.cancelled') });
+  await app.screenshot('staff-overtaken-wide');
+  await app.agree('staff.understood');
+  await row.waitFor({ state: 'detached' });
+});
+
+inBothLanguages('Returns: approve, then refund by transfer with one unit unfit', async (test) => {
+  const { staff } = test.shop;
+  const { request, delivered, product } = await newRecords(test.shop);
+  const stock = async () => (await staff.get(`/staff/products/${product.id}`)).stock;
+  const before = await stock();
+  const app = await openConsole(test, 'returns');
+  await app.look('returns');
+  await app.row(String(delivered.number)).getByRole('button').click();
+  await seePrivatePhoto(app);
+  await app.look('return');
+  await app.button('staff.steps.approved').click();
+  await app.agree('staff.steps.approved');
+  await app.button('staff.steps.refunded').click();
+  await app.press(app.sheet, 'common.more');
+  await app.press(app.sheet, 'staff.steps.refunded');
+  await app.see('errors.required');
+  await app.field('staff.note.reference').fill('FT-2291');
+  await app.look('refund');
+  await app.agree('staff.steps.refunded');
+  await app.see('staff.returns.refunded');
+  const { staffNote, payoutAed } = await staff.get(`/staff/returns/${request.id}`);
+  assert.deepEqual([staffNote, payoutAed, await stock()], ['FT-2291', '180.00', before + 1]);
+});
+
+inBothLanguages(
+  'Withdrawals: the whole IBAN and open returns, then approve and pay',
+  async (test) => {
+    const { shopper } = await newRecords(test.shop);
+    const app = await openConsole(test, 'withdrawals');
+    const row = app.row(app.format.formatPhone(shopper.user.phone));
+    await row.getByText('AE07 0331 2345 6789 0123 456').waitFor();
+    await row.getByText(app.t('staff.withdrawals.openReturns', { openReturns: 1 })).waitFor();
+    await app.look('withdrawals');
+    await app.press(row, 'staff.steps.approved');
+    await app.agree('staff.steps.approved');
+    await app.chip('approved');
+    await app.press(row, 'staff.steps.paid');
+    await app.agree('staff.steps.paid');
+    assert.equal((await shopper.get('/withdrawals')).items[0].status, 'paid');
+  },
+);
+
+inBothLanguages('Applications: decline one, with the reason', async (test) => {
+  const { shopper, application } = await newRecords(test.shop);
+  const app = await openConsole(test, 'applications');
+  await app.look('applications');
+  await app.press(app.row(application.company), 'staff.steps.declined');
+  await app.field('staff.note.reason').fill('The licence has expired');
+  await app.agree('staff.steps.declined');
+  const [{ status, staffNote }] = (await shopper.get('/seller-applications')).items;
+  assert.deepEqual([status, staffNote], ['declined', 'The licence has expired']);
+});
+
+inBothLanguages('Support: answer a ticket, and close it', async (test) => {
+  const { shopper, ticket } = await newRecords(test.shop);
+  const app = await openConsole(test, 'tickets');
+  await app.look('tickets');
+  await app
+    .row(app.t('staff.tickets.number', { number: ticket.number }))
+    .getByRole('button')
+    .click();
+  await app.field('support.message').fill('It arrives today.');
+  await app.button('support.send').click();
+  await app.page.getByRole('listitem').getByText('It arrives today.').waitFor();
+  await app.look('ticket');
+  await app.button('staff.steps.closed').click();
+  await app.see('staff.tickets.closed');
+  const { status, messages } = await shopper.get(`/tickets/${ticket.id}`);
+  assert.deepEqual([status, messages.at(-1).text], ['closed', 'It arrives today.']);
+});
+
+// The demo's bank never fails, so the failing row is a stand-in. The server's tests have real ones.
+inBothLanguages('Card problems: retry one', async (test) => {
+  const app = await openConsole(test, 'cards');
+  await app.see('staff.empty.cards');
+  const failing = [
+    {
+      id: 'one',
+      kind: 'refund',
+      amountAed: '90.00',
+      attempts: 6,
+      lastError: 'The acquirer timed out',
+      last4: '4242',
+      orderId: 'order',
+      orderNumber: 100_042,
+      shopperPhone: '+971501234567',
+    },
+  ];
+  await app.page.route('**/staff/card-actions', (route) =>
+    route.fulfill({ json: { items: failing, nextCursor: null } }),
+  );
+  await app.page.route('**/staff/card-actions/one/retry', (route) =>
+    route.fulfill({ json: { ...failing.pop(), status: 'done' } }),
+  );
+  await app.page.reload();
+  await app.see('staff.cards.attempts', { attempts: 6 });
+  await app.look('cards');
+  await app.button('staff.cards.retry').click();
+  await app.see('staff.cards.done');
+  await app.see('staff.empty.cards');
+});
