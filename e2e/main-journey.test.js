@@ -4,7 +4,6 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { LOCALES } from '../rules/choices.js';
-import { deliver } from '../server/demo/driver.js';
 import { apiClient } from './harness/api.js';
 import { inBothLanguages, startShop } from './harness/index.js';
 import {
@@ -48,6 +47,26 @@ async function seeGuardWith(app, clearedPoints) {
   await app.seeText(app.format.formatNumber(clearedPoints));
 }
 
+const inSheet = (app, key) =>
+  app.page.getByRole('dialog').getByRole('button', { name: app.t(key) });
+
+async function deliver(staff, { number }) {
+  await staff.page.getByText(staff.t('staff.orders.number', { number }), { exact: true }).click();
+  await staff.see('staff.orders.delivery');
+  for (const step of ['paid', 'shipped', 'delivered'])
+    await staff.button(`staff.steps.${step}`).click();
+  await inSheet(staff, 'staff.steps.delivered').click();
+  await staff.page.getByRole('dialog').waitFor({ state: 'hidden' });
+}
+
+async function moveClock(staff, days) {
+  await staff.go('staff/settings');
+  await staff.button('staff.settings.clock.advance').click();
+  await staff.field('staff.settings.clock.days').fill(String(days));
+  await inSheet(staff, 'staff.settings.clock.advance').click();
+  await staff.page.getByRole('dialog').waitFor({ state: 'hidden' });
+}
+
 async function shopAndEarn(shop, language) {
   const category = await addCategory(shop);
   const product = await addProduct(shop, PRICE, { categoryId: category.id });
@@ -68,12 +87,13 @@ async function shopAndEarn(shop, language) {
   await app.see('rewards.awaitingDelivery');
   await app.button('common.back').click();
 
-  await deliver(shop.staff, order);
+  const staff = await shop.open({ language, as: shop.staff, path: 'staff/orders' });
+  await deliver(staff, order);
   await openRewards(app);
   const inAWeek = app.t('rewards.clearsIn', { time: app.t('common.days', { count: 7 }) });
   await entry(app, 300, 'pending').filter({ hasText: inAWeek }).waitFor();
 
-  await shop.advanceDays(7);
+  await moveClock(staff, 7);
   await seeGuardWith(app, 5600);
   await entry(app, 300, 'cleared').first().waitFor();
 
@@ -92,7 +112,7 @@ async function shopAndEarn(shop, language) {
   await app.button('checkout.place').click();
   const secondId = await orderShown(app);
   await seeFigure(app, 'total', formatAed('256.67'));
-  assert.deepEqual(app.problems, []);
+  assert.deepEqual([...app.problems, ...staff.problems], []);
   return { token: shopper.token, secondId };
 }
 

@@ -20,7 +20,13 @@ import {
 import { EarnPreview } from '../../../components/rewards/EarnPreview';
 import { openScreen } from '../../../navigation/open';
 import { space } from '../../../theme';
-import { formatPercent, formatPrice, isolate, localised } from '../../../utils/format';
+import {
+  formatPercent,
+  formatPrice,
+  isolate,
+  isolateLines,
+  localised,
+} from '../../../utils/format';
 import { Rating } from '../Rating';
 import { AddToCart } from './AddToCart';
 import { Assurances } from './Assurances';
@@ -108,7 +114,7 @@ function Headline({ product }) {
       <Row wrap justify="space-between" style={{ rowGap: 0 }}>
         <Text variant="figure">{formatPrice(priceAed)}</Text>
         {savingsPercent > 0 && (
-          <Stack gap={2} align="flex-end">
+          <Stack gap={2}>
             <Pill tone="good" label={t('shop.save', { percent: formatPercent(savingsPercent) })} />
             <Text variant="caption" color="quiet">
               {t('shop.elsewhere.from', { price: referencePriceAed })}
@@ -127,7 +133,7 @@ function Description({ text }) {
     <>
       <SectionTitle title={t('shop.about')} />
       <Card>
-        <Text>{text.split('\n').map(isolate).join('\n')}</Text>
+        <Text>{isolateLines(text)}</Text>
       </Card>
     </>
   );

@@ -1,24 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BONUS_POINTS } from '../../../../rules/points.js';
-import {
-  Button,
-  Card,
-  ErrorNotice,
-  ListRow,
-  Picture,
-  QueryState,
-  Row,
-  SectionTitle,
-  Sheet,
-  Stack,
-  Tappable,
-  Text,
-} from '../../../components';
+import { Card, ListRow, Picture, Row, Sheet, Stack, Tappable, Text } from '../../../components';
+import { History } from '../../../components/rewards/History';
 import { Stars } from '../../../components/Stars';
 import { openScreen } from '../../../navigation/open';
 import { space } from '../../../theme';
-import { formatDate, isolate } from '../../../utils/format';
+import { formatDate, isolate, isolateLines } from '../../../utils/format';
 
 /** `due` is the shopper's delivered, unreviewed purchase of this product, if there is one. */
 export function Reviews({ product, query, due }) {
@@ -26,7 +14,6 @@ export function Reviews({ product, query, due }) {
   const [photoId, setPhotoId] = useState(null);
   return (
     <>
-      <SectionTitle title={t('shop.reviews.title')} />
       {due && (
         <Card padding={space.gap}>
           <ListRow
@@ -38,25 +25,12 @@ export function Reviews({ product, query, due }) {
           />
         </Card>
       )}
-      <QueryState query={query}>
-        {({ items }) =>
-          items.length === 0 ? (
-            <Text color="quiet">{t('shop.reviews.none')}</Text>
-          ) : (
-            items.map((review) => <Review key={review.id} {...review} onPhoto={setPhotoId} />)
-          )
-        }
-      </QueryState>
-      <ErrorNotice error={query.isFetchNextPageError && query.error} />
-      {query.hasNextPage && (
-        <Button
-          small
-          kind="secondary"
-          title={t('shop.reviews.more')}
-          busy={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      <History
+        title={t('shop.reviews.title')}
+        query={query}
+        renderItem={(review) => <Review {...review} onPhoto={setPhotoId} />}
+        empty={<Text color="quiet">{t('shop.reviews.none')}</Text>}
+      />
       <Sheet
         visible={Boolean(photoId)}
         title={t('shop.reviews.photo')}
@@ -81,7 +55,7 @@ function Review({ author, rating, text, photoIds, createdAt, onPhoto }) {
         </Stack>
         <Stars rating={rating} />
       </Row>
-      {Boolean(text) && <Text>{isolate(text)}</Text>}
+      {Boolean(text) && <Text>{isolateLines(text)}</Text>}
       {photoIds.length > 0 && (
         <Row wrap gap={space.sm}>
           {photoIds.map((id) => (
