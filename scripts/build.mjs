@@ -1,4 +1,4 @@
-// Exports the web app to dist/web, unless that is newer than everything it is made from.
+// Makes dist/demo and dist/web, each unless it is newer than everything it is made from.
 import { spawnSync } from 'node:child_process';
 import {
   readFileSync,
@@ -26,7 +26,20 @@ const sources = ['mobile', 'rules']
   .filter((file) => !file.endsWith('.test.js'))
   .concat('index.js', 'app.json', 'app.config.js', 'babel.config.js', 'package-lock.json');
 
-if (changedAt(PAGE) < Math.max(...sources.map(changedAt))) {
+const isStale = (output, inputs) => changedAt(output) < Math.max(...inputs.map(changedAt));
+
+if (
+  isStale('dist/demo', [
+    'server/demo/products.csv',
+    'scripts/demo-pictures.mjs',
+    'scripts/demo-drawings.mjs',
+  ])
+) {
+  console.log("Drawing the demo's pictures…");
+  await import('./demo-pictures.mjs');
+}
+
+if (isStale(PAGE, sources)) {
   console.log('Building the web app. The first build takes about a minute…');
   const startedAt = new Date();
   const { status } = spawnSync(

@@ -20,7 +20,7 @@ const decoders = new Semaphore(2);
 export const fileName = (id, size) => `${size}-${id}`;
 
 /** Upright, in each size, and with none of the original's metadata. */
-async function reencode(bytes) {
+export async function reencode(bytes) {
   // Loaded on first use: it would double the server's start-up time.
   const { default: sharp } = await import('sharp');
   sharp.cache(false);
@@ -60,10 +60,14 @@ async function requireAllowance(db, user, now) {
  * Stores a picture and returns {id, url}. It is private to `user` until something takes it up; with
  * no user, any staff member may put it in the catalogue.
  */
-export async function storePicture({ db, clock, gateways }, bytes, user) {
+export async function storePicture(shop, bytes, user) {
+  await requireAllowance(shop.db, user, shop.clock.wallTime());
+  return storeEncoded(shop, await decoders.runExclusive(() => reencode(bytes)), user);
+}
+
+/** As `storePicture`, for the `files` that `reencode` made. */
+export async function storeEncoded({ db, clock, gateways }, files, user) {
   const createdAt = clock.wallTime();
-  await requireAllowance(db, user, createdAt);
-  const files = await decoders.runExclusive(() => reencode(bytes));
   const id = newId();
   // The row comes first, so that the sweep finds whatever a crash leaves.
   await db.transaction().execute(async (trx) => {
