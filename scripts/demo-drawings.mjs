@@ -62,7 +62,7 @@ const DRAWINGS = {
     ${box(48, 26, 160, 208, 44, 'url(#dark)')}${box(84, 48, 88, 46, 14, '#0F0C14')}
     ${disc(128, 71, 13, 'none', `stroke="${colour(hue, 72)}" stroke-width="4"`)}${disc(99, 71, 3, '#FFA400')}${disc(157, 71, 3, '#fff')}
     ${box(60, 116, 136, 104, 30, 'none', 'stroke="#0F0C14" stroke-width="3"')}${box(114, 132, 28, 72, 12, 'url(#gold)')}`,
-  washer: (hue) => `
+  washer: () => `
     ${box(38, 16, 180, 224, 16, 'url(#steel)')}${box(52, 30, 46, 20, 5, '#fff')}${disc(128, 40, 12, '#8D88A0')}${box(158, 31, 46, 18, 5, '#1D1826')}
     ${disc(128, 148, 68, '#F8F7FC')}${disc(128, 148, 56, '#2A2438')}${disc(128, 148, 46, 'url(#liquid)')}
     <path d="M98 138a32 32 0 0 1 22-21" stroke="#fff" stroke-width="6" stroke-linecap="round" fill="none" opacity=".6"/>`,
