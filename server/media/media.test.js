@@ -6,7 +6,7 @@ import { askToReturn, buy, deliver } from '../demo/driver.js';
 import { useTestShop } from '../testing/shop.js';
 import { picture, sendFile, uploadPhoto } from '../testing/uploads.js';
 import { attachPhotos } from './photos.js';
-import { MAX_DAILY_UPLOADS, SIZES, fileName, sweepMedia } from './pictures.js';
+import { MAX_DAILY_UPLOADS, SIZES, fileName, reencode, sweepMedia } from './pictures.js';
 
 const shop = useTestShop();
 
@@ -46,6 +46,15 @@ test('a photo comes back upright, smaller and with no metadata', async () => {
     const { width, height, exif, xmp } = await sharp(rawPayload).metadata();
     assert.deepEqual([width, height, exif, xmp], [...size, undefined, undefined]);
   }
+});
+
+test('photos that are encoded at the same time do not disturb each other', async () => {
+  const bytes = await picture(64, 64).png().toBuffer();
+  const outcomes = await Promise.allSettled(Array.from({ length: 300 }, () => reencode(bytes)));
+  assert.deepEqual(
+    outcomes.filter(({ status }) => status === 'rejected'),
+    [],
+  );
 });
 
 test('what is not a whole photo of a sane size is refused', async () => {

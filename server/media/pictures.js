@@ -5,7 +5,7 @@ import { againstRule, tooOften } from '../http/errors.js';
 
 const SIDES = { full: 1600, thumb: 400 };
 export const SIZES = Object.keys(SIDES);
-export const MAX_MEGAPIXELS = 50;
+const MAX_MEGAPIXELS = 50;
 export const MAX_DAILY_UPLOADS = 50;
 const SWEEP_BATCH = 500;
 
@@ -19,13 +19,21 @@ const decoders = new Semaphore(2);
 
 export const fileName = (id, size) => `${size}-${id}`;
 
-/** Upright, in each size, and with none of the original's metadata. */
-export async function reencode(bytes) {
-  // Loaded on first use: it would double the server's start-up time.
+async function loadSharp() {
   const { default: sharp } = await import('sharp');
   sharp.cache(false);
   sharp.block({ operation: ['VipsForeignLoad'] });
   sharp.unblock({ operation: LOADERS });
+  return sharp;
+}
+
+// Loaded on first use, as it would double the start-up time, and only once: a photo that is being
+// read fails if the loaders are blocked again meanwhile.
+let loadedSharp;
+
+/** Upright, in each size, and with none of the original's metadata. */
+export async function reencode(bytes) {
+  const sharp = await (loadedSharp ??= loadSharp());
   const fitted = (input, side) =>
     sharp(input, { autoOrient: true, limitInputPixels: MAX_MEGAPIXELS * 1e6, failOn: 'error' })
       .resize(side, side, { fit: 'inside', withoutEnlargement: true })
