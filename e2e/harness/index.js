@@ -1,36 +1,19 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { LOCALES } from '../../rules/choices.js';
-import { apiClient, signIn } from './api.js';
 import { openApp } from './app.js';
 import { launchBrowser } from './browser.js';
-import { startServer } from './server.js';
+import { startDemo } from './server.js';
 
 export { DEMO_CODE, newPhone } from './api.js';
 
 /** A demo server and a browser, until `stop()`. `options` go to `cashback demo`. */
 export async function startShop(options) {
-  const [server, browser] = await Promise.all([startServer(options), launchBrowser()]);
-  const { origin } = server;
-  const api = apiClient(origin);
-  const { demo } = await api.get('/shop');
-  const accounts = {};
-
-  const account = (role) =>
-    (accounts[role] ??= signIn(origin, {
-      phone: demo.accounts.find((one) => one.role === role).phone,
-    }));
-  const staff = await account('staff');
-
+  const [shop, browser] = await Promise.all([startDemo(options), launchBrowser()]);
   return {
-    origin,
-    api,
-    staff,
-    account,
-    newShopper: (extra) => signIn(origin, extra),
-    advanceDays: (days) => staff.post('/demo/clock', { advanceSeconds: Math.round(days * 86_400) }),
-    open: (page) => openApp({ browser, origin }, page),
-    stop: () => Promise.all([browser.close(), server.stop()]),
+    ...shop,
+    open: (page) => openApp({ browser, origin: shop.origin }, page),
+    stop: () => Promise.all([browser.close(), shop.stop()]),
   };
 }
 

@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
+import { apiClient, signIn } from './api.js';
 
 /** Starts the demo on a free port, in memory unless `options` give a --data-dir. */
 export async function startServer(options = []) {
@@ -28,4 +29,28 @@ export async function startServer(options = []) {
   }
 
   return { origin, stop };
+}
+
+/** A server with its staff signed in, and the ways to other accounts and to a later day. */
+export async function startDemo(options) {
+  const { origin, stop } = await startServer(options);
+  const api = apiClient(origin);
+  const { demo } = await api.get('/shop');
+  const accounts = {};
+
+  const account = (role) =>
+    (accounts[role] ??= signIn(origin, {
+      phone: demo.accounts.find((one) => one.role === role).phone,
+    }));
+  const staff = await account('staff');
+
+  return {
+    origin,
+    api,
+    staff,
+    account,
+    newShopper: (extra) => signIn(origin, extra),
+    advanceDays: (days) => staff.post('/demo/clock', { advanceSeconds: Math.round(days * 86_400) }),
+    stop,
+  };
 }
