@@ -1,6 +1,7 @@
-import { useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { Icon, Text } from '../../components';
 import { radius, size, space, themedStyles, useColors } from '../../theme';
@@ -24,7 +25,6 @@ export function OutlineMap({ emirate, pin, onPin }) {
   const colors = useColors();
   const [width, setWidth] = useState(0);
   const [dragged, setDragged] = useState(null);
-  const touchedAt = useRef(null);
 
   const inFrame = ({ x, y }) => ({ x: clamp(x, width / 2 - 1), y: clamp(y, MAP_HEIGHT / 2 - 1) });
   const shows = (view) => {
@@ -37,45 +37,26 @@ export function OutlineMap({ emirate, pin, onPin }) {
   const regions = useMemo(() => outlines(view), [view]);
   const named = city ? [emirate] : LANDMARKS;
 
-  const travel = ({ pageX, pageY }) => ({
-    x: pageX - touchedAt.current.x,
-    y: pageY - touchedAt.current.y,
-  });
-  const touchable = {
-    onStartShouldSetResponder: () => true,
-    onResponderGrant({ nativeEvent: { pageX, pageY } }) {
-      touchedAt.current = { x: pageX, y: pageY };
-    },
-  };
-
-  function dropPin({ nativeEvent }) {
-    const { x, y } = travel(nativeEvent);
-    if (Math.hypot(x, y) > TAP_SLOP) return;
-    onPin(
-      toPlace({ x: nativeEvent.locationX - width / 2, y: nativeEvent.locationY - MAP_HEIGHT / 2 }),
+  const dropPin = Gesture.Tap()
+    .withTestId('drop pin')
+    .runOnJS(true)
+    .maxDistance(TAP_SLOP)
+    .onEnd(
+      ({ x, y }, wasTap) => wasTap && onPin(toPlace({ x: x - width / 2, y: y - MAP_HEIGHT / 2 })),
     );
+
+  function draggedTo({ translationX, translationY }) {
+    const from = toPoint(pin);
+    return inFrame({ x: from.x + translationX, y: from.y + translationY });
   }
 
-  function draggedTo({ nativeEvent }) {
-    const [from, by] = [toPoint(pin), travel(nativeEvent)];
-    return inFrame({ x: from.x + by.x, y: from.y + by.y });
-  }
-
-  const draggable = {
-    ...touchable,
-    onResponderGrant(event) {
-      touchable.onResponderGrant(event);
-      // Keeps Android's scroll view from taking the drag.
-      return true;
-    },
-    onResponderTerminationRequest: () => false,
-    onResponderMove: (event) => setDragged(draggedTo(event)),
-    onResponderTerminate: () => setDragged(null),
-    onResponderRelease(event) {
-      if (dragged) onPin(toPlace(draggedTo(event)));
-      setDragged(null);
-    },
-  };
+  const dragPin = Gesture.Pan()
+    .withTestId('drag pin')
+    .runOnJS(true)
+    .minDistance(0)
+    .onUpdate((drag) => setDragged(draggedTo(drag)))
+    .onEnd((drag, wasReleased) => wasReleased && onPin(toPlace(draggedTo(drag))))
+    .onFinalize(() => setDragged(null));
 
   return (
     <View
@@ -83,63 +64,66 @@ export function OutlineMap({ emirate, pin, onPin }) {
       aria-label={t('addresses.map.label')}
       style={styles.map}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      onResponderRelease={dropPin}
-      {...touchable}
     >
-      <View aria-hidden style={styles.drawing}>
-        {width > 0 && (
-          <Svg
-            width={width}
-            height={MAP_HEIGHT}
-            viewBox={`${-width / 2} ${-MAP_HEIGHT / 2} ${width} ${MAP_HEIGHT}`}
-          >
-            {regions.map((region, index) => (
-              <Path
-                key={index}
-                d={region.path}
-                fill={city && region.emirate === emirate ? colors.tint : colors.card}
-                fillRule="evenodd"
-                stroke={colors.fieldLine}
-                strokeWidth={0.75}
-                strokeLinejoin="round"
-              />
-            ))}
-            {Object.entries(CITIES).map(([name, place]) => (
-              <Circle
+      <GestureHandlerRootView style={styles.drawing}>
+        <GestureDetector gesture={dropPin} touchAction="pan-y">
+          <View aria-hidden collapsable={false} style={styles.drawing}>
+            {width > 0 && (
+              <Svg
+                width={width}
+                height={MAP_HEIGHT}
+                viewBox={`${-width / 2} ${-MAP_HEIGHT / 2} ${width} ${MAP_HEIGHT}`}
+              >
+                {regions.map((region, index) => (
+                  <Path
+                    key={index}
+                    d={region.path}
+                    fill={city && region.emirate === emirate ? colors.tint : colors.card}
+                    fillRule="evenodd"
+                    stroke={colors.fieldLine}
+                    strokeWidth={0.75}
+                    strokeLinejoin="round"
+                  />
+                ))}
+                {Object.entries(CITIES).map(([name, place]) => (
+                  <Circle
+                    key={name}
+                    cx={toPoint(place).x}
+                    cy={toPoint(place).y}
+                    r={2.5}
+                    fill={colors.quiet}
+                  />
+                ))}
+              </Svg>
+            )}
+            {named.map((name) => (
+              <Text
                 key={name}
-                cx={toPoint(place).x}
-                cy={toPoint(place).y}
-                r={2.5}
-                fill={colors.quiet}
-              />
+                variant="caption"
+                bold
+                style={[styles.placed, movedTo(toPoint(CITIES[name]), 13)]}
+              >
+                {t(`addresses.emirates.${name}`)}
+              </Text>
             ))}
-          </Svg>
+            <Text variant="caption" color="quiet" style={styles.credit}>
+              Natural Earth
+            </Text>
+          </View>
+        </GestureDetector>
+        {pin && (
+          <GestureDetector gesture={dragPin}>
+            <View
+              accessible
+              role="img"
+              aria-label={t('addresses.map.pin')}
+              style={[styles.placed, movedTo(dragged ?? toPoint(pin), 3 - size.target / 2)]}
+            >
+              <Icon name="location" size={size.target} color="link" />
+            </View>
+          </GestureDetector>
         )}
-        {named.map((name) => (
-          <Text
-            key={name}
-            variant="caption"
-            bold
-            style={[styles.placed, movedTo(toPoint(CITIES[name]), 13)]}
-          >
-            {t(`addresses.emirates.${name}`)}
-          </Text>
-        ))}
-        <Text variant="caption" color="quiet" style={styles.credit}>
-          Natural Earth
-        </Text>
-      </View>
-      {pin && (
-        <View
-          accessible
-          role="img"
-          aria-label={t('addresses.map.pin')}
-          style={[styles.placed, styles.pin, movedTo(dragged ?? toPoint(pin), 3 - size.target / 2)]}
-          {...draggable}
-        >
-          <Icon name="location" size={size.target} color="link" />
-        </View>
-      )}
+      </GestureHandlerRootView>
     </View>
   );
 }
@@ -155,8 +139,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.line,
     userSelect: 'none',
   },
-  drawing: { ...centred, width: '100%', height: '100%', pointerEvents: 'none' },
+  drawing: { ...centred, width: '100%', height: '100%' },
   placed: { position: 'absolute' },
-  pin: { touchAction: 'none' },
   credit: { position: 'absolute', bottom: space.xs, end: space.gap, fontSize: 10 },
 }));

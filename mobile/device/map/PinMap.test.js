@@ -1,6 +1,8 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { EMIRATES } from '../../../rules/choices.js';
 import { showLanguage } from '../../i18n';
 import { OutlineMap } from './OutlineMap';
@@ -27,6 +29,7 @@ const WIDTH = 360;
 const withKey = (hasGoogleMapsKey) => (Constants.expoConfig.extra = { hasGoogleMapsKey });
 const send = (label, name, nativeEvent) =>
   fireEvent(screen.getByLabelText(label), name, { nativeEvent });
+const gesture = (id, events) => act(() => fireGestureHandler(getByGestureTestId(id), events));
 const near = ({ lat, lng }) => ({ lat: expect.closeTo(lat, 6), lng: expect.closeTo(lng, 6) });
 
 beforeAll(() => showLanguage('en'));
@@ -57,30 +60,38 @@ test('the street map reports a tap and a drag, and follows only a pin from elsew
 });
 
 describe('the outline', () => {
-  function show(pin) {
+  async function show(pin) {
     const onPin = jest.fn();
     render(<OutlineMap emirate="dubai" pin={pin} onPin={onPin} />);
     send('Map', 'layout', { layout: { width: WIDTH } });
+    // Gestures take their new callbacks a tick after the render.
+    await act(() => new Promise(setImmediate));
     return onPin;
   }
 
-  test('drops the pin under a tap, and not under a swipe', () => {
-    const onPin = show(null);
-    const middle = { locationX: WIDTH / 2, locationY: MAP_HEIGHT / 2 };
-    send('Map', 'responderGrant', { pageX: 9, pageY: 9 });
-    send('Map', 'responderRelease', { pageX: 9, pageY: 90, ...middle });
+  test('drops the pin under a tap, and not under a swipe', async () => {
+    const onPin = await show(null);
+    const middle = { x: WIDTH / 2, y: MAP_HEIGHT / 2 };
+    gesture('drop pin', [
+      { state: State.BEGAN, ...middle },
+      { state: State.FAILED, ...middle },
+    ]);
     expect(onPin).not.toHaveBeenCalled();
-    send('Map', 'responderRelease', { pageX: 9, pageY: 9, ...middle });
+    gesture('drop pin', [
+      { state: State.BEGAN, ...middle },
+      { state: State.END, ...middle },
+    ]);
     expect(onPin).toHaveBeenCalledWith(near(CITIES.dubai));
   });
 
-  test('moves the pin by as much as it is dragged', () => {
-    const onPin = show(MARINA);
+  test('moves the pin by as much as it is dragged', async () => {
+    const onPin = await show(MARINA);
     const { toPoint, toPlace } = projection(CITIES.dubai);
     const { x, y } = toPoint(MARINA);
-    send('Delivery pin', 'responderGrant', { pageX: 100, pageY: 100 });
-    send('Delivery pin', 'responderMove', { pageX: 130, pageY: 80 });
-    send('Delivery pin', 'responderRelease', { pageX: 130, pageY: 80 });
+    gesture('drag pin', [
+      { translationX: 0, translationY: 0 },
+      { translationX: 30, translationY: -20 },
+    ]);
     const [[moved]] = onPin.mock.calls;
     expect(moved).toEqual(near(toPlace({ x: x + 30, y: y - 20 })));
     expect(moved.lat).toBeGreaterThan(MARINA.lat);

@@ -1,5 +1,5 @@
 /** A box around the UAE. */
-export const COUNTRY = { south: 22.5, north: 26.2, west: 51.4, east: 56.5 };
+const COUNTRY = { south: 22.5, north: 26.2, west: 51.4, east: 56.5 };
 
 /** Each emirate's main city, and how many degrees around it hold most of its people. */
 export const CITIES = {
