@@ -17,6 +17,11 @@ export class ApiError extends Error {
     const [list, values] = Array.isArray(details) ? [details, {}] : [[], details ?? {}];
     Object.assign(this, { code, details: list, values, status });
   }
+
+  /** No reply or a fault leaves it open, and a limit turns a retry away unread. */
+  get mayHaveActed() {
+    return !(this.status < 500) || this.status === 429;
+  }
 }
 
 /** Resolves to the body of the reply, or rejects with an ApiError. */

@@ -50,8 +50,7 @@ export function useWrite(describe, { refresh = true, ...options } = {}) {
       unanswered.delete(identity);
       return reply;
     } catch (error) {
-      // A limit turns a request away unread, so the first attempt may still have acted.
-      if (error.status < 500 && error.status !== 429) unanswered.delete(identity);
+      if (!error.mayHaveActed) unanswered.delete(identity);
       throw error;
     } finally {
       if (refresh) refreshAnswers();

@@ -7,9 +7,6 @@ import { choose, forgetChoices, useCartChoices } from '../../stores/cart';
 // After these the server has released the card's approval, or would not take it.
 const HOLD_ENDED_BY = ['out_of_stock', 'total_changed', 'payment_unusable'];
 
-/** With no reply, a fault or a limit, the request may have acted. */
-const isUnanswered = ({ status }) => !(status < 500) || status === 429;
-
 const post = (url, data, key) => api.post(url, data, { headers: { 'Idempotency-Key': key } });
 
 /** The card approval that can pay `total` without asking the bank again, or null. */
@@ -47,7 +44,7 @@ export function usePlacing(onPlaced) {
     if (HOLD_ENDED_BY.includes(error.code)) choose({ hold: null });
     setAwaitingCard(null);
     // The new figures arrive before the button can be pressed again.
-    if (!isUnanswered(error)) await refreshAnswers();
+    if (!error.mayHaveActed) await refreshAnswers();
     setRefusal(error);
   }
 
@@ -56,7 +53,7 @@ export function usePlacing(onPlaced) {
     try {
       placed = await post('/orders', order, key);
     } catch (error) {
-      setUnanswered(isUnanswered(error) ? { order, key } : null);
+      setUnanswered(error.mayHaveActed ? { order, key } : null);
       return refuse(error);
     }
     forgetChoices();
@@ -115,7 +112,7 @@ async function approve(card, amountAed) {
     choose({ cardAttempt: null });
     return { paymentRef, amountAed, last4 };
   } catch (error) {
-    if (!isUnanswered(error)) choose({ cardAttempt: null });
+    if (!error.mayHaveActed) choose({ cardAttempt: null });
     throw error;
   }
 }
