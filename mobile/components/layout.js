@@ -20,7 +20,7 @@ export function Row({ align = 'center', wrap, style, ...rest }) {
   );
 }
 
-export const columnStyle = (wide) => ({
+const columnStyle = (wide) => ({
   width: '100%',
   maxWidth: wide ? size.wide : size.column,
   alignSelf: 'center',

@@ -4,7 +4,7 @@ import { amount, day, flag, id, oneOf, optional, positiveAmount, text, whole } f
 export const PRODUCT_SORTS = ['relevance', 'newest', 'price_asc', 'price_desc', 'rating'];
 export const MAX_PRODUCT_PICTURES = 10;
 export const MAX_REFERENCE_PRICES = 10;
-export const MAX_STOCK = 1_000_000;
+const MAX_STOCK = 1_000_000;
 export const MAX_SEARCH_LENGTH = 200;
 export const MAX_PHOTO_MB = 10;
 export const MAX_IMPORT_MB = 20;

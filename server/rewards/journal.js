@@ -4,13 +4,7 @@ import { dubaiMonth } from '../../rules/time.js';
 import { fromExcluded, insertRows, newId } from '../db/helpers.js';
 import { notify } from '../notifications/notify.js';
 
-export const ACCOUNT_TOTALS = [
-  'tier',
-  'lifetimePoints',
-  'clearedPoints',
-  'pendingPoints',
-  'nextClearsAt',
-];
+const ACCOUNT_TOTALS = ['tier', 'lifetimePoints', 'clearedPoints', 'pendingPoints', 'nextClearsAt'];
 
 /** Writes the running totals of locked shoppers. The upsert is one indexed statement for many. */
 export const saveShoppers = (trx, shoppers) =>

@@ -10,7 +10,7 @@ import { Field } from './Field';
 const WHOLE_CODE = new RegExp(`\\b\\d{${SIGN_IN_CODE_LENGTH}}\\b`);
 
 /** The digits typed so far, or the code out of a pasted message. */
-export const codeIn = (text) =>
+const codeIn = (text) =>
   WHOLE_CODE.exec(plain(text))?.[0] ?? plain(text).replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
 
 /** Boxed digits over one unseen input, so that paste and autofill work. A whole code submits. */
