@@ -1,8 +1,9 @@
 // Arranges points through the real orders and staff routes.
-import { buy, deliver } from '../../server/demo/driver.js';
 import { TIERS } from '../../rules/tiers.js';
+import { grant, receive } from '../../server/testing/rewards.js';
 
 export { advance, askToReturn, buy, deliver, refund } from '../../server/demo/driver.js';
+export { grant };
 
 /** Waits for the large figure under a header's label. */
 export const seeBalance = (app, label, figure) =>
@@ -25,12 +26,9 @@ export const entryCard = (app, kind, points, facts) =>
     .getByRole('button', { name: app.t(`rewards.entries.${kind}.title`, facts) })
     .filter({ hasText: app.format.formatNumber(points, { signed: true }) });
 
-export const grant = (shop, { user }, points) =>
-  shop.staff.post(`/staff/shoppers/${user.id}/grants`, { points, reason: 'Goodwill' });
-
 /** Buys, has it delivered and waits until its points have cleared. */
 export async function earn(shop, shopper, lines) {
-  const order = await deliver(shop.staff, await buy(shopper, lines));
+  const order = await receive(shop, shopper, lines);
   await shop.advanceDays(TIERS[order.tier].clearingDays);
   return order;
 }
@@ -38,6 +36,6 @@ export async function earn(shop, shopper, lines) {
 /** A launch sign-up, lifted by staff to 25,300 points. */
 export async function newQueen(shop) {
   const queen = await shop.newShopper();
-  for (let grants = 0; grants < 4; grants++) await grant(shop, queen, 5000);
+  await grant(shop, queen, 20_000);
   return queen;
 }
