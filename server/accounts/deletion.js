@@ -7,6 +7,7 @@ import { eraseNotifications } from '../notifications/notify.js';
 import { emptyCart } from '../orders/cart.js';
 import { anonymiseOrders } from '../orders/records.js';
 import { forfeitBalances } from '../rewards/redemption.js';
+import { closeShopper } from '../rewards/shoppers.js';
 import { eraseBankDetails, unpaidWithdrawals } from '../rewards/withdrawals.js';
 import { eraseApplications } from '../sellers/applications.js';
 import { eraseTickets } from '../support/tickets.js';
@@ -15,6 +16,7 @@ import { endAllSessions } from './sessions.js';
 import { findUser, retirePhone, updateUser } from './users.js';
 
 const ERASERS = [
+  closeShopper,
   endAllSessions,
   eraseAddresses,
   emptyCart,

@@ -27,6 +27,7 @@ export async function signIn(shop, identity, form) {
     const user = await findUser(trx, identity);
     if (user && form.referralCode)
       await enterReferralCode(trx, shop.clock, user.id, form.referralCode);
+    if (user) await lockShopper(trx, shop.clock, user.id);
     const id = user?.id ?? (await signUp(trx, shop, identity, form));
     return { userId: id, token: await startSession(trx, shop.clock, id) };
   });

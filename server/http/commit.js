@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { json } from '../db/helpers.js';
 import { digest } from '../digest.js';
 import { logStaffAction } from '../staff/log.js';
@@ -78,6 +79,11 @@ export function decorateCommit(app, { db, clock }) {
   });
 }
 
-/** Stored replies hold addresses, so they go with a deleted account. */
-export const forgetReplies = (trx, userId) =>
-  trx.deleteFrom('idempotencyKeys').where('userId', '=', userId).execute();
+/** Stored replies hold addresses and IBANs, so they go with a deleted account: staff's too. */
+export async function forgetReplies(trx, userId) {
+  const forget = trx.deleteFrom('idempotencyKeys');
+  await forget.where('userId', '=', userId).execute();
+  await forget
+    .where(sql`reply ->> 'userId' = ${userId} and reply ->> 'userId' <> user_id::text`)
+    .execute();
+}

@@ -1,7 +1,8 @@
 import { Semaphore } from 'async-mutex';
 import { DAY_MS } from '../../rules/time.js';
-import { anyOf, lockName, newId } from '../db/helpers.js';
+import { anyOf, newId } from '../db/helpers.js';
 import { againstRule, tooOften } from '../http/errors.js';
+import { lockShopper } from '../rewards/shoppers.js';
 
 const SIDES = { full: 1600, thumb: 400 };
 export const SIZES = Object.keys(SIDES);
@@ -79,7 +80,7 @@ export async function storeEncoded({ db, clock, gateways }, files, user) {
   const id = newId();
   // The row comes first, so that the sweep finds whatever a crash leaves.
   await db.transaction().execute(async (trx) => {
-    await lockName(trx, `uploads ${user?.id}`);
+    if (user) await lockShopper(trx, clock, user.id);
     await requireAllowance(trx, user, createdAt);
     await trx.insertInto('media').values({ id, userId: user?.id, createdAt }).execute();
   });

@@ -4,6 +4,7 @@ import { TIERS, promotionByOrder, tierAfter } from '../../rules/tiers.js';
 import { anyOf, anyRow, literal } from '../db/helpers.js';
 import { againstRule, missing } from '../http/errors.js';
 import { liveCampaigns } from '../rewards/campaigns.js';
+import { whileOpen } from '../rewards/shoppers.js';
 import { readSettings } from '../shop/settings.js';
 import { walletBalance } from '../wallet/wallet.js';
 
@@ -37,7 +38,14 @@ export async function setCartQty(db, userId, productId, qty) {
   }
   return db
     .insertInto('cartItems')
-    .values({ userId, productId, qty })
+    .columns(['userId', 'productId', 'qty'])
+    .expression(
+      whileOpen(db, userId).select(({ val }) => [
+        'userId',
+        val(productId).as('productId'),
+        val(qty).as('qty'),
+      ]),
+    )
     .onConflict((conflict) => conflict.columns(['userId', 'productId']).doUpdateSet({ qty }))
     .execute();
 }

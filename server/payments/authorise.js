@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 import { HOUR_MS, dubaiMonth } from '../../rules/time.js';
-import { lockName, newId } from '../db/helpers.js';
+import { newId } from '../db/helpers.js';
 import { requireSameRequest } from '../http/commit.js';
 import { againstRule, declined, tooOften, unavailable } from '../http/errors.js';
+import { lockShopper } from '../rewards/shoppers.js';
 import { releaseUntaken, unusablePayment } from './payments.js';
 
 // Stops an account from trying out stolen cards. Attempts that became orders do not count.
@@ -42,9 +43,9 @@ async function earlierAttempt(trx, key) {
 }
 
 /** The attempt holds the Idempotency-Key, so a retry asks the acquirer about the same payment. */
-const recordAttempt = (db, attempt, key) =>
+const recordAttempt = (db, clock, attempt, key) =>
   db.transaction().execute(async (trx) => {
-    await lockName(trx, `cards ${attempt.userId}`);
+    await lockShopper(trx, clock, attempt.userId);
     const earlier = key && (await earlierAttempt(trx, key));
     if (earlier) return earlier;
     await limitAttempts(trx, attempt);
@@ -79,7 +80,7 @@ export async function authoriseCard({ db, clock, gateways }, userId, { amountAed
     ]);
   }
   const attempt = { userId, amountAed, last4: card.number.slice(-4), createdAt: clock.now() };
-  const { id, status } = await recordAttempt(db, attempt, key);
+  const { id, status } = await recordAttempt(db, clock, attempt, key);
   if (status !== 'attempted') return id;
 
   const { approved } = await gateways.acquirer

@@ -47,7 +47,11 @@ export class Journal {
       })),
     );
     await insertRows(trx, 'tierChanges', this.#tierChanges);
-    await notify(trx, this.#messages);
+    const closed = new Set(shoppers.filter((one) => one.closed).map(({ userId }) => userId));
+    await notify(
+      trx,
+      this.#messages.filter(({ userId }) => !closed.has(userId)),
+    );
   }
 
   #addToMonth(userId, { points, clearsAt }) {

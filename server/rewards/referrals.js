@@ -86,16 +86,13 @@ export async function lockWithReferrer(trx, clock, userId) {
 
 const awardKey = (friendId) => `referral:${friendId}`;
 
-const isDeleted = (trx, userId) =>
-  anyRow(trx.selectFrom('users').where('id', '=', userId).where('deletedAt', 'is not', null));
-
 /** Called for each delivery; only the friend's first one counts. */
 export async function awardReferral(trx, referrer, { userId, id: orderId }) {
   if (!referrer || (await referralOf(trx, userId)).status !== 'joined') return;
   const reused = await anyRow(
     trx.selectFrom('users').where('id', '=', userId).where('phoneReused', '=', true),
   );
-  const eligible = !reused && !(await isDeleted(trx, referrer.userId));
+  const eligible = !reused && !referrer.closed;
   await setReferral(trx, userId, { status: eligible ? 'awarded' : 'ineligible', orderId });
   if (!eligible) return;
   await postCleared(trx, referrer, {

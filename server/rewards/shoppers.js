@@ -1,7 +1,7 @@
 // A "shopper" here is a row of reward_accounts, settled, with the `now` at which that was so.
 import { STARTING_TIER } from '../../rules/tiers.js';
 import { anyOf, literal, newId } from '../db/helpers.js';
-import { found } from '../http/errors.js';
+import { changed, found } from '../http/errors.js';
 import { Journal, saveShoppers } from './journal.js';
 
 const SHOPPERS_PER_SWEEP = 200;
@@ -52,7 +52,10 @@ async function settle(trx, lockedAccounts, clock) {
 
 const accounts = (db) => db.selectFrom('rewardAccounts').selectAll();
 
-/** Locks shoppers in the order of their ids, settles them, and returns them in the order asked. */
+/**
+ * Locks shoppers in the order of their ids, settles them, and returns them in the order asked.
+ * They may be `closed`: old records are still read, and a referral is still taken back.
+ */
 export async function lockShoppers(trx, clock, userIds) {
   const locked = await accounts(trx)
     .where('userId', '=', anyOf(userIds))
@@ -68,8 +71,23 @@ export async function lockShoppers(trx, clock, userIds) {
   );
 }
 
-export const lockShopper = async (trx, clock, userId) =>
-  (await lockShoppers(trx, clock, [userId]))[0];
+/** The lock for adding anything to an account. A deleted one is refused, however lately it went. */
+export async function lockShopper(trx, clock, userId) {
+  const [shopper] = await lockShoppers(trx, clock, [userId]);
+  if (shopper.closed) throw changed('account_closed', 'This account has been deleted.');
+  return shopper;
+}
+
+/** For a write of one statement to select from: no row if the account is deleted, even meanwhile. */
+export const whileOpen = (db, userId) =>
+  db
+    .selectFrom('rewardAccounts')
+    .where('userId', '=', userId)
+    .where('closed', '=', false)
+    .forShare();
+
+export const closeShopper = (trx, userId) =>
+  trx.updateTable('rewardAccounts').set({ closed: true }).where('userId', '=', userId).execute();
 
 /** A route's write, with the signed-in shopper locked and settled. */
 export const commitAsShopper = (request, clock, work) =>

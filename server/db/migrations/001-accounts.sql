@@ -78,6 +78,8 @@ create table idempotency_keys (
   reply jsonb not null,
   primary key (user_id, key_hash)
 );
+-- Replies to staff that describe a shopper's record.
+create index on idempotency_keys ((reply ->> 'userId')) where reply ->> 'userId' <> user_id::text;
 
 create table notifications (
   user_id uuid not null references users,

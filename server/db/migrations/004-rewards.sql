@@ -7,7 +7,9 @@ create table reward_accounts (
   pending_points bigint not null check (pending_points >= 0),
   next_clears_at timestamptz,
   -- The tier that the shopper was last shown; null until the welcome has been seen.
-  seen_tier text
+  seen_tier text,
+  -- The account was deleted. It stands here so that whoever waited for the lock learns of it.
+  closed boolean not null default false
 ) with (fillfactor = 80);
 create index on reward_accounts (next_clears_at) where next_clears_at is not null;
 

@@ -1,0 +1,170 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { sql } from 'kysely';
+import { TEST_CARD, advance, askToReturn, buy, refund } from '../demo/driver.js';
+import { DEMO_CODE } from '../demo/stand-ins.js';
+import { lockShopper } from '../rewards/shoppers.js';
+import { assertBooksAgree } from '../testing/books.js';
+import { onServerOnly } from '../testing/database.js';
+import { IBAN, grant, receive } from '../testing/rewards.js';
+import { useTestShop } from '../testing/shop.js';
+import { until } from '../testing/until.js';
+import { picture, sendFile } from '../testing/uploads.js';
+import { deleteAccount } from './deletion.js';
+
+const shop = useTestShop();
+const COD = { payMethod: 'cod' };
+const ADDRESS = { emirate: 'ajman', area: 'Al Nuaimiya', street: '9th', building: '4' };
+
+const rowsOf = (table, { user }) =>
+  shop.db.selectFrom(table).selectAll().where('userId', '=', user.id).execute();
+
+async function tablesHolding(text) {
+  const holding = [];
+  for (const { name } of await shop.db.introspection.getTables()) {
+    const { rows } = await sql`
+      select from ${sql.table(name)} stored where strpos(stored::text, ${text}) > 0`.execute(
+      shop.db,
+    );
+    if (rows.length > 0) holding.push(name);
+  }
+  return holding;
+}
+
+test('an open order, return or withdrawal prevents deletion, and the preview says so', async () => {
+  const shopper = await shop.signUp();
+  const lines = [[await shop.addProduct('200')]];
+  await grant(shop, shopper, 19_700);
+  const request = await askToReturn(shopper, await receive(shop, shopper, lines), lines);
+  const order = await buy(shopper, lines);
+  const withdrawal = await shopper.post('/withdrawals', { iban: IBAN, amountAed: '60' });
+  await shopper.post('/wallet/convert', { points: 1_000 });
+  assert.deepEqual(await shopper.get('/me/deletion'), {
+    clearedPoints: 18_000,
+    pendingPoints: 700,
+    balanceAed: '10.00',
+    open: ['order', 'return', 'withdrawal'],
+  });
+  for (const [open, finish] of [
+    [['order', 'return', 'withdrawal'], () => advance(shop.staff, 'orders', order, 'cancelled')],
+    [['return', 'withdrawal'], () => advance(shop.staff, 'returns', request, 'rejected')],
+    [['withdrawal'], () => advance(shop.staff, 'withdrawals', withdrawal, 'approved', 'paid')],
+  ]) {
+    await assert.rejects(shopper.delete('/me'), { status: 409, details: { open } });
+    await finish();
+  }
+  await shopper.delete('/me');
+  await assert.rejects(shopper.get('/me'), { status: 401 });
+  const closed = `/staff/shoppers/${shopper.user.id}`;
+  const { clearedPoints, pendingPoints } = await shop.staff.get(`${closed}/rewards`);
+  const { balanceAed } = await shop.staff.get(closed);
+  assert.deepEqual([clearedPoints, pendingPoints, balanceAed], [0, 0, '0.00']);
+  assert.equal((await shop.staff.get(`/staff/returns/${request.id}`)).status, 'rejected');
+});
+
+test('no table keeps anything personal, not even in a reply stored for staff', async () => {
+  const shopper = await shop.signUp();
+  const { phone } = shopper.user;
+  const iban = 'AE460090000000123456789';
+  const personal = 'Only-Hers';
+  const product = await shop.addProduct('200');
+  const decide = async (kind, { id }, ...statuses) => {
+    for (const status of statuses)
+      await shop.staff.post(`/staff/${kind}/${id}/status`, { status }, id + status);
+  };
+  await grant(shop, shopper, 20_000);
+  await shopper.patch('/me', { name: personal, email: 'hers@example.com', birthday: '1987-06-05' });
+  await shopper.post('/addresses', { ...ADDRESS, street: personal, phone }, 'key');
+  const order = await buy(shopper, [[product, 2]], COD);
+  await decide('orders', order, 'shipped', 'delivered');
+  const review = { orderId: order.id, productId: product.id, rating: 4, text: personal };
+  await shopper.post('/reviews', review);
+  const request = await askToReturn(shopper, order, [[product]], { iban, reason: personal });
+  await decide('returns', request, 'approved', 'refunded');
+  const withdrawal = await shopper.post('/withdrawals', { iban, amountAed: '50' });
+  await decide('withdrawals', withdrawal, 'approved', 'paid');
+  await shopper.post('/tickets', { topic: 'order', text: personal });
+
+  const secrets = [personal, phone, iban, 'hers@example.com', '1987-06-05'];
+  for (const secret of secrets) assert.notDeepEqual(await tablesHolding(secret), [], secret);
+  await shopper.delete('/me');
+  for (const secret of secrets) assert.deepEqual(await tablesHolding(secret), [], secret);
+  assert.equal((await shop.staff.get(`/staff/orders/${order.id}`)).total, '300.00');
+  const [{ rating, author }] = (await shop.guest.get(`/products/${product.id}/reviews`)).items;
+  assert.deepEqual([rating, author], [4, null]);
+});
+
+test('staff can neither grant points to a deleted account nor take a grant back', async () => {
+  const shopper = await shop.signUp();
+  const { id } = await grant(shop, shopper, 100);
+  await shopper.delete('/me');
+  const refusal = { status: 409, code: 'account_closed' };
+  await assert.rejects(grant(shop, shopper, 100), refusal);
+  const reverse = `/staff/shoppers/${shopper.user.id}/grants/${id}/reverse`;
+  await assert.rejects(shop.staff.post(reverse, { reason: 'A slip' }), refusal);
+});
+
+test('a deleted referrer earns no award, but a reversal still reaches the ledger', async () => {
+  const referrer = await shop.signUp();
+  const { referralCode } = referrer.user;
+  const [early, late] = [await shop.signUp({ referralCode }), await shop.signUp({ referralCode })];
+  const lines = [[await shop.addProduct('200')]];
+  const order = await receive(shop, early, lines);
+  await referrer.delete('/me');
+  await receive(shop, late, lines);
+  await refund(shop.staff, await askToReturn(early, order, lines));
+  const { items } = await shop.staff.get(`/staff/shoppers/${referrer.user.id}/points`);
+  assert.deepEqual(
+    items.slice(0, 3).map(({ type, points }) => `${type} ${points}`),
+    ['reversal -500', 'redeem -5800', 'referral 500'],
+  );
+  assert.deepEqual(await rowsOf('notifications', referrer), []);
+});
+
+const someoneWaits = async () => {
+  const { rows } = await sql`
+    select from pg_stat_activity
+    where datname = current_database() and wait_event_type = 'Lock'`.execute(shop.db);
+  return rows.length > 0;
+};
+
+/** Sends a request after a deletion has erased everything, and commits that once the request waits. */
+async function duringDeletion({ user }, send) {
+  let reply;
+  await shop.db.transaction().execute(async (trx) => {
+    await deleteAccount(trx, shop.config, await lockShopper(trx, shop.clock, user.id));
+    reply = Promise.resolve(send());
+    await until('the request waits for the lock', someoneWaits, 20_000);
+  });
+  return reply;
+}
+
+test('a request that races the deletion leaves nothing behind', onServerOnly, async () => {
+  const product = await shop.addProduct('200');
+  const productId = product.id;
+  const photo = await picture().jpeg().toBuffer();
+  const post = (shopper, url, body) => shopper.send('POST', url, body);
+  const writes = {
+    returnRequests: (shopper, { id }) =>
+      post(shopper, `/orders/${id}/returns`, { items: [{ productId, qty: 1 }], reason: 'Late' }),
+    reviews: (shopper, { id }) => post(shopper, '/reviews', { orderId: id, productId, rating: 5 }),
+    addresses: (shopper) => post(shopper, '/addresses', { ...ADDRESS, phone: '0501234567' }),
+    tickets: (shopper) => post(shopper, '/tickets', { topic: 'order', text: 'Hello' }),
+    cardPayments: (shopper) => post(shopper, '/payments/card', { ...TEST_CARD, amountAed: '5' }),
+    cartItems: (shopper) => shopper.send('PUT', `/cart/items/${productId}`, { qty: 1 }),
+    media: (shopper) => sendFile(shop, shopper, '/media', photo),
+    async sessions({ user: { phone } }) {
+      await shop.guest.post('/auth/otp/request', { phone });
+      return post(shop.guest, '/auth/otp/verify', { phone, code: DEMO_CODE });
+    },
+  };
+  for (const [table, write] of Object.entries(writes)) {
+    const shopper = await shop.signUp();
+    const order = await receive(shop, shopper, [[product]], COD);
+    const { status, statusCode } = await duringDeletion(shopper, () => write(shopper, order));
+    assert.deepEqual(await rowsOf(table, shopper), [], table);
+    if (table !== 'cartItems') assert.equal(status ?? statusCode, 409, table);
+  }
+});
+
+test('the books agree after all of these', () => assertBooksAgree(shop.db));
