@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { daysAfter } from '../../rules/time.js';
+import { preparedRow } from '../db/prepared.js';
 import { digest } from '../digest.js';
 
 const SESSION_DAYS = 60;
@@ -17,16 +18,19 @@ export async function startSession(trx, clock, userId) {
   return token;
 }
 
-/** Read on every request, so a sign-out or a removed role takes effect at once in every process. */
-export const userOfToken = ({ db, clock }, token) =>
+const sessionUser = preparedRow((db, { tokenHash, now }) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select(['users.id', 'role', 'phone', 'name', 'locale'])
-    .where('tokenHash', '=', digest(token))
-    .where('expiresAt', '>', clock.wallTime())
-    .where('deletedAt', 'is', null)
-    .executeTakeFirst();
+    .where('tokenHash', '=', tokenHash)
+    .where('expiresAt', '>', now)
+    .where('deletedAt', 'is', null),
+);
+
+/** Read on every request, so a sign-out or a removed role takes effect at once in every process. */
+export const userOfToken = ({ db, clock }, token) =>
+  sessionUser(db, { tokenHash: digest(token), now: clock.wallTime() });
 
 export const endSession = (db, token) =>
   db.deleteFrom('sessions').where('tokenHash', '=', digest(token)).executeTakeFirst();

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { anyRow } from '../db/helpers.js';
+import { preparedRow } from '../db/prepared.js';
 import { againstRule, changed, found } from '../http/errors.js';
 import { publishPictures } from '../media/photos.js';
 import { lockCatalogue, unknownCategory } from './categories.js';
@@ -17,10 +18,12 @@ import { matches, searching } from './search.js';
 
 const SELLER_NAME = sql`, (select company from seller_applications where id = p.seller_id) as seller_name`;
 
-export async function readProduct(db, id, today) {
-  const { rows } = await sql`${selectProducts(SELLER_NAME)} where p.id = ${id}`.execute(db);
-  return describeProduct(found(rows[0], 'product'), today);
-}
+const productById = preparedRow(
+  (_db, { id }) => sql`${selectProducts(SELLER_NAME)} where p.id = ${id}`,
+);
+
+export const readProduct = async (db, id, today) =>
+  describeProduct(found(await productById(db, { id }), 'product'), today);
 
 const longAgo = sql.raw(`date '${LONG_AGO}'`);
 const MOST_OVERDUE = {

@@ -1,25 +1,30 @@
+import { preparedRow } from '../db/prepared.js';
+
 // Products are locked in the order of their ids, so that two orders never wait on each other.
 const byProduct = (lines) => lines.toSorted((a, b) => (a.productId < b.productId ? -1 : 1));
 
-const addStock = (trx, productId, qty) =>
-  trx
+const adding = (db, { productId, qty }) =>
+  db
     .updateTable('products')
     .set((product) => ({ stock: product('stock', '+', qty) }))
     .where('id', '=', productId);
+
+const addIfLeft = preparedRow((db, change) =>
+  adding(db, change)
+    .where('active', '=', true)
+    .where((product) => product(product('stock', '+', change.qty), '>=', 0))
+    .returning('id'),
+);
 
 /** Takes each of `lines` ({productId, qty}) from stock, and returns those that fell short. */
 export async function takeStock(trx, lines) {
   const short = [];
   for (const line of byProduct(lines)) {
-    const { numUpdatedRows } = await addStock(trx, line.productId, -line.qty)
-      .where('active', '=', true)
-      .where('stock', '>=', line.qty)
-      .executeTakeFirst();
-    if (!numUpdatedRows) short.push(line);
+    if (!(await addIfLeft(trx, { productId: line.productId, qty: -line.qty }))) short.push(line);
   }
   return short;
 }
 
 export async function restock(trx, lines) {
-  for (const { productId, qty } of byProduct(lines)) await addStock(trx, productId, qty).execute();
+  for (const line of byProduct(lines)) await adding(trx, line).execute();
 }

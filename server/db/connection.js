@@ -1,4 +1,5 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { Kysely } from 'kysely';
+import { SnakeCaseDialect, camelCaseRows } from './names.js';
 
 // Left alone, the two drivers disagree on bigint, and both turn a calendar day into an instant.
 const BIGINT = 20;
@@ -11,7 +12,7 @@ export async function openDatabase({ url, dataDir, poolSize }) {
     ? await (await import('./server-pool.js')).serverPool({ url, poolSize, parsers })
     : await (await import('./embedded-pool.js')).embeddedPool({ dataDir, parsers });
   return new Kysely({
-    dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    dialect: new SnakeCaseDialect({ pool }),
+    plugins: [camelCaseRows],
   });
 }

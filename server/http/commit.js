@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { json } from '../db/helpers.js';
+import { prepared } from '../db/prepared.js';
 import { digest } from '../digest.js';
 import { logStaffAction } from '../staff/log.js';
 import { againstRule } from './errors.js';
@@ -35,6 +36,8 @@ async function firstReply(db, key) {
   return first?.reply;
 }
 
+const saveReply = prepared((db, row) => db.insertInto('idempotencyKeys').values(row));
+
 /**
  * Runs `work` in one transaction, at most once for `key`. The key goes in last, so a first request
  * pays one statement for it; a repeat fails on the way or on the key, and is undone.
@@ -43,11 +46,7 @@ async function commitOnce(db, key, work) {
   try {
     return await db.transaction().execute(async (trx) => {
       const reply = (await work(trx)) ?? {};
-      if (key)
-        await trx
-          .insertInto('idempotencyKeys')
-          .values({ ...key, reply: json(reply) })
-          .execute();
+      if (key) await saveReply(trx, { ...key, reply: json(reply) });
       return reply;
     });
   } catch (error) {

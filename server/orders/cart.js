@@ -2,118 +2,138 @@ import { bestCampaign } from '../../rules/points.js';
 import { MAX_CART_LINES, earningBase, priceOrder } from '../../rules/pricing.js';
 import { TIERS, promotionByOrder, tierAfter } from '../../rules/tiers.js';
 import { anyOf, anyRow, literal } from '../db/helpers.js';
-import { againstRule, missing } from '../http/errors.js';
-import { liveCampaigns } from '../rewards/campaigns.js';
+import { prepared, preparedRow } from '../db/prepared.js';
+import { againstRule, found } from '../http/errors.js';
+import { liveCampaigns, unendedCampaigns } from '../rewards/campaigns.js';
 import { whileOpen } from '../rewards/shoppers.js';
-import { readSettings } from '../shop/settings.js';
-import { walletBalance } from '../wallet/wallet.js';
 
-export const removeFromCart = (db, userId, productIds) =>
+const deleteLines = prepared((db, { userId, productIds }) =>
   db
     .deleteFrom('cartItems')
     .where('userId', '=', userId)
-    .where('productId', '=', anyOf(productIds))
-    .execute();
+    .where('productId', '=', anyOf(productIds)),
+);
+
+export const removeFromCart = (db, userId, productIds) => deleteLines(db, { userId, productIds });
 
 export const emptyCart = (db, userId) =>
   db.deleteFrom('cartItems').where('userId', '=', userId).execute();
 
-export async function setCartQty(db, userId, productId, qty) {
-  if (qty === 0) return removeFromCart(db, userId, [productId]);
-  const product = await db
-    .selectFrom('products')
-    .select(({ selectFrom }) =>
-      selectFrom('cartItems')
-        .select(({ fn }) => fn.countAll().as('count'))
-        .where('userId', '=', userId)
-        .where('productId', '<>', productId)
-        .as('otherLines'),
+/** Saves the line if the cart has room, and tells whether it had. No row for a product not on sale. */
+const saveLine = preparedRow((db, { userId, productId, qty }) => {
+  const otherLines = db
+    .selectFrom('cartItems')
+    .select(({ fn }) => fn.countAll().as('count'))
+    .where('userId', '=', userId)
+    .where('productId', '<>', productId);
+  return db
+    .with('product', () =>
+      db
+        .selectFrom('products')
+        .select((eb) => eb(otherLines, '<', MAX_CART_LINES).as('hasRoom'))
+        .where('id', '=', productId)
+        .where('active', '=', true),
     )
-    .where('id', '=', productId)
-    .where('active', '=', true)
-    .executeTakeFirst();
-  if (!product) throw missing('product');
-  if (product.otherLines >= MAX_CART_LINES) {
+    .with('saved', () =>
+      db
+        .insertInto('cartItems')
+        .columns(['userId', 'productId', 'qty'])
+        .expression(
+          whileOpen(db, userId)
+            .select(({ val }) => ['userId', val(productId).as('productId'), val(qty).as('qty')])
+            .where(({ selectFrom }) => selectFrom('product').select('hasRoom')),
+        )
+        .onConflict((conflict) => conflict.columns(['userId', 'productId']).doUpdateSet({ qty })),
+    )
+    .selectFrom('product')
+    .select('hasRoom');
+});
+
+export async function setCartQty(db, userId, productId, qty) {
+  if (qty === 0) {
+    await removeFromCart(db, userId, [productId]);
+  } else if (!found(await saveLine(db, { userId, productId, qty }), 'product').hasRoom) {
     throw againstRule('cart_full', `A cart holds at most ${MAX_CART_LINES} different products.`);
   }
-  return db
-    .insertInto('cartItems')
-    .columns(['userId', 'productId', 'qty'])
-    .expression(
-      whileOpen(db, userId).select(({ val }) => [
-        'userId',
-        val(productId).as('productId'),
-        val(qty).as('qty'),
-      ]),
-    )
-    .onConflict((conflict) => conflict.columns(['userId', 'productId']).doUpdateSet({ qty }))
-    .execute();
 }
 
-/** True once an uncancelled order holds the welcome discount, or the number has had it before. */
-export const isWelcomeUsed = (db, userId) =>
-  anyRow(
-    db
-      .selectFrom('users')
-      .where('id', '=', userId)
-      .where(({ or, ref, exists, selectFrom }) =>
-        or([
-          ref('phoneReused'),
-          exists(
-            selectFrom('orders')
-              .select('orders.id')
-              .where('userId', '=', userId)
-              .where(ref('holdsWelcome'))
-              .where('status', '<>', literal('cancelled')),
-          ),
-        ]),
-      ),
-  );
+const usedWelcome = (db, userId) =>
+  db
+    .selectFrom('users')
+    .where('id', '=', userId)
+    .where(({ or, ref, exists, selectFrom }) =>
+      or([
+        ref('phoneReused'),
+        exists(
+          selectFrom('orders')
+            .select('orders.id')
+            .where('userId', '=', userId)
+            .where(ref('holdsWelcome'))
+            .where('status', '<>', literal('cancelled')),
+        ),
+      ]),
+    );
 
-async function cartLines(db, { userId, now }) {
-  const rows = await db
-    .selectFrom('cartItems')
-    .innerJoin('products', 'products.id', 'cartItems.productId')
-    .innerJoin('categories', 'categories.id', 'products.categoryId')
+/** True once an uncancelled order holds the welcome discount, or the number has had it before. */
+export const isWelcomeUsed = (db, userId) => anyRow(usedWelcome(db, userId));
+
+/** A row for each line, with what else prices the cart. An empty cart has one row, and no product. */
+const cartRows = prepared((db, { userId, now }) =>
+  db
+    .selectFrom('wallets')
+    .leftJoin('cartItems', 'cartItems.userId', 'wallets.userId')
+    .leftJoin('products', 'products.id', 'cartItems.productId')
     .select([
       'productId',
       'qty',
       'titleEn',
       'titleAr',
       'imageIds',
-      'priceAed as unitPrice',
+      'priceAed',
       'stock',
       'active',
-      'path',
+      'categoryPath',
     ])
-    .where('userId', '=', userId)
-    .orderBy('cartItems.seq')
-    .execute();
-  const campaigns = rows.length > 0 ? await liveCampaigns(db, now) : [];
-  return rows.map(({ path, imageIds, active, stock, ...line }) => {
-    const campaign = bestCampaign(campaigns, path, now);
-    return {
-      ...line,
-      title: line.titleEn,
-      imageId: imageIds[0] ?? null,
-      stock: active ? stock : 0,
-      campaignMultiplier: Number(campaign?.bonusMultiplier ?? 1),
-      campaignName: campaign?.name ?? null,
-      campaignNameAr: campaign?.nameAr ?? null,
-    };
-  });
+    .select(({ exists, selectFrom }) => [
+      'balanceAed',
+      selectFrom('settings').select('deliveryFeeAed').as('deliveryFeeAed'),
+      exists(usedWelcome(db, userId).select('id')).as('welcomeUsed'),
+      exists(unendedCampaigns(db, now).select('id')).as('hasCampaigns'),
+    ])
+    .where('wallets.userId', '=', userId)
+    .orderBy('cartItems.seq'),
+);
+
+function cartLine(row, campaigns, now) {
+  const { productId, qty, titleEn, titleAr } = row;
+  const campaign = bestCampaign(campaigns, row.categoryPath, now);
+  return {
+    productId,
+    qty,
+    titleEn,
+    titleAr,
+    unitPrice: row.priceAed,
+    title: titleEn,
+    imageId: row.imageIds[0] ?? null,
+    stock: row.active ? row.stock : 0,
+    campaignMultiplier: Number(campaign?.bonusMultiplier ?? 1),
+    campaignName: campaign?.name ?? null,
+    campaignNameAr: campaign?.nameAr ?? null,
+  };
 }
 
 /** The cart as it would be ordered now. The order is made from this, so the two cannot differ. */
 export async function quoteCart(db, shopper, useWallet) {
-  const { userId, tier } = shopper;
-  const items = await cartLines(db, shopper);
-  const walletBalanceAed = await walletBalance(db, userId);
+  const { userId, tier, now } = shopper;
+  const rows = await cartRows(db, { userId, now });
+  const [{ balanceAed: walletBalanceAed, deliveryFeeAed, welcomeUsed, hasCampaigns }] = rows;
+  const campaigns = hasCampaigns ? await liveCampaigns(db, now) : [];
+  const items = rows.filter((row) => row.productId).map((row) => cartLine(row, campaigns, now));
   const terms = {
     lines: items,
-    firstOrder: !(await isWelcomeUsed(db, userId)),
+    firstOrder: !welcomeUsed,
     walletBalance: useWallet ? walletBalanceAed : 0,
-    deliveryFeeAed: (await readSettings(db)).deliveryFeeAed,
+    deliveryFeeAed: deliveryFeeAed ?? undefined,
   };
   const price = priceOrder({ ...terms, tier });
   const nextTier = tierAfter(tier);

@@ -1,6 +1,7 @@
 import { COD_LIMIT_AED, payMethodObstacle } from '../../rules/pricing.js';
 import { takeStock } from '../catalogue/stock.js';
 import { json, newId } from '../db/helpers.js';
+import { preparedRow } from '../db/prepared.js';
 import { againstRule, changed, found } from '../http/errors.js';
 import { releaseUntaken, takePayment } from '../payments/payments.js';
 import { postOrderPoints } from '../rewards/order-points.js';
@@ -38,18 +39,22 @@ export async function confirmQuote(
   return quote;
 }
 
-const addressOf = (trx, userId, addressId) =>
-  trx
+const addressOf = preparedRow((db, { userId, addressId }) =>
+  db
     .selectFrom('addresses')
     .select(['recipient', 'emirate', 'area', 'street', 'building', 'phone', 'lat', 'lng'])
     .where('userId', '=', userId)
-    .where('id', '=', addressId)
-    .executeTakeFirst();
+    .where('id', '=', addressId),
+);
+
+const insertOrder = preparedRow((db, order) =>
+  db.insertInto('orders').values(order).returningAll(),
+);
 
 export async function placeOrder(trx, shopper, request) {
   const { userId, now } = shopper;
-  const { payMethod, note } = request;
-  const address = found(await addressOf(trx, userId, request.addressId), 'address');
+  const { payMethod, note, addressId } = request;
+  const address = found(await addressOf(trx, { userId, addressId }), 'address');
   const quote = await confirmQuote(trx, shopper, request);
   const {
     subtotal,
@@ -64,31 +69,27 @@ export async function placeOrder(trx, shopper, request) {
   const paymentRef = payMethod === 'card' ? request.paymentRef : null;
   if (payMethod === 'card') await takePayment(trx, { userId, paymentRef, total });
 
-  const order = await trx
-    .insertInto('orders')
-    .values({
-      userId,
-      id: newId(),
-      status: 'placed',
-      addressSnapshot: json(address),
-      note,
-      items: json(quote.items.map(({ stock, ...item }) => ({ ...item, refundedQty: 0 }))),
-      subtotal,
-      welcomeDiscount,
-      deliveryFee,
-      walletUsed,
-      total,
-      holdsWelcome: quote.firstOrder,
-      payMethod,
-      paymentRef,
-      tier,
-      tierMultiplier,
-      points,
-      timeline: json([{ status: 'placed', at: now }]),
-      createdAt: now,
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  const order = await insertOrder(trx, {
+    userId,
+    id: newId(),
+    status: 'placed',
+    addressSnapshot: json(address),
+    note,
+    items: json(quote.items.map(({ stock, ...item }) => ({ ...item, refundedQty: 0 }))),
+    subtotal,
+    welcomeDiscount,
+    deliveryFee,
+    walletUsed,
+    total,
+    holdsWelcome: quote.firstOrder,
+    payMethod,
+    paymentRef,
+    tier,
+    tierMultiplier,
+    points,
+    timeline: json([{ status: 'placed', at: now }]),
+    createdAt: now,
+  });
   await debitWallet(trx, shopper, walletUsed, { reason: 'order', refId: order.id });
   await postOrderPoints(trx, shopper, order);
   await removeFromCart(

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { HOUR_MS, dubaiMonth } from '../../rules/time.js';
 import { newId } from '../db/helpers.js';
+import { prepared, preparedRow } from '../db/prepared.js';
 import { requireSameRequest } from '../http/commit.js';
 import { againstRule, declined, tooOften, unavailable } from '../http/errors.js';
 import { lockShopper } from '../rewards/shoppers.js';
@@ -12,27 +13,35 @@ export const UNUSED_ATTEMPTS_PER_HOUR = 20;
 const hasExpired = (expiry, today) =>
   `20${expiry.slice(3)}-${expiry.slice(0, 2)}` < dubaiMonth(today);
 
-async function limitAttempts(trx, { userId, createdAt }) {
-  const { unused } = await trx
+const countUnused = preparedRow((db, { userId, since }) =>
+  db
     .selectFrom('cardPayments')
     .select(({ fn }) => fn.countAll().as('unused'))
     .where('userId', '=', userId)
-    .where('createdAt', '>', new Date(createdAt - HOUR_MS))
-    .where(sql`not ordered`)
-    .executeTakeFirstOrThrow();
+    .where('createdAt', '>', since)
+    .where(sql`not ordered`),
+);
+
+async function limitAttempts(trx, { userId, createdAt }) {
+  const { unused } = await countUnused(trx, { userId, since: new Date(createdAt - HOUR_MS) });
   if (unused >= UNUSED_ATTEMPTS_PER_HOUR)
     throw tooOften('too_many_cards', 'Too many card attempts. Try later, or pay another way.');
 }
 
-/** The attempt that holds this key, unless it failed and the key now comes with another request. */
-async function earlierAttempt(trx, key) {
-  const first = await trx
+const lockAttempt = preparedRow((db, { userId, keyHash }) =>
+  db
     .selectFrom('cardPayments')
     .select(['id', 'status', 'requestHash', 'unanswered'])
-    .where('userId', '=', key.userId)
-    .where('keyHash', '=', key.keyHash)
-    .forUpdate()
-    .executeTakeFirst();
+    .where('userId', '=', userId)
+    .where('keyHash', '=', keyHash)
+    .forUpdate(),
+);
+
+const insertAttempt = prepared((db, attempt) => db.insertInto('cardPayments').values(attempt));
+
+/** The attempt that holds this key, unless it failed and the key now comes with another request. */
+async function earlierAttempt(trx, key) {
+  const first = await lockAttempt(trx, key);
   if (!first) return undefined;
   if (first.status === 'attempted' && first.unanswered && first.requestHash !== key.requestHash) {
     await releaseUntaken(trx, { userId: key.userId, paymentRef: first.id });
@@ -50,24 +59,24 @@ const recordAttempt = (db, clock, attempt, key) =>
     if (earlier) return earlier;
     await limitAttempts(trx, attempt);
     const recorded = { ...attempt, ...key, id: newId(), status: 'attempted' };
-    await trx.insertInto('cardPayments').values(recorded).execute();
+    await insertAttempt(trx, recorded);
     return recorded;
   });
 
-const updateAttempt = (db, id, changes) =>
+const updateAttempt = preparedRow((db, { id, ...changes }) =>
   db
     .updateTable('cardPayments')
     .set(changes)
     .where('id', '=', id)
     .where('status', '=', 'attempted')
-    .returning('status')
-    .executeTakeFirst();
+    .returning('status'),
+);
 
 /** Saves the acquirer's answer and returns the status. A repeat or a release may have come first. */
 async function recordAnswer(db, id, approved) {
   const changes = approved ? { status: 'authorised' } : { status: 'declined', keyHash: null };
   const { status } =
-    (await updateAttempt(db, id, changes)) ??
+    (await updateAttempt(db, { id, ...changes })) ??
     (await db.selectFrom('cardPayments').select('status').where('id', '=', id).executeTakeFirst());
   return status;
 }
@@ -86,7 +95,7 @@ export async function authoriseCard({ db, clock, gateways }, userId, { amountAed
   const { approved } = await gateways.acquirer
     .authorise({ paymentId: id, amountAed, card })
     .catch(async (cause) => {
-      await updateAttempt(db, id, { unanswered: true });
+      await updateAttempt(db, { id, unanswered: true });
       throw unavailable('card_unavailable', 'The bank did not answer. Try again.', cause);
     });
   const outcome = await recordAnswer(db, id, approved);

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { isPositive } from '../../rules/money.js';
 import { MINUTE_MS } from '../../rules/time.js';
 import { insertRows, newId } from '../db/helpers.js';
+import { preparedRow } from '../db/prepared.js';
 import { againstRule } from '../http/errors.js';
 
 const UNTAKEN_FOR_MS = 15 * MINUTE_MS;
@@ -35,18 +36,21 @@ const release = async (trx, update) => queue(trx, 'release', await update.execut
 export const unusablePayment = () =>
   againstRule('payment_unusable', 'This payment is used, expired or for another amount.');
 
-/** A payment serves one order, of the same shopper and the same amount. */
-export async function takePayment(trx, { userId, paymentRef, total }) {
-  if (!paymentRef) throw againstRule('payment_required', 'Authorise the card first.');
-  const { numUpdatedRows } = await trx
+const markTaken = preparedRow((db, { userId, paymentRef, total }) =>
+  db
     .updateTable('cardPayments')
     .set({ status: 'taken', ordered: true })
     .where('id', '=', paymentRef)
     .where('userId', '=', userId)
     .where('amountAed', '=', total)
     .where('status', '=', 'authorised')
-    .executeTakeFirst();
-  if (!numUpdatedRows) throw unusablePayment();
+    .returning('id'),
+);
+
+/** A payment serves one order, of the same shopper and the same amount. */
+export async function takePayment(trx, { userId, paymentRef, total }) {
+  if (!paymentRef) throw againstRule('payment_required', 'Authorise the card first.');
+  if (!(await markTaken(trx, { userId, paymentRef, total }))) throw unusablePayment();
 }
 
 export const readPayment = (db, { paymentRef }) =>

@@ -1,16 +1,16 @@
 import { anyOf, newId } from '../db/helpers.js';
+import { prepared } from '../db/prepared.js';
 import { againstRule, changed, found } from '../http/errors.js';
 
-/** Campaigns that are running or still to come, soonest first. */
-export const liveCampaigns = (db, now) =>
-  db
-    .selectFrom('campaigns')
-    .selectAll()
-    .where('endsAt', '>', now)
-    .whereRef('endsAt', '>', 'startsAt')
-    .orderBy('startsAt')
-    .orderBy('seq')
-    .execute();
+/** Campaigns that are running or still to come. */
+export const unendedCampaigns = (db, now) =>
+  db.selectFrom('campaigns').where('endsAt', '>', now).whereRef('endsAt', '>', 'startsAt');
+
+const soonestFirst = prepared((db, { now }) =>
+  unendedCampaigns(db, now).selectAll().orderBy('startsAt').orderBy('seq'),
+);
+
+export const liveCampaigns = (db, now) => soonestFirst(db, { now });
 
 async function checked(trx, campaign) {
   const categoryIds = [...new Set(campaign.categoryIds)];

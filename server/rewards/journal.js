@@ -2,20 +2,26 @@ import { countsTowardTier } from '../../rules/points.js';
 import { outranks, tierFor } from '../../rules/tiers.js';
 import { dubaiMonth } from '../../rules/time.js';
 import { fromExcluded, insertRows, newId } from '../db/helpers.js';
+import { prepared } from '../db/prepared.js';
 import { notify } from '../notifications/notify.js';
 
 const ACCOUNT_TOTALS = ['tier', 'lifetimePoints', 'clearedPoints', 'pendingPoints', 'nextClearsAt'];
 
+const totalsOf = (shopper) =>
+  Object.fromEntries(['userId', ...ACCOUNT_TOTALS].map((column) => [column, shopper[column]]));
+
+const replaceTotals = (conflict) =>
+  conflict.column('userId').doUpdateSet(fromExcluded(ACCOUNT_TOTALS));
+
+const saveOne = prepared((db, totals) =>
+  db.insertInto('rewardAccounts').values(totals).onConflict(replaceTotals),
+);
+
 /** Writes the running totals of locked shoppers. The upsert is one indexed statement for many. */
 export const saveShoppers = (trx, shoppers) =>
-  insertRows(
-    trx,
-    'rewardAccounts',
-    shoppers.map((shopper) =>
-      Object.fromEntries(['userId', ...ACCOUNT_TOTALS].map((column) => [column, shopper[column]])),
-    ),
-    (conflict) => conflict.column('userId').doUpdateSet(fromExcluded(ACCOUNT_TOTALS)),
-  );
+  shoppers.length === 1
+    ? saveOne(trx, totalsOf(shoppers[0]))
+    : insertRows(trx, 'rewardAccounts', shoppers.map(totalsOf), replaceTotals);
 
 /** Gathers all that follows from entries clearing, for one shopper or many, and saves it at once. */
 export class Journal {

@@ -1,20 +1,31 @@
 // Every function here takes a locked shopper, and keeps its totals in step with the entries.
 import { json, newId } from '../db/helpers.js';
+import { preparedRow } from '../db/prepared.js';
 import { Journal, saveShoppers } from './journal.js';
 import { refreshNextClearing } from './shoppers.js';
 
-/** Returns nothing if the entry's `onceKey` has been posted before. */
-const insertEntry = (trx, { userId, now }, { facts = {}, ...entry }) =>
-  trx
+const insertOnce = preparedRow((db, entry) =>
+  db
     .insertInto('pointEntries')
-    .values({ userId, id: newId(), multiplier: 1, ...entry, facts: json(facts), createdAt: now })
+    .values(entry)
     .$if(Boolean(entry.onceKey), (insert) =>
       insert.onConflict((conflict) =>
         conflict.columns(['userId', 'onceKey']).where('onceKey', 'is not', null).doNothing(),
       ),
     )
-    .returningAll()
-    .executeTakeFirst();
+    .returningAll(),
+);
+
+/** Returns nothing if the entry's `onceKey` has been posted before. */
+const insertEntry = (trx, { userId, now }, { facts = {}, ...entry }) =>
+  insertOnce(trx, {
+    userId,
+    id: newId(),
+    multiplier: 1,
+    ...entry,
+    facts: json(facts),
+    createdAt: now,
+  });
 
 /** Posts an entry that clears at once. `announceAs` is the code of a notification about it. */
 export async function postCleared(trx, shopper, { announceAs, ...fields }) {

@@ -1,6 +1,7 @@
 // A "shopper" here is a row of reward_accounts, settled, with the `now` at which that was so.
 import { STARTING_TIER } from '../../rules/tiers.js';
 import { anyOf, literal, newId } from '../db/helpers.js';
+import { prepared } from '../db/prepared.js';
 import { changed, found } from '../http/errors.js';
 import { Journal, saveShoppers } from './journal.js';
 
@@ -52,16 +53,22 @@ async function settle(trx, lockedAccounts, clock) {
 
 const accounts = (db) => db.selectFrom('rewardAccounts').selectAll();
 
+const selectAccounts = prepared((db, { userId, userIds }, purpose) =>
+  accounts(db)
+    .where('userId', '=', userId ?? anyOf(userIds))
+    .$if(purpose === 'lock', (query) => query.orderBy('userId').forUpdate()),
+);
+
+// PostgreSQL plans a list afresh each time, and a single id only once.
+const accountsOf = (db, userIds, purpose) =>
+  selectAccounts(db, userIds.length === 1 ? { userId: userIds[0] } : { userIds }, purpose);
+
 /**
  * Locks shoppers in the order of their ids, settles them, and returns them in the order asked.
  * They may be `closed`: old records are still read, and a referral is still taken back.
  */
 export async function lockShoppers(trx, clock, userIds) {
-  const locked = await accounts(trx)
-    .where('userId', '=', anyOf(userIds))
-    .orderBy('userId')
-    .forUpdate()
-    .execute();
+  const locked = await accountsOf(trx, userIds, 'lock');
   const shoppers = await settle(trx, locked, clock);
   return userIds.map((userId) =>
     found(
@@ -95,7 +102,7 @@ export const commitAsShopper = (request, clock, work) =>
 
 /** Shoppers for reading, in any order. It takes the lock only when something is due. */
 async function readShoppers({ db, clock }, userIds) {
-  const rows = await accounts(db).where('userId', '=', anyOf(userIds)).execute();
+  const rows = await accountsOf(db, userIds, 'read');
   const now = clock.now();
   if (!rows.some((account) => isDue(account, now)))
     return rows.map((account) => ({ ...account, now }));
