@@ -60,8 +60,14 @@ function asApiError(error) {
   return new ApiError(500, 'server_error', 'The server failed. Try again.');
 }
 
-export function sendError(error, request, reply) {
+/** The status and body that stand for `error`. A failure of our own is logged. */
+export function errorReply(error, log) {
   const { statusCode, code, message, details } = asApiError(error);
-  if (statusCode >= 500) request.log.error({ err: error }, 'request failed');
-  reply.code(statusCode).send({ error: { code, message, details } });
+  if (statusCode >= 500) log.error({ err: error }, 'request failed');
+  return { statusCode, body: { error: { code, message, details } } };
+}
+
+export function sendError(error, request, reply) {
+  const { statusCode, body } = errorReply(error, request.log);
+  reply.code(statusCode).send(body);
 }

@@ -4,11 +4,13 @@ import { listCategories } from '../categories.js';
 import { selectProducts } from '../records.js';
 import {
   COLUMNS,
+  EXPORT_COLUMNS,
   PRODUCT_COLUMNS,
   REFERENCE_COLUMNS,
   categoryLabels,
   neutralise,
 } from './format.js';
+import { stockSeenWriter } from './stock.js';
 
 const BATCH_ROWS = 500;
 
@@ -21,8 +23,10 @@ const csv = (rows, options) =>
     ...options,
   });
 
-/** The header row. Without a byte order mark, Excel would not read Arabic. */
-export const TEMPLATE = csv([COLUMNS], { bom: true });
+// Without a byte order mark, Excel would not read Arabic.
+const headerRow = (columns) => csv([columns], { bom: true });
+
+export const TEMPLATE = headerRow(COLUMNS);
 
 const cellsOf = (product) => [
   ...Object.values(PRODUCT_COLUMNS).map((field) => product[field]),
@@ -33,7 +37,8 @@ const cellsOf = (product) => [
 
 /** Every product as CSV text, a batch at a time. A slow reader holds no connection. */
 export async function* exportProducts(db) {
-  yield TEMPLATE;
+  yield headerRow(EXPORT_COLUMNS);
+  const stockSeen = stockSeenWriter();
   for (let lastSeq = 0; ;) {
     const { rows } = await sql`
       ${selectProducts()} where -p.seq < ${-lastSeq}
@@ -41,7 +46,12 @@ export async function* exportProducts(db) {
     if (rows.length === 0) return;
     // Read after the products, so that a category added meanwhile is known.
     const { labelOf } = categoryLabels(await listCategories(db));
-    yield csv(rows.map((row) => cellsOf({ ...row, category: labelOf(row.categoryId) })));
+    yield csv(
+      rows.map((row) => [
+        ...cellsOf({ ...row, category: labelOf(row.categoryId) }),
+        stockSeen(row.stock),
+      ]),
+    );
     lastSeq = rows.at(-1).seq;
   }
 }

@@ -19,6 +19,9 @@ export const REFERENCE_COLUMNS = {
   ref_checked_at: 'checkedAt',
 };
 export const COLUMNS = Object.keys({ ...PRODUCT_COLUMNS, ...REFERENCE_COLUMNS });
+/** What an export adds to the template's columns. */
+export const EXPORT_ONLY_COLUMNS = { stock_seen: 'stockSeen' };
+export const EXPORT_COLUMNS = [...COLUMNS, ...Object.keys(EXPORT_ONLY_COLUMNS)];
 export const REQUIRED_COLUMNS = ['sku', 'category', 'title_en', 'price_aed'];
 
 // Text that has apostrophes before such a sign gains one too, so that `restore` is exact.

@@ -16,6 +16,7 @@ import { categoryLabels } from './format.js';
 import { MAX_PROBLEMS, requireNone } from './problems.js';
 import { rowReader } from './rows.js';
 import { openSheet } from './sheet.js';
+import { applyStockEdits, rememberStockEdits } from './stock.js';
 
 const BATCH_ROWS = 500;
 const CHECKING_SHARE = 0.25;
@@ -69,16 +70,25 @@ async function saveBatch(trx, rows, paths) {
     select p.* from unnest(${keys}::text[]) key,
       lateral (${selectProducts()} where p.sku_key = key limit 1) p`.execute(trx);
   const bySku = new Map(existing.map((product) => [skuKey(product.sku), product]));
-  const changed = [];
-  for (const { row, skuKey: key, form } of rows) {
-    const before = bySku.get(key) ?? blankProduct();
-    const product = { ...merged(before, form), categoryPath: paths.get(form.categoryId) };
+  const edits = rows.map(({ row, skuKey: key, form: { stockSeen, ...form } }) => {
+    const before = bySku.get(key);
+    const product = {
+      ...merged(before ?? blankProduct(), form),
+      categoryPath: paths.get(form.categoryId),
+    };
     if (product.referencePrices.length > MAX_REFERENCE_PRICES) {
       requireNone([{ row, column: 'ref_source', code: 'too_many', limit: MAX_REFERENCE_PRICES }]);
     }
-    if (!isDeepStrictEqual(product, before)) changed.push(product);
-  }
-  await saveProducts(trx, changed);
+    return { row, before, product, count: form.stock, stockSeen };
+  });
+  const fromExports = edits.filter(({ count, stockSeen }) => stockSeen && count != null);
+  const applied = await applyStockEdits(trx, fromExports);
+  const changed = edits.filter(({ before, product }) => !isDeepStrictEqual(product, before));
+  await saveProducts(
+    trx,
+    changed.map(({ product }) => product),
+  );
+  await rememberStockEdits(trx, applied);
   return existing.length;
 }
 

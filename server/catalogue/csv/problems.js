@@ -27,6 +27,10 @@ const MESSAGES = {
   required: 'This cell is required.',
   sku_repeated: 'An earlier row has the same SKU.',
   sku_rounded: 'A spreadsheet has rounded this SKU as a number. Format the column as text.',
+  stock_seen_invalid:
+    'Leave this cell as the export wrote it, or empty it to set the stock outright.',
+  stock_sold:
+    'Units have sold since the export, and too few are left to take this many away. Export again.',
   too_big: 'The number is too large.',
   too_long: 'The text is too long.',
   too_many: 'The product would have too many reference prices.',

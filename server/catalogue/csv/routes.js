@@ -4,7 +4,7 @@ import { MAX_IMPORT_MB } from '../../../rules/forms/catalogue.js';
 import { flag } from '../../../rules/forms/fields.js';
 import { dubaiDay } from '../../../rules/time.js';
 import { digest } from '../../digest.js';
-import { sendError } from '../../http/errors.js';
+import { errorReply } from '../../http/errors.js';
 import { count } from '../../http/schemas.js';
 import { uploadSchema, uploadedFile, withUploads } from '../../http/uploads.js';
 import { TEMPLATE, exportProducts } from './export.js';
@@ -24,9 +24,8 @@ const importSchema = {
 function withProgress(request, reply, work) {
   const lines = new PassThrough();
   const write = (value) => lines.write(`${JSON.stringify(value)}\n`);
-  const lastLine = { code: () => lastLine, header: () => lastLine, send: write };
   work((percent) => write({ percent }))
-    .then(write, (error) => sendError(error, request, lastLine))
+    .then(write, (error) => write(errorReply(error, request.log).body))
     .finally(() => lines.end());
   return reply.type('application/x-ndjson').header('x-accel-buffering', 'no').send(lines);
 }

@@ -1,9 +1,12 @@
 import { productForm, referencePriceForm } from '../../../rules/forms/catalogue.js';
 import { fieldProblems, isBlank, typed } from '../../../rules/forms/fields.js';
 import { readSheetDay } from './dates.js';
-import { PRODUCT_COLUMNS, REFERENCE_COLUMNS } from './format.js';
+import { EXPORT_ONLY_COLUMNS, PRODUCT_COLUMNS, REFERENCE_COLUMNS } from './format.js';
+import { readStockSeen } from './stock.js';
 
 const SCIENTIFIC = /^\d[.,]\d+E\+\d+$/i;
+
+const ROW_COLUMNS = { ...PRODUCT_COLUMNS, ...EXPORT_ONLY_COLUMNS };
 
 const linesOf = (cell) => cell?.split('\n') ?? [];
 
@@ -15,6 +18,7 @@ export function rowReader(labels, today) {
       .refine((sku) => !SCIENTIFIC.test(sku), 'sku_rounded')
       .nonoptional('required'),
     stock: productForm.shape.stock.optional(),
+    stockSeen: typed(readStockSeen).optional(),
     category: typed((label) => {
       const [category, another] = labels.named(label);
       if (!category) return { problem: 'category_unknown' };
@@ -42,7 +46,7 @@ export function rowReader(labels, today) {
     }
 
     const textOf = (column) => cells[column]?.replace(/\r\n?/g, '\n');
-    const { category, ...form } = read(rowForm, PRODUCT_COLUMNS, textOf) ?? {};
+    const { category, ...form } = read(rowForm, ROW_COLUMNS, textOf) ?? {};
     // Each reference price is one line in each of its three cells.
     const lines = Object.fromEntries(
       Object.keys(REFERENCE_COLUMNS).map((column) => [column, linesOf(textOf(column))]),

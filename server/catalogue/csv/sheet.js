@@ -4,7 +4,7 @@ import { parse } from 'csv-parse';
 import { isBlank } from '../../../rules/forms/fields.js';
 import { startsWithinOneTypo } from '../typos.js';
 import { wordsOf } from '../words.js';
-import { COLUMNS, REQUIRED_COLUMNS, restore } from './format.js';
+import { COLUMNS, EXPORT_COLUMNS, REQUIRED_COLUMNS, restore } from './format.js';
 import { requireNone } from './problems.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -30,7 +30,7 @@ const recordsOf = (bytes, options) =>
   );
 
 const spelling = (name) => wordsOf(name).join('');
-const COLUMN_SPELLED = new Map(COLUMNS.map((column) => [spelling(column), column]));
+const COLUMN_SPELLED = new Map(EXPORT_COLUMNS.map((column) => [spelling(column), column]));
 
 /** The row near the top, and the delimiter, that give the most of our columns. */
 async function findHeader(bytes) {

@@ -86,3 +86,11 @@ create table search_spellings (
   word text collate "C" not null,
   primary key (spelling, word)
 );
+
+-- The count last imported for a product from an edited export, so that a change applies once.
+create table stock_imports (
+  stock_seen text not null,
+  product_id uuid not null references products,
+  stock integer not null,
+  primary key (product_id, stock_seen)
+);
