@@ -47,6 +47,24 @@ inBothLanguages('Campaigns: create one in Dubai time, edit it and end it', async
   await app.row(name).getByText(app.t('staff.statuses.ended')).waitFor();
 });
 
+inBothLanguages('Campaigns: a colleague edited it first', async (test) => {
+  const { staff } = test.shop;
+  const name = `Eid ${test.language}`;
+  const form = {
+    name,
+    bonusMultiplier: 2,
+    startsAt: '2098-01-01T00:00',
+    endsAt: '2098-01-02T00:00',
+  };
+  const { id } = await staff.post('/staff/campaigns', form);
+  const app = await openConsole(test, 'campaigns');
+  await app.press(app.row(name), 'common.edit');
+  await staff.put(`/staff/campaigns/${id}`, { ...form, bonusMultiplier: 4 });
+  await app.press(app.sheet, 'common.save');
+  await app.see('errors.campaign_changed');
+  assert.equal((await staff.get('/staff/campaigns')).items[0].bonusMultiplier, 4);
+});
+
 inBothLanguages('Shoppers: find one, grant points and take them back', async (test) => {
   const shopper = await test.shop.newShopper({ afterLaunch: true });
   const cleared = async () => (await shopper.get('/rewards')).clearedPoints;

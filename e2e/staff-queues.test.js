@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
-import { advance } from '../server/demo/driver.js';
+import { DAY_MS } from '../rules/time.js';
+import { advance, askToReturn, buy, deliver } from '../server/demo/driver.js';
+import { IBAN } from '../server/testing/rewards.js';
 import { browserTest, inBothLanguages } from './harness/index.js';
 import { seePrivatePhoto } from './harness/photos.js';
 import { newRecords, openConsole } from './harness/staff.js';
@@ -142,4 +144,24 @@ inBothLanguages('Card problems: retry one', async (test) => {
   await app.button('staff.cards.retry').click();
   await app.see('staff.cards.done');
   await app.see('staff.empty.cards');
+});
+
+inBothLanguages('Returns: the amounts changed while the refund was open', async (test) => {
+  const { staff } = test.shop;
+  const { product } = await newRecords(test.shop);
+  const shopper = await test.shop.newShopper();
+  const order = await deliver(staff, await buy(shopper, [[product]], { payMethod: 'cod' }));
+  await staff.post('/demo/clock', { advanceSeconds: (7 * DAY_MS) / 1_000 });
+  const request = await askToReturn(shopper, order, [[product]], { iban: IBAN });
+  await advance(staff, 'returns', request, 'approved');
+  const app = await openConsole(test, 'returns');
+  await app.chip('approved');
+  await app.row(String(order.number)).getByRole('button').click();
+  await app.button('staff.steps.refunded').click();
+  await app.field('staff.note.reference').fill('FT-2292');
+  await shopper.post('/wallet/convert', { points: 5_400 });
+  await app.press(app.sheet, 'staff.steps.refunded');
+  await app.see('errors.refund_changed');
+  await app.screenshot('staff-refund-changed');
+  assert.equal((await staff.get(`/staff/returns/${request.id}`)).status, 'approved');
 });

@@ -43,3 +43,12 @@ export const RETURN_STATUSES = allStatuses(RETURN_STEPS);
 export const WITHDRAWAL_STATUSES = allStatuses(WITHDRAWAL_STEPS);
 export const APPLICATION_STATUSES = allStatuses(APPLICATION_STEPS);
 export const TICKET_STATUSES = allStatuses(TICKET_STEPS);
+
+/** The statuses in which the records of each of the console's queues wait on staff. */
+export const WAITING_STATUSES = {
+  orders: OPEN_ORDER_STATUSES,
+  returns: openStatuses(RETURN_STEPS),
+  withdrawals: openStatuses(WITHDRAWAL_STEPS),
+  tickets: ['open'],
+  applications: openStatuses(APPLICATION_STEPS),
+};

@@ -28,6 +28,13 @@ export const returnForm = z.object({
   iban: optional(iban),
 });
 
+/** The amounts of the estimate that staff saw. The server refunds nothing if its own differ. */
+export const refundSeenForm = z.object({
+  refundAed: amount,
+  shortfallAed: amount,
+  payoutAed: amount,
+});
+
 export const reviewForm = z.object({
   orderId: id,
   productId: id,

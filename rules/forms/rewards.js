@@ -29,6 +29,9 @@ export const campaignForm = z
     error: 'ends_before_start',
   });
 
+/** `versionSeen` is the version that the form showed, so that a colleague's change is not undone. */
+export const campaignChangeForm = campaignForm.safeExtend({ versionSeen: optional(whole()) });
+
 export const settingsForm = z.object({
   launchPeriodEndsAt: optional(instant),
   deliveryFeeAed: amount.optional(),

@@ -53,11 +53,11 @@ export async function rehearse(db, work) {
 
 export const PAGE_SIZE = 24;
 
-/** One page of a history, newest first. The query must select `seq`. */
-export async function pageOf(query, { cursor }, seqColumn = 'seq') {
+/** One page of a history, newest first, or of a queue, `oldestFirst`. The query must select `seq`. */
+export async function pageOf(query, { cursor, oldestFirst }, seqColumn = 'seq') {
   const rows = await query
-    .$if(cursor != null, (older) => older.where(seqColumn, '<', cursor))
-    .orderBy(seqColumn, 'desc')
+    .$if(cursor != null, (rest) => rest.where(seqColumn, oldestFirst ? '>' : '<', cursor))
+    .orderBy(seqColumn, oldestFirst ? 'asc' : 'desc')
     .limit(sql.lit(PAGE_SIZE + 1))
     .execute();
   const items = rows.slice(0, PAGE_SIZE);

@@ -3,7 +3,7 @@ import { RETURN_WINDOW_DAYS, returnDeadline } from '../../rules/returns.js';
 import { RETURN_STEPS } from '../../rules/statuses.js';
 import { json, newId, nextSeqOf, rehearse } from '../db/helpers.js';
 import { requireSomeoneElse } from '../http/access.js';
-import { againstRule, found, requireStep } from '../http/errors.js';
+import { againstRule, changed, found, requireStep } from '../http/errors.js';
 import { attachPhotos } from '../media/photos.js';
 import { lockWithReferrer } from '../rewards/referrals.js';
 import { notifyAboutOrder, readOrder, returnsOf } from './records.js';
@@ -80,6 +80,11 @@ export async function requestReturn(trx, shopper, orderId, form) {
     .executeTakeFirstOrThrow();
 }
 
+const asEstimate = (figures, order, request) => ({
+  ...withRefundTotal(figures),
+  destination: refundDestination(order, request),
+});
+
 /** What refunding the request that `findRequest` gives would move now: the real refund, undone. */
 const estimate = ({ db, clock }, userId, orderId, findRequest) =>
   rehearse(db, async (trx) => {
@@ -87,8 +92,7 @@ const estimate = ({ db, clock }, userId, orderId, findRequest) =>
     const order = await readOrder(trx, orderId, userId);
     const request = await findRequest(trx, locked.shopper, order);
     if (!request) return null;
-    const figures = await refundRequest(trx, locked, order, request);
-    return { ...withRefundTotal(figures), destination: refundDestination(order, request) };
+    return asEstimate(await refundRequest(trx, locked, order, request), order, request);
   });
 
 export const estimateNewReturn = (shop, userId, orderId, form) =>
@@ -107,7 +111,15 @@ export const estimateOpenReturn = (shop, { id, userId, orderId }) =>
     return request.status in RETURN_STEPS && request;
   });
 
-export async function decideReturn(trx, clock, staff, id, { status, note, unfit }) {
+/** Staff make a bank transfer from the estimate, so the books must record that same amount. */
+function requireAsSeen(figures, expected) {
+  if (Object.entries(expected).some(([name, amount]) => figures[name] !== amount)) {
+    const message = `The refund has changed: ${figures.payoutAed} AED is now due to the card or bank.`;
+    throw changed('refund_changed', message, figures);
+  }
+}
+
+export async function decideReturn(trx, clock, staff, id, { status, note, unfit, expected }) {
   const { userId, orderId } = await readReturn(trx, id);
   requireSomeoneElse(staff, userId);
   const locked = await lockWithReferrer(trx, clock, userId);
@@ -119,7 +131,9 @@ export async function decideReturn(trx, clock, staff, id, { status, note, unfit 
 
   const changes = { status, staffNote: note };
   if (status === 'refunded') {
-    Object.assign(changes, await refundRequest(trx, locked, order, request), {
+    const figures = await refundRequest(trx, locked, order, request);
+    if (expected) requireAsSeen(asEstimate(figures, order, request), expected);
+    Object.assign(changes, figures, {
       refundedAt: now,
       entryMark: nextSeqOf('point_entries'),
       walletMark: nextSeqOf('wallet_transactions'),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { oneOf, optional, text } from '../../rules/forms/fields.js';
-import { unitsForm } from '../../rules/forms/orders.js';
+import { refundSeenForm, unitsForm } from '../../rules/forms/orders.js';
 import { ORDER_STATUSES, RETURN_STATUSES } from '../../rules/statuses.js';
 import { compact, readPhone } from '../../rules/typed.js';
 import { pageOf, whereGiven } from '../db/helpers.js';
@@ -118,6 +118,7 @@ export function staffReturnRoutes(app, shop) {
         params: idParams,
         body: decision(RETURN_STATUSES).extend({
           unfit: unitsForm.default([]).describe('Units not to sell again'),
+          expected: optional(refundSeenForm).describe('409 with the new figures if these differ'),
         }),
         response: { 200: returnRequest },
       },

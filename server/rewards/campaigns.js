@@ -30,15 +30,16 @@ export const createCampaign = async (trx, campaign) =>
     .returningAll()
     .executeTakeFirstOrThrow();
 
-const update = (trx, id, changes) =>
-  trx.updateTable('campaigns').set(changes).where('id', '=', id).returningAll().executeTakeFirst();
+const update = (trx, { id, version }, changes) =>
+  trx
+    .updateTable('campaigns')
+    .set({ ...changes, version: version + 1 })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
 
-/** Orders keep the multipliers that they were placed with, so a change never reaches back. */
-export const changeCampaign = async (trx, id, campaign) =>
-  found(await update(trx, id, await checked(trx, campaign)), 'campaign');
-
-export async function endCampaign(trx, id, now) {
-  const { startsAt, endsAt } = found(
+async function lockUnended(trx, clock, id) {
+  const campaign = found(
     await trx
       .selectFrom('campaigns')
       .selectAll()
@@ -47,6 +48,22 @@ export async function endCampaign(trx, id, now) {
       .executeTakeFirst(),
     'campaign',
   );
-  if (endsAt <= now) throw changed('campaign_ended', 'This campaign has ended already.');
-  return update(trx, id, { startsAt: startsAt < now ? startsAt : now, endsAt: now });
+  if (campaign.endsAt <= clock.now())
+    throw changed('campaign_ended', 'This campaign has ended already.');
+  return campaign;
+}
+
+/** Orders keep the multipliers that they were placed with, so a change never reaches back. */
+export async function changeCampaign(trx, clock, id, { versionSeen, ...form }) {
+  const campaign = await lockUnended(trx, clock, id);
+  if (versionSeen != null && versionSeen !== campaign.version)
+    throw changed('campaign_changed', 'This campaign was changed after the form was opened.');
+  return update(trx, campaign, await checked(trx, form));
+}
+
+export async function endCampaign(trx, clock, id) {
+  const campaign = await lockUnended(trx, clock, id);
+  const now = clock.now();
+  const startsAt = campaign.startsAt < now ? campaign.startsAt : now;
+  return update(trx, campaign, { startsAt, endsAt: now });
 }

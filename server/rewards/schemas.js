@@ -47,6 +47,7 @@ export const campaign = z.object({
   startsAt: time,
   endsAt: time,
   categoryIds: z.array(z.string()).nullable(),
+  version: count.describe('Grows with each change'),
 });
 
 export const withdrawal = z.object({

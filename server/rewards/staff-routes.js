@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { id } from '../../rules/forms/fields.js';
-import { campaignForm, grantForm, staffReasonForm } from '../../rules/forms/rewards.js';
+import {
+  campaignChangeForm,
+  campaignForm,
+  grantForm,
+  staffReasonForm,
+} from '../../rules/forms/rewards.js';
 import { RETURN_STEPS, WITHDRAWAL_STATUSES, openStatuses } from '../../rules/statuses.js';
 import { anyOf, pageOf, whereGiven } from '../db/helpers.js';
 import { requireSomeoneElse } from '../http/access.js';
@@ -111,14 +116,15 @@ export function staffCampaignRoutes(app, { db, clock }) {
     '/staff/campaigns/:id',
     {
       config: { logAs: 'campaign_changed' },
-      schema: { params: idParams, body: campaignForm, response },
+      schema: { params: idParams, body: campaignChangeForm, response },
     },
-    (request) => request.commit((trx) => changeCampaign(trx, request.params.id, request.body)),
+    (request) =>
+      request.commit((trx) => changeCampaign(trx, clock, request.params.id, request.body)),
   );
 
   app.post(
     '/staff/campaigns/:id/end',
     { config: { logAs: 'campaign_ended' }, schema: { params: idParams, response } },
-    (request) => request.commit((trx) => endCampaign(trx, request.params.id, clock.now())),
+    (request) => request.commit((trx) => endCampaign(trx, clock, request.params.id)),
   );
 }

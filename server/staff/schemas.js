@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { oneOf, optional } from '../../rules/forms/fields.js';
+import { flag, oneOf, optional } from '../../rules/forms/fields.js';
 import { noteForm } from '../../rules/forms/staff.js';
 import { pageQuery } from '../http/schemas.js';
 
@@ -13,6 +13,7 @@ export const withContact = (db, table) =>
     .selectAll(table)
     .select(['users.name as shopperName', 'users.phone as shopperPhone']);
 
-export const queueQuery = (statuses) => pageQuery.extend({ status: optional(oneOf(statuses)) });
+export const queueQuery = (statuses) =>
+  pageQuery.extend({ status: optional(oneOf(statuses)), oldestFirst: optional(flag) });
 
 export const decision = (statuses) => noteForm.extend({ status: oneOf(statuses) });

@@ -1,10 +1,4 @@
-import {
-  APPLICATION_STEPS,
-  OPEN_ORDER_STATUSES,
-  RETURN_STEPS,
-  WITHDRAWAL_STEPS,
-  openStatuses,
-} from '../../rules/statuses.js';
+import { WAITING_STATUSES } from '../../rules/statuses.js';
 import { literal } from '../db/helpers.js';
 
 /** A count stops here, so that a long queue costs no more than a short one. */
@@ -17,11 +11,11 @@ const byStatus = (table, statuses) =>
   Object.fromEntries(statuses.map((status) => [status, inStatus(table, status)]));
 
 const QUEUES = {
-  orders: byStatus('orders', OPEN_ORDER_STATUSES),
-  returns: byStatus('returnRequests', openStatuses(RETURN_STEPS)),
-  withdrawals: byStatus('withdrawals', openStatuses(WITHDRAWAL_STEPS)),
-  tickets: byStatus('tickets', ['open']),
-  applications: byStatus('sellerApplications', openStatuses(APPLICATION_STEPS)),
+  orders: byStatus('orders', WAITING_STATUSES.orders),
+  returns: byStatus('returnRequests', WAITING_STATUSES.returns),
+  withdrawals: byStatus('withdrawals', WAITING_STATUSES.withdrawals),
+  tickets: byStatus('tickets', WAITING_STATUSES.tickets),
+  applications: byStatus('sellerApplications', WAITING_STATUSES.applications),
   cards: {
     failing: (db) => inStatus('cardActions', 'pending')(db).where('lastError', 'is not', null),
   },

@@ -107,7 +107,8 @@ create table campaigns (
   bonus_multiplier numeric(4, 2) not null check (bonus_multiplier > 1 and bonus_multiplier <= 10),
   starts_at timestamptz not null,
   ends_at timestamptz not null check (ends_at >= starts_at),
-  category_ids uuid[]
+  category_ids uuid[],
+  version integer not null default 1
 );
 create index on campaigns (ends_at);
 

@@ -5,11 +5,18 @@ import { useOnline } from '../../../api/connection';
 import { useWrite } from '../../../api/hooks';
 import { Button, ErrorNotice, Notice, Sheet, Text, toast } from '../../../components';
 import { useForm } from '../../../components/forms';
+import { RefundFigures } from '../../../components/RefundFigures';
 
 // A decided row leaves its list, so the second half of a double click would land on the next one.
 const SETTLE_MS = 600;
 const NO_INPUT = z.object({});
-const OVERTAKEN = ['status_changed', 'campaign_ended', 'already_reversed'];
+const OVERTAKEN = [
+  'status_changed',
+  'campaign_changed',
+  'campaign_ended',
+  'refund_changed',
+  'already_reversed',
+];
 
 const Decisions = createContext(null);
 
@@ -95,6 +102,14 @@ function DecisionSheet({ decision, refusal, onSubmit, onClose }) {
 function Refusal({ error }) {
   const { t } = useTranslation();
   if (!OVERTAKEN.includes(error.code)) return <ErrorNotice error={error} />;
+  if (error.code === 'refund_changed') {
+    return (
+      <>
+        <ErrorNotice error={error} />
+        <RefundFigures figures={error.values} />
+      </>
+    );
+  }
   const { status } = error.values;
   const text = status
     ? t('staff.overtaken.text', { status: t(`staff.statuses.${status}`) })

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { WAITING_STATUSES } from '../../../../rules/statuses.js';
 import { usePaged } from '../../../api/hooks';
 import { LIVE, useWaiting } from '../../../api/staff';
 import { Chips, EmptyState, PagedList, Row, Stack } from '../../../components';
@@ -29,7 +30,11 @@ export function Queue({ tab, path, statuses, searchable, params, action, childre
   const [typed, setTyped] = useState('');
   const q = useSettled(typed.trim()) || undefined;
   const status = q ? undefined : chosen;
-  const query = usePaged(path ?? `/staff/${tab}`, { params: { ...params, status, q }, ...LIVE });
+  const oldestFirst = WAITING_STATUSES[tab]?.includes(status) || undefined;
+  const query = usePaged(path ?? `/staff/${tab}`, {
+    params: { ...params, status, q, oldestFirst },
+    ...LIVE,
+  });
   const counts = useWaiting().data?.[tab] ?? {};
 
   const chip = (value) => ({

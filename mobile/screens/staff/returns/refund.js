@@ -1,3 +1,4 @@
+import { refundSeenForm } from '../../../../rules/forms/orders.js';
 import { noteForm, requiredNoteForm, unfitForm } from '../../../../rules/forms/staff.js';
 import { isPositive } from '../../../../rules/money.js';
 import { Card, Stepper } from '../../../components';
@@ -14,6 +15,7 @@ export function askRefund(t, { items, iban, estimate }) {
       amount: estimate.payoutAed,
     }),
     schema: (byTransfer ? requiredNoteForm : noteForm).extend(unfitForm.shape),
+    seen: { expected: refundSeenForm.parse(estimate) },
     initialValues: { note: '', unfit: [] },
     fields: (form) => (
       <>

@@ -84,7 +84,7 @@ function campaignDecisions(t, campaign) {
       subject,
       quiet: true,
       ask: askCampaign(t, campaign),
-      request: (data) => ({ method: 'put', url, data }),
+      request: (form) => ({ method: 'put', url, data: { ...form, versionSeen: campaign.version } }),
     },
     {
       label: t('staff.campaigns.end'),
