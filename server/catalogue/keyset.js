@@ -20,6 +20,7 @@ export function orderOf(key, direction, bound = (value) => sql`${value}::numeric
   const way = sql.raw(direction);
   return {
     key: key ?? sql`0`,
+    columns: key ? sql`${key}, p.seq` : sql`p.seq`,
     by: key ? sql`${key} ${way}, p.seq ${way}` : sql`p.seq ${way}`,
     after: ([value, seq]) =>
       key ? sql`(${key}, p.seq) ${beyond} (${bound(value)}, ${seq})` : sql`p.seq ${beyond} ${seq}`,

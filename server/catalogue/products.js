@@ -5,6 +5,7 @@ import { againstRule, changed, found } from '../http/errors.js';
 import { publishPictures } from '../media/photos.js';
 import { lockCatalogue, unknownCategory } from './categories.js';
 import { NEWEST, NEWEST_OF_ALL, allOf, keysetPage, orderOf, pageLimit } from './keyset.js';
+import { firstMatches, matches } from './matches.js';
 import {
   LONG_AGO,
   blankProduct,
@@ -14,7 +15,7 @@ import {
   selectProducts,
   skuKey,
 } from './records.js';
-import { matches, searching } from './search.js';
+import { searching } from './search.js';
 
 const SELLER_NAME = sql`, (select company from seller_applications where id = p.seller_id) as seller_name`;
 
@@ -39,22 +40,30 @@ const MOST_OVERDUE = {
 export async function listForStaff(db, { q, references, cursor }, today) {
   const newest = q ? NEWEST : NEWEST_OF_ALL;
   const order = references ? MOST_OVERDUE : newest;
-  const find = async (match) => {
+  const describe = async (ids) => {
+    const { rows } = await sql`
+      ${selectProducts(sql`, ${order.key} as key ${SELLER_NAME}`)}
+      where p.id = any(${ids}) order by ${order.by}`.execute(db);
+    return rows.map((row) => describeProduct(row, today));
+  };
+  const find = (match) => {
     const conditions = [
       match,
       references && sql`p.recheck_on <= ${today}`,
       cursor && order.after(cursor),
     ];
-    const { rows } = await sql`
-      ${selectProducts(sql`, ${order.key} as key ${SELLER_NAME}`)}
-      where p.id = any(array(
-        select p.id from products p where ${allOf(conditions)} order by ${order.by} ${pageLimit}
-      )) order by ${order.by}`.execute(db);
-    return rows.map((row) => describeProduct(row, today));
+    return describe(sql`array(
+      select p.id from products p where ${allOf(conditions)} order by ${order.by} ${pageLimit})`);
   };
-  const bySku = q ? await find(sql`p.sku_key = ${skuKey(q)}`) : [];
-  if (bySku.length > 0) return keysetPage(bySku);
-  return keysetPage(await searching(db, q, sql`true`, (search) => find(search && matches(search))));
+  const findMatches = async ({ all }) => {
+    // Words are not indexed by the day of a recheck.
+    if (references) return find(matches(all));
+    const rows = await firstMatches(db, all, { select: sql`p.id`, order, cursor });
+    return describe(sql`${rows.map(({ id }) => id)}::uuid[]`);
+  };
+  const listed = await find(q && sql`p.sku_key = ${skuKey(q)}`);
+  if (!q || listed.length > 0) return keysetPage(listed);
+  return keysetPage(await searching(db, { text: q }, findMatches));
 }
 
 async function requireFreeSku(trx, { id, sku }) {

@@ -3,7 +3,8 @@ import { isOutdated, savings, savingsSteps } from '../../rules/savings.js';
 import { plain } from '../../rules/typed.js';
 import { json, newId } from '../db/helpers.js';
 import { learnWords } from './typos.js';
-import { categoryWord, indexWords, nameKey } from './words.js';
+import { countWords } from './vocabulary.js';
+import { EVERY_PRODUCT, categoryWord, indexWords, nameKey } from './words.js';
 
 /** When a product with no reference price was due for one: before any other. */
 export const LONG_AGO = '1900-01-01';
@@ -61,7 +62,7 @@ function productRow(product, words) {
     category_path: product.categoryPath,
     sku_key: skuKey(product.sku),
     brand_key: product.brand && nameKey(product.brand),
-    words: [...words, ...product.categoryPath.map(categoryWord)].join(' '),
+    words: [...words, ...product.categoryPath.map(categoryWord), EVERY_PRODUCT].join(' '),
     saving_ends: steps.map((step) => step.endsOn),
     saving_prices: steps.map((step) => step.referencePriceAed),
     saving_percents: steps.map((step) => step.savingsPercent),
@@ -92,7 +93,10 @@ export async function saveProducts(trx, products) {
   if (products.length === 0) return;
   const words = products.map(({ titleEn, titleAr, brand }) => indexWords(titleEn, titleAr, brand));
   const rows = products.map((product, at) => productRow(product, words[at]));
+  const ids = products.map(({ id }) => id);
+  await countWords(trx, ids, -1);
   await upsert(trx, 'products', rows);
+  await countWords(trx, ids, +1);
   await upsert(trx, 'product_details', products.map(detailsRow));
   await learnWords(trx, words.flat());
 }

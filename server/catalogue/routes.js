@@ -4,9 +4,10 @@ import { dubaiDay } from '../../rules/time.js';
 import { PUBLIC } from '../http/access.js';
 import { missing } from '../http/errors.js';
 import { idParams, listOf, wholeList } from '../http/schemas.js';
+import { listBrands } from './brands.js';
 import { listCategories } from './categories.js';
 import { cursorField } from './keyset.js';
-import { listBrands, listProducts } from './listing.js';
+import { listProducts } from './listing.js';
 import { readProduct } from './products.js';
 import { category, product, productCard } from './schemas.js';
 

@@ -1,68 +1,106 @@
+// Reads a text as "matches": each a tsquery that says exactly which products are meant, and the
+// rarest list of words of which all those products have one, which says where to look for them.
 import { sql } from 'kysely';
+import { NEWEST } from './keyset.js';
+import { firstMatches } from './matches.js';
 import { correctionsOf } from './typos.js';
-import { categoryWord, lettersAndDigits, withoutArticle, wordsOf } from './words.js';
+import { MAX_COMPLETIONS, lookUp } from './vocabulary.js';
+import { EVERY_PRODUCT, lettersAndDigits, withoutArticle, wordsOf } from './words.js';
 
 const MAX_TERMS = 10;
 
+const unique = (values) => [...new Set(values)];
+
 // Words hold only letters and digits, so none can be read as an operator.
-const either = (queries) => `(${[...new Set(queries)].join('|')})`;
+const either = (queries) => `(${unique(queries).join('|')})`;
+const both = (queries) => `(${queries.join('&')})`;
 
-function termQuery(term, suffix) {
-  const parts = lettersAndDigits(term).map((part) => part + suffix);
-  return either([term + suffix, withoutArticle(term) + suffix, parts.join('&')]);
+function readTerm(term, corrections = []) {
+  const spellings = [term, withoutArticle(term)];
+  const parts = lettersAndDigits(term);
+  const query = (suffix) =>
+    either([
+      ...spellings.map((spelling) => spelling + suffix),
+      parts.map((part) => part + suffix).join('&'),
+      ...corrections,
+    ]);
+  const forms = unique([...spellings, ...parts]);
+  return { forms, corrections, whole: query(''), prefix: query(':*') };
 }
 
-/** A tsquery that needs each of `terms` in a product's own words or in its categories' names. */
-const withCategories = (terms) => sql`(
-  select string_agg('(' || concat_ws('|', term, (
-    select string_agg(${sql.lit(categoryWord(''))} || id, '|')
-    from categories where words @@ term::tsquery
-  )) || ')', '&')::tsquery
-  from unnest(${terms}::text[]) term
-)`;
-
-/**
- * What a text asks for, as tsqueries from the best match to the weakest. Each includes those before
- * it, so the last one finds them all. Null for a text with no words.
- */
-export function readSearch(text, corrections = []) {
-  const terms = [...new Set(wordsOf(text))].slice(0, MAX_TERMS);
-  if (terms.length === 0) return null;
-  const queries = (suffix) =>
-    terms.map((term, at) => either([termQuery(term, suffix), ...(corrections[at] ?? [])]));
-  const ownWords = (suffix) => sql`${queries(suffix).join('&')}::tsquery`;
-  return { terms, grades: [ownWords(''), ownWords(':*'), withCategories(queries(':*'))] };
+function rarest(lists) {
+  const counted = lists.map((list) => {
+    const uses = new Map(list.map((known) => [known.word, known.uses]));
+    return { words: [...uses.keys()], uses: [...uses.values()].reduce((a, b) => a + b, 0) };
+  });
+  // A longer list may have been cut off.
+  const usable = counted.filter(({ words }) => words.length <= MAX_COMPLETIONS);
+  return usable.reduce((best, next) => (next.uses < best.uses ? next : best));
 }
 
-export const matches = ({ grades }) => sql`p.words @@ ${grades.at(-1)}`;
+/** Every match as `all`, and the same divided into `grades`, from the best to the weakest. */
+async function readSearch(db, terms, alsoWords) {
+  const required = [EVERY_PRODUCT, ...alsoWords];
+  const { exactly, completing, naming } = await lookUp(db, {
+    words: unique([...required, ...terms.flatMap((term) => [...term.forms, ...term.corrections])]),
+    prefixes: unique(terms.flatMap((term) => term.forms)),
+    names: terms.map((term) => term.prefix),
+  });
+  const match = (queries, lists) => ({
+    query: both([...queries, ...alsoWords]),
+    ...rarest([...lists, ...required.map(exactly)]),
+  });
 
-/** Higher for a better grade and, within a grade, for a title with less else in it. */
-export const relevance = ({ grades: [whole, prefix] }) => sql`(
-  case when p.words @@ ${whole} then 3000 when p.words @@ ${prefix} then 2000 else 1000 end
-  - octet_length(p.title_en))`;
+  const wholeWords = (term) => [...term.forms, ...term.corrections].flatMap(exactly);
+  const longerWords = (term) => term.forms.flatMap(completing);
+  const categories = (term) => naming(term.prefix);
+  const ownWords = (term) => [...wholeWords(term), ...longerWords(term)];
+  const anyWords = (term) => [...ownWords(term), ...categories(term)];
 
-/** The search with its typos corrected; null if it finds something among `scope` as it is. */
-async function corrected(db, text, scope) {
-  const search = readSearch(text);
-  const forms = search.terms.flatMap((term) => [term, withoutArticle(term)]);
-  const near = await correctionsOf(db, forms);
+  const whole = terms.map((term) => term.whole);
+  const prefix = terms.map((term) => term.prefix);
+  const any = terms.map((term) => either([term.prefix, ...categories(term).map((c) => c.word)]));
+  return {
+    all: match(any, terms.map(anyWords)),
+    grades: [
+      match(whole, terms.map(wholeWords)),
+      match([...prefix, `!${both(whole)}`], [...terms.map(ownWords), terms.flatMap(longerWords)]),
+      match([...any, `!${both(prefix)}`], [...terms.map(anyWords), terms.flatMap(categories)]),
+    ],
+  };
+}
+
+/** The terms with their typos corrected; null if they find something among `scope` as they are. */
+async function corrected(db, typed, scope) {
+  const { all } = await readSearch(
+    db,
+    typed.map((term) => readTerm(term)),
+    [],
+  );
+  const found = await firstMatches(db, all, {
+    select: sql`p.id`,
+    conditions: [scope],
+    order: NEWEST,
+  });
+  if (found.length > 0) return null;
+  const near = await correctionsOf(
+    db,
+    typed.flatMap((term) => [term, withoutArticle(term)]),
+  );
   if (near.flat().length === 0) return null;
-  // Counting keeps the plan on the index of words, where "exists" would scan for a first row.
-  const { rows } =
-    await sql`select count(*) from products p where ${scope} and ${matches(search)}`.execute(db);
-  const corrections = search.terms.map((_, at) => [...near[2 * at], ...near[2 * at + 1]]);
-  return rows[0].count > 0 ? null : readSearch(text, corrections);
+  return typed.map((term, at) => readTerm(term, [...near[2 * at], ...near[2 * at + 1]]));
 }
 
 /**
- * The rows that `find(search)` gives for `text`. Typos are corrected only when nothing in `scope`
- * matches as typed, so a filter that leaves no "case" never brings up "cake".
+ * The rows that `find({all, grades})` gives for `text`, among products that have `alsoWords` too.
+ * Typos are corrected only when nothing in `scope` matches as typed, so a filter that leaves no
+ * "case" never brings up "cake".
  */
-export async function searching(db, text, scope, find) {
-  if (!text) return find(null);
-  const search = readSearch(text);
-  if (!search) return [];
-  const rows = await find(search);
-  const retry = rows.length === 0 && (await corrected(db, text, scope));
-  return retry ? find(retry) : rows;
+export async function searching(db, { text, scope, alsoWords = [] }, find) {
+  const typed = unique(wordsOf(text)).slice(0, MAX_TERMS);
+  if (typed.length === 0) return [];
+  const findFor = async (terms) => find(await readSearch(db, terms, alsoWords));
+  const rows = await findFor(typed.map((term) => readTerm(term)));
+  const retry = rows.length === 0 && (await corrected(db, typed, scope));
+  return retry ? findFor(retry) : rows;
 }

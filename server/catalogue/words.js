@@ -61,3 +61,6 @@ export function indexWords(...texts) {
 
 /** Marks a product's words with a category that it is in. No typed word starts with "#". */
 export const categoryWord = (categoryId) => `#${categoryId}`;
+
+/** A word that every product has. */
+export const EVERY_PRODUCT = '#';

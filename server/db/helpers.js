@@ -73,3 +73,6 @@ export const whereGiven = (query, filters) =>
 
 /** One of our own constants, written into the statement so that its plan can use a partial index. */
 export const literal = (constant) => sql.lit(constant);
+
+/** A value that the planner cannot see, so that a statement is planned once for all its values. */
+export const hidden = (value, type) => sql`(select ${value}::${sql.raw(type)})`;

@@ -121,7 +121,9 @@ export async function importProducts(trx, bytes, today, onProgress) {
   }
   // Prepared statements would otherwise keep the plans that suited a smaller catalogue.
   if (total - updated >= ANALYSE_FROM_ROWS) {
-    await sql`analyze products, product_details, search_spellings, categories`.execute(trx);
+    await sql`analyze products, product_details, product_words, search_words, search_spellings, categories`.execute(
+      trx,
+    );
   }
   const { ignoredColumns } = sheet;
   return {
