@@ -22,8 +22,10 @@ async function finds(expected, ...queries) {
 test('search', async (t) => {
   const gadgets = await shop.addCategory({ nameEn: 'Gadgets', nameAr: 'الأجهزة' });
   const mobiles = await shop.addCategory({ nameEn: 'Mobiles', parentId: gadgets.id });
+  // The default category's name holds a random id, whose digits a search may match.
+  const { id: categoryId } = await shop.addCategory({ nameEn: 'Other' });
   const add = (price, titleEn, titleAr, fields) =>
-    shop.addProduct(price, { titleEn, titleAr, brand: 'Nakhla', ...fields });
+    shop.addProduct(price, { titleEn, titleAr, brand: 'Nakhla', categoryId, ...fields });
   await add('3000', IPHONE, 'آيفون ١٥', { brand: 'Apple', categoryId: mobiles.id });
   await add('50', CASE, 'غطاء جلد');
   await add('30', CREAM, 'كريم مُرطِّب للبشرة');
