@@ -24,6 +24,8 @@ export function Picture({ id, uri, size, thumb, signedIn, label = '', fit = 'cov
           source={source}
           alt={label}
           accessibilityLabel={label}
+          // On disk, a private photo would outlast the session.
+          cachePolicy={signedIn ? 'memory' : undefined}
           contentFit={fit}
           recyclingKey={source.uri}
           onError={() => setFailed(source.uri)}

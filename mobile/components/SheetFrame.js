@@ -1,5 +1,6 @@
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Layer } from '../device/Layer';
 import { useLanguage } from '../stores/language';
 import { radius, space, themedStyles } from '../theme';
 import { Column } from './layout';
@@ -10,14 +11,7 @@ export function SheetFrame({ label, onClose, children }) {
   const { direction } = useLanguage();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <Layer label={label} onClose={onClose}>
       <KeyboardAvoidingView
         dir={direction}
         behavior="padding"
@@ -32,7 +26,7 @@ export function SheetFrame({ label, onClose, children }) {
         />
         <Column style={[styles.panel, { paddingBottom: bottom }]}>{children}</Column>
       </KeyboardAvoidingView>
-    </Modal>
+    </Layer>
   );
 }
 

@@ -18,7 +18,7 @@ export const confirm = (question) =>
     useQuestion.setState({ question: { ...question, resolve } });
   });
 
-/** The newest host asks, because iOS shows a modal over another only from inside it. */
+/** The newest host asks, so that a question about a sheet closes with that sheet. */
 export function ConfirmHost() {
   const { t } = useTranslation();
   const id = useId();

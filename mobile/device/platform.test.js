@@ -4,6 +4,7 @@ import { loadAsync } from 'expo-font';
 import { I18nManager } from 'react-native';
 import { applyDirection } from './direction';
 import { fontStack, loadFonts } from './fonts';
+import { keepAppOffline } from './offlineCopy';
 
 jest.mock('expo', () => ({ reloadAppAsync: jest.fn() }));
 jest.mock('expo-constants', () => ({ expoConfig: {} }));
@@ -32,4 +33,29 @@ test('a phone loads the font files, and names one family at a time', () => {
   loadFonts({ Poppins: 1 });
   expect(loadAsync).toHaveBeenCalledWith({ Poppins: 1 });
   expect(fontStack('Poppins', 'Plex')).toBe('Poppins');
+});
+
+test('a release starts only with an https server', () => {
+  function addressOfRelease(address) {
+    const { __DEV__ } = global;
+    Object.assign(process.env, { EXPO_PUBLIC_API_URL: address });
+    global.__DEV__ = false;
+    try {
+      jest.resetModules();
+      return require('./serverAddress').serverAddress;
+    } finally {
+      global.__DEV__ = __DEV__;
+      process.env.EXPO_PUBLIC_API_URL = '';
+    }
+  }
+  expect(addressOfRelease('https://shop.example/')).toBe('https://shop.example');
+  expect(() => addressOfRelease('http://192.0.2.7:3000')).toThrow('https');
+  expect(() => addressOfRelease('')).toThrow('https');
+});
+
+test('a phone needs no service worker to open offline', () => {
+  const register = jest.fn();
+  global.navigator = { ...global.navigator, serviceWorker: { register } };
+  keepAppOffline();
+  expect(register).not.toHaveBeenCalled();
 });

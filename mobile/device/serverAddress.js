@@ -6,5 +6,9 @@ const DEMO_PORT = 3000;
 const developmentHost = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '') ?? 'localhost';
 
 export const serverAddress = (
-  process.env.EXPO_PUBLIC_API_URL ?? `http://${developmentHost}:${DEMO_PORT}`
+  process.env.EXPO_PUBLIC_API_URL || `http://${developmentHost}:${DEMO_PORT}`
 ).replace(/\/$/, '');
+
+// iOS would let a release send tokens and cards in the clear to a local address.
+if (!__DEV__ && !serverAddress.startsWith('https://'))
+  throw new Error('Build the release with an https address in EXPO_PUBLIC_API_URL.');

@@ -76,6 +76,7 @@ export function SelectField({ options, placeholder, ...field }) {
     <BoxedField {...field}>
       {({ value, style, ...control }) => (
         <Picker
+          accessibilityLabel={field.label}
           selectedValue={value}
           onValueChange={(chosen) => field.form.set(field.name, chosen)}
           dropdownIconColor={colors.quiet}

@@ -1,8 +1,9 @@
 import { StatusBar } from 'expo-status-bar';
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, Gradient, Stack } from '../../../components';
+import { Layer } from '../../../device/Layer';
 import { useLanguage } from '../../../stores/language';
 import { radius, space, useColors } from '../../../theme';
 
@@ -11,14 +12,7 @@ export function Stage({ tier, label, footer, onClose, children }) {
   const { direction } = useLanguage();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={useReducedMotion() ? 'none' : 'fade'}
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <Layer label={label} onClose={onClose} still={useReducedMotion()}>
       <Gradient
         name={tier}
         dir={direction}
@@ -30,7 +24,7 @@ export function Stage({ tier, label, footer, onClose, children }) {
         </ScrollView>
         <Column style={styles.footer}>{footer}</Column>
       </Gradient>
-    </Modal>
+    </Layer>
   );
 }
 
