@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { prepared } from '../db/prepared.js';
 import { NEWEST, allOf, keysetPage, orderOf, pageLimit } from './keyset.js';
 import { bestMatches, firstMatches } from './matches.js';
 import { searching } from './search.js';
@@ -37,20 +38,21 @@ const isByPrice = ({ sort }) => sort?.startsWith('price');
 const inPriceRange = (filters) =>
   isByPrice(filters) ? priceRange(filters) : sql`coalesce(${priceRange(filters)}, false)`;
 
-const otherConditions = ({ brand, inStock, featured }) => [
+const otherConditions = ({ brand, brandKey, inStock, featured }) => [
   ON_SALE,
-  brand && sql`p.brand_key = ${nameKey(brand)}`,
+  brand && sql`p.brand_key = ${brandKey}`,
   inStock && sql`p.stock > 0`,
   featured && sql`p.featured`,
 ];
 
-async function browse(db, filters, today) {
-  const { categoryId, minPrice, maxPrice, featured, sort, cursor } = filters;
+const browsePage = prepared((_db, { today, lastKey, lastSeq, ...given }, sort) => {
+  const filters = { ...given, sort };
+  const { categoryId, minPrice, maxPrice, featured } = filters;
   const order = ORDERS[sort] ?? NEWEST;
   const conditions = [
     ...otherConditions(filters),
     inPriceRange(filters),
-    cursor && order.after(cursor),
+    lastSeq && order.after([lastKey, lastSeq]),
   ];
   const firstPage = (...scope) => sql`
     select p.* from products p where ${allOf([...conditions, ...scope])}
@@ -67,10 +69,15 @@ async function browse(db, filters, today) {
     : sql`select p.* from ${categoriesUnder(categoryId)} c,
         lateral (${firstPage(sql`p.category_id = c.id`, hasSomeInRange)}) p
         order by ${order.by} ${pageLimit}`;
-  const { rows } = await sql`
+  return sql`
     select ${card(today)} as card, ${order.key} as key, p.seq
-    from (${page}) p order by ${order.by}`.execute(db);
-  return rows;
+    from (${page}) p order by ${order.by}`;
+});
+
+function browse(db, { sort, cursor: [lastKey, lastSeq] = [], ...filters }, today) {
+  const isGiven = ([, value]) => value != null && value !== false;
+  const given = Object.fromEntries(Object.entries(filters).filter(isGiven));
+  return browsePage(db, { ...given, today, lastKey, lastSeq }, sort ?? 'newest');
 }
 
 /** A category and a brand are among a product's words, so they narrow a search as words do. */
@@ -94,7 +101,8 @@ function search(db, filters, today) {
 }
 
 /** A page of products on sale, as the text of its JSON. */
-export async function listProducts(db, filters, today) {
+export async function listProducts(db, query, today) {
+  const filters = { ...query, brandKey: query.brand && nameKey(query.brand) };
   const { items, nextCursor } = keysetPage(await (filters.q ? search : browse)(db, filters, today));
   return `{"items":[${items.map((row) => row.card).join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
 }

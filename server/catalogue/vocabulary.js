@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { hidden } from '../db/helpers.js';
+import { prepared } from '../db/prepared.js';
 import { categoryWord } from './words.js';
 
 /** A prefix of more words than this is not followed word by word. */
@@ -14,13 +15,8 @@ export const countWords = (trx, productIds, sign) =>
     group by word
     on conflict (word) do update set uses = search_words.uses + excluded.uses`.execute(trx);
 
-/**
- * The words that products have, as {word, uses}. `exactly(word)` gives one or none;
- * `completing(prefix)` the longer ones, cut off one past MAX_COMPLETIONS; `naming(tsquery)` those
- * that mark the categories with such a name.
- */
-export async function lookUp(db, { words, prefixes, names }) {
-  const { rows } = await sql`
+const knownWords = prepared(
+  (_db, { words, prefixes, names }) => sql`
     select 'word' as kind, asked, word, uses from unnest(${hidden(words, 'text[]')}) asked,
       lateral (select * from search_words where word = asked and uses > 0 limit 1) known
     union all
@@ -35,7 +31,16 @@ export async function lookUp(db, { words, prefixes, names }) {
       lateral (select id from categories where words @@ (select asked::tsquery) offset 0) named,
       lateral (
         select * from search_words where word = ${sql.lit(categoryWord(''))} || id and uses > 0 limit 1
-      ) known`.execute(db);
+      ) known`,
+);
+
+/**
+ * The words that products have, as {word, uses}. `exactly(word)` gives one or none;
+ * `completing(prefix)` the longer ones, cut off one past MAX_COMPLETIONS; `naming(tsquery)` those
+ * that mark the categories with such a name.
+ */
+export async function lookUp(db, { words, prefixes, names }) {
+  const rows = await knownWords(db, { words, prefixes, names });
   const answers = (kind) => (asked) =>
     rows.filter((row) => row.kind === kind && row.asked === asked);
   return { exactly: answers('word'), completing: answers('prefix'), naming: answers('name') };
