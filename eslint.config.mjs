@@ -84,6 +84,6 @@ export default [
   { files: ['mobile/device/**/*.web.js'], languageOptions: { globals: globals.browser } },
   {
     files: ['mobile/**/*.test.js', 'mobile/testing/**'],
-    languageOptions: { globals: { ...globals.jest, ...globals.node } },
+    languageOptions: { globals: { ...globals.jest, ...globals.node, shop: false, arrange: false } },
   },
 ];
