@@ -17,13 +17,15 @@ export function CategoryPicture({ category: { imageId }, size }) {
   return <Picture id={imageId} size={size} thumb style={{ borderRadius: size * 0.32 }} />;
 }
 
-export function CategoryGrid({ categories }) {
+/** With `rows`, only as many as fill that many rows. */
+export function CategoryGrid({ categories, rows = Infinity }) {
   useTranslation();
   const { width, fontScale } = useWindowDimensions();
+  const columns = width / fontScale < FOUR_ACROSS_FROM ? 3 : 4;
   return (
     <Grid
-      items={categories}
-      columns={width / fontScale < FOUR_ACROSS_FROM ? 3 : 4}
+      items={categories.slice(0, rows * columns)}
+      columns={columns}
       gap={space.xs}
       renderItem={(category) => (
         <Tappable onPress={() => openCategory(category)} style={styles.shortcut}>
@@ -39,5 +41,5 @@ export function CategoryGrid({ categories }) {
 
 const styles = StyleSheet.create({
   shortcut: { alignItems: 'center', gap: 6, paddingVertical: space.xs },
-  name: { marginHorizontal: -2, fontSize: 11, lineHeight: 16 },
+  name: { maxWidth: 84, fontSize: 11, lineHeight: 16 },
 });

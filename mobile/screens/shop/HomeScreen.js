@@ -15,8 +15,6 @@ import { Grid } from './Grid';
 import { useProductCards } from './ProductCard';
 import { SearchLink } from './SearchBox';
 
-const CATEGORIES_SHOWN = 8;
-
 export default function HomeScreen() {
   const { t } = useTranslation();
   const categories = useCategories();
@@ -42,7 +40,7 @@ export default function HomeScreen() {
               link={t('common.seeAll')}
               onPress={() => openScreen('Categories')}
             />
-            <CategoryGrid categories={childrenOf(all).slice(0, CATEGORIES_SHOWN)} />
+            <CategoryGrid categories={childrenOf(all)} rows={2} />
             <SectionTitle
               title={t(noneFeatured ? 'shop.home.newest' : 'shop.home.featured')}
               link={t('shop.allProducts')}
