@@ -2,16 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '../theme';
 import { RoundButton } from './Button';
-import { ConfirmHost } from './confirm';
+import { ConfirmHost, useAsking } from './confirm';
 import { Row, Stack } from './layout';
 import { SheetFrame } from './SheetFrame';
 import { Text } from './Text';
 
 export function Sheet({ visible = true, title, onClose, footer, children }) {
   const { t } = useTranslation();
+  const covered = useAsking();
   if (!visible) return null;
   return (
-    <SheetFrame label={title} onClose={onClose}>
+    <SheetFrame label={title} covered={covered} onClose={onClose}>
       <Row style={styles.edge}>
         <Text variant="heading" role="heading" grow>
           {title}

@@ -4,14 +4,15 @@ import { Layer } from '../device/Layer';
 import { useLanguage } from '../stores/language';
 import { radius, space, themedStyles } from '../theme';
 import { Column } from './layout';
+import { ToastHost } from './toast';
 
-/** The scrim and the panel that every sheet stands in. */
-export function SheetFrame({ label, onClose, children }) {
+/** The scrim and the panel that every sheet stands in. It is `covered` while a question is over it. */
+export function SheetFrame({ label, covered, onClose, children }) {
   const styles = useStyles();
   const { direction } = useLanguage();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Layer label={label} onClose={onClose}>
+    <Layer label={label} covered={covered} onClose={onClose}>
       <KeyboardAvoidingView
         dir={direction}
         behavior="padding"
@@ -25,6 +26,7 @@ export function SheetFrame({ label, onClose, children }) {
           style={StyleSheet.absoluteFill}
         />
         <Column style={[styles.panel, { paddingBottom: bottom }]}>{children}</Column>
+        <ToastHost />
       </KeyboardAvoidingView>
     </Layer>
   );

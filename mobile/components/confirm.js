@@ -1,7 +1,7 @@
-import { useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { create } from 'zustand';
+import { newestHost } from '../hooks/newestHost';
 import { space } from '../theme';
 import { Button } from './Button';
 import { IconTile } from './Icon';
@@ -9,7 +9,10 @@ import { Stack } from './layout';
 import { SheetFrame } from './SheetFrame';
 import { Text } from './Text';
 
-const useQuestion = create(() => ({ question: null, hosts: [] }));
+const useQuestion = create(() => ({ question: null }));
+const useIsNewest = newestHost();
+
+export const useAsking = () => useQuestion(({ question }) => question !== null);
 
 /** Asks {title, text, action, cancel?, icon?, danger?} in a sheet, and resolves to the answer. */
 export const confirm = (question) =>
@@ -21,16 +24,9 @@ export const confirm = (question) =>
 /** The newest host asks, so that a question about a sheet closes with that sheet. */
 export function ConfirmHost() {
   const { t } = useTranslation();
-  const id = useId();
-  const { question, hosts } = useQuestion();
-
-  useEffect(() => {
-    useQuestion.setState((state) => ({ hosts: [...state.hosts, id] }));
-    return () =>
-      useQuestion.setState((state) => ({ hosts: state.hosts.filter((host) => host !== id) }));
-  }, [id]);
-
-  if (!question || hosts.at(-1) !== id) return null;
+  const { question } = useQuestion();
+  const isNewest = useIsNewest();
+  if (!question || !isNewest) return null;
   const { title, text, action, cancel, icon = 'help-circle-outline', danger, resolve } = question;
 
   function answer(agreed) {

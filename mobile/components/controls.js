@@ -7,8 +7,8 @@ import { Row } from './layout';
 import { ListRow } from './rows';
 import { Text } from './Text';
 
-/** With `min={0}`, the last step down shows a bin. */
-export function Stepper({ value, onChange, min = 1, max, disabled, label }) {
+/** `removes` is for a line that the last step down takes away: that step shows a bin. */
+export function Stepper({ value, onChange, removes, min = removes ? 0 : 1, max, disabled, label }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const step = (by, icon, name) => {
@@ -26,7 +26,7 @@ export function Stepper({ value, onChange, min = 1, max, disabled, label }) {
   };
   return (
     <Row role="group" aria-label={label ?? t('common.quantity')} gap={0} style={styles.stepper}>
-      {step(-1, value === 1 && min === 0 ? 'trash-outline' : 'remove', t('common.fewer'))}
+      {step(-1, removes && value === 1 ? 'trash-outline' : 'remove', t('common.fewer'))}
       <Text variant="large" bold align="center" aria-live="polite" style={styles.value}>
         {value}
       </Text>

@@ -14,7 +14,7 @@ export function LoadingScreen({ query, ...screen }) {
 }
 
 /** A form above its one button, named `action`. Offline it keeps its input, and cannot be sent. */
-export function FormScreen({ form, action, disabled, ...screen }) {
+export function FormScreen({ form, action, actionStyle, disabled, ...screen }) {
   const online = useOnline();
   return (
     <Screen
@@ -26,6 +26,7 @@ export function FormScreen({ form, action, disabled, ...screen }) {
             busy={form.busy}
             disabled={!online || disabled}
             onPress={form.submit}
+            style={actionStyle}
           />
         </>
       }

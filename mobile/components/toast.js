@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
+import { newestHost } from '../hooks/newestHost';
 import { radius, shadow, size, space, themedStyles } from '../theme';
 import { Tappable } from './Button';
 import { Icon } from './Icon';
@@ -11,6 +12,7 @@ import { Text } from './Text';
 const SHOWN_FOR_MS = 4000;
 
 const useToast = create(() => ({ message: null }));
+const useIsNewest = newestHost();
 const dismiss = () => useToast.setState({ message: null });
 
 /** A passing confirmation, with an optional {icon, action, onPress}. Errors belong in a Notice. */
@@ -19,9 +21,11 @@ export function toast(text, options) {
   AccessibilityInfo.announceForAccessibility(text);
 }
 
+/** Each sheet has a host of its own, since a modal covers everything outside it. */
 export function ToastHost() {
   const styles = useStyles();
-  const { message } = useToast();
+  const isNewest = useIsNewest();
+  const message = useToast((state) => isNewest && state.message);
   const { top } = useSafeAreaInsets();
 
   useEffect(() => {

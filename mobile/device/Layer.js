@@ -3,7 +3,7 @@ import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
 /** Covers the whole app, over any layer that is already open. Android's back button closes it. */
-export function Layer({ label, onClose, still, children }) {
+export function Layer({ label, onClose, still, covered, children }) {
   if (Platform.OS === 'ios') return <WindowLayer onClose={onClose}>{children}</WindowLayer>;
   return (
     <Modal
@@ -12,6 +12,7 @@ export function Layer({ label, onClose, still, children }) {
       navigationBarTranslucent
       animationType={still ? 'none' : 'fade'}
       aria-label={label}
+      aria-hidden={covered}
       onRequestClose={onClose}
     >
       {children}

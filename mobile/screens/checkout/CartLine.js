@@ -53,7 +53,7 @@ export function CartLine({ line, onQty }) {
         <Stepper
           label={title}
           value={qty}
-          min={0}
+          removes
           max={Math.min(MAX_QTY, stock)}
           disabled={!online}
           onChange={onQty}

@@ -1,8 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useMutation, useMutationState } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { create } from 'zustand';
 import { MAX_IMPORT_MB } from '../../../../rules/forms/catalogue.js';
-import { dubaiTime } from '../../../../rules/time.js';
+import { HOUR_MS, dubaiTime } from '../../../../rules/time.js';
 import { ApiError } from '../../../api/client';
 import { useOnline } from '../../../api/connection';
 import { importCsv, readCsv } from '../../../api/staff';
@@ -23,6 +23,26 @@ import { Panel, Split, TabPage } from '../frame/layout';
 
 const MAX_IMPORT_BYTES = MAX_IMPORT_MB * 2 ** 20;
 
+const IMPORT = { mutationKey: ['import'] };
+const usePercent = create(() => 0);
+const setPercent = (percent) => usePercent.setState(percent);
+
+/** The latest import is read from the cache, because it goes on while another tab is shown. */
+function useImport() {
+  const { mutate } = useMutation({
+    ...IMPORT,
+    gcTime: HOUR_MS,
+    mutationFn({ size, body }) {
+      if (size > MAX_IMPORT_BYTES) throw new ApiError({ code: 'too_large' });
+      setPercent(0);
+      return importCsv(body, setPercent);
+    },
+  });
+  const { status, data, error, variables } = useMutationState({ filters: IMPORT }).at(-1) ?? {};
+  const percent = usePercent();
+  return { mutate, isPending: status === 'pending', percent, data, error, file: variables };
+}
+
 function Problem({ problem }) {
   const { t } = useTranslation();
   const { row, column, value } = problem;
@@ -37,20 +57,7 @@ function Problem({ problem }) {
 function Import() {
   const { t } = useTranslation();
   const online = useOnline();
-  const [percent, setPercent] = useState(0);
-  const {
-    mutate,
-    isPending,
-    data,
-    error,
-    variables: file,
-  } = useMutation({
-    mutationFn({ size, body }) {
-      if (size > MAX_IMPORT_BYTES) throw new ApiError({ code: 'too_large' });
-      setPercent(0);
-      return importCsv(body, setPercent);
-    },
-  });
+  const { mutate, isPending, percent, data, error, file } = useImport();
 
   async function choose() {
     const picked = await pickFile();

@@ -8,7 +8,7 @@ import { Row, SwitchRow, toast } from '../../../components';
 import { SelectField, TextField, useForm } from '../../../components/forms';
 import { FormScreen, LoadingScreen } from '../../../components/frames';
 import { PhotoField } from '../../../components/PhotoField';
-import { Panel, Split } from '../frame/layout';
+import { Panel, Split, useWide } from '../frame/layout';
 import { staffScreen } from '../frame/staffScreen';
 import { productChanges, productValues } from './productValues';
 import { ReferencePrices } from './ReferencePrices';
@@ -23,6 +23,7 @@ const ERROR_FIELDS = {
 
 function ProductForm({ product, categories, sellers, onSaved, ...screen }) {
   const { t } = useTranslation();
+  const wide = useWide();
   // The product is read again while the form is open; changes are measured from what was shown.
   const [opened] = useState(() => productValues(product));
   const save = useWrite((data) =>
@@ -49,7 +50,12 @@ function ProductForm({ product, categories, sellers, onSaved, ...screen }) {
     />
   );
   return (
-    <FormScreen form={form} action={t('common.save')} {...screen}>
+    <FormScreen
+      form={form}
+      action={t('common.save')}
+      actionStyle={wide && { alignSelf: 'flex-end', minWidth: 220 }}
+      {...screen}
+    >
       <Split>
         <Panel title={t('staff.products.about')}>
           <TextField {...field('titleEn')} dir="ltr" />
