@@ -1,18 +1,13 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { buy } from '../server/demo/driver.js';
-import { apiClient } from './harness/api.js';
+import { signInByEmail } from './harness/api.js';
 import { DEMO_CODE, browserTest, inBothLanguages, newPhone } from './harness/index.js';
 import { addProduct } from './harness/store.js';
 
 const newEmail = () => `${randomUUID().slice(0, 8)}@example.com`;
 
-async function emailShopper({ api, origin }) {
-  const email = newEmail();
-  await api.post('/auth/email', { email });
-  const { token } = await api.post('/auth/email', { email, code: DEMO_CODE });
-  return apiClient(origin, token);
-}
+const emailShopper = ({ origin }) => signInByEmail(origin, newEmail());
 
 async function sendCodeTo(app, phone) {
   await app.text('account.phone.title').click();

@@ -12,10 +12,11 @@ const saved = (name, state) => ({ name, value: JSON.stringify({ state, version: 
 /**
  * Opens the app on a phone-sized page, signed in `as` an API client when one is given. The Welcome
  * and tier changes are closed as they come, unless the test is about that `news`.
+ * `prepare(page)` runs before the app loads.
  */
 export async function openApp(
   { browser, origin },
-  { language = 'en', as, path = '', width = 390, height = 844, news, ...options } = {},
+  { language = 'en', as, path = '', width = 390, height = 844, news, prepare, ...options } = {},
 ) {
   if (as?.get && !news) await as.post('/rewards/seen', { tier: (await as.get('/rewards')).tier });
   const localStorage = [
@@ -100,12 +101,15 @@ export async function openApp(
     async accessProblems() {
       await page.route('**/axe.js', (route) => route.fulfill({ path: AXE }));
       await page.addScriptTag({ url: `${origin}/axe.js` });
-      const { violations } = await page.evaluate(() => window.axe.run());
+      const { violations } = await page.evaluate(() =>
+        window.axe.run({ resultTypes: ['violations'] }),
+      );
       return violations
         .filter(({ impact }) => ['serious', 'critical'].includes(impact))
         .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
     },
   };
+  prepare?.(page);
   await app.go(path);
   return app;
 }
