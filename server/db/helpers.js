@@ -54,15 +54,21 @@ export async function rehearse(db, work) {
 export const PAGE_SIZE = 24;
 
 /** One page of a history, newest first, or of a queue, `oldestFirst`. The query must select `seq`. */
-export async function pageOf(query, { cursor, oldestFirst }, seqColumn = 'seq') {
+export async function pageOf(query, { cursor, oldestFirst }, seqColumn = 'seq', limit = sql.lit) {
   const rows = await query
     .$if(cursor != null, (rest) => rest.where(seqColumn, oldestFirst ? '>' : '<', cursor))
     .orderBy(seqColumn, oldestFirst ? 'asc' : 'desc')
-    .limit(sql.lit(PAGE_SIZE + 1))
+    .limit(limit(PAGE_SIZE + 1))
     .execute();
   const items = rows.slice(0, PAGE_SIZE);
   return { items, nextCursor: rows.length > PAGE_SIZE ? String(items.at(-1).seq) : null };
 }
+
+/**
+ * The same for one shopper's rows. The planner expects a handful, and would sort them all; a limit
+ * that it cannot see makes it prefer the index that has them in order.
+ */
+export const ownPageOf = (query, page) => pageOf(query, page, 'seq', (rows) => hidden(rows, 'int'));
 
 /** Narrows a query by each of `filters` that has a value. */
 export const whereGiven = (query, filters) =>

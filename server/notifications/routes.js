@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { whole } from '../../rules/forms/fields.js';
-import { literal, pageOf } from '../db/helpers.js';
+import { literal, ownPageOf } from '../db/helpers.js';
 import { count, done, facts, listOf, pageQuery, time } from '../http/schemas.js';
 import { readShopper } from '../rewards/shoppers.js';
 
@@ -32,10 +32,11 @@ export function notificationRoutes(app, shop) {
     async ({ user, query }) => {
       await readShopper(shop, user.id);
       const [page, waiting] = await Promise.all([
-        pageOf(db.selectFrom('notifications').selectAll().where('userId', '=', user.id), query),
+        ownPageOf(db.selectFrom('notifications').selectAll().where('userId', '=', user.id), query),
         unread(db.selectFrom('notifications'), user.id)
-          .select('userId')
-          .limit(MAX_UNREAD_COUNTED)
+          .select('seq')
+          .orderBy('seq', 'desc')
+          .limit(literal(MAX_UNREAD_COUNTED))
           .execute(),
       ]);
       return { ...page, unread: waiting.length };

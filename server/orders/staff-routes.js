@@ -14,10 +14,12 @@ import { decideReturn, estimateOpenReturn } from './returns.js';
 import { order, orderDetail, refundEstimate, returnRequest } from './schemas.js';
 import { describeOrder, orderView, returnView } from './views.js';
 
-function orderSearch(typed) {
+function orderSearch(db, typed) {
   if (!typed) return {};
   const { value: phone } = readPhone(typed);
-  if (phone) return { 'users.phone': phone };
+  // Through the join, all of a shopper's orders would be read and sorted.
+  const owner = db.selectFrom('users').select('id').where('phone', '=', phone);
+  if (phone) return { 'orders.userId': owner };
   const number = /^#?(\d{1,15})$/.exec(compact(typed))?.[1];
   if (!number)
     throw malformed('order_search_invalid', 'Search by an order number or a phone number.');
@@ -36,7 +38,10 @@ export function staffOrderRoutes(app, shop) {
       },
     },
     async ({ query }) => {
-      const matching = whereGiven(orders, { status: query.status, ...orderSearch(query.q) });
+      const matching = whereGiven(orders, {
+        status: query.status,
+        ...orderSearch(shop.db, query.q),
+      });
       return mapItems(await pageOf(matching, query, 'orders.seq'), orderView);
     },
   );

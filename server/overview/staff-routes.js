@@ -42,19 +42,21 @@ async function describeProgramme(shop) {
   await settleAllDue(shop);
   const rows = await shop.db
     .selectFrom('rewardAccounts')
-    .innerJoin('users', 'users.id', 'rewardAccounts.userId')
-    .innerJoin('wallets', 'wallets.userId', 'users.id')
     .select(({ fn }) => [
       'tier',
       fn.countAll().as('members'),
       fn.sum('pendingPoints').as('pendingPoints'),
       // A negative balance is not money that the shop can collect.
       fn.sum(fn('greatest', ['clearedPoints', literal(0)])).as('clearedPoints'),
-      fn.sum('balanceAed').as('walletsAed'),
     ])
-    .where('deletedAt', 'is', null)
+    .where('closed', '=', literal(false))
     .groupBy('tier')
     .execute();
+  // A deleted account's wallet is empty.
+  const wallets = await shop.db
+    .selectFrom('wallets')
+    .select(({ fn }) => fn.sum('balanceAed').as('aed'))
+    .executeTakeFirstOrThrow();
   const total = (column) => sum(rows.map((row) => row[column]));
   return {
     tiers: TIER_NAMES.map((tier) => ({
@@ -65,7 +67,7 @@ async function describeProgramme(shop) {
     pendingAed: pointsToAed(total('pendingPoints')),
     clearedPoints: total('clearedPoints').toNumber(),
     clearedAed: pointsToAed(total('clearedPoints')),
-    walletsAed: aed(total('walletsAed')),
+    walletsAed: aed(wallets.aed ?? 0),
   };
 }
 

@@ -1,4 +1,4 @@
-import { literal, pageOf } from '../db/helpers.js';
+import { literal, ownPageOf } from '../db/helpers.js';
 import { entriesOf } from './ledger.js';
 import { readShopper } from './shoppers.js';
 
@@ -7,7 +7,7 @@ export async function listEntries(shop, userId, { type, status, cursor }) {
   const entries = entriesOf(shop.db, userId)
     .$if(Boolean(type), (query) => query.where('type', '=', literal(type)))
     .$if(Boolean(status), (query) => query.where('status', '=', literal(status)));
-  return pageOf(entries, { cursor });
+  return ownPageOf(entries, { cursor });
 }
 
 export const tierChangesOf = (db, userId) =>
@@ -15,5 +15,5 @@ export const tierChangesOf = (db, userId) =>
 
 export async function listTierChanges(shop, userId, page) {
   await readShopper(shop, userId);
-  return pageOf(tierChangesOf(shop.db, userId), page);
+  return ownPageOf(tierChangesOf(shop.db, userId), page);
 }

@@ -93,7 +93,7 @@ create table notifications (
   created_at timestamptz not null,
   primary key (user_id, seq)
 );
-create index on notifications (user_id) where not is_read;
+create index on notifications (user_id, seq) where not is_read;
 
 create table staff_actions (
   seq bigint generated always as identity primary key,

@@ -33,6 +33,7 @@ create table orders (
   check (total = subtotal - welcome_discount + delivery_fee - wallet_used)
 );
 create index on orders (user_id, seq);
+create index on orders (user_id, status, seq);
 create index on orders (status, seq);
 create unique index one_welcome_discount on orders (user_id)
   where holds_welcome and status <> 'cancelled';
@@ -66,6 +67,7 @@ create table return_requests (
 );
 create index on return_requests (order_id);
 create index on return_requests (user_id, seq);
+create index on return_requests (user_id, status);
 create index on return_requests (status, seq);
 
 create table reviews (

@@ -127,6 +127,7 @@ create table withdrawals (
   updated_at timestamptz not null
 );
 create index on withdrawals (user_id, seq);
+create index on withdrawals (user_id, status);
 create index on withdrawals (status, seq);
 
 create table wallets (

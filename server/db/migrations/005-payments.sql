@@ -33,3 +33,4 @@ create table card_actions (
 );
 create index on card_actions (payment_id);
 create index on card_actions (next_attempt_at, seq) where status = 'pending';
+create index on card_actions (seq) where status = 'pending' and last_error is not null;
