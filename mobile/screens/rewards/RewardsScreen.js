@@ -22,6 +22,8 @@ export default function RewardsScreen() {
   const { t } = useTranslation();
   const standing = useStanding();
   const outlook = useOutlook();
+  // Read beside the rest, not after it, so that the screen takes one round of requests.
+  const entries = useEntries({}).data?.items;
   return (
     <Screen
       refreshable
@@ -39,13 +41,13 @@ export default function RewardsScreen() {
       hero={standing.data && <TierHero standing={standing.data} />}
     >
       <QueryState query={[standing, outlook]}>
-        {() => <Overview standing={standing.data} outlook={outlook.data} />}
+        {() => <Overview standing={standing.data} outlook={outlook.data} entries={entries} />}
       </QueryState>
     </Screen>
   );
 }
 
-function Overview({ standing, outlook }) {
+function Overview({ standing, outlook, entries }) {
   const { t } = useTranslation();
   const { tier, clearedPoints, pendingPoints, canWithdraw } = standing;
   const isScout = tier === STARTING_TIER;
@@ -78,7 +80,7 @@ function Overview({ standing, outlook }) {
       )}
       <Campaigns />
       {!isScout && <FirstSteps steps={outlook.steps} />}
-      <RecentEntries />
+      <RecentEntries entries={entries} />
       {outlook.hasOrdered && <MonthChart months={outlook.months} />}
     </>
   );
@@ -99,9 +101,8 @@ function Campaigns() {
   );
 }
 
-function RecentEntries() {
+function RecentEntries({ entries }) {
   const { t } = useTranslation();
-  const entries = useEntries({}).data?.items;
   if (!entries?.length) return null;
   return (
     <>
