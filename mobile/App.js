@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { persistOptions, queryClient } from './api/cache';
 import { watchConnection } from './api/connection';
 import { ConfirmHost, ToastHost } from './components';
+import { StartFailure } from './components/StartFailure';
 import { loadFonts } from './device/fonts';
 import { showLanguage } from './i18n';
 import { Navigation } from './navigation/Navigation';
@@ -21,17 +22,22 @@ async function prepare() {
 }
 
 export function App() {
-  const [ready, setReady] = useState(false);
+  const [stage, setStage] = useState('preparing');
   const { direction } = useLanguage();
   const colors = useColors();
 
   useEffect(() => {
-    prepare().then(() => setReady(true));
-  }, []);
+    if (stage !== 'preparing') return;
+    prepare().then(
+      () => setStage('ready'),
+      () => setStage('failed'),
+    );
+  }, [stage]);
 
   return (
     <View dir={direction} style={{ flex: 1, backgroundColor: colors.page }}>
-      {ready && (
+      {stage === 'failed' && <StartFailure onRetry={() => setStage('preparing')} />}
+      {stage === 'ready' && (
         <SafeAreaProvider>
           <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
             <Navigation />

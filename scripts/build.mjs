@@ -11,6 +11,7 @@ import {
 } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
+import { postponeSharedCode } from './shared-code.mjs';
 
 const OUTPUT = 'dist/web';
 const DRAFT = 'dist/web-draft';
@@ -24,7 +25,14 @@ const filesIn = (folder) =>
 const sources = ['mobile', 'rules']
   .flatMap(filesIn)
   .filter((file) => !file.endsWith('.test.js'))
-  .concat('index.js', 'app.json', 'app.config.js', 'babel.config.js', 'package-lock.json');
+  .concat(
+    'index.js',
+    'app.json',
+    'app.config.js',
+    'babel.config.js',
+    'metro.config.js',
+    'package-lock.json',
+  );
 
 const isStale = (output, inputs) => changedAt(output) < Math.max(...inputs.map(changedAt));
 
@@ -48,6 +56,7 @@ if (isStale(PAGE, sources)) {
     { stdio: 'inherit', env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' } },
   );
   if (status !== 0) process.exit(status ?? 1);
+  postponeSharedCode(join(DRAFT, 'index.html'));
   await (await import('./offline-worker.mjs')).writeOfflineWorker(DRAFT);
   for (const file of filesIn(DRAFT).filter((name) => /\.(js|ttf)$/.test(name))) {
     writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));

@@ -9,8 +9,9 @@ export async function writeOfflineWorker(folder) {
   const { warnings } = await generateSW({
     globDirectory: folder,
     globPatterns: ['index.html', 'favicon.ico', '{_expo,assets}/**/*'],
-    // Expo puts the fonts under assets/node_modules, which Workbox leaves out by default.
-    globIgnores: [],
+    // These are of no use without the server. The list also replaces Workbox's own, which
+    // would leave out the fonts, under assets/node_modules.
+    globIgnores: ['**/{staffScreens,animatedParts}-*.js'],
     dontCacheBustURLsMatching: /^(?:_expo|assets)\//,
     maximumFileSizeToCacheInBytes: 10_000_000,
     directoryIndex: null,

@@ -1,38 +1,32 @@
 import { useEffect } from 'react';
-import { create } from 'zustand';
-import { useOnline } from '../api/connection';
 import { Failure, Loading, Screen } from '../components';
 import { keepAppOffline } from '../device/offlineCopy';
+import { onDemand } from '../hooks/onDemand';
 
-const useChunk = create(() => ({ files: null, error: null }));
+const useShopperScreens = onDemand(() => import('./shopperScreens'));
+const useStaffScreens = onDemand(() => import('./staffScreens'));
 
-function loadChunk() {
-  useChunk.setState({ error: null });
-  import('./deferredFiles').then(
-    (files) => {
-      useChunk.setState({ files });
-      keepAppOffline();
-    },
-    () => useChunk.setState({ error: { code: 'network' } }),
-  );
-}
+const exportsEnding = (files, ending) =>
+  files
+    .keys()
+    .filter((file) => file.endsWith(ending))
+    .map((file) => files(file).default);
 
-/** Fetches the other screens once the first is up, so that they open at once, and offline. */
-export function useDeferredFiles() {
-  const { files } = useChunk();
-  const online = useOnline();
+/** Fetches the shopper's screens once the first is up, so that they open at once, and offline. */
+export function useOverlays(signedIn) {
+  const { code } = useShopperScreens();
   useEffect(() => {
-    // Offline too, where the device may hold a copy; and again when the connection returns.
-    if (!files) loadChunk();
-  }, [files, online]);
-  return files;
+    if (code) keepAppOffline();
+  }, [code]);
+  return code && signedIn ? exportsEnding(code.files, 'Overlay.js') : [];
 }
 
-export function deferredScreen(name) {
+export function deferredScreen({ name, path }) {
+  const useScreens = path.startsWith('staff/') ? useStaffScreens : useShopperScreens;
   return function Deferred(props) {
-    const { files, error } = useChunk();
-    const Loaded = files?.screenNamed(name);
+    const { code, error, retry } = useScreens();
+    const [Loaded] = code ? exportsEnding(code.files, `/${name}Screen.js`) : [];
     if (Loaded) return <Loaded {...props} />;
-    return <Screen>{error ? <Failure error={error} onRetry={loadChunk} /> : <Loading />}</Screen>;
+    return <Screen>{error ? <Failure error={error} onRetry={retry} /> : <Loading />}</Screen>;
   };
 }

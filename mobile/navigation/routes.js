@@ -10,7 +10,7 @@ const lists = require.context('../screens', true, /^\.\/\w+\/routes\.js$/);
 const routes = lists
   .keys()
   .flatMap((file) => lists(file).default)
-  .map((route) => ({ ...route, component: route.component ?? deferredScreen(route.name) }));
+  .map((route) => ({ ...route, component: route.component ?? deferredScreen(route) }));
 
 export const tabRoutes = Object.keys(TAB_ICONS).map((tab) =>
   routes.find(({ name }) => name === tab),

@@ -7,7 +7,7 @@ import { useMe } from '../../../api/session';
 import { Button, ErrorNotice, QueryState, Screen, SwitchRow } from '../../../components';
 import { SelectField, TextField, useForm } from '../../../components/forms';
 import { choose } from '../../../stores/cart';
-import { PinField } from './PinField';
+import { DeferredPinField } from './DeferredPinField';
 
 const BLANK = {
   emirate: '',
@@ -83,7 +83,7 @@ function AddressForm({ title, address, canBeMadeDefault, onSaved }) {
         {...field('emirate')}
         options={EMIRATES.map((value) => ({ value, label: t(`addresses.emirates.${value}`) }))}
       />
-      <PinField form={form} />
+      <DeferredPinField form={form} />
       <TextField {...field('area')} />
       <TextField {...field('street')} />
       <TextField {...field('building')} placeholder={t('addresses.fields.buildingPlaceholder')} />

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { refreshAnswers } from '../../../api/cache';
 import { useMarkSeen, useStanding } from '../../../api/rewards';
+import { onDemand } from '../../../hooks/onDemand';
 import { Drop } from './Drop';
 
 const SOONEST_REFRESH_MS = 500;
@@ -16,12 +17,8 @@ function useRefreshOnClearing({ data, dataUpdatedAt }) {
   }, [nextClearsAt, now, dataUpdatedAt]);
 }
 
-// Required late, so that Reanimated starts only for a shopper with something to celebrate.
-const VIEWS = {
-  welcome: () => require('./Welcome').Welcome,
-  rise: () => require('./Promotion').Promotion,
-  drop: () => Drop,
-};
+// Reanimated is fetched only by a shopper with something to celebrate.
+const useCelebrations = onDemand(() => import('../../animatedParts'));
 
 /** Shows the Welcome, a promotion or a drop, once each, over whatever screen is open. */
 export default function NewsOverlay() {
@@ -33,6 +30,7 @@ export default function NewsOverlay() {
   // News saved on this device may have been seen since, here or on another.
   const [mountedAt] = useState(Date.now);
   const news = query.dataUpdatedAt >= mountedAt && query.data.news;
+  const { code } = useCelebrations(Boolean(news) && news.kind !== 'drop');
   if (!news || news.change.id === closedId) return null;
 
   function close() {
@@ -40,6 +38,6 @@ export default function NewsOverlay() {
     markSeen.mutate(query.data.tier);
   }
 
-  const News = VIEWS[news.kind]();
-  return <News standing={query.data} onClose={close} />;
+  const News = { welcome: code?.Welcome, rise: code?.Promotion, drop: Drop }[news.kind];
+  return News ? <News standing={query.data} onClose={close} /> : null;
 }

@@ -1,0 +1,55 @@
+import assert from 'node:assert/strict';
+import { readFileSync, readdirSync } from 'node:fs';
+import { gzipSync } from 'node:zlib';
+import { browserTest } from './harness/index.js';
+
+const BUDGET_BYTES = 600_000;
+const SCRIPTS = new URL('../dist/web/_expo/static/js/web/', import.meta.url);
+const ON_DEMAND = ['staffScreens', 'animatedParts'];
+
+const scriptsFetched = (app) =>
+  app.page.evaluate(() =>
+    performance
+      .getEntriesByType('resource')
+      .map(({ name }) => name.split('/').at(-1))
+      .filter((file) => file.endsWith('.js')),
+  );
+
+browserTest('Home needs at most 600 KB of script, and the rest can be retried', async (test) => {
+  const app = await test.open({ as: await test.shop.newShopper(), path: 'metadata.json' });
+  const later = /\/(__common|shopperScreens)-/;
+  await app.page.route(later, (route) => route.abort());
+  await app.go('');
+  await app.see('shop.home.featured');
+  const bytes = (await scriptsFetched(app))
+    .filter((file) => !later.test(`/${file}`))
+    .reduce((total, file) => total + gzipSync(readFileSync(new URL(file, SCRIPTS))).length, 0);
+  assert.ok(bytes <= BUDGET_BYTES, `${bytes} bytes`);
+
+  await app.tab('Account').click();
+  await app.see('common.loadFailed');
+  await app.page.unroute(later);
+  await app.button('common.retry').click();
+  await app.see('account.wallet');
+
+  const fetched = await scriptsFetched(app);
+  for (const chunk of ON_DEMAND) {
+    const holds = (files) => files.some((file) => file.startsWith(`${chunk}-`));
+    assert.ok(holds(readdirSync(SCRIPTS)) && !holds(fetched), chunk);
+  }
+});
+
+browserTest('a start that cannot fetch its language offers to try again', async ({ open }) => {
+  const app = await open({ path: 'metadata.json' });
+  // The page's own scripts come from its tags. The first that the app asks for is the language.
+  const page = readFileSync(new URL('../dist/web/index.html', import.meta.url), 'utf8');
+  const isLanguage = ({ pathname }) => pathname.endsWith('.js') && !page.includes(pathname);
+  await app.page.route(isLanguage, (route) => route.abort());
+  await app.go('');
+  const retry = app.page.getByRole('button', { name: app.t('common.retry') });
+  await retry.waitFor();
+  await app.screenshot('start-failure');
+  await app.page.unroute(isLanguage);
+  await retry.click();
+  await app.button('onboarding.start').waitFor();
+});

@@ -1,0 +1,32 @@
+import { useEffect } from 'react';
+import { create } from 'zustand';
+import { useOnline } from '../api/connection';
+import { loadSharedCode } from '../device/sharedCode';
+
+/**
+ * Turns `() => import(…)` into a hook that fetches the chunk once it is `wanted`, and gives
+ * {code, error, retry}. Screens never call import() alone, as a chunk needs the shared code first.
+ */
+export function onDemand(importChunk) {
+  const useChunk = create(() => ({ code: null, error: null }));
+
+  function load() {
+    useChunk.setState({ error: null });
+    loadSharedCode()
+      .then(importChunk)
+      .then(
+        (code) => useChunk.setState({ code }),
+        () => useChunk.setState({ error: { code: 'network' } }),
+      );
+  }
+
+  return function useOnDemand(wanted = true) {
+    const { code, error } = useChunk();
+    const online = useOnline();
+    useEffect(() => {
+      // Offline too, where the device may hold a copy; and again when the connection returns.
+      if (wanted && !code) load();
+    }, [wanted, code, online]);
+    return { code, error, retry: load };
+  };
+}

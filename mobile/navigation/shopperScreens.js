@@ -1,0 +1,3 @@
+import './zodSetup';
+
+export const files = require.context('../screens', true, /^\.\/(?!staff\/).*(Screen|Overlay)\.js$/);

@@ -1,0 +1,3 @@
+import './zodSetup';
+
+export const files = require.context('../screens/staff', true, /Screen\.js$/);
