@@ -22,7 +22,7 @@ export function OrderLine({ item, onPress, end, children }) {
         <Row>
           <Picture id={item.imageId} size={56} thumb />
           <Stack grow gap={2}>
-            <Text numberOfLines={2}>{isolate(localised(item, 'title'))}</Text>
+            <Text>{isolate(localised(item, 'title'))}</Text>
             {Boolean(qty) && (
               <Text variant="caption" color="quiet">
                 {t(unitPrice && qty > 1 ? 'checkout.line.priced' : 'checkout.line.qty', {

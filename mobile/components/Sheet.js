@@ -35,5 +35,5 @@ export function Sheet({ visible = true, title, onClose, footer, children }) {
 const styles = StyleSheet.create({
   edge: { padding: space.page, paddingBottom: space.sm },
   body: { gap: space.gap, padding: space.page, paddingTop: space.xs },
-  footer: { paddingTop: 0, paddingBottom: space.page },
+  footer: { paddingTop: space.sm, paddingBottom: space.page },
 });
