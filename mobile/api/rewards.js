@@ -3,6 +3,10 @@ import { usePaged, useRead, useWrite } from './hooks';
 
 export const useStanding = (prefix = '') => useRead(`${prefix}/rewards`);
 
+/** For parts that appear once their screen has loaded, such as each card of a list: no new request. */
+export const useKnownStanding = (prefix = '') =>
+  useRead(`${prefix}/rewards`, { refetchOnMount: false });
+
 export const useOutlook = (prefix = '') => useRead(`${prefix}/rewards/outlook`);
 
 export const useTierChanges = (prefix = '') => usePaged(`${prefix}/rewards/tier-changes`);

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { lineValue } from '../../../rules/money.js';
 import { bestCampaign, listPricePoints, pointsToAed } from '../../../rules/points.js';
 import { TIERS, promotionByOrder } from '../../../rules/tiers.js';
-import { useStanding } from '../../api/rewards';
+import { useKnownStanding } from '../../api/rewards';
 import { useShop } from '../../api/session';
 import { useNow } from '../../stores/clock';
 import { radius, space } from '../../theme';
@@ -23,7 +23,7 @@ export function EarnPreview({ cart, product, qty = 1 }) {
 }
 
 function ProductPreview({ product, qty }) {
-  const { data: standing } = useStanding();
+  const { data: standing } = useKnownStanding();
   const { data: shop } = useShop();
   const now = useNow();
   if (!standing || !shop) return null;

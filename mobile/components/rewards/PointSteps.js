@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { TIERS, outranks } from '../../../rules/tiers.js';
-import { useStanding } from '../../api/rewards';
+import { useKnownStanding } from '../../api/rewards';
 import { formatShortDate, formatTime } from '../../utils/format';
 import { Track } from '../progress';
 
 /** The way of an order's entry: ordered, delivered, clears. */
 export function PointSteps({ entry, order, prefix }) {
   const { t } = useTranslation();
-  const tierNow = useStanding(prefix).data?.tier ?? order.tier;
+  const tierNow = useKnownStanding(prefix).data?.tier ?? order.tier;
   const { clearingDays } = TIERS[outranks(tierNow, order.tier) ? tierNow : order.tier];
   const { status, clearsAt } = entry;
   const at = (instant) => `${formatShortDate(instant)}\n${formatTime(instant)}`;

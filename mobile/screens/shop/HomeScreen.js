@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { isWithin } from '../../../rules/time.js';
+import { useUnreadCount } from '../../api/account';
 import { childrenOf, useCategories, useProducts } from '../../api/catalogue';
-import { useRead } from '../../api/hooks';
 import { useShop } from '../../api/session';
 import { EmptyState, QueryState, RoundButton, Screen, SectionTitle } from '../../components';
 import { CampaignCard } from '../../components/rewards/CampaignCard';
@@ -64,7 +64,7 @@ export default function HomeScreen() {
 
 function InboxBell() {
   const { t } = useTranslation();
-  const unread = useRead('/notifications').data?.unread ?? 0;
+  const unread = useUnreadCount();
   return (
     <RoundButton
       glass

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { bestCampaign, listPricePoints } from '../../../rules/points.js';
-import { useStanding } from '../../api/rewards';
+import { useKnownStanding } from '../../api/rewards';
 import { useShop } from '../../api/session';
 import { Card, Icon, Picture, Pill, Row, Stack, Text } from '../../components';
 import { openScreen } from '../../navigation/open';
@@ -20,7 +20,7 @@ import { Rating } from './Rating';
 
 /** Gives a list its `renderItem`, so that its cards share one read of the tier and campaigns. */
 export function useProductCards() {
-  const tier = useStanding().data?.tier;
+  const tier = useKnownStanding().data?.tier;
   const campaigns = useShop().data?.campaigns;
   const now = useNow();
   return function renderCard(product) {
