@@ -50,8 +50,8 @@ export function FigureRow({ label, value, detail, color, strong, ...rest }) {
 
 export function SectionTitle({ title, link, onPress }) {
   return (
-    <Row style={{ marginTop: space.sm }}>
-      <Text variant="heading" role="heading" aria-level={2} grow>
+    <Row wrap justify="space-between" style={{ marginTop: space.sm }}>
+      <Text variant="heading" role="heading" aria-level={2} style={{ flexShrink: 1 }}>
         {title}
       </Text>
       {Boolean(link) && (
