@@ -37,7 +37,7 @@ inBothLanguages('the inbox marks what is new, and opens its subject', async ({ s
   const marks = app.page.getByText(app.t('inbox.unread'), { exact: true });
   await Promise.all([
     app.page.waitForResponse('**/notifications/read'),
-    app.button('inbox.title').click(),
+    app.page.getByRole('button', { name: `${app.t('inbox.title')}, 1` }).click(),
   ]);
   await app.screenshot('inbox');
   assert.equal(await marks.count(), 1);

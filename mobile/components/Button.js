@@ -1,7 +1,7 @@
 import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 import { radius, shadow, size, space, useColors } from '../theme';
 import { Icon } from './Icon';
-import { CountBadge } from './Pill';
+import { CountBadge, badgeText } from './Pill';
 import { Text } from './Text';
 
 /** Anything that can be tapped: it has a role, and shows that it was pressed. */
@@ -70,13 +70,14 @@ export function Button({
 }
 
 /** An icon in a circle, as in a header. `glass` is for a gradient. */
-export function RoundButton({ icon, glass, count, disabled, style, ...rest }) {
+export function RoundButton({ icon, label, glass, count, disabled, style, ...rest }) {
   const colors = useColors();
   const ground = glass
     ? { backgroundColor: colors.glass }
     : { backgroundColor: colors.card, ...shadow.card };
   return (
     <Tappable
+      label={count ? `${label}, ${badgeText(count)}` : label}
       disabled={disabled}
       style={[styles.round, ground, disabled && styles.disabled, style]}
       {...rest}

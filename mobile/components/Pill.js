@@ -34,11 +34,13 @@ export function CountBadge({ count, style }) {
         allowFontScaling={false}
         style={styles.count}
       >
-        {count > 99 ? '99+' : count}
+        {badgeText(count)}
       </Text>
     </View>
   );
 }
+
+export const badgeText = (count) => (count > 99 ? '99+' : String(count));
 
 const styles = StyleSheet.create({
   holder: { flexDirection: 'row', maxWidth: '100%' },

@@ -70,7 +70,7 @@ function InboxBell() {
       glass
       icon="notifications-outline"
       count={unread}
-      label={t(unread > 0 ? 'shop.home.inboxUnread' : 'shop.home.inbox', { unread })}
+      label={t('shop.home.inbox')}
       onPress={() => openScreen('Inbox')}
     />
   );

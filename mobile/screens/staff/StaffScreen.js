@@ -9,7 +9,7 @@ import { Products } from './catalogue/Products';
 import { useWide } from './frame/layout';
 import { staffScreen } from './frame/staffScreen';
 import { TabList } from './frame/TabList';
-import { countText, total, useTabCounts } from './frame/tabs';
+import { total, useTabCounts } from './frame/tabs';
 import { Cards } from './orders/Cards';
 import { Orders } from './orders/Orders';
 import { Returns } from './returns/Returns';
@@ -75,9 +75,7 @@ export default staffScreen(function Console({ navigation, route }) {
           <RoundButton
             glass
             icon="menu"
-            label={
-              waiting ? t('staff.menuWaiting', { waiting: countText(waiting) }) : t('staff.menu')
-            }
+            label={t('staff.menu')}
             count={waiting}
             onPress={() => setMenuOpen(true)}
           />

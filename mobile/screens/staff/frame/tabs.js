@@ -20,9 +20,6 @@ export const TABS = {
 
 export const total = (counts = {}) => Object.values(counts).reduce((sum, count) => sum + count, 0);
 
-/** The server stops counting at a hundred. */
-export const countText = (count) => (count > 99 ? '99+' : String(count));
-
 /** How much waits on each tab that is a queue. */
 export function useTabCounts() {
   const queues = Object.entries(useWaiting().data ?? {});

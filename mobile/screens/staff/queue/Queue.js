@@ -7,7 +7,8 @@ import { Chips, EmptyState, PagedList, Row, Stack } from '../../../components';
 import { space } from '../../../theme';
 import { ltr } from '../../../utils/format';
 import { SearchField } from '../../shop/SearchBox';
-import { TABS, countText } from '../frame/tabs';
+import { badgeText } from '../../../components/Pill';
+import { TABS } from '../frame/tabs';
 
 const TYPING_PAUSE_MS = 300;
 
@@ -39,7 +40,7 @@ export function Queue({ tab, path, statuses, searchable, params, action, childre
 
   const chip = (value) => ({
     value,
-    label: [t(`staff.statuses.${value}`), counts[value] && ltr(countText(counts[value]))]
+    label: [t(`staff.statuses.${value}`), counts[value] && ltr(badgeText(counts[value]))]
       .filter(Boolean)
       .join(' · '),
   });

@@ -18,7 +18,8 @@ import {
 import { space } from '../../../theme';
 import { formatAed, formatNumber, formatPoints, ltr } from '../../../utils/format';
 import { Panel, Split, TabPage, useWide } from '../frame/layout';
-import { TABS, countText, total } from '../frame/tabs';
+import { badgeText } from '../../../components/Pill';
+import { TABS, total } from '../frame/tabs';
 
 function Waiting({ waiting, openTab }) {
   const { t } = useTranslation();
@@ -36,7 +37,7 @@ function Waiting({ waiting, openTab }) {
           <Row justify="space-between" gap={space.xs}>
             <IconTile name={TABS[tab]} size={36} tone={total(counts) ? 'brand' : 'neutral'} />
             <Text variant="title" color={total(counts) ? 'link' : 'quiet'}>
-              {ltr(countText(total(counts)))}
+              {ltr(badgeText(total(counts)))}
             </Text>
           </Row>
           <Text variant="caption" bold>
