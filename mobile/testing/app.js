@@ -18,15 +18,6 @@ import { nativeFaults } from './nativeFaults';
 import { isQuiet } from './networking';
 
 jest.mock('react-native/Libraries/Network/RCTNetworking', () => require('./networking'));
-jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
-jest.mock('react-native-maps', () => ({
-  __esModule: true,
-  default: class MapView extends require('react').Component {
-    animateToRegion() {}
-    render = () => this.props.children;
-  },
-  Marker: 'Marker',
-}));
 jest.mock('expo-crypto', () => require('node:crypto'));
 
 // axios looks for it as it loads.

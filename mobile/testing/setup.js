@@ -17,6 +17,15 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: class MapView extends require('react').Component {
+    animateToRegion() {}
+    render = () => this.props.children;
+  },
+  Marker: 'Marker',
+}));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   setNotificationHandler: jest.fn(),

@@ -3,7 +3,6 @@ import { App } from '../../App';
 import { useSession } from '../../stores/session';
 import { answerWith, refusal } from '../../testing/replies';
 
-jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.useFakeTimers();
 
 const bonus = (type, points) => ({ id: type, type, points, reason: null, facts: {} });
