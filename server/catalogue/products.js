@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import { anyRow } from '../db/helpers.js';
-import { preparedRow } from '../db/prepared.js';
+import { anyRow, hidden } from '../db/helpers.js';
+import { preparedLookup } from '../db/prepared.js';
 import { againstRule, changed, found } from '../http/errors.js';
 import { publishPictures } from '../media/photos.js';
 import { lockCatalogue, unknownCategory } from './categories.js';
@@ -19,12 +19,13 @@ import { searching } from './search.js';
 
 const SELLER_NAME = sql`, (select company from seller_applications where id = p.seller_id) as seller_name`;
 
-const productById = preparedRow(
-  (_db, { id }) => sql`${selectProducts(SELLER_NAME)} where p.id = ${id}`,
+const productById = preparedLookup(
+  (_db, { ids }) =>
+    sql`${selectProducts(SELLER_NAME)} where p.id = any(${hidden(ids, 'uuid[]')}::uuid[])`,
 );
 
 export const readProduct = async (db, id, today) =>
-  describeProduct(found(await productById(db, { id }), 'product'), today);
+  describeProduct(found(await productById(db, id), 'product'), today);
 
 const longAgo = sql.raw(`date '${LONG_AGO}'`);
 const MOST_OVERDUE = {

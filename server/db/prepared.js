@@ -1,3 +1,6 @@
+import DataLoader from 'dataloader';
+import { sql } from 'kysely';
+
 /** Stands for a value while its statement is built. */
 class Slot {
   constructor(name) {
@@ -31,4 +34,34 @@ export function prepared(build) {
 export function preparedRow(build) {
   const run = prepared(build);
   return async (db, values) => (await run(db, values))[0];
+}
+
+const LOOKUP = { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate };
+
+/**
+ * Reads a row by its id, where `build` selects the rows of `ids`. Requests that arrive together
+ * share one statement, which starts after all of them, so none sees an older state for it.
+ */
+export function preparedLookup(build) {
+  const run = prepared(build);
+  const loaders = new WeakMap();
+  const loadFrom = (db) => async (ids) => {
+    const rows = await run(db, { ids });
+    return ids.map((id) => rows.find((row) => row.id === id));
+  };
+  return (db, id) => {
+    if (!loaders.has(db)) loaders.set(db, new DataLoader(loadFrom(db), LOOKUP));
+    return loaders.get(db).load(id);
+  };
+}
+
+export const UNREAD = '/* unread */';
+
+/**
+ * As `prepared`, for a write whose answer is not needed. In a transaction it may be sent with the
+ * next statement or the commit, which then throws its failure.
+ */
+export function preparedWrite(build) {
+  const run = prepared((db, values) => sql`${sql.raw(UNREAD)} ${build(db, values)}`);
+  return async (db, values) => void (await run(db, values));
 }

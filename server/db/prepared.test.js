@@ -1,11 +1,24 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { after, beforeEach, test } from 'node:test';
 import { sql } from 'kysely';
+import { scratchDatabase, serverUrl } from '../testing/database.js';
 import { openDatabase } from './connection.js';
-import { prepared } from './prepared.js';
+import { prepared, preparedLookup, preparedWrite } from './prepared.js';
 
-const db = await openDatabase({ url: process.env.TEST_DATABASE_URL });
-after(() => db.destroy());
+const scratch = serverUrl ? await scratchDatabase() : undefined;
+const db = await openDatabase({ url: scratch?.url, poolSize: 1 });
+after(async () => {
+  await db.destroy();
+  await scratch?.drop();
+});
+
+await sql`create table marks (id int primary key, worth int check (worth > 0))`.execute(db);
+beforeEach(() => sql`delete from marks`.execute(db));
+
+const addMark = preparedWrite((db, mark) => db.insertInto('marks').values({ worth: 1, ...mark }));
+const marksIn = async (db) =>
+  (await db.selectFrom('marks').select('id').orderBy('id').execute()).map(({ id }) => id);
+const commit = (work) => db.transaction().execute(work);
 
 test('a statement is built once for each shape, and runs with the values of each call', async () => {
   let builds = 0;
@@ -21,4 +34,67 @@ test('a statement is built once for each shape, and runs with the values of each
   assert.equal(await sumOf({ a: 1, b: undefined }), 101);
   assert.equal(await sumOf({ a: 1, b: 2 }, '-'), -1);
   assert.equal(builds, 3);
+});
+
+test('unread writes are seen by the next statement, and are all committed', async () => {
+  await commit(async (trx) => {
+    await addMark(trx, { id: 1 });
+    await addMark(trx, { id: 2 });
+    assert.deepEqual(await marksIn(trx), [1, 2]);
+    await addMark(trx, { id: 3 });
+  });
+  assert.deepEqual(await marksIn(db), [1, 2, 3]);
+});
+
+test('an unread write that fails undoes its transaction, with its own error', async () => {
+  const circle = {};
+  circle.self = circle;
+  const faults = [
+    [{ id: 1 }, { code: '23505' }],
+    [{ id: 2, worth: 0 }, { code: '23514' }],
+    [{ id: 2, worth: circle }, Error],
+  ];
+  for (const [mark, expected] of faults) {
+    for (const thenDo of [() => {}, marksIn, (trx) => addMark(trx, { id: 3 })]) {
+      const failing = commit(async (trx) => {
+        await addMark(trx, { id: 1 });
+        await addMark(trx, mark);
+        await thenDo(trx);
+      });
+      await assert.rejects(failing, expected);
+      assert.deepEqual(await marksIn(db), []);
+    }
+  }
+});
+
+test('a rollback leaves no unread write for the next user of the connection', async () => {
+  const refused = commit(async (trx) => {
+    await addMark(trx, { id: 1 });
+    throw new Error('refused');
+  });
+  await assert.rejects(refused, /refused/);
+  await commit((trx) => addMark(trx, { id: 2 }));
+  assert.deepEqual(await marksIn(db), [2]);
+});
+
+test('outside a transaction, an unread write is done or refused before it returns', async () => {
+  await commit(async () => {});
+  await addMark(db, { id: 1 });
+  await assert.rejects(addMark(db, { id: 1 }), { code: '23505' });
+});
+
+test('lookups made together share a statement, and none is answered from an earlier one', async () => {
+  const markById = preparedLookup(
+    (_db, { ids }) =>
+      sql`select *, cardinality(${ids}::int[]) as asked from marks where id = any(${ids})`,
+  );
+  await addMark(db, { id: 1, worth: 10 });
+  await addMark(db, { id: 2, worth: 20 });
+  assert.deepEqual(await Promise.all([2, 9, 1].map((id) => markById(db, id))), [
+    { id: 2, worth: 20, asked: 3 },
+    undefined,
+    { id: 1, worth: 10, asked: 3 },
+  ]);
+  await db.updateTable('marks').set({ worth: 5 }).execute();
+  assert.deepEqual(await markById(db, 1), { id: 1, worth: 5, asked: 1 });
 });

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { json } from '../db/helpers.js';
-import { prepared } from '../db/prepared.js';
+import { preparedWrite } from '../db/prepared.js';
 import { digest } from '../digest.js';
 import { logStaffAction } from '../staff/log.js';
 import { againstRule } from './errors.js';
@@ -36,7 +36,7 @@ async function firstReply(db, key) {
   return first?.reply;
 }
 
-const saveReply = prepared((db, row) => db.insertInto('idempotencyKeys').values(row));
+const saveReply = preparedWrite((db, row) => db.insertInto('idempotencyKeys').values(row));
 
 /**
  * Runs `work` in one transaction, at most once for `key`. The key goes in last, so a first request

@@ -2,12 +2,12 @@ import { bestCampaign } from '../../rules/points.js';
 import { MAX_CART_LINES, earningBase, priceOrder } from '../../rules/pricing.js';
 import { TIERS, promotionByOrder, tierAfter } from '../../rules/tiers.js';
 import { anyOf, anyRow, literal } from '../db/helpers.js';
-import { prepared, preparedRow } from '../db/prepared.js';
+import { prepared, preparedRow, preparedWrite } from '../db/prepared.js';
 import { againstRule, found } from '../http/errors.js';
 import { liveCampaigns, unendedCampaigns } from '../rewards/campaigns.js';
 import { whileOpen } from '../rewards/shoppers.js';
 
-const deleteLines = prepared((db, { userId, productIds }) =>
+const deleteLines = preparedWrite((db, { userId, productIds }) =>
   db
     .deleteFrom('cartItems')
     .where('userId', '=', userId)

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { HOUR_MS, dubaiMonth } from '../../rules/time.js';
 import { newId } from '../db/helpers.js';
-import { prepared, preparedRow } from '../db/prepared.js';
+import { preparedRow, preparedWrite } from '../db/prepared.js';
 import { requireSameRequest } from '../http/commit.js';
 import { againstRule, declined, tooOften, unavailable } from '../http/errors.js';
 import { lockShopper } from '../rewards/shoppers.js';
@@ -13,31 +13,26 @@ export const UNUSED_ATTEMPTS_PER_HOUR = 20;
 const hasExpired = (expiry, today) =>
   `20${expiry.slice(3)}-${expiry.slice(0, 2)}` < dubaiMonth(today);
 
-const countUnused = preparedRow((db, { userId, since }) =>
-  db
-    .selectFrom('cardPayments')
-    .select(({ fn }) => fn.countAll().as('unused'))
-    .where('userId', '=', userId)
+const attemptsOf = (db, userId) => db.selectFrom('cardPayments').where('userId', '=', userId);
+
+const attemptsSoFar = preparedRow((db, { userId, since, keyHash }) =>
+  attemptsOf(db, userId)
+    .select(({ fn, exists }) => [
+      fn.countAll().as('unused'),
+      exists(attemptsOf(db, userId).select('id').where('keyHash', '=', keyHash)).as('keyIsHeld'),
+    ])
     .where('createdAt', '>', since)
     .where(sql`not ordered`),
 );
 
-async function limitAttempts(trx, { userId, createdAt }) {
-  const { unused } = await countUnused(trx, { userId, since: new Date(createdAt - HOUR_MS) });
-  if (unused >= UNUSED_ATTEMPTS_PER_HOUR)
-    throw tooOften('too_many_cards', 'Too many card attempts. Try later, or pay another way.');
-}
-
 const lockAttempt = preparedRow((db, { userId, keyHash }) =>
-  db
-    .selectFrom('cardPayments')
+  attemptsOf(db, userId)
     .select(['id', 'status', 'requestHash', 'unanswered'])
-    .where('userId', '=', userId)
     .where('keyHash', '=', keyHash)
     .forUpdate(),
 );
 
-const insertAttempt = prepared((db, attempt) => db.insertInto('cardPayments').values(attempt));
+const insertAttempt = preparedWrite((db, attempt) => db.insertInto('cardPayments').values(attempt));
 
 /** The attempt that holds this key, unless it failed and the key now comes with another request. */
 async function earlierAttempt(trx, key) {
@@ -54,10 +49,16 @@ async function earlierAttempt(trx, key) {
 /** The attempt holds the Idempotency-Key, so a retry asks the acquirer about the same payment. */
 const recordAttempt = (db, clock, attempt, key) =>
   db.transaction().execute(async (trx) => {
-    await lockShopper(trx, clock, attempt.userId);
-    const earlier = key && (await earlierAttempt(trx, key));
+    const { userId, now } = await lockShopper(trx, clock, attempt.userId);
+    const { unused, keyIsHeld } = await attemptsSoFar(trx, {
+      userId,
+      since: new Date(now - HOUR_MS),
+      keyHash: key?.keyHash ?? null,
+    });
+    const earlier = keyIsHeld && (await earlierAttempt(trx, key));
     if (earlier) return earlier;
-    await limitAttempts(trx, attempt);
+    if (unused >= UNUSED_ATTEMPTS_PER_HOUR)
+      throw tooOften('too_many_cards', 'Too many card attempts. Try later, or pay another way.');
     const recorded = { ...attempt, ...key, id: newId(), status: 'attempted' };
     await insertAttempt(trx, recorded);
     return recorded;

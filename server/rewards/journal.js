@@ -2,7 +2,7 @@ import { countsTowardTier } from '../../rules/points.js';
 import { outranks, tierFor } from '../../rules/tiers.js';
 import { dubaiMonth } from '../../rules/time.js';
 import { fromExcluded, insertRows, newId } from '../db/helpers.js';
-import { prepared } from '../db/prepared.js';
+import { preparedWrite } from '../db/prepared.js';
 import { notify } from '../notifications/notify.js';
 
 const ACCOUNT_TOTALS = ['tier', 'lifetimePoints', 'clearedPoints', 'pendingPoints', 'nextClearsAt'];
@@ -13,7 +13,7 @@ const totalsOf = (shopper) =>
 const replaceTotals = (conflict) =>
   conflict.column('userId').doUpdateSet(fromExcluded(ACCOUNT_TOTALS));
 
-const saveOne = prepared((db, totals) =>
+const saveOne = preparedWrite((db, totals) =>
   db.insertInto('rewardAccounts').values(totals).onConflict(replaceTotals),
 );
 

@@ -1,13 +1,25 @@
 // Every function here takes a locked shopper, and keeps its totals in step with the entries.
 import { json, newId } from '../db/helpers.js';
-import { preparedRow } from '../db/prepared.js';
+import { preparedRow, preparedWrite } from '../db/prepared.js';
 import { Journal, saveShoppers } from './journal.js';
 import { refreshNextClearing } from './shoppers.js';
 
+const entryRow = ({ userId, now }, { facts = {}, ...entry }) => ({
+  userId,
+  id: newId(),
+  multiplier: 1,
+  ...entry,
+  facts: json(facts),
+  createdAt: now,
+});
+
+const inserting = (db, entry) => db.insertInto('pointEntries').values(entry);
+
+const insertEntry = preparedWrite(inserting);
+
+/** Returns nothing if the entry's `onceKey` has been posted before. */
 const insertOnce = preparedRow((db, entry) =>
-  db
-    .insertInto('pointEntries')
-    .values(entry)
+  inserting(db, entry)
     .$if(Boolean(entry.onceKey), (insert) =>
       insert.onConflict((conflict) =>
         conflict.columns(['userId', 'onceKey']).where('onceKey', 'is not', null).doNothing(),
@@ -16,24 +28,12 @@ const insertOnce = preparedRow((db, entry) =>
     .returningAll(),
 );
 
-/** Returns nothing if the entry's `onceKey` has been posted before. */
-const insertEntry = (trx, { userId, now }, { facts = {}, ...entry }) =>
-  insertOnce(trx, {
-    userId,
-    id: newId(),
-    multiplier: 1,
-    ...entry,
-    facts: json(facts),
-    createdAt: now,
-  });
-
 /** Posts an entry that clears at once. `announceAs` is the code of a notification about it. */
 export async function postCleared(trx, shopper, { announceAs, ...fields }) {
-  const entry = await insertEntry(trx, shopper, {
-    ...fields,
-    status: 'cleared',
-    clearsAt: shopper.now,
-  });
+  const entry = await insertOnce(
+    trx,
+    entryRow(shopper, { ...fields, status: 'cleared', clearsAt: shopper.now }),
+  );
   if (!entry) return undefined;
   const journal = new Journal();
   if (announceAs) journal.announce(announceAs, entry, { points: Math.abs(entry.points) });
@@ -43,7 +43,7 @@ export async function postCleared(trx, shopper, { announceAs, ...fields }) {
 }
 
 export async function postPending(trx, shopper, fields) {
-  await insertEntry(trx, shopper, { ...fields, status: 'pending' });
+  await insertEntry(trx, entryRow(shopper, { ...fields, status: 'pending' }));
   shopper.pendingPoints += fields.points;
   if (fields.clearsAt) await refreshNextClearing(trx, [shopper]);
   await saveShoppers(trx, [shopper]);
