@@ -15,12 +15,14 @@ export const sizesOf = ({ as }) => (as === 'staff' ? [DESK, ...PHONES] : PHONES)
 /** Opens a scene, ready for its picture. `app.settle()` waits until the page is at rest again. */
 export async function openScene(shop, cast, scene, options) {
   const unanswered = new Set();
+  const own = await scene.arrange?.(shop, cast);
+  const people = { ...cast, ...own };
   const app = await shop.open({
     ...sizesOf(scene)[0],
     ...options,
-    as: cast[scene.as],
+    as: people[scene.as],
     news: scene.news,
-    path: pathOf(scene.screen, await scene.params?.(cast)),
+    path: pathOf(scene.screen, await scene.params?.(people)),
     reducedMotion: 'reduce',
     prepare(page) {
       page.setDefaultTimeout(PATIENCE_MS);
@@ -42,7 +44,7 @@ export async function openScene(shop, cast, scene, options) {
         throw new Error(`The page never came to rest ${[...unanswered].map((one) => one.url())}`);
     }
   };
-  await scene.act?.(app);
+  await scene.act?.(app, people);
   await app.settle();
   return app;
 }

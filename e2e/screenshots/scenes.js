@@ -1,21 +1,5 @@
-import { newPhone } from '../harness/index.js';
-
-/**
- * A scene opens `screen` with `params(cast)` as the cast's member `as`, and then does `act(app)`.
- * The first scene of each screen is also pictured offline and with the server failing.
- */
-const scene = (name, screen, as, more) => ({ name, screen, as, ...more });
-
-const press = (key) => (app) => app.button(key).first().click();
-
-const sheet = (...steps) => ({
-  async act(app) {
-    for (const step of steps) await (typeof step === 'string' ? press(step) : step)(app);
-    await app.page.getByRole('dialog').waitFor();
-  },
-});
-
-const withId = (find) => ({ params: (cast) => ({ id: find(cast).id }) });
+import { RARE_SCENES } from './rare-scenes.js';
+import { askForCode, press, scene, sheet, withId } from './steps.js';
 
 async function entryOf(shopper, kind, status = 'cleared') {
   const { items } = await shopper.get(`/points?status=${status}`);
@@ -34,14 +18,7 @@ const news = (name, as) => scene(`news-${name}`, 'Home', as, { news: true, ...sh
 const onboarding = [
   scene('intro', 'Intro'),
   scene('sign-in', 'SignIn'),
-  scene('sign-in-code', 'SignInCode', undefined, {
-    lostOnReload: true,
-    async act(app) {
-      await app.field('onboarding.signIn.phone').fill(newPhone());
-      await app.button('onboarding.signIn.send').click();
-      await app.field('onboarding.code.label').waitFor();
-    },
-  }),
+  scene('sign-in-code', 'SignInCode', undefined, { lostOnReload: true, act: askForCode }),
 ];
 
 const shop = [
@@ -200,4 +177,13 @@ const staff = [
   ],
 ].map(([name, screen, more]) => scene(`staff-${name}`, screen, 'staff', more));
 
-export const SCENES = [onboarding, shop, checkout, rewards, orders, account, staff].flat();
+export const SCENES = [
+  onboarding,
+  shop,
+  checkout,
+  rewards,
+  orders,
+  account,
+  staff,
+  RARE_SCENES,
+].flat();
