@@ -7,6 +7,7 @@ import { erasePhotos } from '../media/photos.js';
 import { eraseNotifications } from '../notifications/notify.js';
 import { emptyCart } from '../orders/cart.js';
 import { anonymiseOrders } from '../orders/records.js';
+import { eraseCardDigits } from '../payments/payments.js';
 import { forfeitBalances } from '../rewards/redemption.js';
 import { closeShopper } from '../rewards/shoppers.js';
 import { eraseBankDetails, unpaidWithdrawals } from '../rewards/withdrawals.js';
@@ -23,6 +24,7 @@ const ERASERS = [
   emptyCart,
   anonymiseOrders,
   eraseBankDetails,
+  eraseCardDigits,
   eraseTickets,
   eraseApplications,
   eraseNotifications,

@@ -94,6 +94,21 @@ test('no table keeps anything personal, not even in a reply stored for staff', a
   assert.deepEqual([rating, author], [4, null]);
 });
 
+test("a deleted account's payments keep nothing of the card, and other accounts' do", async () => {
+  const lines = [[await shop.addProduct('200')]];
+  const shoppers = [await shop.signUp(), await shop.signUp()];
+  const orders = [await receive(shop, shoppers[0], lines), await receive(shop, shoppers[1], lines)];
+  await shoppers[0].post('/payments/card', { ...TEST_CARD, amountAed: '5' }, 'key');
+  await shoppers[0].delete('/me');
+  const digitsOf = async ({ id }) => (await shop.staff.get(`/staff/orders/${id}`)).card.last4;
+  assert.deepEqual(await Promise.all(orders.map(digitsOf)), ['••••', '4242']);
+  const payments = await rowsOf('cardPayments', shoppers[0]);
+  assert.deepEqual(
+    payments.map(({ requestHash }) => requestHash),
+    [null, null],
+  );
+});
+
 test('staff can neither grant points to a deleted account nor take a grant back', async () => {
   const shopper = await shop.signUp();
   const { id } = await grant(shop, shopper, 100);

@@ -103,3 +103,11 @@ export const releaseAbandoned = ({ db, clock }) =>
         .where('createdAt', '<=', new Date(clock.now() - UNTAKEN_FOR_MS)),
     ),
   );
+
+/** Leaves a deleted account's payments with their amounts and nothing of the card. */
+export const eraseCardDigits = (trx, userId) =>
+  trx
+    .updateTable('cardPayments')
+    .set({ last4: '••••', requestHash: null })
+    .where('userId', '=', userId)
+    .execute();
