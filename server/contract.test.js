@@ -60,7 +60,7 @@ test('each record has the fields of the data model, in their agreed types', asyn
     ],
     [shown.referencePrices[0], 'id productId sourceName priceAed checkedAt'],
     [cart, 'subtotal welcomeDiscount deliveryFee walletUsed total points'],
-    [cart.items[0], 'productId qty'],
+    [cart.items[0], 'userId productId qty'],
     [
       order,
       'id userId addressSnapshot subtotal welcomeDiscount walletUsed total payMethod paymentRef',

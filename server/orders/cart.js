@@ -84,6 +84,7 @@ const cartRows = prepared((db, { userId, now }) =>
     .leftJoin('cartItems', 'cartItems.userId', 'wallets.userId')
     .leftJoin('products', 'products.id', 'cartItems.productId')
     .select([
+      'wallets.userId',
       'productId',
       'qty',
       'titleEn',
@@ -105,9 +106,10 @@ const cartRows = prepared((db, { userId, now }) =>
 );
 
 function cartLine(row, campaigns, now) {
-  const { productId, qty, titleEn, titleAr } = row;
+  const { userId, productId, qty, titleEn, titleAr } = row;
   const campaign = bestCampaign(campaigns, row.categoryPath, now);
   return {
+    userId,
     productId,
     qty,
     titleEn,

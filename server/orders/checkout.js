@@ -47,6 +47,8 @@ const addressOf = preparedRow((db, { userId, addressId }) =>
     .where('id', '=', addressId),
 );
 
+const orderItem = ({ userId, stock, ...line }) => ({ ...line, refundedQty: 0 });
+
 const insertOrder = preparedRow((db, order) =>
   db.insertInto('orders').values(order).returningAll(),
 );
@@ -75,7 +77,7 @@ export async function placeOrder(trx, shopper, request) {
     status: 'placed',
     addressSnapshot: json(address),
     note,
-    items: json(quote.items.map(({ stock, ...item }) => ({ ...item, refundedQty: 0 }))),
+    items: json(quote.items.map(orderItem)),
     subtotal,
     welcomeDiscount,
     deliveryFee,

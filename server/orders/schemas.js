@@ -32,7 +32,7 @@ const price = {
 };
 
 export const cart = z.object({
-  items: z.array(line.extend({ stock: count })),
+  items: z.array(line.extend({ userId: z.string(), stock: count })),
   ...price,
   walletBalanceAed: money,
   earningBase: money.describe('The part of the total that earns points'),
