@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { anyRow, hidden } from '../db/helpers.js';
+import { anyRow } from '../db/helpers.js';
 import { preparedLookup } from '../db/prepared.js';
 import { againstRule, changed, found } from '../http/errors.js';
 import { publishPictures } from '../media/photos.js';
@@ -20,8 +20,7 @@ import { searching } from './search.js';
 const SELLER_NAME = sql`, (select company from seller_applications where id = p.seller_id) as seller_name`;
 
 const productById = preparedLookup(
-  (_db, { ids }) =>
-    sql`${selectProducts(SELLER_NAME)} where p.id = any(${hidden(ids, 'uuid[]')}::uuid[])`,
+  (_db, anyId) => sql`${selectProducts(SELLER_NAME)} where p.id = ${anyId}`,
 );
 
 export const readProduct = async (db, id, today) =>

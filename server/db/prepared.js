@@ -1,5 +1,6 @@
 import DataLoader from 'dataloader';
 import { sql } from 'kysely';
+import { anyOf, hidden } from './helpers.js';
 
 /** Stands for a value while its statement is built. */
 class Slot {
@@ -39,11 +40,11 @@ export function preparedRow(build) {
 const LOOKUP = { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate };
 
 /**
- * Reads a row by its id, where `build` selects the rows of `ids`. Requests that arrive together
- * share one statement, which starts after all of them, so none sees an older state for it.
+ * Reads a row by its id, where `build(db, anyId)` selects with `id = anyId`. Requests that arrive
+ * together share one statement, which starts after all of them, so none sees an older state.
  */
 export function preparedLookup(build) {
-  const run = prepared(build);
+  const run = prepared((db, { ids }) => build(db, anyOf(sql`${hidden(ids, 'uuid[]')}::uuid[]`)));
   const loaders = new WeakMap();
   const loadFrom = (db) => async (ids) => {
     const rows = await run(db, { ids });

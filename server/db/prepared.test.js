@@ -3,6 +3,7 @@ import { after, beforeEach, test } from 'node:test';
 import { sql } from 'kysely';
 import { scratchDatabase, serverUrl } from '../testing/database.js';
 import { openDatabase } from './connection.js';
+import { newId } from './helpers.js';
 import { prepared, preparedLookup, preparedWrite } from './prepared.js';
 
 const scratch = serverUrl ? await scratchDatabase() : undefined;
@@ -12,7 +13,9 @@ after(async () => {
   await scratch?.drop();
 });
 
-await sql`create table marks (id int primary key, worth int check (worth > 0))`.execute(db);
+await sql`create table marks (id int primary key, worth int check (worth > 0), key uuid)`.execute(
+  db,
+);
 beforeEach(() => sql`delete from marks`.execute(db));
 
 const addMark = preparedWrite((db, mark) => db.insertInto('marks').values({ worth: 1, ...mark }));
@@ -84,17 +87,18 @@ test('outside a transaction, an unread write is done or refused before it return
 });
 
 test('lookups made together share a statement, and none is answered from an earlier one', async () => {
-  const markById = preparedLookup(
-    (_db, { ids }) =>
-      sql`select *, cardinality(${ids}::int[]) as asked from marks where id = any(${ids})`,
+  const [first, second, unknown] = [newId(), newId(), newId()];
+  await addMark(db, { id: 1, worth: 10, key: first });
+  await addMark(db, { id: 2, worth: 20, key: second });
+  const markByKey = preparedLookup(
+    (_db, anyId) =>
+      sql`select key as id, worth, count(*) over () as together from marks where key = ${anyId}`,
   );
-  await addMark(db, { id: 1, worth: 10 });
-  await addMark(db, { id: 2, worth: 20 });
-  assert.deepEqual(await Promise.all([2, 9, 1].map((id) => markById(db, id))), [
-    { id: 2, worth: 20, asked: 3 },
+  assert.deepEqual(await Promise.all([second, unknown, first].map((id) => markByKey(db, id))), [
+    { id: second, worth: 20, together: 2 },
     undefined,
-    { id: 1, worth: 10, asked: 3 },
+    { id: first, worth: 10, together: 2 },
   ]);
   await db.updateTable('marks').set({ worth: 5 }).execute();
-  assert.deepEqual(await markById(db, 1), { id: 1, worth: 5, asked: 1 });
+  assert.deepEqual(await markByKey(db, first), { id: first, worth: 5, together: 1 });
 });

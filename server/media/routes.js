@@ -2,11 +2,20 @@ import { z } from 'zod';
 import { MAX_PHOTO_MB } from '../../rules/forms/catalogue.js';
 import { oneOf } from '../../rules/forms/fields.js';
 import { userOfToken } from '../accounts/sessions.js';
+import { preparedLookup } from '../db/prepared.js';
 import { PUBLIC, bearerToken } from '../http/access.js';
 import { found, missing } from '../http/errors.js';
 import { idParams } from '../http/schemas.js';
 import { uploadSchema, uploadedFile, withUploads } from '../http/uploads.js';
 import { SIZES, fileName, storePicture } from './pictures.js';
+
+const photoById = preparedLookup((db, anyId) =>
+  db
+    .selectFrom('media')
+    .select(['id', 'userId', 'shownTo', 'isPublic'])
+    .where('id', '=', anyId)
+    .where('state', '<>', 'erased'),
+);
 
 function cacheControl({ isPublic, userId }) {
   if (!isPublic) return 'private, no-store';
@@ -42,15 +51,10 @@ export function mediaRoutes(app, shop) {
       },
     },
     async (request, reply) => {
-      const photo = await shop.db
-        .selectFrom('media')
-        .select(['id', 'userId', 'shownTo', 'isPublic'])
-        .where('id', '=', request.params.id)
-        .where('state', '<>', 'erased')
-        .executeTakeFirst();
+      const photo = await photoById(shop.db, request.params.id);
       if (!photo || !(await maySee(request, photo))) throw missing('picture');
-      const bytes = await shop.gateways.media.read(fileName(photo.id, request.query.size));
-      found(bytes, 'picture');
+      const file = fileName(photo.id, request.query.size);
+      const bytes = found(await shop.gateways.media.read(file), 'picture');
       return reply.type('image/webp').header('cache-control', cacheControl(photo)).send(bytes);
     },
   );
