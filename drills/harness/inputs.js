@@ -1,6 +1,6 @@
 // Builds requests from the OpenAPI document: mostly right, so that a bad value gets past the guards.
 import fc from 'fast-check';
-import { TEST_CARD } from '../../server/demo/driver.js';
+import { TEST_CARD, TEST_IBAN } from '../../server/demo/driver.js';
 
 const nested = (depth) => (depth === 0 ? 1 : { deeper: [nested(depth - 1)] });
 
@@ -22,7 +22,7 @@ const RIGHT = [
   [/^expiry$/, TEST_CARD.expiry],
   [/^cvc$/, TEST_CARD.cvc],
   [/^code$/, '123456'],
-  [/^iban$/, 'AE070331234567890123456'],
+  [/^iban$/, TEST_IBAN],
   [/phone|^contact$/i, '050 765 4321'],
   [/email/i, 'shopper@example.com'],
   [/^points$/, 100],

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import fc from 'fast-check';
 import { assertBooksAgree } from '../books.js';
+import { IBAN } from '../rewards.js';
 import * as orderSteps from './order-steps.js';
 import { DAY, asAed, post, standingOf, statusOf } from './programme.js';
 import * as rewardSteps from './reward-steps.js';
@@ -69,8 +70,7 @@ async function newWorld(shop, saw) {
     post(shopper, 'phone', 200, now);
     shoppers.push(shopper);
   }
-  const iban = 'AE070331234567890123456';
-  return { staff, clock, now, saw, iban, products, shoppers, campaigns: [], instants: [] };
+  return { staff, clock, now, saw, iban: IBAN, products, shoppers, campaigns: [], instants: [] };
 }
 
 async function compare({ now }, shopper) {
