@@ -1,11 +1,14 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
-import { Platform, Pressable, View } from 'react-native';
+import { Keyboard, Platform, Pressable, View } from 'react-native';
 import { dubaiDay, dubaiTime, fromDubaiTime } from '../../rules/time.js';
 import { Text } from '../components/Text';
 import { serverNow } from '../stores/clock';
 import { useLanguage } from '../stores/language';
 import { TIME_ZONE, formatDate, formatDateTime } from '../utils/format';
+
+// With a latest day and no earliest, Android moves every day before 1970 up to it.
+const EARLIEST = fromDubaiTime('1900-01-01T12:00');
 
 /** Edits a Dubai wall time: YYYY-MM-DD, or YYYY-MM-DDTHH:mm `withTime`. */
 export function DateInput({ value, onChange, withTime, label, placeholder, max, style }) {
@@ -15,6 +18,7 @@ export function DateInput({ value, onChange, withTime, label, placeholder, max, 
   const keep = (picked) => onChange(withTime ? dubaiTime(picked) : dubaiDay(picked));
   const picker = {
     timeZoneName: TIME_ZONE,
+    minimumDate: EARLIEST,
     maximumDate: max ? fromDubaiTime(`${max.slice(0, 10)}T23:59`) : undefined,
   };
 
@@ -24,6 +28,7 @@ export function DateInput({ value, onChange, withTime, label, placeholder, max, 
       ...picker,
       mode,
       value: from,
+      startOnYearSelection: !value,
       onValueChange: (_event, picked) => then(picked),
     });
 
@@ -31,7 +36,7 @@ export function DateInput({ value, onChange, withTime, label, placeholder, max, 
     if (Platform.OS === 'android') {
       return ask('date', instant, withTime ? (day) => ask('time', day, keep) : keep);
     }
-    if (!value) keep(instant);
+    Keyboard.dismiss();
     setOpen(!open);
   }
 

@@ -39,3 +39,9 @@ test('a time is a Dubai wall time, asked for in two dialogs on Android', () => {
   pick();
   expect(onChange.mock.calls).toEqual([['1994-03-22T01:30']]);
 });
+
+test('an empty birthday stays empty until a day is picked, which may be before 1970', () => {
+  const onChange = press({ value: '', max: '2027-01-06' });
+  expect(onChange).not.toHaveBeenCalled();
+  expect(openPicker().minimumDate.getUTCFullYear()).toBe(1900);
+});
