@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { daysAfter, dubaiDay } from '../rules/time.js';
 import { inBothLanguages } from './harness/index.js';
-import { addCategory, addProduct, holding, receive, uploadPicture } from './harness/store.js';
+import { receive } from './harness/rewards.js';
+import { addCategory, addProduct, holding, uploadPicture } from './harness/store.js';
 
 const named = (title) => ({ titleEn: title, titleAr: title });
 
@@ -157,7 +158,7 @@ inBothLanguages(
   async ({ shop, open }) => {
     const product = await addProduct(shop, '200');
     const [reviewer, buyer] = [await shop.newShopper(), await shop.newShopper()];
-    const order = await receive(shop, reviewer, product);
+    const order = await receive(shop, reviewer, [[product]]);
     await reviewer.post('/reviews', {
       orderId: order.id,
       productId: product.id,
@@ -171,7 +172,7 @@ inBothLanguages(
     assert.equal(await write.count(), 0);
     await app.button('shop.reviews.photo').click();
     await app.page.getByRole('dialog').getByAltText(app.t('shop.reviews.photo')).waitFor();
-    await receive(shop, buyer, product);
+    await receive(shop, buyer, [[product]]);
     await app.page.reload();
     await write.click();
     await app.page.waitForURL(/review/);

@@ -1,9 +1,7 @@
 import assert from 'node:assert/strict';
-import { DAY_MS } from '../rules/time.js';
-import { advance, askToReturn, buy, deliver } from '../server/demo/driver.js';
-import { IBAN } from '../server/testing/rewards.js';
 import { browserTest, inBothLanguages } from './harness/index.js';
 import { seePrivatePhoto } from './harness/photos.js';
+import { IBAN, advance, askToReturn, buy, deliver } from './harness/rewards.js';
 import { newRecords, openConsole } from './harness/staff.js';
 
 browserTest('a shopper is kept out of the console', async ({ shop, open }) => {
@@ -151,7 +149,7 @@ inBothLanguages('Returns: the amounts changed while the refund was open', async 
   const { product } = await newRecords(test.shop);
   const shopper = await test.shop.newShopper();
   const order = await deliver(staff, await buy(shopper, [[product]], { payMethod: 'cod' }));
-  await staff.post('/demo/clock', { advanceSeconds: (7 * DAY_MS) / 1_000 });
+  await test.shop.advanceDays(7);
   const request = await askToReturn(shopper, order, [[product]], { iban: IBAN });
   await advance(staff, 'returns', request, 'approved');
   const app = await openConsole(test, 'returns');
@@ -160,8 +158,30 @@ inBothLanguages('Returns: the amounts changed while the refund was open', async 
   await app.button('staff.steps.refunded').click();
   await app.field('staff.note.reference').fill('FT-2292');
   await shopper.post('/wallet/convert', { points: 5_400 });
-  await app.press(app.sheet, 'staff.steps.refunded');
+  const refund = app.sheet.getByRole('button', { name: app.t('staff.steps.refunded') });
+  await refund.dblclick({ delay: 80 });
   await app.see('errors.refund_changed');
   await app.screenshot('staff-refund-changed');
   assert.equal((await staff.get(`/staff/returns/${request.id}`)).status, 'approved');
+  const { estimate } = await staff.get(`/staff/returns/${request.id}`);
+  await app.see('staff.returns.askTransfer', { amount: estimate.payoutAed });
+  await app.agree('staff.steps.refunded');
+  const { staffNote, payoutAed } = await staff.get(`/staff/returns/${request.id}`);
+  assert.deepEqual([staffNote, payoutAed], ['FT-2292', estimate.payoutAed]);
+});
+
+inBothLanguages('Withdrawals: a reference outlasts a colleague’s rejection', async (test) => {
+  const { shopper, withdrawal } = await newRecords(test.shop);
+  await advance(test.shop.staff, 'withdrawals', withdrawal, 'approved');
+  const app = await openConsole(test, 'withdrawals');
+  await app.chip('approved');
+  await app.press(app.row(app.format.formatPhone(shopper.user.phone)), 'staff.steps.paid');
+  await app.field('staff.note.reference').fill('FT-2293');
+  await advance(test.shop.staff, 'withdrawals', withdrawal, 'rejected');
+  await app.press(app.sheet, 'staff.steps.paid');
+  await app.see('staff.overtaken.text', { status: app.t('staff.statuses.rejected') });
+  assert.equal(await app.field('staff.note.reference').inputValue(), 'FT-2293');
+  await app.screenshot('staff-overtaken-typed');
+  await app.press(app.sheet, 'staff.understood');
+  await app.see('common.discard.title');
 });

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { DAY_MS } from '../rules/time.js';
 import { browserTest, inBothLanguages } from './harness/index.js';
 import {
+  IBAN,
   askToReturn,
   deliver,
   earn,
@@ -135,7 +136,7 @@ inBothLanguages('a shopper goes from Scout to Queen to a withdrawal', async ({ s
 
   await app.button('rewards.shortcuts.Withdraw').click();
   await app.field('wallet.withdraw.amount').fill('60');
-  await app.field('wallet.withdraw.iban').fill('AE070331234567890123456');
+  await app.field('wallet.withdraw.iban').fill(IBAN);
   await app.button('wallet.withdraw.action').click();
   await app.page.getByText(app.t('wallet.withdraw.statuses.requested'), { exact: true }).waitFor();
   await app.button('common.back').click();

@@ -1,9 +1,9 @@
 // Arranges points through the real orders and staff routes.
 import { TIERS } from '../../rules/tiers.js';
-import { grant, receive } from '../../server/testing/rewards.js';
+import { IBAN, grant, receive } from '../../server/testing/rewards.js';
 
 export { advance, askToReturn, buy, deliver, refund } from '../../server/demo/driver.js';
-export { grant };
+export { IBAN, grant, receive };
 
 /** Waits for the large figure under a header's label. */
 export const seeBalance = (app, label, figure) =>

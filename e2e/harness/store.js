@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { buy, deliver } from '../../server/demo/driver.js';
 import { picture } from '../../server/testing/uploads.js';
 
 export const ADDRESS = {
@@ -52,9 +51,6 @@ export async function shopperWithCart(shop, ...products) {
   for (const { id } of products) await shopper.put(`/cart/items/${id}`, { qty: 1 });
   return shopper;
 }
-
-export const receive = async (shop, shopper, product) =>
-  deliver(shop.staff, await buy(shopper, [[product]]));
 
 /** A role's element whose name holds `text`, for cards and choices that say more than one thing. */
 export const holding = (app, role, text) => app.page.getByRole(role, { name: text });

@@ -2,16 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { readIban } from '../../../rules/forms/banking.js';
 import { returnForm } from '../../../rules/forms/orders.js';
 import { useOrder, useRequestReturn, useReturnEstimate } from '../../api/orders';
-import { Card, EmptyState, QueryState, Screen, Stepper, Text, toast } from '../../components';
+import { Card, EmptyState, QueryState, Screen, Text, toast } from '../../components';
 import { Field, TextField, useForm } from '../../components/forms';
 import { FormScreen, LoadingScreen } from '../../components/frames';
-import { OrderLine } from '../../components/OrderLine';
 import { PhotoField } from '../../components/PhotoField';
 import { RefundFigures } from '../../components/RefundFigures';
 import { serverNow } from '../../stores/clock';
 import { space } from '../../theme';
-import { localised } from '../../utils/format';
 import { canReturn } from './order/Actions';
+import { UnitsLine } from './UnitsLine';
 
 export default function ReturnScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -98,38 +97,19 @@ function ReturnForm({ order, onSent }) {
 
 function Units({ form, lines }) {
   const { t } = useTranslation();
-  const qtyOf = (id) => form.values.items.find(({ productId }) => productId === id)?.qty ?? 0;
-  const choose = (id, chosen) =>
-    form.set(
-      'items',
-      lines
-        .map(({ productId }) => ({ productId, qty: productId === id ? chosen : qtyOf(productId) }))
-        .filter(({ qty }) => qty > 0),
-    );
   return (
     <Field
       label={t('orders.returns.which')}
       error={form.errorOf('items') && t('orders.returns.chooseUnits')}
     >
       <Card padding={space.gap}>
-        {lines.map(({ qty, unitPrice, returnableQty, ...item }) => (
-          <OrderLine
+        {lines.map((item) => (
+          <UnitsLine
             key={item.productId}
-            item={item}
-            end={
-              <Stepper
-                label={localised(item, 'title')}
-                min={0}
-                max={returnableQty}
-                value={qtyOf(item.productId)}
-                onChange={(chosen) => choose(item.productId, chosen)}
-              />
-            }
-          >
-            <Text variant="caption" color="quiet">
-              {t('orders.returns.upTo', { qty: returnableQty })}
-            </Text>
-          </OrderLine>
+            {...{ form, item }}
+            name="items"
+            max={item.returnableQty}
+          />
         ))}
       </Card>
     </Field>

@@ -1,3 +1,5 @@
+import { editedFields } from '../queue/editedFields';
+
 const BLANK = {
   titleEn: '',
   titleAr: '',
@@ -20,9 +22,7 @@ export const productValues = (product = {}) =>
 
 /** Only what was edited is sent, so a colleague's edits and the sales since `opened` both stand. */
 export function productChanges(opened, typed, clean) {
-  const edited = Object.keys(BLANK).filter(
-    (name) => JSON.stringify(typed[name]) !== JSON.stringify(opened[name]),
-  );
+  const edited = editedFields(opened, typed);
   const changes = Object.fromEntries(edited.map((name) => [name, clean[name]]));
   return 'stock' in changes ? { ...changes, stockSeen: opened.stock } : changes;
 }

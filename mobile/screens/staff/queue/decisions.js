@@ -7,10 +7,7 @@ import { TextField } from '../../../components/forms';
 import { statusTone } from '../../../components/RecordStatus';
 import { useDecisions } from './DecisionProvider';
 
-/**
- * One decision for each status that may follow the record's. `asks` holds those that ask first;
- * an ask's `seen` is sent too, for the server to check against what it would do.
- */
+/** One decision for each status that may follow the record's. `asks` holds those that ask first. */
 export const statusDecisions = (t, { kind, record, steps, subject, asks = {} }) =>
   nextStatuses(steps, record.status).map((status) => ({
     label: t(`staff.steps.${status}`),
@@ -19,7 +16,7 @@ export const statusDecisions = (t, { kind, record, steps, subject, asks = {} }) 
     ask: asks[status],
     request: (input) => ({
       url: `${staffUrl(kind, record.id)}/status`,
-      data: { ...input, ...asks[status]?.seen, status },
+      data: { ...input, status },
     }),
     done: () => `${subject}: ${t(`staff.statuses.${status}`)}`,
   }));
