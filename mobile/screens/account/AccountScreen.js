@@ -9,6 +9,7 @@ import {
   LanguageChoice,
   ListRow,
   Pill,
+  QueryState,
   RoundButton,
   Row,
   Screen,
@@ -42,7 +43,8 @@ const GROUPS = {
 
 export default function AccountScreen() {
   const { t } = useTranslation();
-  const me = useMe().data;
+  const query = useMe();
+  const me = query.data;
 
   async function leave() {
     const agreed = await confirm({
@@ -70,6 +72,7 @@ export default function AccountScreen() {
         />
       }
     >
+      <QueryState query={query}>{() => null}</QueryState>
       {me && !me.phone && (
         <Card tone="points" onPress={() => openScreen('VerifyPhone')}>
           <Prompt
@@ -128,14 +131,14 @@ function Identity({ me: { name, phone, provedEmail, tier } }) {
     <Row>
       <TierBadge tier={tier} size={56} />
       <Stack grow gap={0}>
-        <Text variant="heading" color="onPrimary" numberOfLines={2}>
-          {name ? isolate(name) : t('account.welcome')}
-        </Text>
-        <Text color="onPrimaryQuiet" numberOfLines={1}>
-          {phone ? formatPhone(phone) : ltr(provedEmail)}
-        </Text>
+        <Row wrap gap={space.sm} style={{ rowGap: 0 }}>
+          <Text variant="heading" color="onPrimary" numberOfLines={2} style={{ flexShrink: 1 }}>
+            {name ? isolate(name) : t('account.welcome')}
+          </Text>
+          <Pill tone="glass" label={t(`common.tiers.${tier}`)} />
+        </Row>
+        <Text color="onPrimaryQuiet">{phone ? formatPhone(phone) : ltr(provedEmail)}</Text>
       </Stack>
-      <Pill tone="glass" label={t(`common.tiers.${tier}`)} />
     </Row>
   );
 }

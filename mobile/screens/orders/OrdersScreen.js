@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { countUnits } from '../../api/cart';
 import { useOrders } from '../../api/orders';
 import { Card, EmptyState, PagedList, Picture, Row, Screen, Stack, Text } from '../../components';
 import { RecordStatus, statusTone } from '../../components/RecordStatus';
@@ -30,17 +31,22 @@ export default function OrdersScreen() {
 
 function OrderCard({ order: { id, number, status, items, total } }) {
   const { t } = useTranslation();
-  const count = items.reduce((units, { qty }) => units + qty, 0);
+  const count = countUnits({ items });
   return (
-    <Card edge={statusTone(status)} padding={space.gap} onPress={() => openScreen('Order', { id })}>
+    <Card
+      edge={statusTone(status)}
+      gap={space.sm}
+      padding={space.gap}
+      onPress={() => openScreen('Order', { id })}
+    >
+      <Row justify="space-between" gap={space.xs} wrap>
+        <Text bold>{t('orders.number', { number })}</Text>
+        <RecordStatus kind="order" status={status} />
+      </Row>
       <Row>
-        <Picture id={items[0].imageId} size={68} thumb />
+        <Picture id={items[0].imageId} size={56} thumb />
         <Stack grow gap={2}>
-          <Row justify="space-between" gap={space.xs} wrap>
-            <Text bold>{t('orders.number', { number })}</Text>
-            <RecordStatus kind="order" status={status} />
-          </Row>
-          <Text color="quiet" numberOfLines={1}>
+          <Text numberOfLines={2}>
             {items.map((item) => isolate(localised(item, 'title'))).join(' · ')}
           </Text>
           <Row justify="space-between" gap={space.xs} wrap>

@@ -1,4 +1,3 @@
-import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSendMessage, useTicket } from '../../api/support';
 import { Button, Card, ListRow, Notice, Screen, Text } from '../../components';
@@ -7,19 +6,14 @@ import { RecordStatus } from '../../components/RecordStatus';
 import { Composer, Thread } from '../../components/Thread';
 import { openScreen } from '../../navigation/open';
 import { space } from '../../theme';
+import { useNewestMessage } from './useNewestMessage';
 
 export default function TicketScreen({ route }) {
   const { t } = useTranslation();
   const query = useTicket(route.params.id);
   const send = useSendMessage(route.params.id);
-  const scroller = useRef();
   const ticket = query.data;
-
-  const messageCount = ticket?.messages.length;
-  useEffect(() => {
-    const timer = setTimeout(() => scroller.current?.scrollToEnd({ animated: false }));
-    return () => clearTimeout(timer);
-  }, [messageCount]);
+  const scroller = useNewestMessage(ticket);
 
   if (!ticket) return <LoadingScreen title={t('support.title')} query={query} />;
   const { id, number, topic, status, orderId, orderNumber, messages } = ticket;

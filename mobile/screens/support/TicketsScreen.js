@@ -36,8 +36,8 @@ function TicketCard({ id, number, orderNumber, topic, status, preview }) {
   const { t } = useTranslation();
   return (
     <Card edge={statusTone(status)} gap={space.xs} onPress={() => openScreen('Ticket', { id })}>
-      <Row>
-        <Text bold grow>
+      <Row wrap justify="space-between" gap={space.xs}>
+        <Text bold style={{ flexShrink: 1 }}>
           {t(`support.topics.${topic}`)}
         </Text>
         <RecordStatus kind="ticket" status={status} />

@@ -5,9 +5,10 @@ import { useOnline } from '../../../api/connection';
 import {
   Card,
   EmptyState,
-  ListRow,
+  IconTile,
   PagedList,
   Pill,
+  Row,
   Screen,
   Stack,
   Text,
@@ -60,7 +61,7 @@ function useReadMarks({ data, isFetching }) {
 
 function MessageCard({ message, isNew }) {
   const { t } = useTranslation();
-  const { text, ...look } = describeMessage(message);
+  const { title, text, icon, tone } = describeMessage(message);
   return (
     <Card
       edge={isNew ? 'brand' : undefined}
@@ -68,18 +69,19 @@ function MessageCard({ message, isNew }) {
       style={{ borderRadius: radius.md }}
       onPress={() => openTarget(targetOf(message))}
     >
-      <ListRow
-        {...look}
-        detail={text}
-        end={
-          <Stack gap={space.xs} align="flex-end">
+      <Row align="flex-start">
+        <IconTile name={icon} tone={tone} />
+        <Stack grow gap={2}>
+          <Text bold>{title}</Text>
+          <Text variant="caption">{text}</Text>
+          <Row wrap gap={space.sm}>
             <Text variant="caption" color="quiet">
               {formatTime(message.createdAt)}
             </Text>
             {isNew && <Pill tone="brand" label={t('inbox.unread')} />}
-          </Stack>
-        }
-      />
+          </Row>
+        </Stack>
+      </Row>
     </Card>
   );
 }

@@ -1,8 +1,12 @@
 import i18next from 'i18next';
 import { openScreen } from '../../../navigation/open';
 
-// By the first word of a code.
+// By a code, or else by its first word.
 const LOOKS = {
+  order_shipped: { icon: 'car', tone: 'brand' },
+  order_delivered: { icon: 'home', tone: 'good' },
+  order_cancelled: { icon: 'close-circle', tone: 'bad' },
+  points_reversed: { icon: 'remove-circle', tone: 'bad' },
   order: { icon: 'cube', tone: 'brand' },
   return: { icon: 'arrow-undo', tone: 'brand' },
   points: { icon: 'sparkles', tone: 'points' },
@@ -21,7 +25,7 @@ export function describeMessage({ code, facts }) {
   return {
     title: t(`${key}.title`, { replace }),
     text: t(`${key}.text`, { replace }),
-    ...(LOOKS[code.split('_')[0]] ?? { icon: 'notifications', tone: 'brand' }),
+    ...(LOOKS[code] ?? LOOKS[code.split('_')[0]] ?? { icon: 'notifications', tone: 'brand' }),
   };
 }
 

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOrder } from '../../../api/orders';
 import { Card, Screen, SectionTitle, Stack, Text } from '../../../components';
@@ -15,12 +16,23 @@ export default function OrderScreen({ route }) {
   const { t } = useTranslation();
   const query = useOrder(route.params.id);
   const order = query.data;
+
+  // The shopper cancels and returns from far down the page, and the outcome is at its top.
+  const scroller = useRef();
+  const [cancelled, returnCount] = [order?.status === 'cancelled', order?.returns.length];
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [cancelled, returnCount]);
+
   if (!order) return <LoadingScreen gradient title={t('support.order')} query={query} />;
+  // A fifth step leaves a narrow phone no room for the names side by side.
+  const returned = order.status === 'returned';
 
   return (
     <Screen
       gradient
       refreshable
+      scrollRef={scroller}
       title={t('orders.number', { number: order.number })}
       hero={
         <Stack gap={space.xs}>
@@ -31,8 +43,8 @@ export default function OrderScreen({ route }) {
         </Stack>
       }
     >
-      <Card style={{ paddingHorizontal: space.xs }}>
-        <OrderTimeline order={order} />
+      <Card style={!returned && { paddingHorizontal: space.xs }}>
+        <OrderTimeline order={order} vertical={returned} />
       </Card>
       {order.returns.length > 0 && <SectionTitle title={t('orders.returns.title')} />}
       {[...order.returns].reverse().map((request) => (

@@ -6,6 +6,7 @@ const ICONS = { card: 'card-outline', cod: 'cash-outline', wallet: 'wallet-outli
 
 function stateOf({ status, payMethod, deliveredAt, card }) {
   if (status === 'cancelled') return 'undone';
+  if (status === 'returned') return 'refunded';
   if (payMethod === 'cod' && !deliveredAt) return 'due';
   return card && card.status !== 'captured' ? 'held' : 'settled';
 }

@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { categoryForm } from '../../../../rules/forms/catalogue.js';
 import { childrenOf, useCategories } from '../../../api/catalogue';
+import { useOnline } from '../../../api/connection';
 import { staffUrl } from '../../../api/staff';
-import { Card, ListRow, Picture, QueryState, Row, Stack } from '../../../components';
+import { Card, ListRow, Picture, QueryState, RoundButton, Row, Stack } from '../../../components';
 import { SelectField, TextField } from '../../../components/forms';
 import { space } from '../../../theme';
 import { isolate, localised } from '../../../utils/format';
 import { TabPage } from '../frame/layout';
+import { useDecisions } from '../queue/DecisionProvider';
 import { DecisionButton } from '../queue/decisions';
 import { categoryOptions } from './tree';
 
@@ -17,8 +19,8 @@ const askNames = (t, { nameEn, nameAr }, parents) => ({
   initialValues: { nameEn, nameAr: nameAr ?? '', ...(parents && { parentId: '' }) },
   fields: (form) => (
     <>
-      <TextField form={form} name="nameEn" label={t('staff.nameEn')} />
-      <TextField form={form} name="nameAr" label={t('staff.nameAr')} optional />
+      <TextField form={form} name="nameEn" dir="ltr" label={t('staff.nameEn')} />
+      <TextField form={form} name="nameAr" dir="rtl" label={t('staff.nameAr')} optional />
       {parents && (
         <SelectField
           form={form}
@@ -35,6 +37,8 @@ const askNames = (t, { nameEn, nameAr }, parents) => ({
 
 function Branch({ category, categories }) {
   const { t } = useTranslation();
+  const { decide } = useDecisions();
+  const online = useOnline();
   const name = localised(category, 'name');
   const otherName = name === category.nameEn ? category.nameAr : category.nameEn;
   const rename = {
@@ -50,10 +54,17 @@ function Branch({ category, categories }) {
         start={<Picture id={category.imageId} size={40} thumb />}
         title={isolate(name)}
         detail={otherName && isolate(otherName)}
-        end={<DecisionButton kind="plain" decision={rename} />}
+        end={
+          <RoundButton
+            icon="pencil"
+            label={rename.label}
+            disabled={!online}
+            onPress={() => decide(rename)}
+          />
+        }
       />
       {childrenOf(categories, category.id).map((child) => (
-        <Stack key={child.id} style={{ paddingStart: space.lg }}>
+        <Stack key={child.id} style={{ paddingStart: space.page }}>
           <Branch category={child} categories={categories} />
         </Stack>
       ))}

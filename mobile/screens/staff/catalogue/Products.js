@@ -15,7 +15,10 @@ function Product({ product }) {
     <QueueCard
       start={<Picture id={product.imageIds[0]} size={48} thumb />}
       title={isolate(localised(product, 'title'))}
-      detail={[product.featured && t('staff.products.featured'), isolate(product.sku)]
+      detail={[
+        product.sku && isolate(product.sku),
+        product.featured && t('staff.products.featured'),
+      ]
         .filter(Boolean)
         .join(' · ')}
       facts={[
@@ -29,7 +32,7 @@ function Product({ product }) {
           color: stock ? 'text' : 'bad',
         },
       ]}
-      status={product.active ? 'onSale' : 'hidden'}
+      status={product.active ? undefined : 'hidden'}
       onPress={() => openProduct(product.id)}
     />
   );

@@ -4,7 +4,7 @@ import { dubaiDay } from '../../../../rules/time.js';
 import { Button, Divider, Pill, RoundButton, Row, Stack, Text } from '../../../components';
 import { DateField, TextField } from '../../../components/forms';
 import { serverNow } from '../../../stores/clock';
-import { Panel } from '../frame/layout';
+import { Panel, Split } from '../frame/layout';
 
 export function ReferencePrices({ form }) {
   const { t } = useTranslation();
@@ -17,23 +17,22 @@ export function ReferencePrices({ form }) {
       form,
       name: `referencePrices.${index}.${name}`,
       label: t(`staff.references.${name}`),
-      grow: true,
     });
     return (
       <Stack key={index}>
         <Divider />
         <Row align="flex-end">
-          <TextField {...field('sourceName')} />
+          <TextField {...field('sourceName')} grow />
           <RoundButton
             icon="trash-outline"
             label={t('staff.references.remove')}
             onPress={() => change(prices.filter((other) => other !== price))}
           />
         </Row>
-        <Row align="flex-start">
+        <Split>
           <TextField {...field('priceAed')} kind="amount" />
           <DateField {...field('checkedAt')} max={today} />
-        </Row>
+        </Split>
         {price.outdated && price.checkedAt !== today && (
           <Row wrap>
             <Pill tone="bad" label={t('staff.references.outdated')} />

@@ -1,13 +1,13 @@
 import { childrenOf } from '../../../api/catalogue';
 import { localised } from '../../../utils/format';
 
-/** Every category after its parent, as a choice labelled with its whole path. */
+/** Every category after its parent, as a choice. Its own name leads, since a phone cuts the rest. */
 export const categoryOptions = (categories, parentId = null, above = []) =>
   childrenOf(categories, parentId).flatMap((category) => {
-    const names = [...above, localised(category, 'name')];
+    const name = localised(category, 'name');
     return [
-      { value: category.id, label: names.join(' / ') },
-      ...categoryOptions(categories, category.id, names),
+      { value: category.id, label: above.length > 0 ? `${name} (${above.join(' / ')})` : name },
+      ...categoryOptions(categories, category.id, [...above, name]),
     ];
   });
 

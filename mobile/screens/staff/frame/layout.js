@@ -8,10 +8,10 @@ const WIDE_FROM = 1100;
 export const useWide = () => useWindowDimensions().width >= WIDE_FROM;
 
 /** Children side by side in a wide window, and one under another on a phone. */
-export function Split({ children, align = 'flex-start' }) {
+export function Split({ children }) {
   const wide = useWide();
   return (
-    <Stack align={wide ? align : undefined} style={wide && { flexDirection: 'row' }}>
+    <Stack align={wide ? 'flex-start' : undefined} style={wide && { flexDirection: 'row' }}>
       {children.map((child, index) => (
         <Stack key={index} grow={wide}>
           {child}
@@ -24,8 +24,8 @@ export function Split({ children, align = 'flex-start' }) {
 export function Panel({ title, end, children }) {
   return (
     <Card>
-      <Row>
-        <Text variant="heading" role="heading" aria-level={2} grow>
+      <Row wrap justify="space-between" gap={space.xs}>
+        <Text variant="heading" role="heading" aria-level={2} style={{ flexShrink: 1 }}>
           {title}
         </Text>
         {end}

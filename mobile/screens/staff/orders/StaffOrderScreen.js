@@ -26,7 +26,7 @@ export default staffScreen(function Order({ route }) {
         <Split>
           <>
             <Panel title={t('staff.status')} end={<Status status={order.status} />}>
-              <OrderTimeline order={order} />
+              <OrderTimeline order={order} vertical />
               {order.returns.map(({ id, status, createdAt }) => (
                 <ListRow
                   key={id}

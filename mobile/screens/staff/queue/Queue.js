@@ -1,25 +1,15 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { WAITING_STATUSES } from '../../../../rules/statuses.js';
 import { usePaged } from '../../../api/hooks';
 import { LIVE, useWaiting } from '../../../api/staff';
 import { Chips, EmptyState, PagedList, Row, Stack } from '../../../components';
+import { badgeText } from '../../../components/Pill';
+import { useAfterPause } from '../../../hooks/useAfterPause';
 import { space } from '../../../theme';
 import { ltr } from '../../../utils/format';
 import { SearchField } from '../../shop/SearchBox';
-import { badgeText } from '../../../components/Pill';
 import { TABS } from '../frame/tabs';
-
-const TYPING_PAUSE_MS = 300;
-
-function useSettled(value) {
-  const [settled, setSettled] = useState(value);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(value), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [value]);
-  return settled;
-}
 
 /**
  * The list of a tab, opening on the first of its `statuses`. A search looks through every status.
@@ -29,7 +19,7 @@ export function Queue({ tab, path, statuses, searchable, params, action, childre
   const { t } = useTranslation();
   const [chosen, setChosen] = useState(statuses?.[0]);
   const [typed, setTyped] = useState('');
-  const q = useSettled(typed.trim()) || undefined;
+  const q = useAfterPause(typed.trim()) || undefined;
   const status = q ? undefined : chosen;
   const oldestFirst = WAITING_STATUSES[tab]?.includes(status) || undefined;
   const query = usePaged(path ?? `/staff/${tab}`, {

@@ -6,7 +6,7 @@ import { space } from '../../../theme';
 import { useWide } from '../frame/layout';
 import { decisionButtons } from './decisions';
 
-const TONES = { running: 'campaign', ended: 'neutral', hidden: 'neutral', onSale: 'good' };
+const TONES = { running: 'campaign', ended: 'neutral', hidden: 'neutral' };
 const toneOf = (status) => TONES[status] ?? statusTone(status);
 
 export function Status({ status }) {
@@ -14,9 +14,9 @@ export function Status({ status }) {
   return <Pill tone={toneOf(status)} label={t(`staff.statuses.${status}`)} />;
 }
 
-function Cell({ title, detail, color, share = 1 }) {
+function Cell({ title, detail, color, style }) {
   return (
-    <Stack gap={0} style={{ flex: share }}>
+    <Stack gap={0} style={style}>
       <Text bold color={color} numberOfLines={2}>
         {title}
       </Text>
@@ -42,7 +42,9 @@ export function QueueCard({
 }) {
   const wide = useWide();
   const Frame = onPress ? Tappable : View;
-  const cells = facts.map((fact, index) => <Cell key={index} {...fact} />);
+  const cells = facts.map((fact, index) => (
+    <Cell key={index} {...fact} style={wide ? { flex: 1 } : styles.fact} />
+  ));
   const buttons = decisions && (wide || decisions.length > 0) && (
     <Row wrap gap={space.sm} justify="flex-end" style={wide && styles.buttons}>
       {decisionButtons(decisions, { style: !wide && styles.button })}
@@ -52,17 +54,23 @@ export function QueueCard({
     <Card role="article" edge={status ? toneOf(status) : undefined} padding={14}>
       <Row>
         <Frame onPress={onPress} style={styles.summary}>
-          <Row>
-            {start}
-            <Cell title={title} detail={detail} share={start ? 2 : 1.2} />
+          <Row wrap={!wide} style={styles.line}>
+            <Row style={wide ? { flex: start ? 2.4 : 1.2 } : styles.subject}>
+              {start}
+              <Cell title={title} detail={detail} style={styles.subject} />
+            </Row>
             {wide && cells}
-            {Boolean(status) && (
+            {(wide || Boolean(status)) && (
               <View style={wide && styles.status}>
-                <Status status={status} />
+                {Boolean(status) && <Status status={status} />}
               </View>
             )}
           </Row>
-          {!wide && cells.length > 0 && <Row align="flex-start">{cells}</Row>}
+          {!wide && cells.length > 0 && (
+            <Row wrap align="flex-start" style={styles.line}>
+              {cells}
+            </Row>
+          )}
         </Frame>
         {wide && buttons}
       </Row>
@@ -74,7 +82,10 @@ export function QueueCard({
 
 const styles = StyleSheet.create({
   summary: { flex: 1, gap: space.sm },
+  line: { rowGap: space.xs },
+  subject: { flexGrow: 1, flexShrink: 1 },
+  fact: { minWidth: '47%', flexShrink: 1 },
   status: { width: 104 },
   buttons: { width: 280 },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, flexShrink: 1 },
 });

@@ -18,8 +18,8 @@ export function RecordScreen({ query, title, decisions, children }) {
       title={record ? title(record) : t('staff.title')}
       footer={
         open.length > 0 && (
-          <Row gap={space.sm} justify="flex-end">
-            {decisionButtons(open, { grow: !wide })}
+          <Row wrap gap={space.sm} justify="flex-end">
+            {decisionButtons(open, { style: !wide && { flexGrow: 1, flexShrink: 1 } })}
           </Row>
         )
       }

@@ -11,8 +11,10 @@ export function person(t, { name, phone, email }) {
     : { title: contact || t('staff.unnamed') };
 }
 
-export const shopperOf = (t, record) =>
-  person(t, { name: record.shopperName, phone: record.shopperPhone });
+export const shopperOf = (t, record) => ({
+  detail: t('support.shopper'),
+  ...person(t, { name: record.shopperName, phone: record.shopperPhone }),
+});
 
 export function ShopperLink({ record }) {
   const { t } = useTranslation();

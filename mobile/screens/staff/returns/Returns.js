@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { RETURN_STATUSES } from '../../../../rules/statuses.js';
+import { countUnits } from '../../../api/cart';
 import { openScreen } from '../../../navigation/open';
 import { formatDateTime, isolate } from '../../../utils/format';
 import { shopperOf } from '../queue/people';
 import { Queue } from '../queue/Queue';
 import { QueueCard } from '../queue/QueueCard';
-
-const unitsOf = ({ items }) => items.reduce((units, { qty }) => units + qty, 0);
 
 /** A return is decided on its own screen, beside its photos and its figures. */
 export function Returns() {
@@ -22,7 +21,7 @@ export function Returns() {
           facts={[
             shopperOf(t, request),
             {
-              title: t('common.items', { count: unitsOf(request) }),
+              title: t('common.items', { count: countUnits(request) }),
               detail: isolate(request.reason),
             },
           ]}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { TierBadge } from '../../../components';
 import { openScreen } from '../../../navigation/open';
-import { formatPoints } from '../../../utils/format';
+import { formatNumber } from '../../../utils/format';
 import { person } from '../queue/people';
 import { Queue } from '../queue/Queue';
 import { QueueCard } from '../queue/QueueCard';
@@ -20,7 +20,7 @@ export function Shoppers() {
             title={title}
             detail={[t(`common.tiers.${shopper.tier}`), detail].filter(Boolean).join(' · ')}
             facts={['clearedPoints', 'pendingPoints'].map((balance) => ({
-              title: formatPoints(shopper[balance]),
+              title: formatNumber(shopper[balance]),
               detail: t(`staff.balances.${balance}`),
               color: 'points',
             }))}

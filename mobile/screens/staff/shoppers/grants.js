@@ -9,10 +9,11 @@ const reasonFields = (t, form) => (
     <TextField
       form={form}
       name="reason"
+      dir="ltr"
       label={t('staff.grants.reason')}
       hint={t('staff.note.hint')}
     />
-    <TextField form={form} name="reasonAr" label={t('staff.grants.reasonAr')} optional />
+    <TextField form={form} name="reasonAr" dir="rtl" label={t('staff.grants.reasonAr')} optional />
   </>
 );
 

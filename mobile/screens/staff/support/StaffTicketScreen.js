@@ -4,7 +4,8 @@ import { useWrite } from '../../../api/hooks';
 import { LIVE, staffUrl, useRecord } from '../../../api/staff';
 import { Notice, QueryState, Screen } from '../../../components';
 import { Composer, Thread } from '../../../components/Thread';
-import { Panel, Split } from '../frame/layout';
+import { useNewestMessage } from '../../support/useNewestMessage';
+import { Panel } from '../frame/layout';
 import { staffScreen } from '../frame/staffScreen';
 import { decisionButtons, statusDecisions } from '../queue/decisions';
 import { OrderLink, ShopperLink } from '../queue/people';
@@ -20,8 +21,8 @@ export default staffScreen(function Ticket({ route }) {
   return (
     <Screen
       gradient
-      wide
       refreshable
+      scrollRef={useNewestMessage(query.data)}
       title={subject}
       footer={
         status && (
@@ -33,7 +34,7 @@ export default staffScreen(function Ticket({ route }) {
     >
       <QueryState query={query}>
         {(ticket) => (
-          <Split>
+          <>
             <Panel title={t(`support.topics.${ticket.topic}`)} end={<Status status={status} />}>
               <ShopperLink record={ticket} />
               {Boolean(ticket.orderId) && <OrderLink record={ticket} />}
@@ -48,7 +49,7 @@ export default staffScreen(function Ticket({ route }) {
               )}
             </Panel>
             <Thread asStaff messages={ticket.messages} />
-          </Split>
+          </>
         )}
       </QueryState>
     </Screen>

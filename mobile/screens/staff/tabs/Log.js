@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Card, Row, Stack, Text } from '../../../components';
+import { Card, Text } from '../../../components';
 import { formatTime, isolate, localised } from '../../../utils/format';
 import { person, shopperOf } from '../queue/people';
 import { Queue } from '../queue/Queue';
@@ -17,7 +17,7 @@ function particulars(t, { action, subject, detail }) {
     return t(`staff.products.${name}`);
   };
   return [
-    'shopperPhone' in subject && shopperOf(t, subject).title,
+    'shopperPhone' in subject && t('staff.log.shopper', { who: shopperOf(t, subject).title }),
     note && isolate(note),
     fee && t('staff.log.fee', { fee }),
     end && t('staff.log.launch', { end }),
@@ -39,19 +39,14 @@ function Entry({ entry }) {
   const more = particulars(t, entry);
   const who = person(t, { name: entry.staffName, phone: entry.staffPhone });
   return (
-    <Card role="article" padding={14}>
-      <Row align="flex-start">
-        <Stack grow gap={2}>
-          <Text bold>{t(`staff.log.actions.${action}`, { replace: values })}</Text>
-          {more.length > 0 && <Text>{more.join(' · ')}</Text>}
-          <Text variant="caption" color="quiet">
-            {t('staff.log.by', { who: [who.title, who.detail].filter(Boolean).join(' · ') })}
-          </Text>
-        </Stack>
-        <Text variant="caption" color="quiet">
-          {formatTime(entry.createdAt)}
-        </Text>
-      </Row>
+    <Card role="article" gap={2} padding={14}>
+      <Text bold>{t(`staff.log.actions.${action}`, { replace: values })}</Text>
+      {more.length > 0 && <Text>{more.join(' · ')}</Text>}
+      <Text variant="caption" color="quiet">
+        {[formatTime(entry.createdAt), t('staff.log.by', { who: who.title }), who.detail]
+          .filter(Boolean)
+          .join(' · ')}
+      </Text>
     </Card>
   );
 }

@@ -15,15 +15,15 @@ import {
   Text,
   TierBadge,
 } from '../../../components';
+import { badgeText } from '../../../components/Pill';
 import { space } from '../../../theme';
 import { formatAed, formatNumber, formatPoints, ltr } from '../../../utils/format';
 import { Panel, Split, TabPage, useWide } from '../frame/layout';
-import { badgeText } from '../../../components/Pill';
 import { TABS, total } from '../frame/tabs';
 
 function Waiting({ waiting, openTab }) {
   const { t } = useTranslation();
-  const flexBasis = useWide() ? '14%' : '30%';
+  const minWidth = useWide() ? '15%' : '48%';
   return (
     <Row wrap align="stretch" gap={space.sm}>
       {Object.entries(waiting).map(([tab, counts]) => (
@@ -31,7 +31,7 @@ function Waiting({ waiting, openTab }) {
           key={tab}
           gap={space.xs}
           padding={10}
-          style={{ flexGrow: 1, flexBasis }}
+          style={{ flexGrow: 1, minWidth }}
           onPress={() => openTab(tab)}
         >
           <Row justify="space-between" gap={space.xs}>

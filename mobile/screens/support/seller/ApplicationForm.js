@@ -56,7 +56,7 @@ export function ApplicationForm({ categories, previous }) {
       footer={
         <>
           <ErrorNotice error={form.error} />
-          <Row>
+          <Row wrap>
             {index > 0 && (
               <Button
                 kind="secondary"
@@ -65,7 +65,7 @@ export function ApplicationForm({ categories, previous }) {
               />
             )}
             <Button
-              grow
+              style={{ flexGrow: 1, flexShrink: 1 }}
               title={t(isLast ? 'support.seller.send' : 'common.continue')}
               busy={form.busy || apply.isSuccess}
               disabled={isLast && !online}

@@ -12,7 +12,7 @@ import {
   Screen,
   Track,
 } from '../../../components';
-import { RecordStatus, statusTone } from '../../../components/RecordStatus';
+import { statusTone } from '../../../components/RecordStatus';
 import { StaffNote } from '../../../components/StaffNote';
 import { space } from '../../../theme';
 import { formatPhone, formatShortDate, isolate, localised, ltr } from '../../../utils/format';
@@ -47,11 +47,7 @@ export function ApplicationStatus({ application, categories, onApplyAgain }) {
         {staffNote && <StaffNote note={staffNote} />}
       </Card>
       <Card>
-        <ListRow
-          icon="storefront-outline"
-          title={isolate(company)}
-          end={<RecordStatus kind="application" status={status} />}
-        />
+        <ListRow icon="storefront-outline" title={isolate(company)} />
         <Divider />
         <FigureRow label={t('support.seller.licenceNo')} value={ltr(licenceNo)} />
         <FigureRow label={t('support.seller.contact')} value={formatPhone(contact)} />
