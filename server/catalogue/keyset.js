@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { PAGE_SIZE } from '../db/helpers.js';
+import { PAGE_SIZE, asPage } from '../db/paging.js';
 
 /** Where a page ended: the last product's sort key and seq. Rows select these as `key` and `seq`. */
 export const cursorField = z
@@ -36,8 +36,4 @@ export const NEWEST_OF_ALL = {
   after: ([, seq]) => sql`-p.seq > -${seq}::bigint`,
 };
 
-export function keysetPage(rows) {
-  const items = rows.slice(0, PAGE_SIZE);
-  const last = items.at(-1);
-  return { items, nextCursor: rows.length > PAGE_SIZE ? `${last.key}_${last.seq}` : null };
-}
+export const keysetPage = (rows) => asPage(rows, ({ key, seq }) => `${key}_${seq}`);

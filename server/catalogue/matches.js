@@ -2,7 +2,8 @@
 // and they are sorted. Where they are many, a page of them is near the start of a word's products,
 // which product_words has in order. Counts only choose the way: both give the same page.
 import { sql } from 'kysely';
-import { PAGE_SIZE, hidden } from '../db/helpers.js';
+import { hidden } from '../db/helpers.js';
+import { PAGE_SIZE } from '../db/paging.js';
 import { allOf, orderOf, pageLimit } from './keyset.js';
 
 const FIRST_DEPTH = 100;
@@ -61,7 +62,7 @@ async function walk(db, match, list, depth) {
  */
 export async function firstMatches(db, match, list) {
   if (match.uses === 0) return [];
-  let likelyMatches = match.uses;
+  let likelyMatches = Infinity;
   for (let depth = FIRST_DEPTH; depth < likelyMatches;) {
     const { rows, isWhole } = await walk(db, match, list, depth);
     if (isWhole) return rows;

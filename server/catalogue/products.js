@@ -5,7 +5,7 @@ import { againstRule, changed, found } from '../http/errors.js';
 import { publishPictures } from '../media/photos.js';
 import { lockCatalogue, unknownCategory } from './categories.js';
 import { NEWEST, NEWEST_OF_ALL, allOf, keysetPage, orderOf, pageLimit } from './keyset.js';
-import { firstMatches, matches } from './matches.js';
+import { firstMatches } from './matches.js';
 import {
   LONG_AGO,
   blankProduct,
@@ -36,10 +36,14 @@ const MOST_OVERDUE = {
   key: sql`p.recheck_on - ${longAgo}`,
 };
 
-/** Products on sale or not. `q` is a SKU or a search; `references: 'stale'` keeps those to recheck. */
+/**
+ * Products on sale or not. `q` is a SKU or a search, which lists the newest first. `references:
+ * 'stale'` keeps those to recheck.
+ */
 export async function listForStaff(db, { q, references, cursor }, today) {
-  const newest = q ? NEWEST : NEWEST_OF_ALL;
-  const order = references ? MOST_OVERDUE : newest;
+  const unsearched = references ? MOST_OVERDUE : NEWEST_OF_ALL;
+  const order = q ? NEWEST : unsearched;
+  const isDue = references && sql`p.recheck_on <= ${today}`;
   const describe = async (ids) => {
     const { rows } = await sql`
       ${selectProducts(sql`, ${order.key} as key ${SELLER_NAME}`)}
@@ -47,18 +51,17 @@ export async function listForStaff(db, { q, references, cursor }, today) {
     return rows.map((row) => describeProduct(row, today));
   };
   const find = (match) => {
-    const conditions = [
-      match,
-      references && sql`p.recheck_on <= ${today}`,
-      cursor && order.after(cursor),
-    ];
+    const conditions = [match, isDue, cursor && order.after(cursor)];
     return describe(sql`array(
       select p.id from products p where ${allOf(conditions)} order by ${order.by} ${pageLimit})`);
   };
   const findMatches = async ({ all }) => {
-    // Words are not indexed by the day of a recheck.
-    if (references) return find(matches(all));
-    const rows = await firstMatches(db, all, { select: sql`p.id`, order, cursor });
+    const rows = await firstMatches(db, all, {
+      select: sql`p.id`,
+      order,
+      cursor,
+      conditions: [isDue],
+    });
     return describe(sql`${rows.map(({ id }) => id)}::uuid[]`);
   };
   const listed = await find(q && sql`p.sku_key = ${skuKey(q)}`);

@@ -18,25 +18,22 @@ const both = (queries) => `(${queries.join('&')})`;
 function readTerm(term, corrections = []) {
   const spellings = [term, withoutArticle(term)];
   const parts = lettersAndDigits(term);
-  const query = (suffix) =>
-    either([
-      ...spellings.map((spelling) => spelling + suffix),
-      parts.map((part) => part + suffix).join('&'),
-      ...corrections,
-    ]);
-  const forms = unique([...spellings, ...parts]);
-  return { forms, corrections, whole: query(''), prefix: query(':*') };
+  /** `read` gives the tsquery for one word. */
+  const query = (read) =>
+    either([...spellings.map(read), parts.map(read).join('&'), ...corrections]);
+  return { spellings, parts, forms: unique([...spellings, ...parts]), corrections, query };
 }
 
-function rarest(lists) {
-  const counted = lists.map((list) => {
-    const uses = new Map(list.map((known) => [known.word, known.uses]));
-    return { words: [...uses.keys()], uses: [...uses.values()].reduce((a, b) => a + b, 0) };
-  });
-  // A longer list may have been cut off.
-  const usable = counted.filter(({ words }) => words.length <= MAX_COMPLETIONS);
-  return usable.reduce((best, next) => (next.uses < best.uses ? next : best));
-}
+const anyEnding = (start) => `${start}:*`;
+
+const distinct = (list) => [...new Map(list.map((known) => [known.word, known])).values()];
+const usesOf = (list) => list.reduce((sum, { uses }) => sum + uses, 0);
+
+// A longer list may have been cut off.
+const costOf = (list) => (list.length > MAX_COMPLETIONS ? Infinity : usesOf(list));
+
+const rarest = (lists) =>
+  lists.map(distinct).reduce((best, next) => (costOf(next) < costOf(best) ? next : best));
 
 /** Every match as `all`, and the same divided into `grades`, from the best to the weakest. */
 async function readSearch(db, terms, alsoWords) {
@@ -44,22 +41,34 @@ async function readSearch(db, terms, alsoWords) {
   const { exactly, completing, naming } = await lookUp(db, {
     words: unique([...required, ...terms.flatMap((term) => [...term.forms, ...term.corrections])]),
     prefixes: unique(terms.flatMap((term) => term.forms)),
-    names: terms.map((term) => term.prefix),
+    names: terms.map((term) => term.query(anyEnding)),
   });
-  const match = (queries, lists) => ({
-    query: both([...queries, ...alsoWords]),
-    ...rarest([...lists, ...required.map(exactly)]),
-  });
+  function match(queries, lists) {
+    const list = rarest([...lists, ...required.map(exactly)]);
+    const words = list.map(({ word }) => word);
+    return { query: both([...queries, ...alsoWords]), words, uses: usesOf(list) };
+  }
 
-  const wholeWords = (term) => [...term.forms, ...term.corrections].flatMap(exactly);
+  // A product that matches by a term's parts has each of them, so the rarest is enough to look for.
+  const foundBy = (wordsFor) => (term) => [
+    ...term.spellings.flatMap(wordsFor),
+    ...rarest(term.parts.map(wordsFor)),
+    ...term.corrections.flatMap(exactly),
+  ];
+  const wholeWords = foundBy(exactly);
+  const ownWords = foundBy((start) => [...exactly(start), ...completing(start)]);
   const longerWords = (term) => term.forms.flatMap(completing);
-  const categories = (term) => naming(term.prefix);
-  const ownWords = (term) => [...wholeWords(term), ...longerWords(term)];
+  const categories = (term) => naming(term.query(anyEnding));
   const anyWords = (term) => [...ownWords(term), ...categories(term)];
 
-  const whole = terms.map((term) => term.whole);
-  const prefix = terms.map((term) => term.prefix);
-  const any = terms.map((term) => either([term.prefix, ...categories(term).map((c) => c.word)]));
+  // For a prefix, the index reads every product that has it. Among whole words it can skip ahead.
+  const knownEndings = (start) => {
+    const longer = completing(start).map(({ word }) => word);
+    return longer.length > MAX_COMPLETIONS ? anyEnding(start) : either([start, ...longer]);
+  };
+  const whole = terms.map((term) => term.query((word) => word));
+  const prefix = terms.map((term) => term.query(knownEndings));
+  const any = terms.map((term, at) => either([prefix[at], ...categories(term).map((c) => c.word)]));
   return {
     all: match(any, terms.map(anyWords)),
     grades: [

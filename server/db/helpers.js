@@ -37,6 +37,20 @@ export const anyRow = async (query) =>
       .executeTakeFirst(),
   );
 
+/**
+ * The rows that `find(value)` gives for each of `values`. Given the list at once, the planner takes a
+ * shopper's rows for a handful, and reads them all.
+ */
+export const probeEach = (db, values, type, find) =>
+  db
+    .selectFrom(sql`unnest(${hidden(values, `${type}[]`)})`.as('wanted'))
+    .crossJoinLateral(
+      find(sql`wanted`)
+        .offset(literal(0))
+        .as('found'),
+    )
+    .selectAll('found');
+
 /** Holds a named lock until the transaction ends, for work that has no row to lock. */
 export const lockName = (trx, name) =>
   sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(trx);
@@ -50,25 +64,6 @@ export async function rehearse(db, work) {
     await trx.rollback().execute();
   }
 }
-
-export const PAGE_SIZE = 24;
-
-/** One page of a history, newest first, or of a queue, `oldestFirst`. The query must select `seq`. */
-export async function pageOf(query, { cursor, oldestFirst }, seqColumn = 'seq', limit = sql.lit) {
-  const rows = await query
-    .$if(cursor != null, (rest) => rest.where(seqColumn, oldestFirst ? '>' : '<', cursor))
-    .orderBy(seqColumn, oldestFirst ? 'asc' : 'desc')
-    .limit(limit(PAGE_SIZE + 1))
-    .execute();
-  const items = rows.slice(0, PAGE_SIZE);
-  return { items, nextCursor: rows.length > PAGE_SIZE ? String(items.at(-1).seq) : null };
-}
-
-/**
- * The same for one shopper's rows. The planner expects a handful, and would sort them all; a limit
- * that it cannot see makes it prefer the index that has them in order.
- */
-export const ownPageOf = (query, page) => pageOf(query, page, 'seq', (rows) => hidden(rows, 'int'));
 
 /** Narrows a query by each of `filters` that has a value. */
 export const whereGiven = (query, filters) =>

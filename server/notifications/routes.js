@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { whole } from '../../rules/forms/fields.js';
-import { literal, ownPageOf } from '../db/helpers.js';
+import { literal } from '../db/helpers.js';
+import { firstRows, pageOf } from '../db/paging.js';
 import { count, done, facts, listOf, pageQuery, time } from '../http/schemas.js';
 import { readShopper } from '../rewards/shoppers.js';
 
@@ -17,8 +18,7 @@ const notification = z.object({
   createdAt: time,
 });
 
-const unread = (query, userId) =>
-  query.where('userId', '=', userId).where('isRead', '=', literal(false));
+const unread = (query) => query.where('isRead', '=', literal(false));
 
 export function notificationRoutes(app, shop) {
   const { db } = shop;
@@ -30,14 +30,12 @@ export function notificationRoutes(app, shop) {
     '/notifications',
     { schema: { querystring: pageQuery, response: { 200: inbox } } },
     async ({ user, query }) => {
+      const own = { userId: user.id };
+      const all = db.selectFrom('notifications');
       await readShopper(shop, user.id);
       const [page, waiting] = await Promise.all([
-        ownPageOf(db.selectFrom('notifications').selectAll().where('userId', '=', user.id), query),
-        unread(db.selectFrom('notifications'), user.id)
-          .select('seq')
-          .orderBy('seq', 'desc')
-          .limit(literal(MAX_UNREAD_COUNTED))
-          .execute(),
+        pageOf(all.selectAll(), query, own),
+        firstRows(unread(all).select('seq'), { limit: MAX_UNREAD_COUNTED }, own).execute(),
       ]);
       return { ...page, unread: waiting.length };
     },
@@ -47,7 +45,8 @@ export function notificationRoutes(app, shop) {
     '/notifications/read',
     { schema: { body: z.object({ upToSeq: whole() }), response: { 200: done } } },
     ({ user, body }) =>
-      unread(db.updateTable('notifications').set({ isRead: true }), user.id)
+      unread(db.updateTable('notifications').set({ isRead: true }))
+        .where('userId', '=', user.id)
         .where('seq', '<=', body.upToSeq)
         .executeTakeFirst(),
   );

@@ -1,5 +1,6 @@
 import { addRating } from '../catalogue/ratings.js';
-import { anyOf, newId, pageOf } from '../db/helpers.js';
+import { newId, probeEach, whereGiven } from '../db/helpers.js';
+import { firstRows, pageOf } from '../db/paging.js';
 import { againstRule, changed } from '../http/errors.js';
 import { mapItems } from '../http/schemas.js';
 import { attachPhotos } from '../media/photos.js';
@@ -33,12 +34,13 @@ export async function writeReview(trx, shopper, form) {
 
 /** The items of one shopper's `orders` that can be reviewed, each with its `orderId`. */
 export async function unreviewedItems(db, userId, orders) {
-  const written = await db
-    .selectFrom('reviews')
-    .select(['orderId', 'productId'])
-    .where('userId', '=', userId)
-    .where('orderId', '=', anyOf(orders.map(({ id }) => id)))
-    .execute();
+  const written = await probeEach(
+    db,
+    orders.map(({ id }) => id),
+    'uuid',
+    (orderId) =>
+      whereGiven(db.selectFrom('reviews').select(['orderId', 'productId']), { userId, orderId }),
+  ).execute();
   const reviewed = new Set(written.map(({ orderId, productId }) => orderId + productId));
   return orders.flatMap((order) =>
     order.items
@@ -48,12 +50,8 @@ export async function unreviewedItems(db, userId, orders) {
 }
 
 export async function reviewsDue(db, userId) {
-  const orders = await db
-    .selectFrom('orders')
+  const orders = await firstRows(db.selectFrom('orders'), { limit: RECENT_ORDERS }, { userId })
     .select(['id', 'status', 'items'])
-    .where('userId', '=', userId)
-    .orderBy('seq', 'desc')
-    .limit(RECENT_ORDERS)
     .execute();
   return unreviewedItems(db, userId, orders);
 }
@@ -63,8 +61,7 @@ export async function listReviews(db, productId, page) {
     .selectFrom('reviews')
     .innerJoin('users', 'users.id', 'reviews.userId')
     .selectAll('reviews')
-    .select('users.name')
-    .where('productId', '=', productId);
+    .select('users.name');
   const signed = (review) => ({ ...review, author: review.name?.split(/\s/)[0] ?? null });
-  return mapItems(await pageOf(reviews, page, 'reviews.seq'), signed);
+  return mapItems(await pageOf(reviews, page, { productId }, 'reviews'), signed);
 }

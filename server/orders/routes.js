@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { returnForm, reviewForm } from '../../rules/forms/orders.js';
-import { pageOf } from '../db/helpers.js';
+import { pageOf } from '../db/paging.js';
 import { PUBLIC } from '../http/access.js';
 import { idParams, listOf, mapItems, pageQuery, wholeList } from '../http/schemas.js';
 import { followUpPayment } from '../payments/actions.js';
@@ -28,7 +28,7 @@ export function orderRoutes(app, shop) {
     { schema: { querystring: pageQuery, response: { 200: listOf(order) } } },
     async ({ user, query }) =>
       mapItems(
-        await pageOf(db.selectFrom('orders').selectAll().where('userId', '=', user.id), query),
+        await pageOf(db.selectFrom('orders').selectAll(), query, { userId: user.id }),
         orderView,
       ),
   );

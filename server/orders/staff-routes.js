@@ -3,7 +3,8 @@ import { oneOf, optional, text } from '../../rules/forms/fields.js';
 import { refundSeenForm, unitsForm } from '../../rules/forms/orders.js';
 import { ORDER_STATUSES, RETURN_STATUSES } from '../../rules/statuses.js';
 import { compact, readPhone } from '../../rules/typed.js';
-import { pageOf, whereGiven } from '../db/helpers.js';
+import { whereGiven } from '../db/helpers.js';
+import { pageOf } from '../db/paging.js';
 import { found, malformed } from '../http/errors.js';
 import { count, idParams, listOf, mapItems } from '../http/schemas.js';
 import { followUpPayment } from '../payments/actions.js';
@@ -17,13 +18,12 @@ import { describeOrder, orderView, returnView } from './views.js';
 function orderSearch(db, typed) {
   if (!typed) return {};
   const { value: phone } = readPhone(typed);
-  // Through the join, all of a shopper's orders would be read and sorted.
   const owner = db.selectFrom('users').select('id').where('phone', '=', phone);
-  if (phone) return { 'orders.userId': owner };
+  if (phone) return { userId: owner };
   const number = /^#?(\d{1,15})$/.exec(compact(typed))?.[1];
   if (!number)
     throw malformed('order_search_invalid', 'Search by an order number or a phone number.');
-  return { 'orders.seq': number };
+  return { number };
 }
 
 export function staffOrderRoutes(app, shop) {
@@ -38,11 +38,10 @@ export function staffOrderRoutes(app, shop) {
       },
     },
     async ({ query }) => {
-      const matching = whereGiven(orders, {
-        status: query.status,
-        ...orderSearch(shop.db, query.q),
-      });
-      return mapItems(await pageOf(matching, query, 'orders.seq'), orderView);
+      const { userId, number } = orderSearch(shop.db, query.q);
+      const numbered = whereGiven(orders, { 'orders.seq': number });
+      const page = await pageOf(numbered, query, { userId, status: query.status }, 'orders');
+      return mapItems(page, orderView);
     },
   );
 
@@ -92,10 +91,11 @@ export function staffReturnRoutes(app, shop) {
     {
       schema: { querystring: queueQuery(RETURN_STATUSES), response: { 200: listOf(queuedReturn) } },
     },
-    async ({ query }) => {
-      const matching = whereGiven(returns, { 'returnRequests.status': query.status });
-      return mapItems(await pageOf(matching, query, 'returnRequests.seq'), returnView);
-    },
+    async ({ query }) =>
+      mapItems(
+        await pageOf(returns, query, { status: query.status }, 'returnRequests'),
+        returnView,
+      ),
   );
 
   app.get(

@@ -3,7 +3,8 @@ import { keptEarning } from '../../rules/returns.js';
 import { STARTING_TIER, TIERS, tierAfter } from '../../rules/tiers.js';
 import { dubaiDay, dubaiMonth } from '../../rules/time.js';
 import { findUser } from '../accounts/users.js';
-import { anyOf, anyRow } from '../db/helpers.js';
+import { anyRow, probeEach } from '../db/helpers.js';
+import { firstRows } from '../db/paging.js';
 import { isWelcomeUsed } from '../orders/cart.js';
 import { entriesOf } from '../rewards/ledger.js';
 import { hasOrdered } from '../rewards/referrals.js';
@@ -71,13 +72,9 @@ async function recentMonths(db, { userId, now }) {
 /** For a Scout: what the goods that they kept earned, and would have at the next tier. */
 async function nextTierComparison(db, { userId, tier }) {
   if (tier !== STARTING_TIER) return null;
-  const orders = await db
-    .selectFrom('orders')
+  const orders = await firstRows(db.selectFrom('orders'), { limit: ORDERS_COMPARED }, { userId })
     .select(['items', 'subtotal', 'total', 'deliveryFee', 'tierMultiplier'])
-    .where('userId', '=', userId)
     .where('status', 'not in', ['cancelled', 'returned'])
-    .orderBy('seq', 'desc')
-    .limit(ORDERS_COMPARED)
     .execute();
   const kept = orders.map((order) =>
     keptEarning(
@@ -96,8 +93,10 @@ async function nextTierComparison(db, { userId, tier }) {
 export async function describeOutlook(shop, userId) {
   const { db } = shop;
   const shopper = await readShopper(shop, userId);
-  const bonuses = await entriesOf(db, userId)
-    .where('onceKey', '=', anyOf(ONE_OFF_BONUSES))
+  const bonuses = await probeEach(db, ONE_OFF_BONUSES, 'text', (key) =>
+    entriesOf(db, userId).where('onceKey', '=', key),
+  )
+    .orderBy('seq')
     .execute();
   const [steps, pending, months, comparison, ordered] = await Promise.all([
     firstSteps(db, userId, bonuses),
@@ -106,6 +105,5 @@ export async function describeOutlook(shop, userId) {
     nextTierComparison(db, shopper),
     hasOrdered(db, userId),
   ]);
-  bonuses.sort((a, b) => a.seq - b.seq);
   return { bonuses, steps, ...clearingSchedule(pending), months, comparison, hasOrdered: ordered };
 }

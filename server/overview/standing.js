@@ -1,5 +1,5 @@
 import { TIERS, comingPromotion, outranks, progressToNextTier } from '../../rules/tiers.js';
-import { tierChangesOf } from '../rewards/history.js';
+import { lastTierChange } from '../rewards/history.js';
 import { pendingEntries, readShopper } from '../rewards/shoppers.js';
 
 /** Pending points in the order in which they clear; those waiting for delivery come last. */
@@ -16,7 +16,7 @@ export const pendingInOrder = async (db, { userId, pendingPoints }) =>
 /** The welcome, or a tier that the shopper has not been shown yet. */
 async function newsFor(db, { userId, tier, seenTier }) {
   if (seenTier === tier) return null;
-  const change = await tierChangesOf(db, userId).orderBy('seq', 'desc').limit(1).executeTakeFirst();
+  const change = await lastTierChange(db, userId);
   if (!seenTier) return { kind: 'welcome', fromTier: null, change };
   return { kind: outranks(tier, seenTier) ? 'rise' : 'drop', fromTier: seenTier, change };
 }

@@ -12,6 +12,9 @@ const LONGEST_RETRY_MS = 600_000;
 const CALLS_AT_ONCE = 4;
 const FOLLOW_UP_WAIT_MS = 1_000;
 
+/** The actions that staff are shown. */
+export const isFailing = sql`card_actions.status = 'pending' and last_error is not null`;
+
 /** Leases the action that has waited longest, new ones first, so that failing ones delay nobody. */
 function claimAction(db, now, paymentId) {
   const next = db

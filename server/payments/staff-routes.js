@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { literal, pageOf } from '../db/helpers.js';
+import { pageOf } from '../db/paging.js';
 import { found } from '../http/errors.js';
 import { count, idParams, listOf, money, pageQuery, time } from '../http/schemas.js';
 import { contact, withContact } from '../staff/schemas.js';
-import { followUpPayment, hurryAction } from './actions.js';
+import { followUpPayment, hurryAction, isFailing } from './actions.js';
 
 const cardAction = z.object({
   id: z.string(),
@@ -56,14 +56,7 @@ export function staffCardRoutes(app, shop) {
         response: { 200: listOf(cardAction) },
       },
     },
-    ({ query }) =>
-      pageOf(
-        cardActions(db)
-          .where('cardActions.status', '=', literal('pending'))
-          .where('lastError', 'is not', null),
-        query,
-        'cardActions.seq',
-      ),
+    ({ query }) => pageOf(cardActions(db).where(isFailing), query, {}, 'cardActions'),
   );
 
   app.post(

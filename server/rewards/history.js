@@ -1,19 +1,25 @@
-import { literal, ownPageOf } from '../db/helpers.js';
-import { entriesOf } from './ledger.js';
+import { literal, whereGiven } from '../db/helpers.js';
+import { asPage, firstRows, pageOf } from '../db/paging.js';
 import { readShopper } from './shoppers.js';
 
 export async function listEntries(shop, userId, { type, status, cursor }) {
   await readShopper(shop, userId);
-  const entries = entriesOf(shop.db, userId)
-    .$if(Boolean(type), (query) => query.where('type', '=', literal(type)))
-    .$if(Boolean(status), (query) => query.where('status', '=', literal(status)));
-  return ownPageOf(entries, { cursor });
+  // Only an order's points are ever pending or void.
+  if (type && type !== 'order' && status && status !== 'cleared') return asPage([]);
+  // As literals, which the partial indexes need.
+  const entries = whereGiven(shop.db.selectFrom('pointEntries').selectAll(), {
+    type: type && literal(type),
+    status: status && literal(status),
+  });
+  return pageOf(entries, { cursor }, { userId });
 }
 
-export const tierChangesOf = (db, userId) =>
-  db.selectFrom('tierChanges').selectAll().where('userId', '=', userId);
+const tierChanges = (db) => db.selectFrom('tierChanges').selectAll();
+
+export const lastTierChange = (db, userId) =>
+  firstRows(tierChanges(db), { limit: 1 }, { userId }).executeTakeFirst();
 
 export async function listTierChanges(shop, userId, page) {
   await readShopper(shop, userId);
-  return ownPageOf(tierChangesOf(shop.db, userId), page);
+  return pageOf(tierChanges(shop.db), page, { userId });
 }

@@ -1,5 +1,6 @@
 import { BONUS_POINTS } from '../../rules/points.js';
-import { anyRow, lockName, newId, pageOf } from '../db/helpers.js';
+import { anyRow, lockName, newId } from '../db/helpers.js';
+import { pageOf } from '../db/paging.js';
 import { againstRule } from '../http/errors.js';
 import { mapItems } from '../http/schemas.js';
 import { postCleared } from './ledger.js';
@@ -123,11 +124,10 @@ export async function listFriends(db, referrerId, page) {
           .whereRef('orders.userId', '=', 'referrals.userId')
           .where('orders.status', '<>', 'cancelled'),
       ).as('ordered'),
-    )
-    .where('referrerId', '=', referrerId);
+    );
   const progress = (friend) => ({
     ...friend,
     status: friend.status === 'joined' && friend.ordered ? 'ordered' : friend.status,
   });
-  return mapItems(await pageOf(friends, page), progress);
+  return mapItems(await pageOf(friends, page, { referrerId }), progress);
 }

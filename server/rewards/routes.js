@@ -3,7 +3,7 @@ import { withdrawalForm } from '../../rules/forms/banking.js';
 import { oneOf } from '../../rules/forms/fields.js';
 import { conversionForm } from '../../rules/forms/rewards.js';
 import { TIER_NAMES } from '../../rules/tiers.js';
-import { pageOf } from '../db/helpers.js';
+import { pageOf } from '../db/paging.js';
 import { PUBLIC, requirePhone } from '../http/access.js';
 import {
   count,
@@ -62,8 +62,10 @@ export function rewardRoutes(app, { db, clock }) {
     '/withdrawals',
     { schema: { querystring: pageQuery, response: { 200: listOf(withdrawal) } } },
     async ({ user, query }) => {
-      const own = db.selectFrom('withdrawals').selectAll().where('userId', '=', user.id);
-      return mapItems(await pageOf(own, query), withMaskedIban);
+      const page = await pageOf(db.selectFrom('withdrawals').selectAll(), query, {
+        userId: user.id,
+      });
+      return mapItems(page, withMaskedIban);
     },
   );
 

@@ -124,12 +124,13 @@ export async function withStanding(shop, records) {
   }));
 }
 
+const dueAccounts = (db, clock) =>
+  accounts(db).where('nextClearsAt', '<=', clock.now()).orderBy('nextClearsAt');
+
 /** Settles everyone who is due. It passes over shoppers whom others hold, so processes share it. */
 export async function settleAllDue({ db, clock }) {
   const sweep = async (trx) => {
-    const locked = await accounts(trx)
-      .where('nextClearsAt', '<=', clock.now())
-      .orderBy('nextClearsAt')
+    const locked = await dueAccounts(trx, clock)
       .limit(SHOPPERS_PER_SWEEP)
       .forUpdate()
       .skipLocked()
@@ -137,6 +138,13 @@ export async function settleAllDue({ db, clock }) {
     return (await settle(trx, locked, clock)).length;
   };
   while ((await db.transaction().execute(sweep)) === SHOPPERS_PER_SWEEP);
+}
+
+/** The same for a figure that counts everyone, so it also waits for those whom others hold. */
+export async function settleEveryone(shop) {
+  await settleAllDue(shop);
+  const held = await dueAccounts(shop.db, shop.clock).execute();
+  for (const { userId } of held) await readShopper(shop, userId);
 }
 
 /** Every account starts as a Scout with nothing. */

@@ -7,7 +7,8 @@ import {
   staffReasonForm,
 } from '../../rules/forms/rewards.js';
 import { RETURN_STEPS, WITHDRAWAL_STATUSES, openStatuses } from '../../rules/statuses.js';
-import { anyOf, pageOf, whereGiven } from '../db/helpers.js';
+import { probeEach } from '../db/helpers.js';
+import { pageOf } from '../db/paging.js';
 import { requireSomeoneElse } from '../http/access.js';
 import { count, idParams, listOf, pageQuery } from '../http/schemas.js';
 import { contact, decision, queueQuery, withContact } from '../staff/schemas.js';
@@ -24,11 +25,16 @@ const queuedWithdrawal = withdrawal.extend({
   openReturns: count,
 });
 
-const openReturns = ({ selectFrom }) =>
-  selectFrom('returnRequests')
-    .select(({ fn }) => fn.countAll().as('count'))
-    .whereRef('returnRequests.userId', '=', 'withdrawals.userId')
-    .where('returnRequests.status', '=', anyOf(openStatuses(RETURN_STEPS)))
+const openReturns = (eb) =>
+  probeEach(eb, openStatuses(RETURN_STEPS), 'text', (status) =>
+    eb
+      .selectFrom('returnRequests')
+      .select('status')
+      .whereRef('userId', '=', 'withdrawals.userId')
+      .where('status', '=', status),
+  )
+    .clearSelect()
+    .select(eb.fn.countAll().as('count'))
     .as('openReturns');
 
 export function staffWithdrawalRoutes(app, shop) {
@@ -41,10 +47,8 @@ export function staffWithdrawalRoutes(app, shop) {
       },
     },
     async ({ query }) => {
-      const queue = whereGiven(withContact(shop.db, 'withdrawals').select(openReturns), {
-        status: query.status,
-      });
-      const page = await pageOf(queue, query, 'withdrawals.seq');
+      const queue = withContact(shop.db, 'withdrawals').select(openReturns);
+      const page = await pageOf(queue, query, { status: query.status }, 'withdrawals');
       return { ...page, items: await withStanding(shop, page.items) };
     },
   );

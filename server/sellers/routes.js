@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { applicationForm } from '../../rules/forms/support.js';
 import { APPLICATION_STATUSES } from '../../rules/statuses.js';
-import { pageOf, whereGiven } from '../db/helpers.js';
+import { pageOf } from '../db/paging.js';
 import { idParams, listOf, pageQuery, time } from '../http/schemas.js';
 import { commitAsShopper } from '../rewards/shoppers.js';
 import { contact, decision, queueQuery, withContact } from '../staff/schemas.js';
@@ -29,7 +29,7 @@ export function sellerRoutes(app, { db, clock }) {
   app.get(
     '/seller-applications',
     { schema: { querystring: pageQuery, response: { 200: listOf(application) } } },
-    ({ user, query }) => pageOf(allApplications(db).where('userId', '=', user.id), query),
+    ({ user, query }) => pageOf(allApplications(db), query, { userId: user.id }),
   );
 
   app.post(
@@ -58,8 +58,8 @@ export function staffSellerRoutes(app, { db, clock }) {
       },
     },
     ({ query }) => {
-      const matching = whereGiven(withContact(db, 'sellerApplications'), { status: query.status });
-      return pageOf(matching, query, 'sellerApplications.seq');
+      const queue = withContact(db, 'sellerApplications');
+      return pageOf(queue, query, { status: query.status }, 'sellerApplications');
     },
   );
 

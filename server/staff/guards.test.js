@@ -1,7 +1,7 @@
 // What keeps staff from acting on a screen that is out of date, or for themselves.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { PAGE_SIZE } from '../db/helpers.js';
+import { PAGE_SIZE } from '../db/paging.js';
 import { advance, askToReturn, buy } from '../demo/driver.js';
 import { assertBooksAgree } from '../testing/books.js';
 import { IBAN, grant, receive } from '../testing/rewards.js';

@@ -1,4 +1,5 @@
-import { anyOf, pageOf } from '../db/helpers.js';
+import { anyOf } from '../db/helpers.js';
+import { pageOf } from '../db/paging.js';
 
 const shopperOf = (db, table, column = 'userId') =>
   db
@@ -45,7 +46,7 @@ export async function listStaffActions(db, query) {
     .innerJoin('users', 'users.id', 'staffActions.staffId')
     .selectAll('staffActions')
     .select(['users.name as staffName', 'users.phone as staffPhone']);
-  const page = await pageOf(entries, query, 'staffActions.seq');
+  const page = await pageOf(entries, query, {}, 'staffActions');
   const subjects = await readSubjects(db, page.items);
   const items = page.items.map((entry) => ({
     ...entry,

@@ -1,11 +1,13 @@
 import { WAITING_STATUSES } from '../../rules/statuses.js';
-import { literal } from '../db/helpers.js';
+import { firstRows } from '../db/paging.js';
+import { isFailing } from '../payments/actions.js';
 
 /** A count stops here, so that a long queue costs no more than a short one. */
 export const MAX_COUNTED = 100;
 
-const inStatus = (table, status) => (db) =>
-  db.selectFrom(table).where('status', '=', literal(status));
+const COUNTED = { limit: MAX_COUNTED };
+
+const inStatus = (table, status) => (db) => firstRows(db.selectFrom(table), COUNTED, { status });
 
 const byStatus = (table, statuses) =>
   Object.fromEntries(statuses.map((status) => [status, inStatus(table, status)]));
@@ -17,19 +19,14 @@ const QUEUES = {
   tickets: byStatus('tickets', WAITING_STATUSES.tickets),
   applications: byStatus('sellerApplications', WAITING_STATUSES.applications),
   cards: {
-    failing: (db) => inStatus('cardActions', 'pending')(db).where('lastError', 'is not', null),
+    failing: (db) => firstRows(db.selectFrom('cardActions').where(isFailing), COUNTED),
   },
 };
 
 export const QUEUE_NAMES = Object.keys(QUEUES);
 
-// Ordered as the queue's index is, or the planner may scan the table in hope of early matches.
 const cappedCount = (db, rows) =>
-  db
-    .selectFrom(
-      rows(db).select('seq').orderBy('seq', 'desc').limit(literal(MAX_COUNTED)).as('some'),
-    )
-    .select(({ fn }) => fn.countAll().as('count'));
+  db.selectFrom(rows(db).select('seq').as('some')).select(({ fn }) => fn.countAll().as('count'));
 
 /** What waits on staff, as {queue: {status: count}}. */
 export async function countWaiting(db) {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { oneOf } from '../../rules/forms/fields.js';
 import { TICKET_TOPICS, messageForm, ticketForm } from '../../rules/forms/support.js';
 import { TICKET_STATUSES } from '../../rules/statuses.js';
-import { pageOf, whereGiven } from '../db/helpers.js';
+import { pageOf } from '../db/paging.js';
 import { count, idParams, listOf, pageQuery, time } from '../http/schemas.js';
 import { commitAsShopper } from '../rewards/shoppers.js';
 import { contact, queueQuery } from '../staff/schemas.js';
@@ -43,8 +43,7 @@ const thread = ticket.extend({
   messages: z.array(message).describe(`Oldest first; at most ${MAX_MESSAGES}`),
 });
 
-const listTickets = (db, filters, page) =>
-  pageOf(whereGiven(allTickets(db), filters), page, 'tickets.seq');
+const listTickets = (db, within, page) => pageOf(allTickets(db), page, within, 'tickets');
 
 export function ticketRoutes(app, { db, clock }) {
   const response = { 200: thread };
@@ -52,7 +51,7 @@ export function ticketRoutes(app, { db, clock }) {
   app.get(
     '/tickets',
     { schema: { querystring: pageQuery, response: { 200: listOf(ticket) } } },
-    ({ user, query }) => listTickets(db, { 'tickets.userId': user.id }, query),
+    ({ user, query }) => listTickets(db, { userId: user.id }, query),
   );
 
   app.post(
@@ -106,7 +105,7 @@ export function staffTicketRoutes(app, { db, clock }) {
         response: { 200: listOf(ticket.extend(contact)) },
       },
     },
-    ({ query }) => listTickets(db, { 'tickets.status': query.status }, query),
+    ({ query }) => listTickets(db, { status: query.status }, query),
   );
 
   app.get('/staff/tickets/:id', { schema: { params: idParams, response } }, ({ params }) =>

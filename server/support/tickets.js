@@ -1,7 +1,7 @@
 // Every change to a ticket is made under its shopper's lock.
 import { sql } from 'kysely';
 import { TICKET_STEPS } from '../../rules/statuses.js';
-import { newId, whereGiven } from '../db/helpers.js';
+import { literal, newId, whereGiven } from '../db/helpers.js';
 import { requireSomeoneElse } from '../http/access.js';
 import { againstRule, changed, found, requireStep } from '../http/errors.js';
 import { attachPhotos } from '../media/photos.js';
@@ -58,7 +58,7 @@ async function addMessage(trx, { userId, now }, ticket, { text, photoId }, staff
 export async function openTicket(trx, shopper, { topic, orderId, ...message }) {
   const { userId, now } = shopper;
   if (orderId) await readOrder(trx, orderId, userId);
-  const waiting = await whereGiven(trx.selectFrom('tickets'), { userId, status: 'open' })
+  const waiting = await whereGiven(trx.selectFrom('tickets'), { userId, status: literal('open') })
     .select('id')
     .execute();
   if (waiting.length >= MAX_WAITING_TICKETS) {

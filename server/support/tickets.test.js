@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { PAGE_SIZE, newId } from '../db/helpers.js';
+import { newId } from '../db/helpers.js';
+import { PAGE_SIZE } from '../db/paging.js';
 import { advance, buy } from '../demo/driver.js';
 import { useTestShop } from '../testing/shop.js';
 import { uploadPhoto } from '../testing/uploads.js';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { pageOf } from '../db/helpers.js';
+import { pageOf } from '../db/paging.js';
 import { listOf, money, pageQuery, time } from '../http/schemas.js';
 import { walletBalance } from './wallet.js';
 
@@ -22,8 +22,9 @@ export function walletRoutes(app, { db }) {
       },
     },
     async ({ user, query }) => {
-      const history = db.selectFrom('walletTransactions').selectAll().where('userId', '=', user.id);
-      return { balanceAed: await walletBalance(db, user.id), ...(await pageOf(history, query)) };
+      const history = db.selectFrom('walletTransactions').selectAll();
+      const page = await pageOf(history, query, { userId: user.id });
+      return { balanceAed: await walletBalance(db, user.id), ...page };
     },
   );
 }
