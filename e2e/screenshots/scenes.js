@@ -1,5 +1,7 @@
+import { advance } from '../harness/rewards.js';
+import { newRecords } from '../harness/staff.js';
 import { RARE_SCENES } from './rare-scenes.js';
-import { askForCode, press, scene, sheet, withId } from './steps.js';
+import { askForCode, doing, press, scene, sheet, type, withId } from './steps.js';
 
 async function entryOf(shopper, kind, status = 'cleared') {
   const { items } = await shopper.get(`/points?status=${status}`);
@@ -114,6 +116,16 @@ const orders = [
     params: ({ guard }) => ({ orderId: guard.orders.find(({ deliveredAt }) => deliveredAt).id }),
     act: press('common.more'),
   }),
+  scene(
+    'order-returning',
+    'Order',
+    'customer',
+    withId((cast) => cast.busy.delivered),
+  ),
+  scene('return-cash', 'Return', 'customer', {
+    params: ({ busy }) => ({ orderId: busy.delivered.id }),
+    ...doing(type('orders.returns.iban', 'AE07 0331'), 'orders.returns.send'),
+  }),
   scene('review', 'Review', 'guard', {
     async params({ guard }) {
       const [{ orderId, productId }] = (await guard.get('/reviews/due')).items;
@@ -126,6 +138,7 @@ const orders = [
 
 const account = [
   scene('account', 'Account', 'guard'),
+  scene('account-phoneless', 'Account', 'phoneless'),
   scene('profile', 'Profile', 'guard'),
   scene('verify-phone', 'VerifyPhone', 'phoneless'),
   scene('delete-account', 'DeleteAccount', 'queen'),
@@ -141,6 +154,16 @@ const account = [
   ),
   scene('ticket-new', 'NewTicket', 'guard'),
   scene('seller', 'Seller', 'guard'),
+  scene(
+    'seller-categories',
+    'Seller',
+    'guard',
+    doing(
+      type('support.seller.company', 'Falaj Trading'),
+      type('support.seller.licenceNo', 'CN1234567'),
+      'common.continue',
+    ),
+  ),
   scene('seller-status', 'Seller', 'customer'),
 ];
 
@@ -148,6 +171,11 @@ const CONSOLE_TABS = `overview orders returns withdrawals tickets applications c
   campaigns products categories csv settings log`.split(/\s+/);
 
 const tab = (name) => ({ params: () => ({ tab: name }) });
+
+async function approvedReturn(shop) {
+  const { request } = await newRecords(shop);
+  return { request: await advance(shop.staff, 'returns', request, 'approved') };
+}
 
 const staff = [
   ...CONSOLE_TABS.map((name) => [name, 'Staff', tab(name)]),
@@ -167,6 +195,20 @@ const staff = [
   ],
   ['order', 'StaffOrder', withId((cast) => cast.busy.placed)],
   ['return', 'StaffReturn', withId((cast) => cast.busy.request)],
+  [
+    'refund',
+    'StaffReturn',
+    {
+      arrange: approvedReturn,
+      ...withId(({ request }) => request),
+      ...sheet('staff.steps.refunded'),
+    },
+  ],
+  [
+    'tickets-answered',
+    'Staff',
+    { ...tab('tickets'), act: (app) => app.radio('staff.statuses.answered').click() },
+  ],
   ['ticket', 'StaffTicket', withId((cast) => cast.busy.ticket)],
   ['product', 'StaffProduct', withId((cast) => cast.product)],
   ['shopper', 'StaffShopper', withId((cast) => cast.queen.user)],
