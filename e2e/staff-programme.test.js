@@ -47,7 +47,7 @@ inBothLanguages('Campaigns: create one in Dubai time, edit it and end it', async
   await app.row(name).getByText(app.t('staff.statuses.ended')).waitFor();
 });
 
-inBothLanguages('Campaigns: a colleague edited it first', async (test) => {
+inBothLanguages('Campaigns: a colleague edited it first, and both edits stand', async (test) => {
   const { staff } = test.shop;
   const name = `Eid ${test.language}`;
   const form = {
@@ -59,10 +59,18 @@ inBothLanguages('Campaigns: a colleague edited it first', async (test) => {
   const { id } = await staff.post('/staff/campaigns', form);
   const app = await openConsole(test, 'campaigns');
   await app.press(app.row(name), 'common.edit');
+  await app.field('staff.nameAr').fill('عيد الفطر');
   await staff.put(`/staff/campaigns/${id}`, { ...form, bonusMultiplier: 4 });
+  const saved = async () => {
+    const [{ nameAr, bonusMultiplier }] = (await staff.get('/staff/campaigns')).items;
+    return [nameAr, bonusMultiplier];
+  };
   await app.press(app.sheet, 'common.save');
   await app.see('errors.campaign_changed');
-  assert.equal((await staff.get('/staff/campaigns')).items[0].bonusMultiplier, 4);
+  await app.screenshot('staff-campaign-changed');
+  assert.deepEqual(await saved(), [null, 4]);
+  await app.agree('common.save');
+  assert.deepEqual(await saved(), ['عيد الفطر', 4]);
 });
 
 inBothLanguages('Shoppers: find one, grant points and take them back', async (test) => {

@@ -56,8 +56,13 @@ async function lockUnended(trx, clock, id) {
 /** Orders keep the multipliers that they were placed with, so a change never reaches back. */
 export async function changeCampaign(trx, clock, id, { versionSeen, ...form }) {
   const campaign = await lockUnended(trx, clock, id);
-  if (versionSeen != null && versionSeen !== campaign.version)
-    throw changed('campaign_changed', 'This campaign was changed after the form was opened.');
+  if (versionSeen != null && versionSeen !== campaign.version) {
+    const { seq, ...current } = campaign;
+    throw changed('campaign_changed', 'This campaign was changed after the form was opened.', {
+      ...current,
+      bonusMultiplier: Number(current.bonusMultiplier),
+    });
+  }
   return update(trx, campaign, await checked(trx, form));
 }
 

@@ -22,7 +22,11 @@ test("editing a campaign neither undoes a colleague's change nor revives it", as
   const { id, version } = await shop.staff.post('/staff/campaigns', form);
   const edit = (changes) => shop.staff.put(`/staff/campaigns/${id}`, { ...form, ...changes });
   const theirs = await edit({ bonusMultiplier: 3, versionSeen: version });
-  await assert.rejects(edit({ versionSeen: version }), { status: 409, code: 'campaign_changed' });
+  await assert.rejects(edit({ versionSeen: version }), {
+    status: 409,
+    code: 'campaign_changed',
+    details: theirs,
+  });
   assert.deepEqual((await shop.staff.get('/staff/campaigns')).items, [theirs]);
   await assert.rejects(edit({ endsAt: form.startsAt }), { code: 'ends_before_start' });
   const latest = await edit({});

@@ -1,10 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { campaignForm } from '../../../../rules/forms/rewards.js';
-import { daysAfter, dubaiTime, isWithin } from '../../../../rules/time.js';
+import { daysAfter, isWithin } from '../../../../rules/time.js';
 import { useCategories } from '../../../api/catalogue';
 import { staffUrl } from '../../../api/staff';
-import { Chips, QueryState, Text } from '../../../components';
-import { DateField, Field, TextField } from '../../../components/forms';
 import { useNow } from '../../../stores/clock';
 import {
   formatDate,
@@ -17,58 +14,9 @@ import { categoryNames } from '../catalogue/tree';
 import { DecisionButton } from '../queue/decisions';
 import { Queue } from '../queue/Queue';
 import { QueueCard } from '../queue/QueueCard';
+import { askCampaign, askToEdit } from './campaignQuestions';
 
 const USUAL_DAYS = 7;
-
-function CampaignFields({ form }) {
-  const { t } = useTranslation();
-  const label = t('staff.tabs.categories');
-  return (
-    <>
-      <TextField form={form} name="name" label={t('staff.nameEn')} />
-      <TextField form={form} name="nameAr" label={t('staff.nameAr')} optional />
-      <TextField
-        form={form}
-        name="bonusMultiplier"
-        kind="amount"
-        label={t('staff.campaigns.multiplier')}
-        hint={t('staff.campaigns.multiplierHint')}
-      />
-      <DateField form={form} name="startsAt" withTime label={t('staff.campaigns.starts')} />
-      <DateField form={form} name="endsAt" withTime label={t('staff.campaigns.ends')} />
-      <Field label={label} error={form.errorOf('categoryIds')}>
-        <Text variant="caption" color="quiet">
-          {t('staff.campaigns.categoriesHint')}
-        </Text>
-        <QueryState query={useCategories()}>
-          {(categories) => (
-            <Chips
-              wrap
-              label={label}
-              options={categories.map((one) => ({ value: one.id, label: localised(one, 'name') }))}
-              value={form.values.categoryIds}
-              onChange={(ids) => form.set('categoryIds', ids)}
-            />
-          )}
-        </QueryState>
-      </Field>
-    </>
-  );
-}
-
-const askCampaign = (t, campaign) => ({
-  action: t('common.save'),
-  schema: campaignForm,
-  initialValues: {
-    name: campaign.name ?? '',
-    nameAr: campaign.nameAr ?? '',
-    bonusMultiplier: campaign.bonusMultiplier ?? '',
-    startsAt: dubaiTime(campaign.startsAt),
-    endsAt: dubaiTime(campaign.endsAt),
-    categoryIds: campaign.categoryIds ?? [],
-  },
-  fields: (form) => <CampaignFields form={form} />,
-});
 
 function phaseOf({ startsAt, endsAt }, now) {
   if (isWithin(now, startsAt, endsAt)) return 'running';
@@ -83,8 +31,8 @@ function campaignDecisions(t, campaign) {
       label: t('common.edit'),
       subject,
       quiet: true,
-      ask: askCampaign(t, campaign),
-      request: (form) => ({ method: 'put', url, data: { ...form, versionSeen: campaign.version } }),
+      ask: askToEdit(t, campaign),
+      request: (data) => ({ method: 'put', url, data }),
     },
     {
       label: t('staff.campaigns.end'),
