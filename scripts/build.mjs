@@ -1,20 +1,14 @@
 // Makes dist/demo and dist/web, each unless it is newer than everything it is made from.
+// Arguments go to `expo export`, such as --source-maps for a profile.
 import { spawnSync } from 'node:child_process';
-import {
-  readFileSync,
-  readdirSync,
-  renameSync,
-  rmSync,
-  statSync,
-  utimesSync,
-  writeFileSync,
-} from 'node:fs';
-import { join } from 'node:path';
-import { gzipSync } from 'node:zlib';
+import { readdirSync, renameSync, rmSync, statSync, utimesSync } from 'node:fs';
+import { join, resolve } from 'node:path';
+import { precompress } from './precompress.mjs';
 import { postponeSharedCode } from './shared-code.mjs';
 
 const OUTPUT = 'dist/web';
 const DRAFT = 'dist/web-draft';
+const FONTS = 'dist/fonts';
 const PAGE = join(OUTPUT, 'index.html');
 
 const changedAt = (file) => statSync(file, { throwIfNoEntry: false })?.mtimeMs ?? 0;
@@ -22,7 +16,7 @@ const changedAt = (file) => statSync(file, { throwIfNoEntry: false })?.mtimeMs ?
 const filesIn = (folder) =>
   readdirSync(folder, { recursive: true }).map((file) => join(folder, file));
 
-const sources = ['mobile', 'rules']
+const sources = ['mobile', 'rules', 'scripts']
   .flatMap(filesIn)
   .filter((file) => !file.endsWith('.test.js'))
   .concat(
@@ -50,17 +44,34 @@ if (
 if (isStale(PAGE, sources)) {
   console.log('Building the web app. The first build takes about a minute…');
   const startedAt = new Date();
+  const { writeWebFonts } = await import('./web-fonts.mjs');
+  await writeWebFonts(
+    FONTS,
+    sources.filter((file) => /^mobile.*\.js$/.test(file)),
+  );
+  const env = {
+    ...process.env,
+    EXPO_NO_TELEMETRY: '1',
+    EXPO_OFFLINE: '1',
+    SLIM_FONTS: resolve(FONTS),
+  };
   const { status } = spawnSync(
     process.execPath,
-    ['node_modules/expo/bin/cli', 'export', '--platform', 'web', '--output-dir', DRAFT],
-    { stdio: 'inherit', env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' } },
+    [
+      'node_modules/expo/bin/cli',
+      'export',
+      '--platform',
+      'web',
+      '--output-dir',
+      DRAFT,
+      ...process.argv.slice(2),
+    ],
+    { stdio: 'inherit', env },
   );
   if (status !== 0) process.exit(status ?? 1);
   postponeSharedCode(join(DRAFT, 'index.html'));
   await (await import('./offline-worker.mjs')).writeOfflineWorker(DRAFT);
-  for (const file of filesIn(DRAFT).filter((name) => /\.(js|ttf)$/.test(name))) {
-    writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
-  }
+  await precompress(filesIn(DRAFT).filter((file) => file.endsWith('.js')));
   rmSync(OUTPUT, { recursive: true, force: true });
   renameSync(DRAFT, OUTPUT);
   // A file edited while the build ran must make it stale.

@@ -10,7 +10,7 @@ export async function writeOfflineWorker(folder) {
     globDirectory: folder,
     globPatterns: ['index.html', 'favicon.ico', '{_expo,assets}/**/*'],
     // These are of no use without the server. The list also replaces Workbox's own, which
-    // would leave out the fonts, under assets/node_modules.
+    // would leave out the pictures under assets/node_modules.
     globIgnores: ['**/{staffScreens,animatedParts}-*.js'],
     dontCacheBustURLsMatching: /^(?:_expo|assets)\//,
     maximumFileSizeToCacheInBytes: 10_000_000,
