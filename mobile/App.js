@@ -1,8 +1,9 @@
-import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { QueryClientProvider, noop } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { persistOptions, queryClient } from './api/cache';
+import { keepSavingAnswers, queryClient, restoreAnswers } from './api/cache';
 import { watchConnection } from './api/connection';
 import { ConfirmHost, ToastHost } from './components';
 import { StartFailure } from './components/StartFailure';
@@ -14,10 +15,13 @@ import { currentLanguage, useLanguage, useLanguageStore } from './stores/languag
 import { useSession } from './stores/session';
 import { fontFiles, useColors } from './theme';
 
+/** Gathers all that the first screen shows, so that it is drawn once. */
 async function prepare() {
   watchConnection();
+  // Nothing waits for the icons, and each asks again if this fails.
+  Ionicons.loadFont().catch(noop);
   const saved = [useSession, useLanguageStore, useClock].map((store) => store.persist.rehydrate());
-  await Promise.all([...saved, loadFonts(fontFiles)]);
+  await Promise.all([...saved, restoreAnswers(), loadFonts(fontFiles)]);
   await showLanguage(currentLanguage());
 }
 
@@ -27,7 +31,8 @@ export function App() {
   const colors = useColors();
 
   useEffect(() => {
-    if (stage !== 'preparing') return;
+    if (stage === 'ready') return keepSavingAnswers();
+    if (stage === 'failed') return;
     prepare().then(
       () => setStage('ready'),
       () => setStage('failed'),
@@ -39,11 +44,11 @@ export function App() {
       {stage === 'failed' && <StartFailure onRetry={() => setStage('preparing')} />}
       {stage === 'ready' && (
         <SafeAreaProvider>
-          <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+          <QueryClientProvider client={queryClient}>
             <Navigation />
             <ToastHost />
             <ConfirmHost />
-          </PersistQueryClientProvider>
+          </QueryClientProvider>
         </SafeAreaProvider>
       )}
     </View>

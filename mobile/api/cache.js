@@ -1,6 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+} from '@tanstack/react-query-persist-client';
 import { DAY_MS } from '../../rules/time.js';
 import { useSession } from '../stores/session';
 
@@ -36,13 +40,33 @@ function serialize({ clientState, ...saved }) {
 
 const persister = createAsyncStoragePersister({ storage: AsyncStorage, key: 'answers', serialize });
 
-export const persistOptions = {
+const saving = {
+  queryClient,
   persister,
   maxAge: KEPT_FOR_MS,
   dehydrateOptions: {
     shouldDehydrateQuery: ({ queryKey: [path], state }) =>
       state.data !== undefined && !path.startsWith('/staff'),
   },
+};
+
+let restoredAt = 0;
+
+/** Fills the cache from the device. The library drops a copy that it cannot read. */
+export function restoreAnswers() {
+  restoredAt = Date.now();
+  return persistQueryClientRestore(saving).catch(() => {});
+}
+
+/** Copies each change to the device, and returns the way to stop. */
+export const keepSavingAnswers = () => persistQueryClientSubscribe(saving);
+
+/** Whether an answer came from the server since the app started, and not from the device. */
+export const isOfThisRun = ({ dataUpdatedAt }) => dataUpdatedAt > restoredAt;
+
+/** For a reader that comes late, such as an overlay: what a screen has just read will do. */
+export const UNLESS_READ = {
+  refetchOnMount: ({ state }) => state.isInvalidated || !isOfThisRun(state),
 };
 
 /** Reads again what is on screen, and everything else when it is next shown. */

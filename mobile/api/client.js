@@ -52,8 +52,11 @@ const endsSession = (error, sent) =>
 
 api.interceptors.response.use(
   ({ data }) => {
-    if (data?.now) noteServerTime(data.now);
-    return data;
+    if (!data?.now) return data;
+    // Left in, the time would make each reply differ from the last, and redraw its screen.
+    const { now, ...answer } = data;
+    noteServerTime(now);
+    return answer;
   },
   (failure) => {
     const error = toApiError(failure);

@@ -1,33 +1,42 @@
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { NavigationContext } from '@react-navigation/native';
+import { noop, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { getRandomValues } from 'expo-crypto';
-import { useRef } from 'react';
-import { useOnScreen } from '../hooks/useOnScreen';
-import { refreshAnswers } from './cache';
+import { useContext, useEffect, useRef } from 'react';
+import { queryClient, refreshAnswers } from './cache';
 import { api } from './client';
+
+/**
+ * Makes a query ask the server only while its screen is in view, and again on coming back to it.
+ * Out of view it still follows the cache, so a change of screen has nothing to draw again.
+ */
+function useWhileInView({ enabled = true, ...query }, read) {
+  const screen = useContext(NavigationContext);
+  useEffect(() => {
+    if (enabled && query.refetchOnMount !== false)
+      return screen?.addListener('focus', () => read(query).catch(noop));
+  });
+  return { ...query, enabled: () => enabled && (screen?.isFocused() ?? true) };
+}
 
 /** A GET, shown at once from the cache and read again whenever its screen comes into view. */
 export function useRead(path, { params = {}, ...options } = {}) {
-  return useQuery({
-    queryKey: [path, params],
-    queryFn: () => api.get(path, { params }),
-    subscribed: useOnScreen(),
-    ...options,
-  });
+  const query = { queryKey: [path, params], queryFn: () => api.get(path, { params }), ...options };
+  return useQuery(useWhileInView(query, (again) => queryClient.query(again)));
 }
 
 const joinPages = ({ pages }) => ({ ...pages[0], items: pages.flatMap(({ items }) => items) });
 
 /** A list paged by cursor. Its `data` is the first reply, with the `items` of every page so far. */
 export function usePaged(path, { params = {}, ...options } = {}) {
-  return useInfiniteQuery({
+  const query = {
     queryKey: [path, params, 'paged'],
     queryFn: ({ pageParam }) => api.get(path, { params: { ...params, cursor: pageParam } }),
     initialPageParam: null,
     getNextPageParam: ({ nextCursor }) => nextCursor,
     select: joinPages,
-    subscribed: useOnScreen(),
     ...options,
-  });
+  };
+  return useInfiniteQuery(useWhileInView(query, (again) => queryClient.infiniteQuery(again)));
 }
 
 // randomUUID is missing from a page served over plain HTTP, as the demo is on a local network.

@@ -1,11 +1,10 @@
 // A `prefix` such as /staff/shoppers/:id reads the same figures for staff.
 import { usePaged, useRead, useWrite } from './hooks';
 
-export const useStanding = (prefix = '') => useRead(`${prefix}/rewards`);
+export const useStanding = (prefix = '', options) => useRead(`${prefix}/rewards`, options);
 
 /** For parts that appear once their screen has loaded, such as each card of a list: no new request. */
-export const useKnownStanding = (prefix = '') =>
-  useRead(`${prefix}/rewards`, { refetchOnMount: false });
+export const useKnownStanding = (prefix = '') => useStanding(prefix, { refetchOnMount: false });
 
 export const useOutlook = (prefix = '') => useRead(`${prefix}/rewards/outlook`);
 

@@ -1,5 +1,5 @@
 import { QueryObserver } from '@tanstack/react-query';
-import { queryClient } from '../api/cache';
+import { UNLESS_READ, isOfThisRun, queryClient } from '../api/cache';
 import { api } from '../api/client';
 
 export const POLL_MS = 15_000;
@@ -15,15 +15,21 @@ export const Notifier = {
       queryKey: [PATH, {}],
       queryFn: () => api.get(PATH),
       refetchInterval: POLL_MS,
+      ...UNLESS_READ,
     });
     let heardUpTo = null;
-    return inbox.subscribe(({ data, isSuccess, isFetching, isFetchedAfterMount }) => {
+
+    function hear(reply) {
       // A copy saved on the device says nothing of what came while the app was closed.
-      if (!isSuccess || isFetching || !isFetchedAfterMount) return;
-      const news = data.items.filter(({ seq }) => heardUpTo !== null && seq > heardUpTo);
-      heardUpTo = Math.max(heardUpTo ?? 0, ...data.items.map(({ seq }) => seq));
+      if (!isOfThisRun(reply)) return;
+      const { items } = reply.data;
+      const news = items.filter(({ seq }) => heardUpTo !== null && seq > heardUpTo);
+      heardUpTo = Math.max(heardUpTo ?? 0, ...items.map(({ seq }) => seq));
       for (const message of news.reverse()) handlers.forEach((handle) => handle(message));
-    });
+    }
+
+    hear(inbox.getCurrentResult());
+    return inbox.subscribe(hear);
   },
 
   /** Calls `handler` with each new message, oldest first. Returns the way to stop. */

@@ -1,4 +1,4 @@
-import { queryClient } from '../api/cache';
+import { queryClient, restoreAnswers } from '../api/cache';
 import { answerWith } from '../testing/replies';
 import { Notifier, POLL_MS } from './notifier';
 
@@ -35,6 +35,7 @@ test('each new message is heard once, oldest first', async () => {
 
 test('what came while the app was closed is not replayed, even after a start offline', async () => {
   queryClient.setQueryData(['/notifications', {}], inboxOf(1));
+  await restoreAnswers();
   inbox = undefined;
   await start();
   await poll();
@@ -45,6 +46,15 @@ test('what came while the app was closed is not replayed, even after a start off
   inbox = inboxOf(4, 3, 2, 1);
   await poll();
   expect(heard).toEqual([4]);
+});
+
+test('the reply that Home has just read is not asked for again, and what follows it is news', async () => {
+  queryClient.setQueryData(['/notifications', {}], inboxOf(1));
+  inbox = inboxOf(2, 1);
+  await start();
+  expect(requests).toEqual([]);
+  await poll();
+  expect(heard).toEqual([2]);
 });
 
 test('a failed poll loses nothing, and stopping ends the polls', async () => {

@@ -6,7 +6,7 @@ import { enableScreens, screensEnabled } from 'react-native-screens';
 import { useLanguage } from '../stores/language';
 import { useSession, useSignedIn } from '../stores/session';
 import { useColors } from '../theme';
-import { useOverlays } from './deferred';
+import { Overlays } from './deferred';
 import { navigationRef } from './open';
 import { linking, onboardingRoutes, stackRoutes, tabRoutes } from './routes';
 import { TabBar } from './TabBar';
@@ -44,7 +44,6 @@ export function Navigation() {
   const signedIn = useSignedIn();
   // Going straight from one account to another starts the screens and the overlays afresh.
   const { token } = useSession();
-  const overlays = useOverlays(signedIn);
   return (
     <NavigationContainer
       ref={navigationRef}
@@ -58,9 +57,7 @@ export function Navigation() {
           {screensOf(Stack, signedIn ? signedInRoutes : onboardingRoutes)}
         </Stack.Group>
       </Stack.Navigator>
-      {overlays.map((Overlay, index) => (
-        <Overlay key={token + index} />
-      ))}
+      <Overlays key={token} signedIn={signedIn} />
     </NavigationContainer>
   );
 }

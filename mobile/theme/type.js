@@ -3,6 +3,7 @@ import { IBMPlexSansArabic_600SemiBold } from '@expo-google-fonts/ibm-plex-sans-
 import { LeagueSpartan_700Bold } from '@expo-google-fonts/league-spartan/700Bold';
 import { Poppins_400Regular } from '@expo-google-fonts/poppins/400Regular';
 import { Poppins_600SemiBold } from '@expo-google-fonts/poppins/600SemiBold';
+import { StyleSheet } from 'react-native';
 import { fontStack } from '../device/fonts';
 
 export const fontFiles = {
@@ -36,12 +37,17 @@ const VARIANTS = {
   caption: [12, 'regular', { en: 18, ar: 19 }],
 };
 
+// On the web, a registered style is worked out once and an inline one at every drawing.
+const registered = {};
+
 export function typeStyle(language, variant, bold) {
   const [fontSize, usualWeight, lineHeights] = VARIANTS[variant];
   const weight = bold && usualWeight === 'regular' ? 'bold' : usualWeight;
-  return {
-    fontSize,
-    lineHeight: lineHeights[language],
-    fontFamily: fontStack(FAMILIES[language][weight], FAMILIES.ar[weight]),
-  };
+  return (registered[`${language} ${variant} ${weight}`] ??= StyleSheet.create({
+    text: {
+      fontSize,
+      lineHeight: lineHeights[language],
+      fontFamily: fontStack(FAMILIES[language][weight], FAMILIES.ar[weight]),
+    },
+  }).text);
 }

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { isWithin } from '../../../rules/time.js';
@@ -15,6 +16,8 @@ import { Grid } from './Grid';
 import { useProductCards } from './ProductCard';
 import { SearchLink } from './SearchBox';
 
+const COLUMNS = 2;
+
 export default function HomeScreen() {
   const { t } = useTranslation();
   const categories = useCategories();
@@ -22,7 +25,6 @@ export default function HomeScreen() {
   // A shop that features nothing shows its newest products.
   const noneFeatured = featured.data?.length === 0;
   const newest = useProducts({ sort: 'newest' }, { enabled: noneFeatured });
-  const renderCard = useProductCards();
   return (
     <Screen
       gradient
@@ -47,7 +49,7 @@ export default function HomeScreen() {
               onPress={() => openScreen('Products')}
             />
             {products.length > 0 ? (
-              <Grid items={products} columns={2} renderItem={renderCard} />
+              <Products products={products} />
             ) : (
               <EmptyState
                 icon="storefront-outline"
@@ -60,6 +62,12 @@ export default function HomeScreen() {
       </QueryState>
     </Screen>
   );
+}
+
+/** A phone shows only the first row, so the first frame does not wait for the others. */
+function Products({ products }) {
+  const shown = useDeferredValue(products.length, COLUMNS);
+  return <Grid items={products.slice(0, shown)} columns={COLUMNS} renderItem={useProductCards()} />;
 }
 
 function InboxBell() {

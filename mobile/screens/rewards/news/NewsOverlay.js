@@ -1,20 +1,21 @@
 import { useEffect, useState } from 'react';
-import { refreshAnswers } from '../../../api/cache';
+import { UNLESS_READ, isOfThisRun, refreshAnswers } from '../../../api/cache';
 import { useMarkSeen, useStanding } from '../../../api/rewards';
 import { onDemand } from '../../../hooks/onDemand';
+import { serverNow } from '../../../stores/clock';
 import { Drop } from './Drop';
 
 const SOONEST_REFRESH_MS = 500;
 
 /** Reads everything again at the instant that points clear, by the server's clock. */
 function useRefreshOnClearing({ data, dataUpdatedAt }) {
-  const { nextClearsAt, now } = data ?? {};
+  const nextClearsAt = data?.nextClearsAt;
   useEffect(() => {
     if (!nextClearsAt) return;
-    const leftMs = new Date(nextClearsAt) - new Date(now) - (Date.now() - dataUpdatedAt);
+    const leftMs = new Date(nextClearsAt) - serverNow();
     const timer = setTimeout(refreshAnswers, Math.max(SOONEST_REFRESH_MS, leftMs));
     return () => clearTimeout(timer);
-  }, [nextClearsAt, now, dataUpdatedAt]);
+  }, [nextClearsAt, dataUpdatedAt]);
 }
 
 // Reanimated is fetched only by a shopper with something to celebrate.
@@ -22,14 +23,13 @@ const useCelebrations = onDemand(() => import('../../animatedParts'));
 
 /** Shows the Welcome, a promotion or a drop, once each, over whatever screen is open. */
 export default function NewsOverlay() {
-  const query = useStanding();
+  const query = useStanding('', UNLESS_READ);
   const markSeen = useMarkSeen();
   const [closedId, setClosedId] = useState(null);
   useRefreshOnClearing(query);
 
   // News saved on this device may have been seen since, here or on another.
-  const [mountedAt] = useState(Date.now);
-  const news = query.dataUpdatedAt >= mountedAt && query.data.news;
+  const news = isOfThisRun(query) && query.data.news;
   const { code } = useCelebrations(Boolean(news) && news.kind !== 'drop');
   if (!news || news.change.id === closedId) return null;
 
