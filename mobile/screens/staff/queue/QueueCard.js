@@ -43,7 +43,11 @@ export function QueueCard({
   const wide = useWide();
   const Frame = onPress ? Tappable : View;
   const cells = facts.map((fact, index) => (
-    <Cell key={index} {...fact} style={wide ? { flex: 1 } : styles.fact} />
+    <Cell
+      key={index}
+      {...fact}
+      style={wide ? { flex: 1 } : [styles.fact, index === 0 && styles.firstFact]}
+    />
   ));
   const buttons = decisions && (wide || decisions.length > 0) && (
     <Row wrap gap={space.sm} justify="flex-end" style={wide && styles.buttons}>
@@ -84,7 +88,8 @@ const styles = StyleSheet.create({
   summary: { flex: 1, gap: space.sm },
   line: { rowGap: space.xs },
   subject: { flexGrow: 1, flexShrink: 1 },
-  fact: { minWidth: '47%', flexShrink: 1 },
+  fact: { flexShrink: 1 },
+  firstFact: { minWidth: '47%' },
   status: { width: 104 },
   buttons: { width: 280 },
   button: { flexGrow: 1, flexShrink: 1 },

@@ -23,7 +23,7 @@ import { TABS, total } from '../frame/tabs';
 
 function Waiting({ waiting, openTab }) {
   const { t } = useTranslation();
-  const minWidth = useWide() ? '15%' : '48%';
+  const minWidth = useWide() ? '15.5%' : '48.5%';
   return (
     <Row wrap align="stretch" gap={space.sm}>
       {Object.entries(waiting).map(([tab, counts]) => (
