@@ -5,10 +5,9 @@ import { TEST_CARD, advance, askToReturn, buy, refund } from '../demo/driver.js'
 import { DEMO_CODE } from '../demo/stand-ins.js';
 import { lockShopper } from '../rewards/shoppers.js';
 import { assertBooksAgree } from '../testing/books.js';
-import { onServerOnly } from '../testing/database.js';
+import { onServerOnly, untilBlocked } from '../testing/database.js';
 import { IBAN, grant, receive } from '../testing/rewards.js';
 import { useTestShop } from '../testing/shop.js';
-import { until } from '../testing/until.js';
 import { picture, sendFile } from '../testing/uploads.js';
 import { deleteAccount } from './deletion.js';
 
@@ -136,20 +135,13 @@ test('a deleted referrer earns no award, but a reversal still reaches the ledger
   assert.deepEqual(await rowsOf('notifications', referrer), []);
 });
 
-const someoneWaits = async () => {
-  const { rows } = await sql`
-    select from pg_stat_activity
-    where datname = current_database() and wait_event_type = 'Lock'`.execute(shop.db);
-  return rows.length > 0;
-};
-
 /** Sends a request after a deletion has erased everything, and commits that once the request waits. */
 async function duringDeletion({ user }, send) {
   let reply;
   await shop.db.transaction().execute(async (trx) => {
     await deleteAccount(trx, shop.config, await lockShopper(trx, shop.clock, user.id));
     reply = Promise.resolve(send());
-    await until('the request waits for the lock', someoneWaits, 20_000);
+    await untilBlocked(shop.db);
   });
   return reply;
 }

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { camelCaseRows } from './names.js';
 
 // Ids that grow with time keep inserts at the end of their indexes.
 export { v7 as newId } from 'uuid';
@@ -16,17 +17,26 @@ export const fromExcluded = (columns) =>
 /** A number above the `seq` of every row that `table` has, and below that of every later one. */
 export const nextSeqOf = (table) => sql`nextval(pg_get_serial_sequence(${table}, 'seq'))`;
 
-const ROWS_PER_INSERT = 1_000;
-
-/** Inserts any number of rows, within the limit on a statement's parameters. */
+/**
+ * Inserts any number of rows, sent as one parameter. A column that only some rows have is null in
+ * the others, and a jsonb value is given as it is.
+ */
 export async function insertRows(db, table, rows, onConflict) {
-  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
-    await db
-      .insertInto(table)
-      .values(rows.slice(start, start + ROWS_PER_INSERT))
-      .$if(Boolean(onConflict), (insert) => insert.onConflict(onConflict))
-      .execute();
-  }
+  if (rows.length === 0) return;
+  const columns = [...new Set(rows.flatMap(Object.keys))];
+  const names = columns.map((column) => camelCaseRows.snakeCase(column));
+  const records = rows.map((row) =>
+    Object.fromEntries(names.map((name, at) => [name, row[columns[at]]])),
+  );
+  await db
+    .insertInto(table)
+    .columns(columns)
+    .expression(
+      sql`select ${sql.join(columns.map(sql.ref))}
+        from jsonb_populate_recordset(null::${sql.table(table)}, ${json(records)}::text::jsonb)`,
+    )
+    .$if(Boolean(onConflict), (insert) => insert.onConflict(onConflict))
+    .execute();
 }
 
 export const anyRow = async (query) =>

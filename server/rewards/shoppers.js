@@ -5,7 +5,7 @@ import { prepared } from '../db/prepared.js';
 import { changed, found } from '../http/errors.js';
 import { Journal, saveShoppers } from './journal.js';
 
-const SHOPPERS_PER_SWEEP = 200;
+const SHOPPERS_PER_SWEEP = 500;
 
 const isDue = ({ nextClearsAt }, now) => nextClearsAt != null && nextClearsAt <= now;
 
@@ -128,7 +128,7 @@ const dueAccounts = (db, clock) =>
   accounts(db).where('nextClearsAt', '<=', clock.now()).orderBy('nextClearsAt');
 
 /** Settles everyone who is due. It passes over shoppers whom others hold, so processes share it. */
-export async function settleAllDue({ db, clock }) {
+export async function settleAllDue({ db, clock }, signal) {
   const sweep = async (trx) => {
     const locked = await dueAccounts(trx, clock)
       .limit(SHOPPERS_PER_SWEEP)
@@ -137,7 +137,7 @@ export async function settleAllDue({ db, clock }) {
       .execute();
     return (await settle(trx, locked, clock)).length;
   };
-  while ((await db.transaction().execute(sweep)) === SHOPPERS_PER_SWEEP);
+  while (!signal?.aborted && (await db.transaction().execute(sweep)) === SHOPPERS_PER_SWEEP);
 }
 
 /** The same for a figure that counts everyone, so it also waits for those whom others hold. */

@@ -1,11 +1,21 @@
 import { randomBytes } from 'node:crypto';
+import { sql } from 'kysely';
 import pg from 'pg';
+import { until } from './until.js';
 
 /** Set to a PostgreSQL server, it takes the embedded database's place in the tests. */
 export const serverUrl = process.env.TEST_DATABASE_URL;
 
 /** Test options for races, which the embedded database's single connection would hide. */
 export const onServerOnly = { skip: !serverUrl && 'needs TEST_DATABASE_URL' };
+
+/** Waits until some statement in this database waits for a lock. */
+export const untilBlocked = (db) =>
+  until('a statement waits for a lock', async () => {
+    const { rows } = await sql`select from pg_stat_activity
+      where datname = current_database() and wait_event_type = 'Lock'`.execute(db);
+    return rows.length > 0;
+  });
 
 async function run(statement) {
   const client = new pg.Client(serverUrl);
