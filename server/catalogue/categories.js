@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { lockName, newId } from '../db/helpers.js';
+import { anyOf, lockName, newId } from '../db/helpers.js';
 import { againstRule, changed, found } from '../http/errors.js';
 import { publishPictures } from '../media/photos.js';
 import { learnWords } from './typos.js';
@@ -16,7 +16,16 @@ export const listCategories = (db) =>
 
 const nameKeysOf = ({ nameEn, nameAr }) => [nameEn, nameAr].filter(Boolean).map(nameKey);
 
-export const unknownCategory = () => againstRule('category_unknown', 'No such category.');
+/** The categories with these ids, all of which must exist. */
+export async function requireCategories(db, ids) {
+  const known = await db
+    .selectFrom('categories')
+    .select(COLUMNS)
+    .where('id', '=', anyOf(ids))
+    .execute();
+  if (known.length < new Set(ids).size) throw againstRule('category_unknown', 'No such category.');
+  return known;
+}
 
 async function saveCategory(trx, staffId, category, categories) {
   const names = nameKeysOf(category);
@@ -42,8 +51,7 @@ async function saveCategory(trx, staffId, category, categories) {
 export async function createCategory(trx, staffId, { parentId = null, ...form }) {
   await lockCatalogue(trx);
   const categories = await listCategories(trx);
-  const above = parentId ? categories.find(({ id }) => id === parentId)?.path : [];
-  if (!above) throw unknownCategory();
+  const above = parentId ? (await requireCategories(trx, [parentId]))[0].path : [];
   if (above.length >= MAX_DEPTH) {
     throw againstRule('category_too_deep', `Categories go at most ${MAX_DEPTH} levels deep.`);
   }

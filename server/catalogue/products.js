@@ -3,7 +3,7 @@ import { anyRow } from '../db/helpers.js';
 import { preparedLookup } from '../db/prepared.js';
 import { againstRule, changed, found } from '../http/errors.js';
 import { publishPictures } from '../media/photos.js';
-import { lockCatalogue, unknownCategory } from './categories.js';
+import { lockCatalogue, requireCategories } from './categories.js';
 import { NEWEST, NEWEST_OF_ALL, allOf, keysetPage, orderOf, pageLimit } from './keyset.js';
 import { firstMatches } from './matches.js';
 import {
@@ -69,9 +69,17 @@ export async function listForStaff(db, { q, references, cursor }, today) {
   return keysetPage(await searching(db, { text: q }, findMatches));
 }
 
-async function requireFreeSku(trx, { id, sku }) {
-  const others = trx.selectFrom('products').where('skuKey', '=', skuKey(sku)).where('id', '<>', id);
-  if (await anyRow(others)) throw changed('sku_taken', 'Another product has this SKU.');
+/** `saveProducts` leaves the key of a product that exists as it is. */
+async function claimSku(trx, { id, sku }) {
+  const key = skuKey(sku);
+  const holder = await trx
+    .selectFrom('products')
+    .select('id')
+    .where('skuKey', '=', key)
+    .executeTakeFirst();
+  if (!holder)
+    await trx.updateTable('products').set({ skuKey: key }).where('id', '=', id).execute();
+  else if (holder.id !== id) throw changed('sku_taken', 'Another product has this SKU.');
 }
 
 async function requireAcceptedSeller(trx, id) {
@@ -83,16 +91,11 @@ async function requireAcceptedSeller(trx, id) {
 
 async function applyForm(trx, staffId, before, form, today) {
   const product = { ...before, ...form, sku: form.sku ?? before.sku };
-  const category = await trx
-    .selectFrom('categories')
-    .select('path')
-    .where('id', '=', product.categoryId)
-    .executeTakeFirst();
-  if (!category) throw unknownCategory();
+  const [category] = await requireCategories(trx, [product.categoryId]);
   if (form.referencePrices?.some(({ checkedAt }) => checkedAt > today)) {
     throw againstRule('checked_in_future', 'A price cannot have been checked after today.');
   }
-  await requireFreeSku(trx, product);
+  await claimSku(trx, product);
   if (form.sellerId && form.sellerId !== before.sellerId) {
     await requireAcceptedSeller(trx, form.sellerId);
   }
@@ -111,9 +114,7 @@ export async function createProduct(trx, staffId, form, today) {
 /** Changes the fields given. Stock moves by what the form changed, on top of any sales meanwhile. */
 export async function changeProduct(trx, staffId, id, { stockSeen, ...form }, today) {
   await lockCatalogue(trx);
-  const { rows } = await sql`${selectProducts()} where p.id = ${id} for no key update of p`.execute(
-    trx,
-  );
+  const { rows } = await sql`${selectProducts()} where p.id = ${id} for update of p`.execute(trx);
   const before = found(rows[0], 'product');
   const stock = before.stock + (form.stock === undefined ? 0 : form.stock - stockSeen);
   if (stock < 0) {

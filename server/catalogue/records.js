@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import { isOutdated, savings, savingsSteps } from '../../rules/savings.js';
 import { plain } from '../../rules/typed.js';
-import { json, newId } from '../db/helpers.js';
+import { fromExcluded, insertRows, newId } from '../db/helpers.js';
 import { learnWords } from './typos.js';
-import { countWords } from './vocabulary.js';
+import { recountWords } from './vocabulary.js';
 import { EVERY_PRODUCT, categoryWord, indexWords, nameKey } from './words.js';
 
 /** When a product with no reference price was due for one: before any other. */
@@ -44,59 +44,62 @@ export function replaceReferences(old, references) {
   });
 }
 
-function productRow(product, words) {
+const OWN_COLUMNS = [
+  'id',
+  'categoryId',
+  'categoryPath',
+  'sellerId',
+  'sku',
+  'titleEn',
+  'titleAr',
+  'brand',
+  'priceAed',
+  'stock',
+  'imageIds',
+  'active',
+  'featured',
+];
+
+function productRow(product) {
+  const { titleEn, titleAr, brand, categoryPath } = product;
   const steps = savingsSteps(product.priceAed, product.referencePrices);
   return {
-    id: product.id,
-    category_id: product.categoryId,
-    seller_id: product.sellerId,
-    sku: product.sku,
-    title_en: product.titleEn,
-    title_ar: product.titleAr,
-    brand: product.brand,
-    price_aed: product.priceAed,
-    stock: product.stock,
-    image_ids: product.imageIds,
-    active: product.active,
-    featured: product.featured,
-    category_path: product.categoryPath,
-    sku_key: skuKey(product.sku),
-    brand_key: product.brand && nameKey(product.brand),
-    words: [...words, ...product.categoryPath.map(categoryWord), EVERY_PRODUCT].join(' '),
-    saving_ends: steps.map((step) => step.endsOn),
-    saving_prices: steps.map((step) => step.referencePriceAed),
-    saving_percents: steps.map((step) => step.savingsPercent),
-    recheck_on: steps[0]?.endsOn ?? LONG_AGO,
+    ...Object.fromEntries(OWN_COLUMNS.map((column) => [column, product[column]])),
+    skuKey: skuKey(product.sku),
+    brandKey: brand && nameKey(brand),
+    words: [
+      ...indexWords(titleEn, titleAr, brand),
+      ...categoryPath.map(categoryWord),
+      EVERY_PRODUCT,
+    ],
+    savingEnds: steps.map((step) => step.endsOn),
+    savingPrices: steps.map((step) => step.referencePriceAed),
+    savingPercents: steps.map((step) => step.savingsPercent),
+    recheckOn: steps[0]?.endsOn ?? LONG_AGO,
   };
 }
 
-const detailsRow = (product) => ({
-  product_id: product.id,
-  desc_en: product.descEn,
-  desc_ar: product.descAr,
-  reference_prices: product.referencePrices,
+const detailsRow = ({ id, descEn, descAr, referencePrices }) => ({
+  productId: id,
+  descEn,
+  descAr,
+  referencePrices,
 });
 
-/** Inserts or replaces rows, sent as one parameter. Their first column is the table's key. */
-function upsert(trx, table, rows) {
-  const names = Object.keys(rows[0]);
-  const columns = sql.raw(names.join());
-  const changes = sql.raw(names.map((name) => `${name} = excluded.${name}`).join());
-  return sql`
-    insert into ${sql.raw(table)} (${columns})
-    select ${columns} from jsonb_populate_recordset(null::${sql.raw(table)}, ${json(rows)}::text::jsonb)
-    on conflict (${sql.raw(names[0])}) do update set ${changes}`.execute(trx);
+/** Inserts or replaces rows. Setting one of the unique `keys` would lock out carts and reviews. */
+function upsert(trx, table, rows, keys) {
+  const others = Object.keys(rows[0]).filter((column) => !keys.includes(column));
+  return insertRows(trx, table, rows, (conflict) =>
+    conflict.column(keys[0]).doUpdateSet(fromExcluded(others)),
+  );
 }
 
 /** Writes whole products. The caller holds the catalogue's lock and those of the existing rows. */
 export async function saveProducts(trx, products) {
   if (products.length === 0) return;
-  const words = products.map(({ titleEn, titleAr, brand }) => indexWords(titleEn, titleAr, brand));
-  const rows = products.map((product, at) => productRow(product, words[at]));
-  const ids = products.map(({ id }) => id);
-  await countWords(trx, ids, -1);
-  await upsert(trx, 'products', rows);
-  await countWords(trx, ids, +1);
-  await upsert(trx, 'product_details', products.map(detailsRow));
-  await learnWords(trx, words.flat());
+  const rows = products.map(productRow);
+  await learnWords(trx, await recountWords(trx, rows));
+  const stored = rows.map((row) => ({ ...row, words: row.words.join(' ') }));
+  await upsert(trx, 'products', stored, ['id', 'skuKey']);
+  await upsert(trx, 'productDetails', products.map(detailsRow), ['productId']);
 }

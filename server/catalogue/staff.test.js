@@ -89,6 +89,14 @@ test('staff find a product that is off sale, and shoppers do not', async () => {
   await assert.rejects(addProduct({ sku: 'AB-12' }), { code: 'sku_taken' });
 });
 
+test('a changed SKU finds its product, and frees the old one', async () => {
+  const product = await addProduct({ sku: 'OLD-1' });
+  await change(product, { sku: 'NEW-1' });
+  assert.deepEqual(await found('q=new-1'), [product.id]);
+  await assert.rejects(addProduct({ sku: 'new-1' }), { code: 'sku_taken' });
+  assert.equal((await addProduct({ sku: 'OLD-1' })).sku, 'OLD-1');
+});
+
 test('products to recheck are those with no reference price or an outdated one', async () => {
   const fresh = await addProduct({ referencePrices: [checked('2026-12-12')] });
   const aged = await addProduct({ referencePrices: ['2027-01-10', '2026-12-11'].map(checked) });
@@ -101,6 +109,8 @@ test('products to recheck are those with no reference price or an outdated one',
   ];
   assert.deepEqual(ids.slice(-31), [...bare, aged.id]);
   assert.ok(!ids.includes(fresh.id));
+  for (const product of [fresh, aged]) await change(product, { titleEn: 'Mabkhara' });
+  assert.deepEqual(await found('references=stale&q=mabkhara'), [aged.id]);
   await assert.rejects(change(fresh, { referencePrices: [checked('2027-01-11')] }), {
     code: 'checked_in_future',
   });

@@ -1,7 +1,6 @@
 // Two words one typo apart share a spelling once a letter is left out of one or both. Such
 // spellings are looked up by key, which unlike trigrams misses no typo in a short word.
-import { sql } from 'kysely';
-import { anyOf } from '../db/helpers.js';
+import { anyOf, insertRows } from '../db/helpers.js';
 
 const MIN_LETTERS = 4;
 // Only a word's start is stored, which bounds the table and finds a typo in half a word too.
@@ -32,13 +31,10 @@ export function startsWithinOneTypo(word, typed) {
 
 /** Makes `words` known as corrections. One that no product has any more just finds nothing. */
 export async function learnWords(trx, words) {
-  const pairs = [...new Set(words)]
+  const rows = words
     .filter((word) => isCorrectable(word, MIN_LETTERS - 1))
-    .flatMap((word) => spellings(word).map((spelling) => [spelling, word]));
-  await sql`
-    insert into search_spellings
-    select * from unnest(${pairs.map(([spelling]) => spelling)}::text[], ${pairs.map(([, word]) => word)}::text[])
-    on conflict do nothing`.execute(trx);
+    .flatMap((word) => spellings(word).map((spelling) => ({ spelling, word })));
+  await insertRows(trx, 'searchSpellings', rows, (conflict) => conflict.doNothing());
 }
 
 /** For each of `terms`, the known words that it may have been meant as. */

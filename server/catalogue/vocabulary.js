@@ -1,19 +1,34 @@
 import { sql } from 'kysely';
-import { hidden } from '../db/helpers.js';
+import { hidden, insertRows } from '../db/helpers.js';
 import { prepared } from '../db/prepared.js';
 import { categoryWord } from './words.js';
 
 /** A prefix of more words than this is not followed word by word. */
 export const MAX_COMPLETIONS = 24;
 
-/** Adds these products' words to the counts, or with a `sign` of -1 takes them off. */
-export const countWords = (trx, productIds, sign) =>
-  sql`
-    insert into search_words
-    select word, ${sign}::int * count(*) from unnest(${productIds}::uuid[]) wanted,
-      unnest((select tsvector_to_array(words) from products where id = wanted)) word
-    group by word
-    on conflict (word) do update set uses = search_words.uses + excluded.uses`.execute(trx);
+/**
+ * Counts the `words` of products that are about to be saved in place of those that they have now.
+ * It returns the words that came into more use.
+ */
+export async function recountWords(trx, products) {
+  const { rows: before } = await sql`
+    select (select tsvector_to_array(words) from products where id = wanted) as words
+    from unnest(${products.map(({ id }) => id)}::uuid[]) wanted`.execute(trx);
+  const uses = new Map();
+  const count =
+    (sign) =>
+    ({ words }) =>
+      words?.forEach((word) => uses.set(word, (uses.get(word) ?? 0) + sign));
+  before.forEach(count(-1));
+  products.forEach(count(+1));
+  const changes = [...uses]
+    .map(([word, uses]) => ({ word, uses }))
+    .filter(({ uses }) => uses !== 0);
+  await insertRows(trx, 'searchWords', changes, (conflict) =>
+    conflict.column('word').doUpdateSet({ uses: sql`search_words.uses + excluded.uses` }),
+  );
+  return changes.filter(({ uses }) => uses > 0).map(({ word }) => word);
+}
 
 const knownWords = prepared(
   (_db, { words, prefixes, names }) => sql`

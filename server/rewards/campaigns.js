@@ -1,10 +1,15 @@
-import { anyOf, newId } from '../db/helpers.js';
+import { requireCategories } from '../catalogue/categories.js';
+import { literal, newId } from '../db/helpers.js';
 import { prepared } from '../db/prepared.js';
-import { againstRule, changed, found } from '../http/errors.js';
+import { changed, found } from '../http/errors.js';
 
-/** Campaigns that are running or still to come. */
+/** Campaigns that are running or still to come. As a range, they are read by index. */
 export const unendedCampaigns = (db, now) =>
-  db.selectFrom('campaigns').where('endsAt', '>', now).whereRef('endsAt', '>', 'startsAt');
+  db
+    .selectFrom('campaigns')
+    .where('endsAt', '>', now)
+    .where('endsAt', '<', literal('infinity'))
+    .whereRef('endsAt', '>', 'startsAt');
 
 const soonestFirst = prepared((db, { now }) =>
   unendedCampaigns(db, now).selectAll().orderBy('startsAt').orderBy('seq'),
@@ -14,12 +19,7 @@ export const liveCampaigns = (db, now) => soonestFirst(db, { now });
 
 async function checked(trx, campaign) {
   const categoryIds = [...new Set(campaign.categoryIds)];
-  const known = await trx
-    .selectFrom('categories')
-    .select('id')
-    .where('id', '=', anyOf(categoryIds))
-    .execute();
-  if (known.length < categoryIds.length) throw againstRule('category_unknown', 'No such category.');
+  await requireCategories(trx, categoryIds);
   return { nameAr: null, ...campaign, categoryIds: categoryIds.length ? categoryIds : null };
 }
 

@@ -1,6 +1,6 @@
 import { APPLICATION_STEPS } from '../../rules/statuses.js';
-import { unknownCategory } from '../catalogue/categories.js';
-import { anyOf, newId } from '../db/helpers.js';
+import { requireCategories } from '../catalogue/categories.js';
+import { newId } from '../db/helpers.js';
 import { requireSomeoneElse } from '../http/access.js';
 import { changed, found, requireStep } from '../http/errors.js';
 import { notify } from '../notifications/notify.js';
@@ -12,12 +12,7 @@ export const readApplication = async (db, id) =>
   found(await allApplications(db).where('id', '=', id).executeTakeFirst(), 'application');
 
 export async function submitApplication(trx, { userId, now }, form) {
-  const known = await trx
-    .selectFrom('categories')
-    .select('id')
-    .where('id', '=', anyOf(form.categories))
-    .execute();
-  if (known.length < form.categories.length) throw unknownCategory();
+  await requireCategories(trx, form.categories);
   const application = await trx
     .insertInto('sellerApplications')
     .values({ ...form, userId, id: newId(), status: 'new', createdAt: now, updatedAt: now })

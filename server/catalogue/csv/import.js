@@ -1,25 +1,17 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { isDeepStrictEqual } from 'node:util';
 import { sql } from 'kysely';
-import { MAX_REFERENCE_PRICES } from '../../../rules/forms/catalogue.js';
-import { json } from '../../db/helpers.js';
+import { anyOf, insertRows } from '../../db/helpers.js';
 import { listCategories, lockCatalogue } from '../categories.js';
-import {
-  blankProduct,
-  replaceReferences,
-  saveProducts,
-  selectProducts,
-  skuKey,
-} from '../records.js';
-import { nameKey } from '../words.js';
+import { skuKey } from '../records.js';
+import { isChange, readEdits, saveEdits } from './edits.js';
 import { categoryLabels } from './format.js';
 import { MAX_PROBLEMS, requireNone } from './problems.js';
 import { rowReader } from './rows.js';
 import { openSheet } from './sheet.js';
-import { applyStockEdits, rememberStockEdits } from './stock.js';
 
 const BATCH_ROWS = 500;
-const CHECKING_SHARE = 0.25;
+/** The percents that each step starts and ends at. */
+const STEPS = { checking: [0, 25], comparing: [25, 35], saving: [35, 99] };
 const ANALYSE_FROM_ROWS = 1_000;
 
 /** Checks every row and keeps it in a temporary table, so that memory holds one batch at a time. */
@@ -29,20 +21,13 @@ async function stage(trx, sheet, readRow, report) {
     on commit drop`.execute(trx);
   const problems = [];
   let total = 0;
-  let batch = [];
-  async function flush() {
-    await sql`
-      insert into import_rows
-      select * from jsonb_populate_recordset(null::import_rows, ${json(batch)}::text::jsonb)`.execute(
-      trx,
-    );
-    batch = [];
-  }
+  const batch = [];
+  const flush = () => insertRows(trx, 'importRows', batch.splice(0));
 
   for await (const { row, cells, strays, share } of sheet.rows) {
     const read = strays ? { problems: [{ code: 'csv_extra_cells' }] } : readRow(cells);
     problems.push(...read.problems.map((problem) => ({ row, ...problem })));
-    batch.push({ row, sku_key: cells.sku && skuKey(cells.sku), form: read.form });
+    batch.push({ row, skuKey: cells.sku && skuKey(cells.sku), form: read.form });
     if (problems.length >= MAX_PROBLEMS) break;
     if (++total % BATCH_ROWS === 0) await flush().then(() => report(share));
   }
@@ -55,52 +40,50 @@ async function stage(trx, sheet, readRow, report) {
   return total;
 }
 
-/** A file replaces the reference prices of the sources that it names, and keeps the others. */
-function merged(before, form) {
-  const sources = form.referencePrices.map(({ sourceName }) => nameKey(sourceName));
-  const kept = before.referencePrices.filter((old) => !sources.includes(nameKey(old.sourceName)));
-  const references = replaceReferences(before.referencePrices, [...kept, ...form.referencePrices]);
-  return { ...before, ...form, referencePrices: references };
+/** The staged rows that meet `condition`, a batch at a time. */
+async function* batches(trx, condition = sql`true`) {
+  for (let lastRow = 0; ;) {
+    const { rows } = await sql`
+      select * from (select * from import_rows where row > ${lastRow} order by row offset 0) staged
+      where ${condition} limit ${sql.lit(BATCH_ROWS)}`.execute(trx);
+    if (rows.length === 0) return;
+    yield rows;
+    lastRow = rows.at(-1).row;
+  }
 }
 
-/** Saves the staged `rows`, and returns how many were products already. */
-async function saveBatch(trx, rows, paths) {
-  const keys = rows.map((row) => row.skuKey);
-  const { rows: existing } = await sql`
-    select p.* from unnest(${keys}::text[]) key,
-      lateral (${selectProducts()} where p.sku_key = key limit 1) p`.execute(trx);
-  const bySku = new Map(existing.map((product) => [skuKey(product.sku), product]));
-  const edits = rows.map(({ row, skuKey: key, form: { stockSeen, ...form } }) => {
-    const before = bySku.get(key);
-    const product = {
-      ...merged(before ?? blankProduct(), form),
-      categoryPath: paths.get(form.categoryId),
-    };
-    if (product.referencePrices.length > MAX_REFERENCE_PRICES) {
-      requireNone([{ row, column: 'ref_source', code: 'too_many', limit: MAX_REFERENCE_PRICES }]);
-    }
-    return { row, before, product, count: form.stock, stockSeen };
-  });
-  const fromExports = edits.filter(({ count, stockSeen }) => stockSeen && count != null);
-  const applied = await applyStockEdits(trx, fromExports);
-  const changed = edits.filter(({ before, product }) => !isDeepStrictEqual(product, before));
-  await saveProducts(
+/** Drops the rows that change nothing, so that their products are not locked and keep selling. */
+async function dropUnchanged(trx, paths, report) {
+  let known = 0;
+  for await (const rows of batches(
     trx,
-    changed.map(({ product }) => product),
-  );
-  await rememberStockEdits(trx, applied);
-  return existing.length;
+    sql`(select true from products where sku_key = staged.sku_key)`,
+  )) {
+    const same = (await readEdits(trx, rows, paths)).filter((edit) => !isChange(edit));
+    await trx
+      .deleteFrom('importRows')
+      .where('row', '=', anyOf(same.map(({ row }) => row)))
+      .execute();
+    await report((known += rows.length));
+  }
+  return known;
 }
 
 /** Creates or updates a product for each row of a CSV file, or refuses the whole file. */
 export async function importProducts(trx, bytes, today, onProgress) {
-  // The embedded database never yields to the event loop by itself.
-  const report = (share) => letOthersRun(onProgress(Math.floor(100 * share)));
+  function report(step, share) {
+    const [from, to] = STEPS[step];
+    // The embedded database never yields to the event loop by itself.
+    return letOthersRun(onProgress(Math.floor(from + share * (to - from))));
+  }
   const sheet = await openSheet(bytes);
   await lockCatalogue(trx);
   const categories = await listCategories(trx);
   const readRow = rowReader(categoryLabels(categories), today);
-  const total = await stage(trx, sheet, readRow, (share) => report(share * CHECKING_SHARE));
+  const total = await stage(trx, sheet, readRow, (share) => report('checking', share));
+
+  const paths = new Map(categories.map(({ id, path }) => [id, path]));
+  const updated = await dropUnchanged(trx, paths, (done) => report('comparing', done / total));
 
   // In the order of their ids, as a checkout locks them.
   await sql`
@@ -108,16 +91,10 @@ export async function importProducts(trx, bytes, today, onProgress) {
       select from products where sku_key in (select sku_key from import_rows)
       order by id for no key update
     ) locked`.execute(trx);
-
-  const paths = new Map(categories.map(({ id, path }) => [id, path]));
-  let updated = 0;
-  for (let done = 0, lastRow = 0; done < total; done += BATCH_ROWS) {
-    await report(CHECKING_SHARE + ((1 - CHECKING_SHARE) * done) / total);
-    const { rows } = await sql`
-      select * from import_rows where row > ${lastRow}
-      order by row limit ${sql.lit(BATCH_ROWS)}`.execute(trx);
-    updated += await saveBatch(trx, rows, paths);
-    lastRow = rows.at(-1).row;
+  let saved = 0;
+  for await (const rows of batches(trx)) {
+    await saveEdits(trx, await readEdits(trx, rows, paths));
+    await report('saving', (saved += rows.length) / total);
   }
   // Prepared statements would otherwise keep the plans that suited a smaller catalogue.
   if (total - updated >= ANALYSE_FROM_ROWS) {

@@ -27,17 +27,19 @@ export async function applyStockEdits(trx, edits) {
     .where('productId', '=', anyOf(known.map(({ product }) => product.id)))
     .execute();
   const imported = new Map(earlier.map((one) => [one.productId + one.stockSeen, one.stock]));
-  const applied = [];
-  for (const { row, before, product, count, stockSeen } of edits) {
-    const change = count - (imported.get(product.id + stockSeen) ?? parseInt(stockSeen, 10));
-    if (before) product.stock = before.stock + change;
+  for (const edit of edits) {
+    const { row, before, product, count, stockSeen } = edit;
+    edit.stockChange = count - (imported.get(product.id + stockSeen) ?? parseInt(stockSeen, 10));
+    if (before) product.stock = before.stock + edit.stockChange;
     if (product.stock < 0) requireNone([{ row, column: 'stock', code: 'stock_sold' }]);
-    if (change !== 0) applied.push({ productId: product.id, stockSeen, stock: count });
   }
-  return applied;
 }
 
-export const rememberStockEdits = (trx, applied) =>
-  insertRows(trx, 'stockImports', applied, (conflict) =>
+export function rememberStockEdits(trx, edits) {
+  const applied = edits
+    .filter(({ stockChange }) => stockChange)
+    .map(({ product, stockSeen, count }) => ({ productId: product.id, stockSeen, stock: count }));
+  return insertRows(trx, 'stockImports', applied, (conflict) =>
     conflict.columns(['productId', 'stockSeen']).doUpdateSet(fromExcluded(['stock'])),
   );
+}
