@@ -12,8 +12,9 @@ const provider = {
     Object.fromEntries((await readdir(folder)).map((file) => [file, migration(file)])),
 };
 
-/** Applies what is new, in one transaction and under a lock. */
-export async function migrate(db) {
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+/** Applies what is new, or only up to the file `last`, in one transaction and under a lock. */
+export async function migrate(db, last) {
+  const migrator = new Migrator({ db, provider });
+  const { error } = await (last ? migrator.migrateTo(last) : migrator.migrateToLatest());
   if (error) throw error;
 }

@@ -26,11 +26,14 @@ function stoppedClock() {
   };
 }
 
-/** A shop with only a staff account, in its launch period. `overrides` replace parts of `shop`. */
-export async function openTestShop(overrides) {
+/**
+ * A shop with only a staff account, in its launch period. `overrides` replace parts of `shop`, and
+ * `prepare` gives the new database its tables.
+ */
+export async function openTestShop(overrides, prepare = migrate) {
   const scratch = serverUrl ? await scratchDatabase() : undefined;
   const db = await openDatabase({ url: scratch?.url });
-  await migrate(db);
+  await prepare(db);
   const shop = {
     db,
     clock: stoppedClock(),
