@@ -42,7 +42,7 @@ const totalAtRefund = (rows, time, mark) => `(
     ) merged (id, user_id, amount, at, seq)
   ) totals where id is not null)`;
 
-const HAS_REFUNDS = `user_id in (select user_id from return_requests)`;
+const HAS_REFUNDS = `user_id in (select user_id from return_requests where status = 'refunded')`;
 const POINTS_AFTER = totalAtRefund(
   `user_id, points, clears_at, seq from point_entries where status = 'cleared' and ${HAS_REFUNDS}`,
   'refunded_at',

@@ -17,6 +17,9 @@ export const qtysByItem = (order, lines) =>
     lines.reduce((units, line) => units + (line.productId === productId ? line.qty : 0), 0),
   );
 
+export const namesOtherProduct = ({ items }, lines) =>
+  lines.some((line) => !items.some(({ productId }) => productId === line.productId));
+
 /** Where the paid share goes. Cash with no IBAN becomes wallet credit. */
 export function refundDestination({ payMethod }, { iban }) {
   if (payMethod === 'card') return 'card';
@@ -80,8 +83,7 @@ export function restockReturn(trx, request, unfit) {
     productId,
     qty: qty - unfitQtys[index],
   }));
-  const isStray = ({ productId }) => !lines.some((line) => line.productId === productId);
-  if (lines.some(({ qty }) => qty < 0) || unfit.some(isStray)) {
+  if (lines.some(({ qty }) => qty < 0) || namesOtherProduct(request, unfit)) {
     throw againstRule(
       'unfit_not_returned',
       'Only returned units can be marked as not fit to sell.',

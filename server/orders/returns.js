@@ -7,7 +7,13 @@ import { againstRule, changed, found, requireStep } from '../http/errors.js';
 import { attachPhotos } from '../media/photos.js';
 import { lockWithReferrer } from '../rewards/referrals.js';
 import { notifyAboutOrder, readOrder, returnsOf } from './records.js';
-import { qtysByItem, refundDestination, refundRequest, restockReturn } from './refunds.js';
+import {
+  namesOtherProduct,
+  qtysByItem,
+  refundDestination,
+  refundRequest,
+  restockReturn,
+} from './refunds.js';
 
 export const withRefundTotal = (figures) => ({
   ...figures,
@@ -33,8 +39,7 @@ async function draftRequest(trx, { now }, order, { items: asked, iban }) {
   }
   const returnable = returnableQtys(order, await returnsOf(trx, order.id));
   const qtys = qtysByItem(order, asked);
-  const isStray = ({ productId }) => !order.items.some((item) => item.productId === productId);
-  if (asked.some(isStray) || qtys.some((qty, index) => qty > returnable[index])) {
+  if (namesOtherProduct(order, asked) || qtys.some((qty, index) => qty > returnable[index])) {
     throw againstRule(
       'not_returnable',
       'These units are not in the order, or are in another return.',
