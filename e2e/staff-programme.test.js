@@ -113,6 +113,8 @@ inBothLanguages('Settings: the fee, the launch period and the clock', async (tes
   await app.agree('common.save');
   await app.button('staff.settings.clock.advance').click();
   await app.agree('staff.settings.clock.advance');
+  const { now: movedTo } = await test.shop.api.get('/shop');
+  await app.seeText(app.t('staff.settings.clock.moved', { now: movedTo }).split(/[,،]/)[0]);
   await app.look('settings');
   const { deliveryFeeAed, launchPeriodEndsAt, now } = await test.shop.api.get('/shop');
   assert.deepEqual([deliveryFeeAed, launchPeriodEndsAt], [fee, '2098-12-31T20:00:00.000Z']);

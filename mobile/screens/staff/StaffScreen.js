@@ -65,7 +65,7 @@ export default staffScreen(function Console({ navigation, route }) {
           <Text variant="caption" color="onPrimaryQuiet">
             {t('staff.title')}
           </Text>
-          <Text variant="heading" role="heading" color="onPrimary">
+          <Text variant={wide ? 'heading' : 'large'} bold role="heading" color="onPrimary">
             {t(`staff.tabs.${tab}`)}
           </Text>
         </Stack>

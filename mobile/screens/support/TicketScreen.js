@@ -23,7 +23,6 @@ export default function TicketScreen({ route }) {
       refreshable
       scrollRef={scroller}
       title={t('support.number', { number })}
-      actions={<RecordStatus kind="ticket" status={status} />}
       footer={
         <Composer key={id} onSend={send.mutateAsync} closed={status === 'closed'}>
           <Button
@@ -34,7 +33,8 @@ export default function TicketScreen({ route }) {
         </Composer>
       }
     >
-      <Card padding={space.gap}>
+      <Card gap={space.sm} padding={space.gap}>
+        <RecordStatus kind="ticket" status={status} />
         <ListRow
           icon="chatbubbles-outline"
           title={t(`support.topics.${topic}`)}

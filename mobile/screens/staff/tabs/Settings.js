@@ -7,7 +7,7 @@ import { useRead } from '../../../api/hooks';
 import { useShop } from '../../../api/session';
 import { QueryState, Row, Text } from '../../../components';
 import { DateField, TextField } from '../../../components/forms';
-import { useNow } from '../../../stores/clock';
+import { serverNow, useNow } from '../../../stores/clock';
 import { space } from '../../../theme';
 import { formatAed, formatDateTime } from '../../../utils/format';
 import { Panel, Split, TabPage } from '../frame/layout';
@@ -24,7 +24,7 @@ function Setting({ name, value, values, decisions }) {
       </Text>
       <Text color="quiet">{t(`staff.settings.${name}.text`, values)}</Text>
       <Row wrap gap={space.sm}>
-        {decisionButtons(decisions)}
+        {decisionButtons(decisions, { style: { flexShrink: 1 } })}
       </Row>
     </Panel>
   );
@@ -108,7 +108,7 @@ function DemoClock() {
       url: '/demo/clock',
       data: { advanceSeconds: (days * DAY_MS) / 1000 },
     }),
-    done: ({ now }) => t('staff.settings.clock.moved', { now }),
+    done: () => t('staff.settings.clock.moved', { now: serverNow() }),
   };
   return <Setting name="clock" value={formatDateTime(useNow())} decisions={[advance]} />;
 }

@@ -7,7 +7,6 @@ import {
   Button,
   Chips,
   ErrorNotice,
-  Pill,
   ProgressBar,
   Row,
   Screen,
@@ -52,7 +51,6 @@ export function ApplicationForm({ categories, previous }) {
   return (
     <Screen
       title={t('support.seller.title')}
-      actions={<Pill tone="brand" label={position} />}
       footer={
         <>
           <ErrorNotice error={form.error} />
@@ -60,12 +58,13 @@ export function ApplicationForm({ categories, previous }) {
             {index > 0 && (
               <Button
                 kind="secondary"
+                style={{ flexGrow: 1 }}
                 title={t('support.seller.previous')}
                 onPress={() => setIndex(index - 1)}
               />
             )}
             <Button
-              style={{ flexGrow: 1, flexShrink: 1 }}
+              style={{ flexGrow: 3, flexShrink: 1 }}
               title={t(isLast ? 'support.seller.send' : 'common.continue')}
               busy={form.busy || apply.isSuccess}
               disabled={isLast && !online}
@@ -77,6 +76,9 @@ export function ApplicationForm({ categories, previous }) {
     >
       <ProgressBar value={(index + 1) / STEPS.length} label={position} height={4} />
       <Stack gap={space.xs} style={{ marginVertical: space.sm }}>
+        <Text variant="caption" bold color="link">
+          {position}
+        </Text>
         <Text variant="title" role="heading" aria-level={2}>
           {t(`support.seller.steps.${name}`)}
         </Text>
