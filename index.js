@@ -1,5 +1,4 @@
 import 'intl-pluralrules';
-import { registerRootComponent } from 'expo';
-import { App } from './mobile/App';
+import { launch } from './mobile/device/launch';
 
-registerRootComponent(App);
+launch();

@@ -3,54 +3,54 @@ import { QueryClientProvider, noop } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { keepSavingAnswers, queryClient, restoreAnswers } from './api/cache';
+import { keepSavingAnswers, queryClient } from './api/cache';
 import { watchConnection } from './api/connection';
 import { ConfirmHost, ToastHost } from './components';
 import { StartFailure } from './components/StartFailure';
-import { loadFonts } from './device/fonts';
-import { showLanguage } from './i18n';
 import { Navigation } from './navigation/Navigation';
-import { useClock } from './stores/clock';
-import { currentLanguage, useLanguage, useLanguageStore } from './stores/language';
-import { useSession } from './stores/session';
-import { fontFiles, useColors } from './theme';
+import { prepare } from './prepare';
+import { useLanguage } from './stores/language';
+import { useColors } from './theme';
 
-/** Gathers all that the first screen shows, so that it is drawn once. */
-async function prepare() {
-  watchConnection();
-  // Nothing waits for the icons, and each asks again if this fails.
-  Ionicons.loadFont().catch(noop);
-  const saved = [useSession, useLanguageStore, useClock].map((store) => store.persist.rehydrate());
-  await Promise.all([...saved, restoreAnswers(), loadFonts(fontFiles)]);
-  await showLanguage(currentLanguage());
-}
-
-export function App() {
+/** `begun` is a call of `prepare` that was made before React was ready. */
+export function App({ begun }) {
+  const [preparing, setPreparing] = useState(() => begun ?? prepare());
   const [stage, setStage] = useState('preparing');
   const { direction } = useLanguage();
   const colors = useColors();
 
   useEffect(() => {
-    if (stage === 'ready') return keepSavingAnswers();
-    if (stage === 'failed') return;
-    prepare().then(
+    watchConnection();
+    // Nothing waits for the icons, and each asks again if this fails.
+    Ionicons.loadFont().catch(noop);
+  }, []);
+
+  useEffect(() => {
+    preparing.then(
       () => setStage('ready'),
       () => setStage('failed'),
     );
-  }, [stage]);
+  }, [preparing]);
+
+  useEffect(() => (stage === 'ready' ? keepSavingAnswers() : undefined), [stage]);
+
+  function retry() {
+    setStage('preparing');
+    setPreparing(prepare());
+  }
 
   return (
     <View dir={direction} style={{ flex: 1, backgroundColor: colors.page }}>
-      {stage === 'failed' && <StartFailure onRetry={() => setStage('preparing')} />}
-      {stage === 'ready' && (
-        <SafeAreaProvider>
+      <SafeAreaProvider>
+        {stage === 'failed' && <StartFailure onRetry={retry} />}
+        {stage === 'ready' && (
           <QueryClientProvider client={queryClient}>
             <Navigation />
             <ToastHost />
             <ConfirmHost />
           </QueryClientProvider>
-        </SafeAreaProvider>
-      )}
+        )}
+      </SafeAreaProvider>
     </View>
   );
 }

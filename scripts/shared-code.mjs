@@ -4,7 +4,7 @@ const SHARED_SCRIPT = /<script src="([^"]*\/__common-[^"]*)" defer><\/script>/;
 
 /**
  * Expo has the page load at start whatever two on-demand chunks share, though the first screen uses
- * none of it. This leaves only its address, for mobile/device/sharedCode.web.js to fetch later.
+ * none of it. This leaves only its address, for mobile/device/chunks.web.js to fetch later.
  */
 export function postponeSharedCode(page) {
   const html = readFileSync(page, 'utf8');

@@ -12,10 +12,27 @@ const KEPT_FOR_MS = 14 * DAY_MS;
 // Android reads at most 2 MB under one key.
 const MAX_SAVED_QUERIES = 80;
 
+let restoredAt = 0;
+let isReadAhead = false;
+
+/** Whether an answer came from the server since the app started, and not from the device. */
+export const isOfThisRun = ({ dataUpdatedAt }) => dataUpdatedAt > restoredAt;
+
+const isUnread = ({ state }) => state.isInvalidated || !isOfThisRun(state);
+
+/** For a reader that comes late, such as an overlay: what a screen has just read will do. */
+export const UNLESS_READ = { refetchOnMount: isUnread };
+
+/** While this is true, the first screen takes what was read ahead of it, and does not ask again. */
+export function markReadAhead(isSo) {
+  isReadAhead = isSo;
+}
+
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
       gcTime: KEPT_FOR_MS,
+      refetchOnMount: (query) => !isReadAhead || isUnread(query),
       retry: (failures, error) => failures < 1 && error.code === 'network',
     },
     // Money fails fast: a write is never queued to be sent later.
@@ -50,8 +67,6 @@ const saving = {
   },
 };
 
-let restoredAt = 0;
-
 /** Fills the cache from the device. The library drops a copy that it cannot read. */
 export function restoreAnswers() {
   restoredAt = Date.now();
@@ -60,14 +75,6 @@ export function restoreAnswers() {
 
 /** Copies each change to the device, and returns the way to stop. */
 export const keepSavingAnswers = () => persistQueryClientSubscribe(saving);
-
-/** Whether an answer came from the server since the app started, and not from the device. */
-export const isOfThisRun = ({ dataUpdatedAt }) => dataUpdatedAt > restoredAt;
-
-/** For a reader that comes late, such as an overlay: what a screen has just read will do. */
-export const UNLESS_READ = {
-  refetchOnMount: ({ state }) => state.isInvalidated || !isOfThisRun(state),
-};
 
 /** Reads again what is on screen, and everything else when it is next shown. */
 export const refreshAnswers = () => queryClient.invalidateQueries();

@@ -28,6 +28,8 @@ export class ApiError extends Error {
 export const api = axios.create({
   baseURL: serverAddress,
   timeout: TIMEOUT_MS,
+  // There are no cookies, and looking for one holds each request back.
+  withXSRFToken: false,
   transitional: { clarifyTimeoutError: true },
 });
 

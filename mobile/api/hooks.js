@@ -11,16 +11,26 @@ import { api } from './client';
  */
 function useWhileInView({ enabled = true, ...query }, read) {
   const screen = useContext(NavigationContext);
-  useEffect(() => {
-    if (enabled && query.refetchOnMount !== false)
-      return screen?.addListener('focus', () => read(query).catch(noop));
-  });
-  return { ...query, enabled: () => enabled && (screen?.isFocused() ?? true) };
+  const inView = () => screen?.isFocused() ?? true;
+  // A screen also hears `focus` as it opens, when its queries have just asked.
+  const hasBeenAway = useRef(!inView());
+  useEffect(() => screen?.addListener('blur', () => (hasBeenAway.current = true)), [screen]);
+  useEffect(() =>
+    screen?.addListener('focus', () => {
+      if (hasBeenAway.current && enabled && query.refetchOnMount !== false) read(query).catch(noop);
+    }),
+  );
+  return { ...query, enabled: () => enabled && inView() };
 }
 
+export const queryOf = (path, params = {}) => ({
+  queryKey: [path, params],
+  queryFn: () => api.get(path, { params }),
+});
+
 /** A GET, shown at once from the cache and read again whenever its screen comes into view. */
-export function useRead(path, { params = {}, ...options } = {}) {
-  const query = { queryKey: [path, params], queryFn: () => api.get(path, { params }), ...options };
+export function useRead(path, { params, ...options } = {}) {
+  const query = { ...queryOf(path, params), ...options };
   return useQuery(useWhileInView(query, (again) => queryClient.query(again)));
 }
 

@@ -1,10 +1,12 @@
 import { Asset } from 'expo-asset';
 
-/** Declares the faces without waiting: the browser fetches only those that the page uses. */
-export async function loadFonts(files) {
+/** Declares the faces and waits for none. Those not `wantedNow` are fetched if the page uses them. */
+export async function loadFonts(files, wantedNow) {
   for (const [family, file] of Object.entries(files)) {
-    const source = `url("${Asset.fromModule(file).uri}")`;
-    document.fonts.add(new FontFace(family, source, { display: 'swap' }));
+    const face = new FontFace(family, `url("${Asset.fromModule(file).uri}")`, { display: 'swap' });
+    document.fonts.add(face);
+    // Text falls back to the browser's own font.
+    if (wantedNow.includes(family)) face.load().catch(() => {});
   }
 }
 

@@ -1,9 +1,8 @@
 import { QueryObserver } from '@tanstack/react-query';
 import { UNLESS_READ, isOfThisRun, queryClient } from '../api/cache';
-import { api } from '../api/client';
+import { queryOf } from '../api/hooks';
 
 export const POLL_MS = 15_000;
-const PATH = '/notifications';
 
 const handlers = new Set();
 
@@ -12,8 +11,7 @@ export const Notifier = {
   /** Starts listening, and returns the way to stop. What the first reply holds is not news. */
   register() {
     const inbox = new QueryObserver(queryClient, {
-      queryKey: [PATH, {}],
-      queryFn: () => api.get(PATH),
+      ...queryOf('/notifications'),
       refetchInterval: POLL_MS,
       ...UNLESS_READ,
     });

@@ -1,7 +1,19 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
+import { queryClient } from '../api/cache';
 import { useOnline } from '../api/connection';
-import { loadSharedCode } from '../device/sharedCode';
+import { isFetchFailure, isOutdated, loadSharedCode, reloadUnlessTyping } from '../device/chunks';
+
+/** Why a chunk did not load, as an error's code. A page from before a deploy renews itself. */
+async function causeOf(failure) {
+  if (!isFetchFailure(failure)) {
+    console.error(failure);
+    return 'unknown';
+  }
+  if (!(await isOutdated())) return 'network';
+  if (queryClient.isMutating() === 0) reloadUnlessTyping();
+  return 'outdated';
+}
 
 /**
  * Turns `() => import(…)` into a hook that fetches the chunk once it is `wanted`, and gives
@@ -16,7 +28,7 @@ export function onDemand(importChunk) {
       .then(importChunk)
       .then(
         (code) => useChunk.setState({ code }),
-        () => useChunk.setState({ error: { code: 'network' } }),
+        async (failure) => useChunk.setState({ error: { code: await causeOf(failure) } }),
       );
   }
 

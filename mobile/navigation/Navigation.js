@@ -3,6 +3,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import { enableScreens, screensEnabled } from 'react-native-screens';
+import { markReadAhead } from '../api/cache';
 import { useLanguage } from '../stores/language';
 import { useSession, useSignedIn } from '../stores/session';
 import { useColors } from '../theme';
@@ -47,6 +48,7 @@ export function Navigation() {
   return (
     <NavigationContainer
       ref={navigationRef}
+      onReady={() => markReadAhead(false)}
       direction={direction}
       linking={linking(signedIn)}
       documentTitle={{ formatter: () => t('common.appName') }}

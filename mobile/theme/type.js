@@ -27,6 +27,8 @@ const FAMILIES = {
   },
 };
 
+export const familiesOf = (language) => Object.values(FAMILIES[language]);
+
 // Size, weight, and line height in English and in Arabic, whose letters need more room.
 const VARIANTS = {
   figure: [36, 'display', { en: 42, ar: 50 }],

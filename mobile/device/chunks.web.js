@@ -1,0 +1,27 @@
+// Expo's loader, which import() also calls.
+const loadScript = (address) =>
+  globalThis[`${globalThis.__METRO_GLOBAL_PREFIX__}__loadBundleAsync`](address);
+
+/** Fetches, once, what the on-demand chunks share. The development server makes no such file. */
+export async function loadSharedCode() {
+  const address = document.getElementById('shared-code')?.value;
+  if (address) await loadScript(address);
+}
+
+/** Whether a chunk failed to arrive, and did not arrive and then throw. */
+export const isFetchFailure = ({ name }) => name === 'AsyncRequireError';
+
+/** Whether the server now has another build than the one that this page runs. */
+export async function isOutdated() {
+  const reply = await fetch('/app/').catch(() => null);
+  if (!reply?.ok) return false;
+  const page = await reply.text();
+  const ours = [...document.body.querySelectorAll('script[src^="/app/"]')];
+  return ours.some((script) => !page.includes(script.getAttribute('src')));
+}
+
+/** Fields of the screens beneath count too, as they stay in the page. */
+export function reloadUnlessTyping() {
+  const fields = document.querySelectorAll('textarea, input:not([type=checkbox], [type=radio])');
+  if (![...fields].some(({ value }) => value)) location.reload();
+}

@@ -1,2 +1,0 @@
-/** A phone's bundle holds all of the code. */
-export const loadSharedCode = async () => {};
