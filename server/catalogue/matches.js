@@ -7,6 +7,8 @@ import { PAGE_SIZE } from '../db/paging.js';
 import { allOf, orderOf, pageLimit } from './keyset.js';
 
 const FIRST_DEPTH = 100;
+// One step of a walk takes as long as sorting this many matches.
+const STEP_COST = 4;
 // More than any title's bytes, so that a key tells its grade.
 const GRADE_STEP = 1_000;
 
@@ -62,15 +64,16 @@ async function walk(db, match, list, depth) {
  */
 export async function firstMatches(db, match, list) {
   if (match.uses === 0) return [];
-  let likelyMatches = Infinity;
-  for (let depth = FIRST_DEPTH; depth < likelyMatches;) {
+  for (let depth = FIRST_DEPTH; ;) {
     const { rows, isWhole } = await walk(db, match, list, depth);
     if (isWhole) return rows;
     const density = Math.max(rows.length, 0.5) / depth;
-    likelyMatches = match.uses * density;
     depth = Math.ceil((2 * PAGE_SIZE) / density);
+    // Sorting reads every match of the words, however few of them meet the conditions.
+    const walkOn =
+      depth < match.uses * density || (await isCommon(db, match, [], STEP_COST * depth));
+    if (!walkOn) return sortAll(db, match, list);
   }
-  return sortAll(db, match, list);
 }
 
 const SHORTEST = orderOf(sql`p.brevity`, 'desc', (value) => sql`${value}::int`);
