@@ -53,3 +53,47 @@ browserTest('a start that cannot fetch its language offers to try again', async 
   await retry.click();
   await app.button('onboarding.start').waitFor();
 });
+
+browserTest('a chunk that throws is reported, and not as a lost connection', async (test) => {
+  const app = await test.open({ as: test.shop.staff });
+  await app.page.route(/\/staffScreens-/, async (route) => {
+    const script = await (await route.fetch()).text();
+    const body = script.replace('"use strict";', '"use strict";throw new Error("Broken chunk");');
+    await route.fulfill({ body, contentType: 'text/javascript' });
+  });
+  await app.go('staff');
+  await app.see('errors.unknown');
+  assert.match(app.problems.splice(0).join(), /Broken chunk/);
+});
+
+/** Until the page reloads, the server has another build, and not the page's map. */
+async function deploy({ page }) {
+  const gone = /\/animatedParts-/;
+  await page.route(gone, (route) => route.fulfill({ status: 404 }));
+  await page.route('**/app/', (route) => route.fulfill({ body: 'A newer build' }));
+  await page.route('**/app/address', async (route) => {
+    await page.unroute(gone);
+    await route.continue();
+  });
+}
+
+browserTest('a page left open across a deploy reloads itself for a chunk', async (test) => {
+  const app = await test.open({ as: await test.shop.newShopper(), path: 'addresses' });
+  await deploy(app);
+  const reloaded = app.page.waitForEvent('load');
+  await app.button('addresses.add').click();
+  await reloaded;
+  await app.see('addresses.map.locate');
+});
+
+browserTest('it does not reload over typed text', async (test) => {
+  const app = await test.open({ as: await test.shop.newShopper(), path: 'metadata.json' });
+  await app.page.route(/\/animatedParts-/, (route) => route.abort());
+  await app.go('address');
+  await app.see('errors.network');
+  await app.field('addresses.fields.street').fill('Corniche Street');
+  await deploy(app);
+  await app.button('common.retry').click();
+  await app.see('errors.outdated');
+  assert.equal(await app.field('addresses.fields.street').inputValue(), 'Corniche Street');
+});

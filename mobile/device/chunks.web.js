@@ -20,8 +20,11 @@ export async function isOutdated() {
   return ours.some((script) => !page.includes(script.getAttribute('src')));
 }
 
+const edited = new WeakSet();
+document.addEventListener('input', ({ target }) => edited.add(target), { capture: true });
+
 /** Fields of the screens beneath count too, as they stay in the page. */
 export function reloadUnlessTyping() {
-  const fields = document.querySelectorAll('textarea, input:not([type=checkbox], [type=radio])');
-  if (![...fields].some(({ value }) => value)) location.reload();
+  const fields = [...document.querySelectorAll('input, textarea, select')];
+  if (!fields.some((field) => edited.has(field) && field.value)) location.reload();
 }
