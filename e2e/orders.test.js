@@ -38,6 +38,8 @@ inBothLanguages('cancelling voids the points and frees the discount', async ({ s
   await app.button('orders.cancel.action').click();
   await app.button('orders.cancel.confirm').click();
   await app.see('orders.headline.cancelled');
+  const headline = await app.text('orders.headline.cancelled').boundingBox();
+  assert.ok(headline.y > 0, 'the page scrolls back to the outcome');
   assert.equal(await app.button('orders.cancel.action').count(), 0);
   assert.equal((await shopper.get(`/orders/${id}`)).pointEntries[0].status, 'void');
   assert.equal(
