@@ -21,7 +21,7 @@ const IGNORED = /[\p{M}\u0640'‘’ʼ`]/gu;
 const MAX_WORD_LENGTH = 40;
 
 /** Text without the differences that search ignores. */
-export const fold = (text) =>
+const fold = (text) =>
   plain(text.replace(/[™®©´]/g, ''))
     .normalize('NFD')
     .toLowerCase()

@@ -103,7 +103,7 @@ const estimate = ({ db, clock }, userId, orderId, findRequest) =>
 export const estimateNewReturn = (shop, userId, orderId, form) =>
   estimate(shop, userId, orderId, (trx, shopper, order) => draftRequest(trx, shopper, order, form));
 
-export const readReturn = async (db, id) =>
+const readReturn = async (db, id) =>
   found(
     await db.selectFrom('returnRequests').selectAll().where('id', '=', id).executeTakeFirst(),
     'return',
