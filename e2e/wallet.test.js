@@ -32,6 +32,7 @@ inBothLanguages('1,000 points become 10.00 AED, once back online', async ({ shop
   await app.seeText(app.format.formatAed(10, { signed: true }));
   await app.button('common.back').click();
   await seeCleared(app, 0);
+  await app.see('rewards.earnedLessSpent', { earned: 1000, spent: 1000 });
 });
 
 inBothLanguages('only a Queen withdraws, and follows the request', async ({ shop, open }) => {
@@ -40,6 +41,7 @@ inBothLanguages('only a Queen withdraws, and follows the request', async ({ shop
   assert.equal(await scouts.button('rewards.shortcuts.Withdraw').count(), 0);
   await scouts.go('withdraw');
   await scouts.see('errors.queen_only');
+  await scouts.see('rewards.progress.toGo', { points: 24_700, tier: 'queen' });
 
   const queen = await newQueen(shop);
   const app = await open({ as: queen, path: 'rewards' });
@@ -53,7 +55,6 @@ inBothLanguages('only a Queen withdraws, and follows the request', async ({ shop
   await iban.fill(TYPED_IBAN);
   await app.see('wallet.withdraw.ibanValid');
   await amount.fill('254');
-  await send.click();
   await app.see('errors.not_enough_points');
   await amount.fill('٦٠٫٥٠');
   await app.see('wallet.withdraw.uses', { points: 6050, left: 19_250 });

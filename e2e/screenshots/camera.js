@@ -12,8 +12,16 @@ const DESK = { width: 1280, height: 800 };
 
 export const sizesOf = ({ as }) => (as === 'staff' ? [DESK, ...PHONES] : PHONES);
 
+/** A browser always reports a font scale of 1, and the app's layouts answer to a phone's. */
+const reportFontScale = (page, scale) =>
+  page.route('**/app/**/*.js', async (route) => {
+    const script = await (await route.fetch()).text();
+    const body = script.replaceAll('fontScale:1,', `fontScale:${scale},`);
+    await route.fulfill({ body, contentType: 'text/javascript' });
+  });
+
 /** Opens a scene, ready for its picture. `app.settle()` waits until the page is at rest again. */
-export async function openScene(shop, cast, scene, options) {
+export async function openScene(shop, cast, scene, { textScale, ...options }) {
   const unanswered = new Set();
   const own = await scene.arrange?.(shop, cast);
   const people = { ...cast, ...own };
@@ -25,6 +33,7 @@ export async function openScene(shop, cast, scene, options) {
     path: pathOf(scene.screen, await scene.params?.(people)),
     reducedMotion: 'reduce',
     prepare(page) {
+      if (textScale) reportFontScale(page, textScale);
       page.setDefaultTimeout(PATIENCE_MS);
       page.on('request', (request) => unanswered.add(request));
       for (const event of ['requestfinished', 'requestfailed'])

@@ -45,11 +45,17 @@ export function overflowing() {
   return document.documentElement.scrollWidth > innerWidth ? ['the page', ...found] : found;
 }
 
-/** Enlarges text as a phone's setting does. Icons keep their size, and the tab bar has its cap. */
+/** Enlarges text as a phone's setting does. Icons keep their size, and a Text its own cap. */
 export function enlargeText(scale) {
   const hasWords = (one) =>
     one.matches('input, textarea, select') ||
     [...one.childNodes].some(({ nodeType }) => nodeType === Node.TEXT_NODE);
+  function capOf(one) {
+    let fiber = one[Object.keys(one).find((key) => key.startsWith('__reactFiber'))];
+    while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return;
+    const { allowFontScaling, maxFontSizeMultiplier = scale } = fiber?.memoizedProps ?? {};
+    return allowFontScaling === false ? 1 : maxFontSizeMultiplier;
+  }
   const sized = [...document.body.querySelectorAll(':not([data-enlarged])')]
     .filter(hasWords)
     .map((one) => {
@@ -58,7 +64,7 @@ export function enlargeText(scale) {
     });
   for (const { one, fontFamily, fontSize, lineHeight } of sized) {
     if (/ionicons/i.test(fontFamily)) continue;
-    const factor = one.closest('[role=tab]') ? Math.min(scale, 1.2) : scale;
+    const factor = Math.min(scale, capOf(one));
     one.dataset.enlarged = '';
     one.style.fontSize = `calc(${fontSize} * ${factor})`;
     one.style.lineHeight = `calc(${lineHeight} * ${factor})`;

@@ -24,6 +24,7 @@ program
   .parse();
 
 const { language: onlyLanguage, dark, largeText, readme } = program.opts();
+const textScale = largeText && 2;
 const folder = ['screenshots', dark && 'dark', largeText && 'large-text'].filter(Boolean).join('/');
 const isWanted = (name) =>
   program.args.length === 0 || program.args.some((part) => name.includes(part));
@@ -57,6 +58,7 @@ function report(name, language, faults) {
 async function take(shop, cast, { scene, language }) {
   const app = await openScene(shop, cast, scene, {
     language,
+    textScale,
     colorScheme: dark ? 'dark' : 'light',
   });
   try {
@@ -64,7 +66,7 @@ async function take(shop, cast, { scene, language }) {
       await befall?.(app);
       const sizes = sizesOf(scene);
       const fileOf = (width) => `${folder}/${name}-${language}-${width}.png`;
-      const faults = await shoot(app, { sizes, fileOf, textScale: largeText && 2 });
+      const faults = await shoot(app, { sizes, fileOf, textScale });
       const caused = (line) => befall === MISHAPS.error && line.includes('status of 500');
       report(name, language, [
         ...faults,

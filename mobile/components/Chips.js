@@ -1,4 +1,4 @@
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { radius, size, space, themedStyles } from '../theme';
 import { Tappable } from './Button';
 import { Icon } from './Icon';
@@ -18,7 +18,9 @@ export function Chip({ label, icon, selected = false, role = 'button', ...rest }
     >
       <Row gap={6} style={[styles.chip, selected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={color} />}
-        <Text color={color}>{label}</Text>
+        <Text color={color} style={styles.label}>
+          {label}
+        </Text>
       </Row>
     </Tappable>
   );
@@ -27,6 +29,8 @@ export function Chip({ label, icon, selected = false, role = 'button', ...rest }
 /** A choice among [{value, label, icon?}]: of several when `value` is an array, else of one. */
 export function Chips({ options, value, onChange, label, wrap }) {
   const styles = useStyles();
+  // A mouse cannot swipe a row.
+  const wraps = useWindowDimensions().width > size.column || wrap;
   const several = Array.isArray(value);
   const isChosen = (option) => (several ? value.includes(option) : value === option);
   const toggled = (option) =>
@@ -35,7 +39,7 @@ export function Chips({ options, value, onChange, label, wrap }) {
     <Row
       role={several ? 'group' : 'radiogroup'}
       aria-label={label}
-      wrap={wrap}
+      wrap={wraps}
       gap={space.sm}
       style={{ rowGap: 0 }}
     >
@@ -50,7 +54,7 @@ export function Chips({ options, value, onChange, label, wrap }) {
       ))}
     </Row>
   );
-  if (wrap) return chips;
+  if (wraps) return chips;
   return (
     <ScrollView
       horizontal
@@ -65,7 +69,8 @@ export function Chips({ options, value, onChange, label, wrap }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  target: { minHeight: size.target, justifyContent: 'center' },
+  label: { flexShrink: 1 },
+  target: { maxWidth: '100%', minHeight: size.target, justifyContent: 'center' },
   chip: {
     minHeight: 36,
     minWidth: size.target,

@@ -19,7 +19,7 @@ export function LanguageChoice() {
   const { language } = useLanguage();
   const styles = useStyles();
   return (
-    <Row role="radiogroup" aria-label={t('common.language')}>
+    <Row wrap role="radiogroup" aria-label={t('common.language')}>
       {LOCALES.map((locale) => {
         const chosen = locale === language;
         return (
@@ -47,7 +47,9 @@ export function LanguageChoice() {
 
 const useStyles = themedStyles((colors) => ({
   option: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: '40%',
+    paddingHorizontal: space.sm,
     flexDirection: 'row',
     gap: space.sm,
     alignItems: 'center',

@@ -15,7 +15,7 @@ export function OrderLine({ item, onPress, end, children }) {
   const { t } = useTranslation();
   const Frame = onPress ? Tappable : View;
   const { qty, unitPrice } = item;
-  const value = unitPrice && <Text bold>{formatAed(lineValue(item))}</Text>;
+  const value = !end && unitPrice && <Text bold>{formatAed(lineValue(item))}</Text>;
   return (
     <Row>
       <Frame onPress={onPress} style={{ flex: 1 }}>
@@ -23,19 +23,22 @@ export function OrderLine({ item, onPress, end, children }) {
           <Picture id={item.imageId} size={56} thumb />
           <Stack grow gap={2}>
             <Text>{isolate(localised(item, 'title'))}</Text>
-            {Boolean(qty) && (
-              <Text variant="caption" color="quiet">
-                {t(unitPrice && qty > 1 ? 'checkout.line.priced' : 'checkout.line.qty', {
-                  qty,
-                  unitPrice,
-                })}
-              </Text>
-            )}
+            <Row wrap justify="space-between" style={{ rowGap: 0 }}>
+              {Boolean(qty) && (
+                <Text variant="caption" color="quiet" style={{ flexShrink: 1 }}>
+                  {t(unitPrice && qty > 1 ? 'checkout.line.priced' : 'checkout.line.qty', {
+                    qty,
+                    unitPrice,
+                  })}
+                </Text>
+              )}
+              {value}
+            </Row>
             {children}
           </Stack>
         </Row>
       </Frame>
-      {end ?? value}
+      {end}
     </Row>
   );
 }

@@ -34,7 +34,6 @@ export function Screen({
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const isTab = useRoute().name in TAB_ICONS;
-  const onScreen = useOnScreen();
   const refreshControl = usePullToRefresh();
   const homeBar = isTab ? 0 : bottom;
   const Ground = gradient ? Gradient : View;
@@ -50,7 +49,7 @@ export function Screen({
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      {onScreen && <StatusBar style={gradient ? 'light' : 'auto'} />}
+      <StatusBarInView light={gradient} />
       <Ground {...ground} style={{ paddingTop: top }}>
         <OfflineBanner />
         <Column wide={wide}>
@@ -93,6 +92,11 @@ export function Screen({
   );
 }
 
+/** Apart from the frame, so that a change of screen redraws only this. */
+export function StatusBarInView({ light }) {
+  return useOnScreen() ? <StatusBar style={light ? 'light' : 'auto'} /> : null;
+}
+
 function Header({ title, heading, actions, back, glass }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -115,6 +119,7 @@ function Header({ title, heading, actions, back, glass }) {
               role="heading"
               color={glass ? 'onPrimary' : 'text'}
               numberOfLines={2}
+              maxFontSizeMultiplier={1.4}
             >
               {title}
             </Text>

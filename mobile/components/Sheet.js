@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '../theme';
 import { RoundButton } from './Button';
 import { ConfirmHost, useAsking } from './confirm';
-import { Row, Stack } from './layout';
+import { Divider, Row, Stack } from './layout';
 import { SheetFrame } from './SheetFrame';
 import { Text } from './Text';
 
@@ -14,7 +14,7 @@ export function Sheet({ visible = true, title, onClose, footer, children }) {
   return (
     <SheetFrame label={title} covered={covered} onClose={onClose}>
       <Row style={styles.edge}>
-        <Text variant="heading" role="heading" grow>
+        <Text variant="heading" role="heading" maxFontSizeMultiplier={1.4} grow>
           {title}
         </Text>
         <RoundButton icon="close" label={t('common.close')} onPress={onClose} />
@@ -22,6 +22,7 @@ export function Sheet({ visible = true, title, onClose, footer, children }) {
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
         {children}
       </ScrollView>
+      {Boolean(footer) && <Divider />}
       {Boolean(footer) && (
         <Stack gap={space.sm} style={[styles.edge, styles.footer]}>
           {footer}
@@ -35,5 +36,5 @@ export function Sheet({ visible = true, title, onClose, footer, children }) {
 const styles = StyleSheet.create({
   edge: { padding: space.page, paddingBottom: space.sm },
   body: { gap: space.gap, padding: space.page, paddingTop: space.xs },
-  footer: { paddingTop: space.sm, paddingBottom: space.page },
+  footer: { paddingTop: space.gap, paddingBottom: space.page },
 });

@@ -38,6 +38,8 @@ const useStyles = themedStyles((colors) => ({
     flexShrink: 1,
     overflow: 'hidden',
     backgroundColor: colors.page,
+    borderTopWidth: 1,
+    borderColor: colors.line,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },

@@ -4,10 +4,9 @@ import { create } from 'zustand';
 import { newestHost } from '../hooks/newestHost';
 import { space } from '../theme';
 import { Button } from './Button';
-import { IconTile } from './Icon';
 import { Stack } from './layout';
 import { SheetFrame } from './SheetFrame';
-import { Text } from './Text';
+import { Message } from './states';
 
 const useQuestion = create(() => ({ question: null }));
 const useIsNewest = newestHost();
@@ -37,17 +36,12 @@ export function ConfirmHost() {
   return (
     <SheetFrame label={title} onClose={() => answer(false)}>
       <ScrollView contentContainerStyle={{ gap: space.lg, padding: space.lg }}>
-        <Stack align="center">
-          <IconTile name={icon} tone={danger ? 'bad' : 'brand'} size={64} />
-          <Text variant="title" role="heading" align="center">
-            {title}
-          </Text>
-          {Boolean(text) && (
-            <Text color="quiet" align="center">
-              {text}
-            </Text>
-          )}
-        </Stack>
+        <Message
+          {...{ icon, title, text }}
+          tone={danger ? 'bad' : 'brand'}
+          variant="title"
+          role="heading"
+        />
         <Stack gap={space.sm}>
           <Button
             title={action}

@@ -46,7 +46,7 @@ export function SwitchRow({ value, onChange, disabled, ...row }) {
       onPress={() => onChange(!value)}
       end={
         <View style={[styles.groove, value && styles.on, disabled && styles.blocked]}>
-          <View style={styles.knob} />
+          <View style={[styles.knob, value && styles.knobOn]} />
         </View>
       }
       {...row}
@@ -61,11 +61,21 @@ const useStyles = themedStyles((colors) => ({
   value: { minWidth: 22 },
   groove: {
     width: 50,
-    padding: 3,
+    height: 30,
+    paddingHorizontal: 5,
     alignItems: 'flex-start',
+    justifyContent: 'center',
     borderRadius: radius.pill,
-    backgroundColor: colors.fieldLine,
+    borderWidth: 2,
+    borderColor: colors.fieldLine,
+    backgroundColor: colors.neutralTint,
   },
-  on: { alignItems: 'flex-end', backgroundColor: colors.primary },
-  knob: { width: 24, height: 24, borderRadius: radius.pill, backgroundColor: colors.onPrimary },
+  on: {
+    alignItems: 'flex-end',
+    paddingHorizontal: 2,
+    borderColor: colors.primary,
+    backgroundColor: colors.primary,
+  },
+  knob: { width: 16, height: 16, borderRadius: radius.pill, backgroundColor: colors.fieldLine },
+  knobOn: { width: 22, height: 22, backgroundColor: colors.onPrimary },
 }));

@@ -20,7 +20,7 @@ export function FormScreen({ form, action, actionStyle, disabled, ...screen }) {
     <Screen
       footer={
         <>
-          <ErrorNotice error={form.error} />
+          <ErrorNotice error={form.error ?? (form.incomplete && 'fields_to_fix')} />
           <Button
             title={action}
             busy={form.busy}

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { size, space, useColors } from '../theme';
+import { size, space, useColors, useLargeText } from '../theme';
 
 export function Stack({ gap = space.gap, align, justify, grow, style, ...rest }) {
   return (
@@ -17,6 +17,20 @@ export function Row({ align = 'center', wrap, style, ...rest }) {
       style={[{ flexDirection: 'row' }, wrap && { flexWrap: 'wrap' }, style]}
       {...rest}
     />
+  );
+}
+
+/** Words with a figure or a tag at their `end`, which goes under them when text is large. */
+export function Beside({ end, align, gap, style, children, ...rest }) {
+  const stacked = useLargeText();
+  const Frame = stacked ? Stack : Row;
+  return (
+    <Frame {...(stacked ? { gap: 0 } : { align, gap })} style={style} {...rest}>
+      <Stack grow={!stacked} gap={0}>
+        {children}
+      </Stack>
+      {stacked && end ? <Row>{end}</Row> : end}
+    </Frame>
   );
 }
 

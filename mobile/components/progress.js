@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { radius, space, themedStyles, useColors } from '../theme';
+import { radius, space, themedStyles, useColors, useLargeText } from '../theme';
 import { Icon } from './Icon';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
@@ -51,10 +51,11 @@ const STATE_ICONS = { done: 'checkmark', failed: 'close' };
 const isReached = (step) => step.state !== 'todo';
 
 /**
- * Ringed steps, across or `vertical`. Each is {label, detail?, icon?, state}, and its state is
+ * Ringed steps, across or `vertical`, as large text always is. Each is {label, detail?, icon?, state}, and its state is
  * done, current, todo or failed.
  */
-export function Track({ steps, vertical }) {
+export function Track({ steps, vertical: upright }) {
+  const vertical = useLargeText() || upright;
   const styles = useStyles();
   const link = (from, to) => (
     <View

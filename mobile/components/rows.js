@@ -1,26 +1,32 @@
 import { View } from 'react-native';
-import { size, space } from '../theme';
+import { size, space, useLargeText } from '../theme';
 import { Tappable } from './Button';
 import { Icon, IconTile } from './Icon';
-import { Row, Stack } from './layout';
+import { Beside, Row } from './layout';
 import { Text } from './Text';
 
-/** `start` replaces the icon's tile, and `end` the chevron of a row that can be pressed. */
-export function ListRow({ title, detail, icon, tone, start, end, style, ...rest }) {
+/**
+ * `start` replaces the icon's tile, and `end` the chevron of a row that can be pressed. A `tag`
+ * is a figure or a pill before them. Large text takes the tile's room.
+ */
+export function ListRow({ title, detail, icon, tone, start, tag, end, style, ...rest }) {
   const Frame = rest.onPress ? Tappable : View;
+  const largeText = useLargeText();
   return (
     <Frame style={[{ minHeight: size.target, justifyContent: 'center' }, style]} {...rest}>
       <Row>
-        {start ?? (icon && <IconTile name={icon} tone={tone} />)}
-        <Stack grow gap={0}>
-          <Text bold>{title}</Text>
-          {Boolean(detail) && (
-            <Text variant="caption" color="quiet">
-              {detail}
-            </Text>
-          )}
-        </Stack>
-        {end ?? (rest.onPress && <Icon name="chevron-forward" size={18} color="quiet" />)}
+        {start ?? (icon && !largeText && <IconTile name={icon} tone={tone} />)}
+        <Row grow gap={tag ? 2 : space.gap}>
+          <Beside end={tag} gap={space.sm} style={{ flex: 1 }}>
+            <Text bold>{title}</Text>
+            {Boolean(detail) && (
+              <Text variant="caption" color="quiet">
+                {detail}
+              </Text>
+            )}
+          </Beside>
+          {end ?? (rest.onPress && <Icon name="chevron-forward" size={18} color="quiet" />)}
+        </Row>
       </Row>
     </Frame>
   );
@@ -29,22 +35,26 @@ export function ListRow({ title, detail, icon, tone, start, end, style, ...rest 
 /** A label and its amount. `strong` is for a total. */
 export function FigureRow({ label, value, detail, color, strong, ...rest }) {
   const variant = strong ? 'large' : 'body';
+  const room = useLargeText() ? { flex: 1 } : { maxWidth: '60%' };
   return (
-    <Row align="flex-start" {...rest}>
-      <Stack grow gap={0}>
-        <Text variant={variant} bold={strong} color={strong ? 'text' : 'quiet'}>
-          {label}
+    <Beside
+      align="flex-start"
+      end={
+        <Text variant={variant} bold color={color} align="end" style={room}>
+          {value}
         </Text>
-        {Boolean(detail) && (
-          <Text variant="caption" color="quiet">
-            {detail}
-          </Text>
-        )}
-      </Stack>
-      <Text variant={variant} bold color={color} align="end" style={{ maxWidth: '60%' }}>
-        {value}
+      }
+      {...rest}
+    >
+      <Text variant={variant} bold={strong} color={strong ? 'text' : 'quiet'}>
+        {label}
       </Text>
-    </Row>
+      {Boolean(detail) && (
+        <Text variant="caption" color="quiet">
+          {detail}
+        </Text>
+      )}
+    </Beside>
   );
 }
 

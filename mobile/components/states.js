@@ -19,14 +19,13 @@ export function Loading() {
   );
 }
 
-/** Says what is missing and, with `action` and `onPress`, what to do next. */
-export function EmptyState({ icon, tone, title, text, action, onPress }) {
-  const styles = useStyles();
+/** An icon's tile over a centred title and text. */
+export function Message({ icon, tone, title, text, ...heading }) {
   return (
-    <Stack align="center" style={styles.box}>
+    <Stack align="center">
       <IconTile name={icon} tone={tone} size={64} />
       <Stack gap={space.xs}>
-        <Text variant="heading" align="center">
+        <Text variant="heading" align="center" maxFontSizeMultiplier={1.4} {...heading}>
           {title}
         </Text>
         {Boolean(text) && (
@@ -35,6 +34,16 @@ export function EmptyState({ icon, tone, title, text, action, onPress }) {
           </Text>
         )}
       </Stack>
+    </Stack>
+  );
+}
+
+/** Says what is missing and, with `action` and `onPress`, what to do next. */
+export function EmptyState({ icon, tone, title, text, action, onPress }) {
+  const styles = useStyles();
+  return (
+    <Stack align="center" style={styles.box}>
+      <Message {...{ icon, tone, title, text }} />
       {Boolean(action) && <Button small kind="secondary" title={action} onPress={onPress} />}
     </Stack>
   );
@@ -70,7 +79,8 @@ export function QueryState({ query, children }) {
       />
     );
   }
-  const failed = waiting.find(({ isError, isFetching }) => isError && !isFetching);
+  // React Query redraws for each field that is read, so `isFetching` is read last.
+  const failed = waiting.find((one) => one.isError && !one.isFetching);
   if (!failed) return <Loading />;
   return (
     <Failure error={failed.error} onRetry={() => waiting.forEach(({ refetch }) => refetch())} />

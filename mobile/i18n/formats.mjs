@@ -87,15 +87,15 @@ export function createFormats(words) {
     return formatDate(instant);
   }
 
-  /** The time until an instant in its largest unit, to the nearest one, worded to follow "in". */
+  /** The time until an instant in its largest unit, worded to follow "in". */
   function formatTimeLeft(until, now) {
     const leftMs = new Date(until) - new Date(now);
-    const [unit, unitMs] =
-      leftMs >= DAY_MS
-        ? ['days', DAY_MS]
-        : leftMs >= HOUR_MS
-          ? ['hours', HOUR_MS]
-          : ['minutes', MINUTE_MS];
+    if (leftMs >= DAY_MS) {
+      // By the calendar, so that it agrees with a date shown beside it.
+      const count = (Date.parse(dubaiDay(until)) - Date.parse(dubaiDay(now))) / DAY_MS;
+      return words.t('common.days', { count });
+    }
+    const [unit, unitMs] = leftMs >= HOUR_MS ? ['hours', HOUR_MS] : ['minutes', MINUTE_MS];
     return words.t(`common.${unit}`, { count: Math.max(1, Math.round(leftMs / unitMs)) });
   }
 

@@ -1,8 +1,9 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, Dimensions, StyleSheet } from 'react-native';
+import { create } from 'zustand';
 import { palettes } from './colors';
 
 export { gradients, toneColors } from './colors';
-export { fontFiles, typeStyle } from './type';
+export { typeStyle } from './type';
 
 export const space = { xs: 4, sm: 8, gap: 12, page: 16, lg: 24, xl: 32 };
 export const radius = { sm: 8, md: 12, lg: 20, sheet: 26, pill: 999 };
@@ -12,7 +13,23 @@ export const shadow = {
   raised: { boxShadow: '0 6px 18px rgba(123, 0, 204, 0.3)' },
 };
 
-export const useScheme = () => (useColorScheme() === 'dark' ? 'dark' : 'light');
+const LARGE_TEXT_FROM = 1.4;
+
+const systemLook = () => ({
+  scheme: Appearance.getColorScheme() === 'dark' ? 'dark' : 'light',
+  largeText: Dimensions.get('window').fontScale >= LARGE_TEXT_FROM,
+});
+
+// One pair of listeners for the app. React Native's own hooks add one for each Text.
+const useSystemLook = create(systemLook);
+const follow = () => useSystemLook.setState(systemLook());
+Appearance.addChangeListener(follow);
+Dimensions.addEventListener('change', follow);
+
+export const useScheme = () => useSystemLook(({ scheme }) => scheme);
+
+/** Whether the phone's text is set so large that what stood side by side must stack. */
+export const useLargeText = () => useSystemLook(({ largeText }) => largeText);
 
 export const useColors = () => palettes[useScheme()];
 

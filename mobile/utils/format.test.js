@@ -32,6 +32,11 @@ describe('in English', () => {
     expect(left).toEqual(['7 days', '5 hours', '30 minutes', '1 minute']);
   });
 
+  test('days left agree with the calendar in Dubai', () => {
+    expect(formatTimeLeft('2027-01-08T02:00+04:00', '2027-01-06T15:00+04:00')).toBe('2 days');
+    expect(formatTimeLeft('2027-01-07T23:00+04:00', '2027-01-06T01:00+04:00')).toBe('1 day');
+  });
+
   test('an error takes its figures from the rules, and an unknown code is still worded', () => {
     expect(errorText('cod_limit')).toContain('2,000\u00A0AED');
     expect(errorText({ code: 'too_long', limit: 80 })).toContain('80');

@@ -41,7 +41,7 @@ export function CodeField({ form, name = 'code', label }) {
                 error && styles.wrong,
               ]}
             >
-              <Text variant="large" bold style={styles.digit}>
+              <Text variant="large" bold maxFontSizeMultiplier={1.4} style={styles.digit}>
                 {code[index]}
               </Text>
             </View>

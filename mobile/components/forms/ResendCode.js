@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { serverNow, useNow } from '../../stores/clock';
+import { space } from '../../theme';
 import { Button } from '../Button';
 import { ErrorNotice } from '../Notice';
+import { Text } from '../Text';
 import { toast } from '../toast';
 
 const WAIT_SECONDS = 30;
@@ -24,14 +26,19 @@ export function ResendCode({ write, input, onSent }) {
   return (
     <>
       <ErrorNotice error={write.error} />
-      <Button
-        small
-        kind="plain"
-        title={waiting ? t('onboarding.code.resendIn', { time }) : t('onboarding.code.resend')}
-        disabled={waiting}
-        busy={write.isPending}
-        onPress={() => write.mutate(input, { onSuccess })}
-      />
+      {waiting ? (
+        <Text color="quiet" align="center" style={{ paddingVertical: space.gap }}>
+          {t('onboarding.code.resendIn', { time })}
+        </Text>
+      ) : (
+        <Button
+          small
+          kind="plain"
+          title={t('onboarding.code.resend')}
+          busy={write.isPending}
+          onPress={() => write.mutate(input, { onSuccess })}
+        />
+      )}
     </>
   );
 }

@@ -57,7 +57,11 @@ export function TextField({ form, name, label, optional, hint, grow, icon, end, 
           dir={kind ? 'ltr' : control.value ? 'auto' : direction}
           placeholderTextColor={colors.quiet}
           onChangeText={(text) => form.set(name, text)}
-          style={[style, { textAlign: inputAlign(direction) }, input.multiline && styles.multiline]}
+          style={[
+            style,
+            { textAlign: inputAlign(input.dir ?? direction) },
+            input.multiline && styles.multiline,
+          ]}
           {...control}
           {...KINDS[kind]}
           {...input}

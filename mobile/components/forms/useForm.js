@@ -83,11 +83,14 @@ export function useForm({
     dirty: formik.dirty,
     busy: formik.isSubmitting,
     error: unplaced ?? (refused.length === 0 ? refusal?.error : null),
+    /** A refused field may be out of sight of the button. */
+    incomplete: submitCount > 0 && Object.keys(values).some(problemOf),
     errorOf: (name) => (problemOf(name) ? errorText(problemOf(name)) : null),
     valueOf: (name) => getIn(values, name),
     set: (name, value) => formik.setFieldValue(name, value),
     reveal: (name) => formik.setFieldTouched(name),
-    submit: () => formik.submitForm(),
+    // A second submit would end at once, and take the first one's busy state with it.
+    submit: () => sending.current || formik.submitForm(),
     reset(next = initialValues) {
       setRefusal(null);
       formik.resetForm({ values: next });

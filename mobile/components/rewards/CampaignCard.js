@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useRead } from '../../api/hooks';
+import { useCategories } from '../../api/catalogue';
 import { openScreen } from '../../navigation/open';
 import { useNow } from '../../stores/clock';
-import { radius, space, themedStyles } from '../../theme';
+import { radius, space, themedStyles, useLargeText } from '../../theme';
 import { formatMultiplier, formatTimeLeft, localised } from '../../utils/format';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
@@ -13,10 +13,11 @@ import { Text } from '../Text';
 export function CampaignCard({ campaign, onPress, style }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const largeText = useLargeText();
   const now = useNow();
   const { bonusMultiplier, startsAt, endsAt } = campaign;
   const categoryIds = campaign.categoryIds ?? [];
-  const categories = useRead('/categories', { enabled: categoryIds.length > 0 }).data?.items ?? [];
+  const categories = useCategories().data ?? [];
   if (now >= new Date(endsAt)) return null;
 
   const running = now >= new Date(startsAt);
@@ -32,15 +33,17 @@ export function CampaignCard({ campaign, onPress, style }) {
   return (
     <Card tone="campaign" padding={space.gap} onPress={onPress ?? openProducts} style={style}>
       <Row>
-        <Stack gap={0} align="center" justify="center" style={styles.tile}>
-          <Icon name="flash" size={16} color="card" />
-          <Text variant="heading" color="card">
-            {formatMultiplier(bonusMultiplier)}
-          </Text>
-        </Stack>
+        {!largeText && (
+          <Stack gap={0} align="center" justify="center" style={styles.tile}>
+            <Icon name="flash" size={16} color="card" />
+            <Text variant="heading" color="card">
+              {formatMultiplier(bonusMultiplier)}
+            </Text>
+          </Stack>
+        )}
         <Stack grow gap={0}>
           <Text bold>{localised(campaign, 'name')}</Text>
-          <Text variant="caption" numberOfLines={2}>
+          <Text variant="caption" numberOfLines={largeText ? 4 : 2}>
             {t(`rewards.campaign.${scope}`, {
               multiplier: bonusMultiplier,
               categories: names.join(t('rewards.comma')),

@@ -5,7 +5,7 @@ import { TIERS, promotionByOrder } from '../../../rules/tiers.js';
 import { useKnownStanding } from '../../api/rewards';
 import { useShop } from '../../api/session';
 import { useNow } from '../../stores/clock';
-import { radius, space } from '../../theme';
+import { radius, space, useLargeText } from '../../theme';
 import { formatAed, formatMultiplier, isolate, localised } from '../../utils/format';
 import { Card } from '../Card';
 import { IconTile } from '../Icon';
@@ -66,6 +66,7 @@ function formula(t, { base, tierMultiplier, groups: [group], exact }, tier) {
 
 function Preview({ quote, atListPrice }) {
   const { t } = useTranslation();
+  const largeText = useLargeText();
   const { tier, points, nextTier, nextTierPoints, promotesTo } = quote;
   if (points === 0) {
     return (
@@ -83,7 +84,7 @@ function Preview({ quote, atListPrice }) {
   return (
     <Card>
       <Row>
-        <IconTile name="sparkles" tone="points" />
+        {!largeText && <IconTile name="sparkles" tone="points" />}
         <Stack grow gap={0}>
           <Text variant="heading" color="points">
             {t('rewards.earn.title', { points })}
@@ -95,7 +96,9 @@ function Preview({ quote, atListPrice }) {
             })}
           </Text>
         </Stack>
-        {boost > 1 && <Pill tone="campaign" icon="flash" label={formatMultiplier(boost)} />}
+        {boost > 1 && !largeText && (
+          <Pill tone="campaign" icon="flash" label={formatMultiplier(boost)} />
+        )}
       </Row>
       <Card tone="neutral" padding={space.gap} gap={2} style={{ borderRadius: radius.md }}>
         {working.plain ? (

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../stores/clock';
-import { space } from '../../theme';
+import { space, useLargeText } from '../../theme';
 import { formatNumber, formatShortDate, formatTime } from '../../utils/format';
 import { Card } from '../Card';
 import { IconTile } from '../Icon';
-import { Row, Stack } from '../layout';
+import { Beside, Row, Stack } from '../layout';
 import { Pill } from '../Pill';
 import { Text } from '../Text';
 import { STATUS_LOOKS, TYPE_ICONS, entryOutlook, entryTone, entryWords } from './entries';
@@ -20,23 +20,20 @@ export function StatusPill({ entry: { status, points } }) {
 
 /** A line of any history: points, wallet credit or friends. */
 export function HistoryCard({ icon, tone, title, detail, figure, pill, onPress }) {
+  const largeText = useLargeText();
   return (
     <Card edge={tone} padding={space.gap} onPress={onPress}>
       <Row>
-        <IconTile name={icon} tone={tone} />
+        {!largeText && <IconTile name={icon} tone={tone} />}
         <Stack grow gap={2}>
-          <Row align="flex-start" gap={space.sm}>
-            <Text bold grow>
-              {title}
-            </Text>
-            {figure}
-          </Row>
-          <Row gap={space.sm}>
-            <Text variant="caption" color="quiet" grow>
+          <Beside end={figure} align="flex-start" gap={space.sm}>
+            <Text bold>{title}</Text>
+          </Beside>
+          <Beside end={pill} gap={space.sm}>
+            <Text variant="caption" color="quiet">
               {detail}
             </Text>
-            {pill}
-          </Row>
+          </Beside>
         </Stack>
       </Row>
     </Card>

@@ -6,7 +6,7 @@ import { Chips } from '../Chips';
 import { Stack } from '../layout';
 import { PagedList } from '../PagedList';
 import { EmptyState } from '../states';
-import { STATUS_LOOKS, TYPE_ICONS } from './entries';
+import { TYPE_ICONS } from './entries';
 import { EntryCard } from './EntryCard';
 import { openReceipt } from './open';
 
@@ -27,7 +27,6 @@ export function Ledger({ prefix, header, onOpenEntry = openReceipt }) {
   const statuses = ENTRY_STATUSES.map((value) => ({
     value,
     label: t(`rewards.statuses.${value}`),
-    icon: STATUS_LOOKS[value].icon,
   }));
   const types = Object.keys(TYPE_ICONS).map((value) => ({
     value,

@@ -4,7 +4,7 @@ import { useNow } from '../../stores/clock';
 import { formatPoints } from '../../utils/format';
 import { Card } from '../Card';
 import { IconTile } from '../Icon';
-import { Divider, Row, Stack } from '../layout';
+import { Beside, Divider, Row, Stack } from '../layout';
 import { ListRow } from '../rows';
 import { Text } from '../Text';
 import { entryOutlook, entryWords } from './entries';
@@ -42,15 +42,14 @@ export function OrderPoints({ order, prefix, onOpenEntry = openReceipt }) {
     <Card>
       <Row>
         <IconTile name="sparkles" tone={isVoid ? 'neutral' : 'points'} />
-        <Stack grow gap={0}>
+        <Beside end={<StatusPill entry={entry} />} style={{ flex: 1 }}>
           <Text variant="heading" color={isVoid ? 'quiet' : 'points'} style={isVoid && STRUCK}>
             {formatPoints(left)}
           </Text>
           <Text variant="caption" color="quiet">
             {entryOutlook(t, entry, now) ?? clearedText}
           </Text>
-        </Stack>
-        <StatusPill entry={entry} />
+        </Beside>
       </Row>
       <PointSteps {...{ entry, order, prefix }} />
       <Divider />
@@ -61,7 +60,7 @@ export function OrderPoints({ order, prefix, onOpenEntry = openReceipt }) {
             key={other.id}
             title={entryWords(t, other, 'title')}
             detail={entryOutlook(t, other, now)}
-            end={<EntryFigure entry={other} variant="body" />}
+            tag={<EntryFigure entry={other} variant="body" />}
             onPress={() => onOpenEntry(other)}
           />
         ))}

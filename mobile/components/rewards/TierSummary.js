@@ -18,7 +18,8 @@ export function TierSummary({ glass }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
-  const { data: standing, isFetching } = useStanding();
+  const query = useStanding();
+  const standing = query.data;
   const Ground = glass ? View : Gradient;
   return (
     <Tappable onPress={() => openScreen('Rewards')}>
@@ -30,7 +31,7 @@ export function TierSummary({ glass }) {
           <Figures standing={standing} />
         ) : (
           <Row justify="center">
-            {isFetching && <ActivityIndicator aria-hidden color={colors.onPrimary} />}
+            {query.isFetching && <ActivityIndicator aria-hidden color={colors.onPrimary} />}
             <Text bold color="onPrimary">
               {t('rewards.openRewards')}
             </Text>
@@ -49,7 +50,7 @@ function Figures({ standing }) {
       <Row>
         <TierBadge tier={tier} size={48} />
         <Stack grow gap={0}>
-          <Text variant="title" color="onPrimary">
+          <Text variant="title" color="onPrimary" maxFontSizeMultiplier={1.3}>
             {formatPoints(clearedPoints)}
           </Text>
           <Text variant="caption" color="onPrimary">
@@ -63,7 +64,7 @@ function Figures({ standing }) {
       <Stack gap={6}>
         {nextTier && <TierProgress standing={standing} height={6} />}
         <Row wrap justify="space-between" style={{ rowGap: 0 }}>
-          <Text variant="caption" color="onPrimary">
+          <Text variant="caption" color="onPrimary" style={{ flexShrink: 1 }}>
             {nextTier
               ? t('rewards.progress.toGo', { points: pointsToNextTier, tier: nextTier })
               : t('rewards.progress.top')}

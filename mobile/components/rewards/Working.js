@@ -52,7 +52,7 @@ export function Working({ working, order }) {
       )}
       <Divider />
       {!exact.isInteger() && (
-        <FigureRow label={t('rewards.working.exact')} value={ltr(exactFigure(exact))} />
+        <FigureRow label={t('rewards.working.result')} value={ltr(exactFigure(exact))} />
       )}
       <FigureRow
         strong

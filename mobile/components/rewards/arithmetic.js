@@ -31,7 +31,10 @@ function groupByCampaign(lines) {
  * Mixed campaigns and partial returns have no such exact factors, so they go by groups of goods.
  */
 export function workingOf(earning) {
-  const groups = groupByCampaign(earning.lines.filter(({ qty }) => qty > 0));
+  // "Other items" can only be read after those of a campaign.
+  const groups = groupByCampaign(earning.lines.filter(({ qty }) => qty > 0)).sort(
+    (one, other) => other.campaignMultiplier - one.campaignMultiplier,
+  );
   const whole = sum(groups.map(({ value }) => value)).eq(earning.subtotal);
   return {
     ...earning,

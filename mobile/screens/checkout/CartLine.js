@@ -30,9 +30,11 @@ export function CartLine({ line, onQty }) {
           <Picture id={line.imageId} size={68} thumb />
           <Stack grow gap={2}>
             <Text numberOfLines={2}>{isolate(title)}</Text>
-            <Text variant="caption" color="quiet">
-              {t('checkout.cart.each', { unitPrice })}
-            </Text>
+            {qty > 1 && (
+              <Text variant="caption" color="quiet">
+                {t('checkout.cart.each', { unitPrice })}
+              </Text>
+            )}
             {campaignMultiplier > 1 && (
               <Pill
                 tone="campaign"

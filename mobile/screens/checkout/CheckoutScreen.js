@@ -123,6 +123,7 @@ function OrderForm({ plain, withCredit, addresses, shop, placing }) {
       footer={
         <>
           <Refusal error={placing.refusal} />
+          <ErrorNotice error={form.incomplete && 'fields_to_fix'} />
           <TotalBar cart={cart} busy={placing.busy} {...next} />
         </>
       }

@@ -1,4 +1,3 @@
-import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PanResponder, ScrollView, View } from 'react-native';
@@ -15,7 +14,7 @@ import {
   Tappable,
   Text,
 } from '../../components';
-import { useOnScreen } from '../../hooks/useOnScreen';
+import { StatusBarInView } from '../../components/Screen';
 import { useLanguage } from '../../stores/language';
 import { radius, size, space, themedStyles } from '../../theme';
 import { ClimbArt, CompareArt, EarnArt, Honeycomb } from './art';
@@ -37,7 +36,6 @@ export default function IntroScreen({ navigation }) {
   const { isRtl } = useLanguage();
   const { top, bottom } = useSafeAreaInsets();
   const styles = useStyles();
-  const onScreen = useOnScreen();
   const [shown, setShown] = useState(0);
   const { name, Art, gradient } = SLIDES[shown];
 
@@ -54,7 +52,7 @@ export default function IntroScreen({ navigation }) {
   return (
     <View style={{ flex: 1, paddingBottom: bottom + space.page }}>
       <ScrollView tabIndex={0} contentContainerStyle={styles.page}>
-        {onScreen && <StatusBar style="light" />}
+        <StatusBarInView light />
         <View style={styles.carousel} {...swipe.panHandlers}>
           <Gradient name={gradient} style={[styles.stage, { paddingTop: top + space.lg }]}>
             <Honeycomb />

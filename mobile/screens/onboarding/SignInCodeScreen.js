@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { phoneSignInForm } from '../../../rules/forms/account.js';
 import { useShop } from '../../api/session';
 import { Notice } from '../../components';
-import { CodeField, ResendCode, TextField, useForm } from '../../components/forms';
+import { CodeField, ResendCode, useForm } from '../../components/forms';
 import { formatPhone, ltr } from '../../utils/format';
 import { useAttempt, useSendCode, useSignIn } from './attempt';
-import { SendButton, Step } from './Step';
+import { ReferralField, SendButton, Step } from './Step';
 
 const codeForm = phoneSignInForm.pick({ code: true, referralCode: true });
 
@@ -44,17 +44,7 @@ function CodeStep({ recipient, referralCode, afterLaunch }) {
       text={t('onboarding.code.sentTo', { recipient: shownRecipient })}
     >
       <CodeField form={form} label={t('onboarding.code.label')} />
-      {referralCode !== '' && (
-        <TextField
-          form={form}
-          name="referralCode"
-          kind="code"
-          icon="gift-outline"
-          label={t('onboarding.referral.label')}
-          optional
-          onSubmitEditing={form.submit}
-        />
-      )}
+      {referralCode !== '' && <ReferralField form={form} />}
       <SendButton form={form} title={t('onboarding.code.verify')} />
       <ResendCode
         write={sendCode}

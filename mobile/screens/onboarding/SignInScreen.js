@@ -10,7 +10,7 @@ import { serverNow } from '../../stores/clock';
 import { formatPercent } from '../../utils/format';
 import { useAttempt, useSendCode } from './attempt';
 import { DemoAccounts } from './DemoAccounts';
-import { SendButton, Step } from './Step';
+import { ReferralField, SendButton, Step } from './Step';
 
 const METHODS = {
   phone: {
@@ -67,16 +67,7 @@ export default function SignInScreen({ navigation }) {
         onSubmitEditing={form.submit}
       />
       {referred ? (
-        <TextField
-          form={form}
-          name="referralCode"
-          kind="code"
-          icon="gift-outline"
-          label={t('onboarding.referral.label')}
-          optional
-          autoFocus
-          onSubmitEditing={form.submit}
-        />
+        <ReferralField form={form} autoFocus />
       ) : (
         <Row>
           <Chip

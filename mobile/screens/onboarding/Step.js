@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button, ErrorNotice, Pill, Screen, Stack, Text } from '../../components';
+import { TextField } from '../../components/forms';
 import { space } from '../../theme';
 
 const STEPS = 2;
@@ -17,6 +18,22 @@ export function Step({ number, title, text, children }) {
       </Stack>
       {children}
     </Screen>
+  );
+}
+
+export function ReferralField({ form, ...input }) {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      form={form}
+      name="referralCode"
+      kind="code"
+      icon="gift-outline"
+      label={t('onboarding.referral.label')}
+      optional
+      onSubmitEditing={form.submit}
+      {...input}
+    />
   );
 }
 

@@ -22,7 +22,7 @@ export function ClearingSchedule({ standing, outlook: { clearing, awaitingDelive
             start={<CalendarLeaf instant={clearsAt} />}
             title={t('rewards.clearsIn', { time: formatTimeLeft(clearsAt, now) })}
             detail={t('rewards.clearing.day', { count: orders, time: formatTime(clearsAt) })}
-            end={<Amount points={points} />}
+            tag={<Amount points={points} />}
           />
           {Boolean(promotesOn(clearsAt)) && <Promotion tier={promotion.tier} />}
         </Stack>
@@ -32,7 +32,7 @@ export function ClearingSchedule({ standing, outlook: { clearing, awaitingDelive
           icon="calendar-outline"
           tone="points"
           title={t('rewards.clearing.later')}
-          end={<Amount points={later} />}
+          tag={<Amount points={later} />}
         />
       )}
       {shown.length > 0 && awaitingDelivery.orders > 0 && <Divider />}
@@ -45,7 +45,7 @@ export function ClearingSchedule({ standing, outlook: { clearing, awaitingDelive
             count: awaitingDelivery.orders,
             days: TIERS[standing.tier].clearingDays,
           })}
-          end={<Amount points={awaitingDelivery.points} />}
+          tag={<Amount points={awaitingDelivery.points} />}
         />
       )}
     </Card>
@@ -62,10 +62,10 @@ function CalendarLeaf({ instant }) {
   const styles = useStyles();
   return (
     <Stack gap={0} align="center" justify="center" style={styles.leaf}>
-      <Text variant="large" bold color="points" style={styles.day}>
+      <Text variant="large" bold color="points" maxFontSizeMultiplier={1.4} style={styles.day}>
         {Number(dubaiDay(instant).slice(-2))}
       </Text>
-      <Text variant="caption" color="points" style={styles.month}>
+      <Text variant="caption" color="points" maxFontSizeMultiplier={1.4} style={styles.month}>
         {formatMonth(instant)}
       </Text>
     </Stack>

@@ -28,7 +28,7 @@ export default function ClearingScreen() {
           <Balance
             label={t('rewards.clearing.pendingPoints')}
             figure={formatNumber(pendingPoints)}
-            detail={t('rewards.worth', { amount: pointsToAed(pendingPoints) })}
+            detail={pendingPoints > 0 && t('rewards.worth', { amount: pointsToAed(pendingPoints) })}
           />
         )
       }

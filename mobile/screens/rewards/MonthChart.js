@@ -51,7 +51,7 @@ export function MonthChart({ months }) {
                   color={isNow ? 'text' : 'quiet'}
                   bold={isNow}
                   align="center"
-                  style={SMALL}
+                  {...SMALL}
                 >
                   {formatMonth(fromDubaiTime(`${month}-01T00:00`))}
                 </Text>
@@ -60,7 +60,7 @@ export function MonthChart({ months }) {
                   color={points ? 'text' : 'quiet'}
                   bold={isNow}
                   align="center"
-                  style={SMALL}
+                  {...SMALL}
                 >
                   {formatNumber(points)}
                 </Text>
@@ -73,4 +73,5 @@ export function MonthChart({ months }) {
   );
 }
 
-const SMALL = { fontSize: 11 };
+// Six columns leave their labels no room to grow.
+const SMALL = { style: { fontSize: 11 }, maxFontSizeMultiplier: 1 };

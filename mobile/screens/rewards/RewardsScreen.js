@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { STARTING_TIER } from '../../../rules/tiers.js';
+import { useCategories } from '../../api/catalogue';
 import { useEntries, useOutlook, useStanding } from '../../api/rewards';
 import { useShop } from '../../api/session';
 import { Button, Notice, QueryState, Screen, SectionTitle } from '../../components';
@@ -24,6 +25,8 @@ export default function RewardsScreen() {
   const outlook = useOutlook();
   // Read beside the rest, not after it, so that the screen takes one round of requests.
   const entries = useEntries({}).data?.items;
+  useShop();
+  useCategories();
   return (
     <Screen
       refreshable

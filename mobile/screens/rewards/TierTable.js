@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import { isPositive } from '../../../rules/money.js';
 import { TIERS, TIER_NAMES } from '../../../rules/tiers.js';
 import { Gradient, Row, Stack, Text, TierBadge } from '../../components';
-import { radius, shadow, space, themedStyles } from '../../theme';
+import { radius, shadow, space, themedStyles, useLargeText } from '../../theme';
 import { formatMultiplier, formatNumber } from '../../utils/format';
 
 function termsOf(t, tier) {
   const { fromPoints, multiplier, clearingDays, freeDeliveryFromAed, canWithdraw } = TIERS[tier];
   return {
-    from: fromPoints > 0 ? formatNumber(fromPoints) : t('rewards.tiers.start'),
+    from: formatNumber(fromPoints),
     rate: formatMultiplier(multiplier),
     clearing: t('common.days', { count: clearingDays }),
     delivery: isPositive(freeDeliveryFromAed)
@@ -21,22 +21,24 @@ function termsOf(t, tier) {
 
 /** The three tiers side by side. Each column names its own terms, so it reads alone. */
 export function TierTable({ current }) {
+  const stacked = useLargeText();
+  const Frame = stacked ? Stack : Row;
   return (
-    <Row gap={space.sm} align="stretch">
+    <Frame gap={space.sm} align="stretch">
       {TIER_NAMES.map((tier) => (
-        <TierColumn key={tier} tier={tier} isCurrent={tier === current} />
+        <TierColumn key={tier} tier={tier} isCurrent={tier === current} grow={!stacked} />
       ))}
-    </Row>
+    </Frame>
   );
 }
 
-function TierColumn({ tier, isCurrent }) {
+function TierColumn({ tier, isCurrent, grow }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const Ground = isCurrent ? Gradient : View;
   const [ink, quiet] = isCurrent ? ['onPrimary', 'onPrimary'] : ['text', 'quiet'];
   return (
-    <Stack grow gap={space.xs}>
+    <Stack grow={grow} gap={space.xs}>
       <Text variant="caption" bold color="link" align="center" numberOfLines={1}>
         {isCurrent ? t('rewards.tiers.yours') : '\u00A0'}
       </Text>

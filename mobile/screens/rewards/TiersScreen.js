@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { outranks } from '../../../rules/tiers.js';
 import { useStanding, useTierChanges } from '../../api/rewards';
-import { Card, ListRow, QueryState, Screen, SectionTitle, TierBadge } from '../../components';
+import { Card, ListRow, QueryState, Screen, SectionTitle, Text, TierBadge } from '../../components';
 import { History } from '../../components/rewards/History';
 import { openReceipt } from '../../components/rewards/open';
 import { space } from '../../theme';
@@ -20,6 +20,9 @@ export default function TiersScreen() {
         {({ tier, lifetimePoints }) => (
           <>
             <TierTable current={tier} />
+            <Text variant="caption" color="quiet" align="center">
+              {t('rewards.tiers.fromDelivery')}
+            </Text>
             <SectionTitle title={t('rewards.tiers.rules.title')} />
             <Card>
               {Object.entries(RULES).map(([name, icon]) => (

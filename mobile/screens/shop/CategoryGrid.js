@@ -20,8 +20,8 @@ export function CategoryPicture({ category: { imageId }, size }) {
 /** With `rows`, only as many as fill that many rows. */
 export function CategoryGrid({ categories, rows = Infinity }) {
   useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const columns = width / fontScale < FOUR_ACROSS_FROM ? 3 : 4;
+  const { width } = useWindowDimensions();
+  const columns = width < FOUR_ACROSS_FROM ? 3 : 4;
   return (
     <Grid
       items={categories.slice(0, rows * columns)}
@@ -30,7 +30,13 @@ export function CategoryGrid({ categories, rows = Infinity }) {
       renderItem={(category) => (
         <Tappable onPress={() => openCategory(category)} style={styles.shortcut}>
           <CategoryPicture category={category} size={TILE} />
-          <Text variant="caption" align="center" numberOfLines={3} style={styles.name}>
+          <Text
+            variant="caption"
+            align="center"
+            numberOfLines={3}
+            maxFontSizeMultiplier={1.7}
+            style={styles.name}
+          >
             {localised(category, 'name')}
           </Text>
         </Tappable>
@@ -41,5 +47,5 @@ export function CategoryGrid({ categories, rows = Infinity }) {
 
 const styles = StyleSheet.create({
   shortcut: { alignItems: 'center', gap: 6, paddingVertical: space.xs },
-  name: { maxWidth: 84, fontSize: 11, lineHeight: 16 },
+  name: { fontSize: 11, lineHeight: 16 },
 });

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { bestCampaign, listPricePoints } from '../../../rules/points.js';
 import { useKnownStanding } from '../../api/rewards';
 import { useShop } from '../../api/session';
@@ -37,19 +37,24 @@ const ProductCard = memo(function ProductCard({ product, tier, boost }) {
   const line = { unitPrice: priceAed, qty: 1, campaignMultiplier: boost ?? 1 };
   return (
     <Card padding={6} gap={0} onPress={() => openScreen('Product', { id })} style={styles.card}>
-      <Picture id={imageIds[0]} thumb style={[styles.picture, stock === 0 && styles.faded]} />
+      <View>
+        <Picture id={imageIds[0]} thumb style={[styles.picture, stock === 0 && styles.faded]} />
+        {boost && (
+          <Pill tone="campaign" icon="flash" label={formatMultiplier(boost)} style={styles.boost} />
+        )}
+      </View>
       <Stack gap={2} style={styles.words}>
         <Row gap={space.xs}>
           <Text variant="caption" color="quiet" numberOfLines={1} grow>
             {brand}
           </Text>
-          <Rating product={product} />
+          <Rating product={product} brief />
         </Row>
         <Text numberOfLines={2} style={styles.title}>
           {isolate(localised(product, 'title'))}
         </Text>
         {savingsPercent > 0 && (
-          <Text variant="caption" color="quiet">
+          <Text variant="caption" color="quiet" style={styles.elsewhere}>
             {t('shop.elsewhere.from', { price: referencePriceAed })}
           </Text>
         )}
@@ -73,9 +78,6 @@ const ProductCard = memo(function ProductCard({ product, tier, boost }) {
             <Pill tone="good" label={t('shop.save', { percent: formatPercent(savingsPercent) })} />
           )
         )}
-        {boost && (
-          <Pill tone="campaign" icon="flash" label={formatMultiplier(boost)} style={styles.boost} />
-        )}
       </Row>
     </Card>
   );
@@ -87,6 +89,7 @@ const styles = StyleSheet.create({
   faded: { opacity: 0.45 },
   words: { flexGrow: 1, padding: 6, paddingTop: space.sm },
   title: { marginBottom: 'auto' },
-  boost: { marginStart: 'auto' },
+  elsewhere: { fontSize: 11 },
+  boost: { position: 'absolute', bottom: 6, start: 6 },
   tags: { position: 'absolute', top: space.gap, start: space.gap, end: space.gap },
 });

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { Icon, Row, Text } from '../../components';
 import { formatNumber } from '../../utils/format';
 
-/** A product's average and its number of reviews, or nothing before the first. */
-export function Rating({ product: { avgRating, reviewCount } }) {
+/** A product's average and, unless `brief`, its number of reviews, or nothing before the first. */
+export function Rating({ product: { avgRating, reviewCount }, brief }) {
   const { t } = useTranslation();
   if (reviewCount === 0) return null;
   const average = avgRating.toFixed(1);
@@ -13,9 +13,11 @@ export function Rating({ product: { avgRating, reviewCount } }) {
       <Text variant="caption" bold>
         {average}
       </Text>
-      <Text variant="caption" color="quiet">
-        ({formatNumber(reviewCount)})
-      </Text>
+      {!brief && (
+        <Text variant="caption" color="quiet">
+          ({formatNumber(reviewCount)})
+        </Text>
+      )}
     </Row>
   );
 }

@@ -14,7 +14,7 @@ import { radius, space } from '../../theme';
 import { formatAed, formatPoints } from '../../utils/format';
 import { AllButton, SpendButton, withObstacle } from './spending';
 
-export function ConvertForm({ standing, onDone }) {
+export function ConvertForm({ standing }) {
   const { t } = useTranslation();
   const convert = useConvert();
   const { clearedPoints, pendingPoints } = standing;
@@ -25,10 +25,10 @@ export function ConvertForm({ standing, onDone }) {
     schema,
     initialValues: { points: '' },
     guard: false,
+    clears: true,
     async onSubmit(conversion) {
       const { amountAed } = await convert.mutateAsync(conversion);
       toast(t('wallet.convert.done', { amount: amountAed }));
-      onDone();
     },
   });
 
@@ -63,7 +63,7 @@ export function ConvertForm({ standing, onDone }) {
         kind="number"
         icon="sparkles-outline"
         label={t('wallet.convert.label')}
-        hint={t('wallet.convert.rate', { amount: 1 })}
+        hint={t('wallet.convert.steps', { amount: 1 })}
         end={<AllButton onPress={() => form.set('points', String(most))} />}
         onChangeText={type}
         onSubmitEditing={() => form.reveal('points')}

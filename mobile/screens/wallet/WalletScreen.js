@@ -1,9 +1,16 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isPositive } from '../../../rules/money.js';
 import { useStanding } from '../../api/rewards';
 import { useWallet } from '../../api/wallet';
-import { Button, EmptyState, QueryState, Screen, SectionTitle, Text } from '../../components';
+import {
+  Card,
+  EmptyState,
+  ListRow,
+  QueryState,
+  Screen,
+  SectionTitle,
+  Text,
+} from '../../components';
 import { Balance } from '../../components/rewards/Balance';
 import { HistoryCard } from '../../components/rewards/EntryCard';
 import { History } from '../../components/rewards/History';
@@ -17,23 +24,11 @@ export default function WalletScreen() {
   const { t } = useTranslation();
   const wallet = useWallet();
   const standing = useStanding();
-  const [conversions, setConversions] = useState(0);
   return (
     <Screen
       refreshable
       gradient
       title={t('wallet.title')}
-      actions={
-        standing.data?.canWithdraw && (
-          <Button
-            small
-            kind="glass"
-            icon="business-outline"
-            title={t('wallet.withdraw.short')}
-            onPress={() => openScreen('Withdraw')}
-          />
-        )
-      }
       hero={
         wallet.data && (
           <Balance
@@ -48,11 +43,18 @@ export default function WalletScreen() {
         {() => (
           <>
             <SectionTitle title={t('wallet.convert.title')} />
-            <ConvertForm
-              key={conversions}
-              standing={standing.data}
-              onDone={() => setConversions(conversions + 1)}
-            />
+            <ConvertForm standing={standing.data} />
+            {standing.data.canWithdraw && (
+              <Card>
+                <ListRow
+                  icon="business"
+                  tone="good"
+                  title={t('wallet.withdraw.title')}
+                  detail={t('wallet.withdraw.instead')}
+                  onPress={() => openScreen('Withdraw')}
+                />
+              </Card>
+            )}
             <History
               title={t('wallet.history')}
               query={wallet}

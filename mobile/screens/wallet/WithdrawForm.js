@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { UAE_IBAN_LENGTH, readIban, withdrawalForm } from '../../../rules/forms/banking.js';
 import { aedToPoints, pointsToAed, withdrawalObstacle } from '../../../rules/points.js';
-import { compact } from '../../../rules/typed.js';
+import { compact, readAmount } from '../../../rules/typed.js';
 import { useWithdraw } from '../../api/wallet';
 import { Card, ErrorNotice, Icon, Text, toast } from '../../components';
 import { TextField, useForm } from '../../components/forms';
@@ -17,7 +17,7 @@ function isBeyondMending(typed) {
 
 const lengthOf = (typed) => compact(typed).replace(/^.*?(?=AE)/, '').length;
 
-export function WithdrawForm({ standing, name, onDone }) {
+export function WithdrawForm({ standing, name }) {
   const { t } = useTranslation();
   const withdraw = useWithdraw();
   const schema = withObstacle(withdrawalForm, 'amountAed', (amount) =>
@@ -26,10 +26,10 @@ export function WithdrawForm({ standing, name, onDone }) {
   const form = useForm({
     schema,
     initialValues: { amountAed: '', iban: '', accountHolder: name ?? '' },
+    clears: true,
     async onSubmit(request) {
       const { amountAed } = await withdraw.mutateAsync(request);
       toast(t('wallet.withdraw.done', { amount: amountAed }));
-      onDone();
     },
   });
   const { clearedPoints } = standing;
@@ -37,6 +37,12 @@ export function WithdrawForm({ standing, name, onDone }) {
 
   const amount = schema.shape.amountAed.safeParse(form.values.amountAed).data;
   const ibanIsValid = Boolean(readIban(form.values.iban).value);
+
+  function typeAmount(typed) {
+    form.set('amountAed', typed);
+    // Typing on can mend an amount that is too small, but not one that is too large.
+    if (aedToPoints(readAmount(typed).value ?? 0) > clearedPoints) form.reveal('amountAed');
+  }
 
   function typeIban(typed) {
     form.set('iban', typed);
@@ -59,13 +65,14 @@ export function WithdrawForm({ standing, name, onDone }) {
             : t('errors.withdrawal_too_small')
         }
         end={<AllButton onPress={() => form.set('amountAed', pointsToAed(clearedPoints))} />}
+        onChangeText={typeAmount}
       />
       <TextField
         form={form}
         name="iban"
         kind="code"
         label={t('wallet.withdraw.iban')}
-        placeholder="AE00 0000 0000 0000 0000 000"
+        placeholder="AE00 0000 0000 …"
         hint={
           ibanIsValid
             ? t('wallet.withdraw.ibanValid')

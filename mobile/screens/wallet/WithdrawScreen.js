@@ -1,6 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { pointsToAed } from '../../../rules/points.js';
+import { TIERS, TIER_NAMES } from '../../../rules/tiers.js';
 import { useStanding } from '../../api/rewards';
 import { useMe } from '../../api/session';
 import { useWithdrawals } from '../../api/wallet';
@@ -12,13 +12,14 @@ import { formatAed } from '../../utils/format';
 import { WithdrawalCard } from './WithdrawalCard';
 import { WithdrawForm } from './WithdrawForm';
 
+const WITHDRAWING_TIER = TIER_NAMES.find((tier) => TIERS[tier].canWithdraw);
+
 export default function WithdrawScreen() {
   const { t } = useTranslation();
   const standing = useStanding();
   const me = useMe();
   const withdrawals = useWithdrawals();
-  const [requests, setRequests] = useState(0);
-  const { tier, canWithdraw, clearedPoints, pointsToNextTier, nextTier } = standing.data ?? {};
+  const { tier, canWithdraw, clearedPoints, lifetimePoints } = standing.data ?? {};
   return (
     <Screen
       refreshable
@@ -38,17 +39,15 @@ export default function WithdrawScreen() {
         {() => (
           <>
             {canWithdraw ? (
-              <WithdrawForm
-                key={requests}
-                standing={standing.data}
-                name={me.data.name}
-                onDone={() => setRequests(requests + 1)}
-              />
+              <WithdrawForm standing={standing.data} name={me.data.name} />
             ) : (
               <EmptyState
                 icon="lock-closed-outline"
                 title={t('errors.queen_only')}
-                text={t('rewards.progress.toGo', { points: pointsToNextTier, tier: nextTier })}
+                text={t('rewards.progress.toGo', {
+                  points: TIERS[WITHDRAWING_TIER].fromPoints - lifetimePoints,
+                  tier: WITHDRAWING_TIER,
+                })}
                 action={t('rewards.comparison.link')}
                 onPress={() => openScreen('Tiers')}
               />

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { WITHDRAWAL_STEPS, openStatuses } from '../../../rules/statuses.js';
-import { Card, Notice, Pill, Row, Stack, Text, Track } from '../../components';
+import { Beside, Card, Notice, Pill, Stack, Text, Track } from '../../components';
 import { formatAed, formatDate, formatShortDate, isolate, ltr } from '../../utils/format';
 
 const PATH = [...openStatuses(WITHDRAWAL_STEPS), 'paid'];
@@ -23,12 +23,9 @@ export function WithdrawalCard({ withdrawal }) {
   return (
     <Card edge={LOOKS[status].tone}>
       <Stack gap={0}>
-        <Row>
-          <Text variant="heading" grow>
-            {formatAed(amountAed)}
-          </Text>
-          <Pill label={t(`wallet.withdraw.statuses.${status}`)} {...LOOKS[status]} />
-        </Row>
+        <Beside end={<Pill label={t(`wallet.withdraw.statuses.${status}`)} {...LOOKS[status]} />}>
+          <Text variant="heading">{formatAed(amountAed)}</Text>
+        </Beside>
         <Text variant="caption" color="quiet">
           {ltr(iban) + t('rewards.separator') + formatDate(withdrawal.createdAt)}
         </Text>

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { EMIRATES } from '../../../../rules/choices.js';
 import { addressForm } from '../../../../rules/forms/account.js';
 import { useAddresses, useSaveAddress } from '../../../api/addresses';
-import { useOnline } from '../../../api/connection';
 import { useMe } from '../../../api/session';
-import { Button, ErrorNotice, QueryState, Screen, SwitchRow } from '../../../components';
+import { ErrorNotice, QueryState, Screen, SwitchRow } from '../../../components';
 import { SelectField, TextField, useForm } from '../../../components/forms';
+import { FormScreen } from '../../../components/frames';
 import { choose } from '../../../stores/cart';
 import { DeferredPinField } from './DeferredPinField';
 
@@ -55,7 +55,6 @@ export default function AddressScreen({ navigation, route }) {
 
 function AddressForm({ title, address, canBeMadeDefault, onSaved }) {
   const { t } = useTranslation();
-  const online = useOnline();
   const save = useSaveAddress(address.id);
   const form = useForm({
     schema: addressForm,
@@ -63,22 +62,8 @@ function AddressForm({ title, address, canBeMadeDefault, onSaved }) {
     onSubmit: async (clean) => onSaved(await save.mutateAsync(clean)),
   });
   const field = (name) => ({ form, name, label: t(`addresses.fields.${name}`) });
-  const incomplete = Object.keys(form.values).some(form.errorOf);
   return (
-    <Screen
-      title={title}
-      footer={
-        <>
-          <ErrorNotice error={form.error ?? (incomplete && 'fields_to_fix')} />
-          <Button
-            title={t('addresses.save')}
-            busy={form.busy}
-            disabled={!online}
-            onPress={form.submit}
-          />
-        </>
-      }
-    >
+    <FormScreen title={title} form={form} action={t('addresses.save')}>
       <SelectField
         {...field('emirate')}
         options={EMIRATES.map((value) => ({ value, label: t(`addresses.emirates.${value}`) }))}
@@ -96,6 +81,6 @@ function AddressForm({ title, address, canBeMadeDefault, onSaved }) {
           onChange={(on) => form.set('isDefault', on)}
         />
       )}
-    </Screen>
+    </FormScreen>
   );
 }

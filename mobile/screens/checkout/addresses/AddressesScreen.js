@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useAddresses, useDeleteAddress, useMakeDefault } from '../../../api/addresses';
 import { useOnline } from '../../../api/connection';
 import {
+  Beside,
   Button,
   Card,
   EmptyState,
@@ -67,8 +68,13 @@ function AddressCard({ address }) {
     <Card gap={space.sm} padding={space.gap}>
       <Row align="flex-start">
         <IconTile name="location" />
-        <AddressLines address={address} grow />
-        {isDefault && <Pill tone="brand" label={t('addresses.default')} />}
+        <Beside
+          align="flex-start"
+          end={isDefault && <Pill tone="brand" label={t('addresses.default')} />}
+          style={{ flex: 1 }}
+        >
+          <AddressLines address={address} />
+        </Beside>
       </Row>
       <ErrorNotice error={remove.error ?? makeDefault.error} />
       <Row wrap gap={0} justify="flex-end">

@@ -38,5 +38,5 @@ const styles = StyleSheet.create({
   scrolled: { flexGrow: 1, justifyContent: 'center', overflow: 'hidden' },
   body: { gap: space.gap, paddingHorizontal: space.lg, paddingVertical: space.sm },
   panel: { padding: space.page, borderRadius: radius.lg },
-  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.page },
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.gap },
 });

@@ -30,7 +30,12 @@ export function TierTrail({ points }) {
             )}
             <Stack align="center" gap={2}>
               <TierBadge tier={tier} size={BADGE} muted={points < to} />
-              <Text variant="caption" bold={points >= to} color="onPrimary">
+              <Text
+                variant="caption"
+                bold={points >= to}
+                maxFontSizeMultiplier={1.3}
+                color="onPrimary"
+              >
                 {t(`common.tiers.${tier}`)}
               </Text>
             </Stack>

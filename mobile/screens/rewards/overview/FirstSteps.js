@@ -6,7 +6,6 @@ import { useFollow } from '../../../api/rewards';
 import {
   Card,
   ErrorNotice,
-  Icon,
   ListRow,
   Pill,
   ProgressBar,
@@ -45,7 +44,7 @@ export function FirstSteps({ steps, showDone }) {
     <>
       <SectionTitle title={t(showDone ? 'rewards.firstSteps.title' : 'rewards.firstSteps.more')} />
       <Card>
-        <Row justify="space-between" style={{ marginBottom: -space.xs }}>
+        <Row wrap justify="space-between" style={{ marginBottom: -space.xs, rowGap: 0 }}>
           <Text variant="caption" bold color="quiet">
             {t('rewards.firstSteps.tally', tally)}
           </Text>
@@ -88,7 +87,7 @@ function Step({ step: { key, done, points }, busy, onPress }) {
         icon="checkmark"
         tone="good"
         title={title}
-        end={<Pill tone="good" label={t('common.done')} />}
+        tag={<Pill tone="good" label={t('common.done')} />}
       />
     );
   }
@@ -99,16 +98,8 @@ function Step({ step: { key, done, points }, busy, onPress }) {
       detail={t(`rewards.firstSteps.${key}.text`, { cap: WELCOME_DISCOUNT.capAed })}
       disabled={busy}
       onPress={onPress}
-      end={
-        <Row gap={2}>
-          <Pill tone={points ? 'points' : 'campaign'} label={prize} />
-          {busy ? (
-            <ActivityIndicator aria-hidden size={16} color={colors.link} />
-          ) : (
-            <Icon name={DONE_AT[key] ? 'chevron-forward' : 'add'} size={16} color="quiet" />
-          )}
-        </Row>
-      }
+      tag={<Pill tone={points ? 'points' : 'campaign'} label={prize} />}
+      end={busy ? <ActivityIndicator aria-hidden size={18} color={colors.link} /> : undefined}
     />
   );
 }

@@ -88,7 +88,7 @@ function Bar({ tier, points, most, color }) {
     <Row>
       <TierBadge tier={tier} size={34} />
       <Stack grow gap={space.xs}>
-        <Row justify="space-between">
+        <Row wrap justify="space-between" style={{ rowGap: 0 }}>
           <Text variant="caption" color="quiet">
             {name}
           </Text>

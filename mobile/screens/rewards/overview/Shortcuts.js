@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { Card, IconTile, Row, Tappable, Text } from '../../../components';
+import { Card, IconTile, ListRow, Row, Tappable, Text } from '../../../components';
 import { openScreen } from '../../../navigation/open';
-import { space } from '../../../theme';
+import { space, useLargeText } from '../../../theme';
 
 const WITHDRAW = { screen: 'Withdraw', icon: 'business', tone: 'good' };
 const FOR_EVERYONE = [
@@ -18,7 +18,21 @@ const TWO_LINES = { maxWidth: 66 };
 export function Shortcuts({ canWithdraw }) {
   const { t } = useTranslation();
   const shortcuts = canWithdraw ? [...FOR_EVERYONE, WITHDRAW] : FOR_EVERYONE;
+  const largeText = useLargeText();
   const tight = useWindowDimensions().width / shortcuts.length < ROOMY_WIDTH;
+  if (largeText) {
+    return (
+      <Card>
+        {shortcuts.map(({ screen }) => (
+          <ListRow
+            key={screen}
+            title={t(`rewards.shortcuts.${screen}`)}
+            onPress={() => openScreen(screen)}
+          />
+        ))}
+      </Card>
+    );
+  }
   return (
     <Card padding={space.gap}>
       <Row gap={space.xs} align="flex-start">

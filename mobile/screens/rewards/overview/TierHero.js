@@ -6,7 +6,7 @@ import { Icon, Row, Stack, Tappable, Text, TierBadge } from '../../../components
 import { Balance } from '../../../components/rewards/Balance';
 import { TierProgress } from '../../../components/rewards/TierProgress';
 import { openScreen } from '../../../navigation/open';
-import { radius, space, themedStyles } from '../../../theme';
+import { radius, space, themedStyles, useLargeText } from '../../../theme';
 import { formatNumber, formatShortDate } from '../../../utils/format';
 import { perksOf } from '../perks';
 import { Honeycomb } from './Honeycomb';
@@ -14,22 +14,31 @@ import { Honeycomb } from './Honeycomb';
 export function TierHero({ standing }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { tier, clearedPoints, nextTier } = standing;
+  const { tier, clearedPoints, lifetimePoints, nextTier } = standing;
+  const spent = lifetimePoints - clearedPoints;
+  const [rate] = perksOf(t, tier);
+  const largeText = useLargeText();
   return (
     <>
-      <Row style={styles.balance}>
+      <Row wrap={largeText} style={styles.balance}>
         <Honeycomb />
         <Balance
           label={t('rewards.clearedPoints')}
           figure={formatNumber(clearedPoints)}
           detail={clearedPoints >= 0 && t('rewards.worth', { amount: pointsToAed(clearedPoints) })}
-          style={{ flex: 1 }}
+          note={spent > 0 && t('rewards.earnedLessSpent', { earned: lifetimePoints, spent })}
+          style={largeText ? { width: '100%' } : { flex: 1 }}
         />
         <Stack align="center" gap={2}>
           <TierBadge tier={tier} size={72} />
           <Text variant="heading" color="onPrimary" role="heading" aria-level={2}>
             {t(`common.tiers.${tier}`)}
           </Text>
+          {nextTier && (
+            <Text variant="caption" color="onPrimary">
+              {rate.short}
+            </Text>
+          )}
         </Stack>
       </Row>
       <Tappable onPress={() => openScreen('Tiers')} style={styles.panel}>
@@ -70,13 +79,15 @@ function Climb({ standing }) {
       </Row>
       <TierProgress standing={standing} height={10} />
       <Row wrap style={{ rowGap: 0 }}>
-        <Key text={t('rewards.progress.earned', { points: lifetimePoints })} />
+        <Key
+          text={t('rewards.progress.earnedOf', {
+            points: lifetimePoints,
+            goal: TIERS[nextTier].fromPoints,
+          })}
+        />
         {pendingPoints > 0 && (
           <Key pale text={t('rewards.progress.pending', { points: pendingPoints })} />
         )}
-        <Text variant="caption" bold color="onPrimary" align="end" style={{ flexGrow: 1 }}>
-          {formatNumber(TIERS[nextTier].fromPoints)}
-        </Text>
       </Row>
     </>
   );
@@ -85,29 +96,32 @@ function Climb({ standing }) {
 function Key({ text, pale }) {
   const styles = useStyles();
   return (
-    <Row gap={6}>
+    <Row gap={6} style={{ maxWidth: '100%' }}>
       <View style={[styles.dot, pale && styles.pale]} />
-      <Text variant="caption" color="onPrimary">
+      <Text variant="caption" color="onPrimary" style={{ flexShrink: 1 }}>
         {text}
       </Text>
     </Row>
   );
 }
 
-function Summit({ standing: { tier, lifetimePoints } }) {
+function Summit({ standing: { tier, lifetimePoints, pendingPoints } }) {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const width = useLargeText() ? '100%' : '50%';
   return (
     <>
-      <Row wrap justify="space-between" style={{ rowGap: 0 }}>
-        <Text variant="large" bold color="onPrimary">
-          {t('rewards.progress.top')}
-        </Text>
+      <Text variant="large" bold color="onPrimary">
+        {t('rewards.progress.top')}
+      </Text>
+      <Row wrap style={{ rowGap: 0 }}>
         <Key text={t('rewards.progress.earned', { points: lifetimePoints })} />
+        {pendingPoints > 0 && (
+          <Key pale text={t('rewards.progress.pending', { points: pendingPoints })} />
+        )}
       </Row>
       <Row wrap gap={0} style={{ rowGap: 6 }}>
         {perksOf(t, tier).map(({ icon, short }) => (
-          <Row key={icon} gap={6} style={styles.perk}>
+          <Row key={icon} gap={6} style={{ width, paddingEnd: space.xs }}>
             <Icon name={icon} size={15} color="onPrimary" />
             <Text variant="caption" color="onPrimary" grow>
               {short}
@@ -129,5 +143,4 @@ const useStyles = themedStyles((colors) => ({
   },
   dot: { width: 9, height: 9, borderRadius: radius.pill, backgroundColor: colors.pointsFill },
   pale: { backgroundColor: colors.pendingFill },
-  perk: { width: '50%', paddingEnd: space.xs },
 }));

@@ -33,10 +33,10 @@ export function AddToCart({ product, inCart, room, qty, onQty }) {
         </Text>
       )}
       {room > 0 ? (
-        <Row>
+        <Row wrap>
           <Stepper value={qty} max={room} onChange={onQty} />
           <Button
-            grow
+            style={{ flexGrow: 1 }}
             title={t('shop.add')}
             busy={busy}
             disabled={!online || inCart === undefined}

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { Decimal } from '../../../../rules/money.js';
 import { REFERENCE_FRESH_DAYS } from '../../../../rules/savings.js';
 import {
+  Beside,
   Card,
   Divider,
   FigureRow,
   Pill,
-  Row,
   SectionTitle,
   Stack,
   Text,
@@ -58,19 +58,20 @@ function Reference({ sourceName, priceAed, checkedAt, outdated }) {
   const { t } = useTranslation();
   const color = outdated ? 'quiet' : 'text';
   return (
-    <Row>
-      <Stack grow gap={0}>
-        <Text color={color}>{isolate(sourceName)}</Text>
-        <Text variant="caption" color="quiet">
-          {t('shop.elsewhere.checked', { checkedAt })}
-        </Text>
-      </Stack>
-      <Stack gap={2} align="flex-end">
-        <Text bold={!outdated} color={color}>
-          {formatAed(priceAed)}
-        </Text>
-        {outdated && <Pill icon="time-outline" label={t('shop.elsewhere.outdated')} />}
-      </Stack>
-    </Row>
+    <Beside
+      end={
+        <Stack gap={2} align="flex-end">
+          <Text bold={!outdated} color={color}>
+            {formatAed(priceAed)}
+          </Text>
+          {outdated && <Pill icon="time-outline" label={t('shop.elsewhere.outdated')} />}
+        </Stack>
+      }
+    >
+      <Text color={color}>{isolate(sourceName)}</Text>
+      <Text variant="caption" color="quiet">
+        {t('shop.elsewhere.checked', { checkedAt })}
+      </Text>
+    </Beside>
   );
 }

@@ -111,17 +111,15 @@ function Headline({ product }) {
           {t(`shop.stock.${stockKey}`, { stock })}
         </Text>
       </Row>
-      <Row wrap justify="space-between" style={{ rowGap: 0 }}>
-        <Text variant="figure">{formatPrice(priceAed)}</Text>
-        {savingsPercent > 0 && (
-          <Stack gap={2}>
-            <Pill tone="good" label={t('shop.save', { percent: formatPercent(savingsPercent) })} />
-            <Text variant="caption" color="quiet">
-              {t('shop.elsewhere.from', { price: referencePriceAed })}
-            </Text>
-          </Stack>
-        )}
-      </Row>
+      <Text variant="figure">{formatPrice(priceAed)}</Text>
+      {savingsPercent > 0 && (
+        <Row wrap gap={space.sm}>
+          <Pill tone="good" label={t('shop.save', { percent: formatPercent(savingsPercent) })} />
+          <Text variant="caption" color="quiet" style={{ flexShrink: 1 }}>
+            {t('shop.elsewhere.from', { price: referencePriceAed })}
+          </Text>
+        </Row>
+      )}
     </Stack>
   );
 }

@@ -46,15 +46,17 @@ function Review({ author, rating, text, photoIds, createdAt, onPhoto }) {
   const { t } = useTranslation();
   return (
     <Card gap={space.sm}>
-      <Row align="flex-start">
-        <Stack grow gap={0}>
-          <Text bold>{author ? isolate(author) : t('shop.reviews.anonymous')}</Text>
-          <Text variant="caption" color="quiet">
-            {t('shop.reviews.verified')} · {formatDate(createdAt)}
+      <Stack gap={0}>
+        <Row>
+          <Text bold grow>
+            {author ? isolate(author) : t('shop.reviews.anonymous')}
           </Text>
-        </Stack>
-        <Stars rating={rating} />
-      </Row>
+          <Stars rating={rating} />
+        </Row>
+        <Text variant="caption" color="quiet">
+          {t('shop.reviews.verified')} · {formatDate(createdAt)}
+        </Text>
+      </Stack>
       {Boolean(text) && <Text>{isolateLines(text)}</Text>}
       {photoIds.length > 0 && (
         <Row wrap gap={space.sm}>

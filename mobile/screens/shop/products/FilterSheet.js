@@ -33,9 +33,9 @@ export function FilterSheet({ scope, filters, onChange, onClose }) {
       title={t('shop.filter.title')}
       onClose={onClose}
       footer={
-        <Row>
+        <Row wrap style={{ rowGap: 8 }}>
           <Button kind="secondary" title={t('shop.filter.reset')} onPress={() => apply({})} />
-          <Button grow title={t('shop.filter.apply')} onPress={form.submit} />
+          <Button style={{ flexGrow: 1 }} title={t('shop.filter.apply')} onPress={form.submit} />
         </Row>
       }
     >

@@ -1,26 +1,17 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_SEARCH_LENGTH } from '../../../../rules/forms/catalogue.js';
 import { childrenOf, useCategories } from '../../../api/catalogue';
 import { usePaged } from '../../../api/hooks';
 import { Chip, Chips, EmptyState, PagedList, Row, Screen, Stack, Text } from '../../../components';
-import { space } from '../../../theme';
+import { useAfterPause } from '../../../hooks/useAfterPause';
+import { space, useLargeText } from '../../../theme';
 import { localised } from '../../../utils/format';
+import { useColumns } from '../Grid';
 import { useProductCards } from '../ProductCard';
 import { SearchField } from '../SearchBox';
 import { FilterSheet } from './FilterSheet';
 import { SortSheet } from './SortSheet';
-
-const TYPING_PAUSE_MS = 250;
-
-function useAfterPause(text) {
-  const [settled, setSettled] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return settled;
-}
 
 export default function ProductsScreen({ navigation, route: { params = {} } }) {
   return <Listing key={`${params.categoryId} ${params.q}`} {...params} navigation={navigation} />;
@@ -39,6 +30,8 @@ function Listing({ categoryId: openedOn, q: openedWith = '', typing, navigation 
   const products = usePaged('/products', { params });
   const categories = useCategories().data ?? [];
   const renderCard = useProductCards();
+  const columns = useColumns(2);
+  const largeText = useLargeText();
 
   const department = categories.find(({ id }) => id === openedOn);
   const narrower = childrenOf(categories, openedOn);
@@ -67,8 +60,14 @@ function Listing({ categoryId: openedOn, q: openedWith = '', typing, navigation 
       }
     >
       <Stack gap={0} style={{ paddingHorizontal: space.page }}>
-        <Row gap={space.sm}>
-          <Text variant="heading" role="heading" numberOfLines={2} grow>
+        <Row wrap={largeText} gap={space.sm} style={{ rowGap: 0 }}>
+          <Text
+            variant="heading"
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+            style={largeText ? { width: '100%' } : { flex: 1 }}
+          >
             {department
               ? localised(department, 'name')
               : t(q ? 'shop.results' : 'shop.allProducts')}
@@ -103,7 +102,7 @@ function Listing({ categoryId: openedOn, q: openedWith = '', typing, navigation 
       <PagedList
         key={JSON.stringify(params)}
         query={products}
-        columns={2}
+        columns={columns}
         initialNumToRender={4}
         renderItem={renderCard}
         empty={
