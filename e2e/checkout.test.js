@@ -136,6 +136,16 @@ inBothLanguages('a decline keeps the cart and the form, and no card is stored', 
   assert.equal((await shopper.get('/cart')).items.length, 1);
   assert.deepEqual(await ordersOf(shopper), []);
 
+  for (const [name, keys, shown] of [
+    ['number', '4242424242424242', '4242 4242 4242 4242'],
+    ['expiry', '1239', '12/39'],
+  ]) {
+    const field = app.field(`checkout.card.${name}`);
+    await field.clear();
+    await field.pressSequentially(keys);
+    assert.equal(await field.inputValue(), shown);
+  }
+
   await app.field('checkout.card.number').fill('٤٢٤٢ ٤٢٤٢ ٤٢٤٢ ٤٢٤٢');
   await pay.click();
   const id = await orderShown(app);

@@ -1,4 +1,4 @@
-import { enlargeText, hiddenHeight, isStill, overflowing } from './in-page.js';
+import { enlargeText, hiddenHeight, isStill, lacksAnIcon, overflowing } from './in-page.js';
 import { pathOf } from './routes.js';
 
 const PATIENCE_MS = 90_000;
@@ -77,6 +77,7 @@ export async function shoot(app, { sizes, fileOf, textScale }) {
     // The console has another layout in a wide window. The two phones share theirs.
     if (width !== sizes.at(-1).width) faults.push(...(await app.accessProblems()));
   }
+  if (await page.evaluate(lacksAnIcon)) faults.push('an icon is missing');
   return faults;
 }
 

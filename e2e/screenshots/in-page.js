@@ -45,6 +45,10 @@ export function overflowing() {
   return document.documentElement.scrollWidth > innerWidth ? ['the page', ...found] : found;
 }
 
+/** An icon whose name the font lacks is drawn as a question mark. */
+export const lacksAnIcon = () =>
+  [...document.querySelectorAll('[aria-hidden] div')].some((one) => one.textContent === '?');
+
 /** Enlarges text as a phone's setting does. Icons keep their size, and a Text its own cap. */
 export function enlargeText(scale) {
   const hasWords = (one) =>

@@ -11,7 +11,7 @@ import { drawStrips } from './strips.js';
 program
   .name('npm run screenshots --')
   .description(
-    'Pictures every screen into screenshots/. Exits 1 on a serious axe violation, a console error or sideways overflow.',
+    'Pictures every screen into screenshots/. Exits 1 on a serious axe violation, a console error, a missing icon or sideways overflow.',
   )
   .argument(
     '[names...]',

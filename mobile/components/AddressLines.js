@@ -13,7 +13,9 @@ export function AddressLines({ address, ...rest }) {
     <Stack gap={0} {...rest}>
       <Text bold>{joined(area, t(`addresses.emirates.${emirate}`))}</Text>
       <Text color="quiet">{joined(building, street)}</Text>
-      <Text color="quiet">{joined(recipient, formatPhone(phone))}</Text>
+      <Text color="quiet" maxFontSizeMultiplier={1.6}>
+        {joined(recipient, formatPhone(phone))}
+      </Text>
     </Stack>
   );
 }

@@ -62,7 +62,14 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size={18} color={ink} />
       )}
-      <Text variant={small ? 'body' : 'large'} bold color={ink} align="center" style={styles.title}>
+      <Text
+        variant={small ? 'body' : 'large'}
+        bold
+        color={ink}
+        align="center"
+        maxFontSizeMultiplier={small ? 1.7 : 1.5}
+        style={styles.title}
+      >
         {title}
       </Text>
     </Tappable>
@@ -97,6 +104,7 @@ const styles = StyleSheet.create({
     ...centred,
     flexDirection: 'row',
     gap: space.sm,
+    maxWidth: '100%',
     minHeight: size.control,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,

@@ -48,7 +48,7 @@ export function LanguageChoice() {
 const useStyles = themedStyles((colors) => ({
   option: {
     flexGrow: 1,
-    minWidth: '40%',
+    minWidth: '47%',
     paddingHorizontal: space.sm,
     flexDirection: 'row',
     gap: space.sm,

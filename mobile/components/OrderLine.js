@@ -19,7 +19,7 @@ export function OrderLine({ item, onPress, end, children }) {
   return (
     <Row>
       <Frame onPress={onPress} style={{ flex: 1 }}>
-        <Row>
+        <Row align="flex-start">
           <Picture id={item.imageId} size={56} thumb />
           <Stack grow gap={2}>
             <Text>{isolate(localised(item, 'title'))}</Text>

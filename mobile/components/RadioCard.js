@@ -6,7 +6,7 @@ import { Row, Stack } from './layout';
 /** One choice of a radiogroup, with room to explain itself. A disabled one stays readable. */
 export function RadioCard({ selected, disabled, onPress, end, children }) {
   const styles = useStyles();
-  const mark = disabled ? 'ban-outline' : `radio-button-${selected ? 'on' : 'off'}`;
+  const mark = disabled ? 'ban-outline' : selected ? 'radio-button-on' : 'radio-button-off';
   return (
     <Tappable
       role="radio"

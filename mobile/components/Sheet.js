@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { space } from '../theme';
+import { space, useLargeText } from '../theme';
 import { RoundButton } from './Button';
 import { ConfirmHost, useAsking } from './confirm';
 import { Divider, Row, Stack } from './layout';
@@ -10,6 +10,8 @@ import { Text } from './Text';
 export function Sheet({ visible = true, title, onClose, footer, children }) {
   const { t } = useTranslation();
   const covered = useAsking();
+  // A held footer of large text would leave the body no room.
+  const footerScrolls = useLargeText();
   if (!visible) return null;
   return (
     <SheetFrame label={title} covered={covered} onClose={onClose}>
@@ -21,12 +23,15 @@ export function Sheet({ visible = true, title, onClose, footer, children }) {
       </Row>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
         {children}
+        {footerScrolls && footer}
       </ScrollView>
-      {Boolean(footer) && <Divider />}
-      {Boolean(footer) && (
-        <Stack gap={space.sm} style={[styles.edge, styles.footer]}>
-          {footer}
-        </Stack>
+      {Boolean(footer) && !footerScrolls && (
+        <>
+          <Divider />
+          <Stack gap={space.sm} style={[styles.edge, styles.footer]}>
+            {footer}
+          </Stack>
+        </>
       )}
       <ConfirmHost />
     </SheetFrame>

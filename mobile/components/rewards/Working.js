@@ -19,7 +19,8 @@ export function leftOutText(t, order) {
     t(`rewards.working.leftOut.${part}`, { amount: order[part] }),
   );
   return (
-    parts.length > 0 && t('rewards.working.leftOut.list', { parts: parts.join(t('rewards.comma')) })
+    parts.length > 0 &&
+    t('rewards.working.leftOut.list', { parts: parts.join(t('rewards.working.leftOut.or')) })
   );
 }
 

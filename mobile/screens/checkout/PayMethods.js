@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { isPositive } from '../../../rules/money.js';
 import { Icon, SectionTitle, Stack, Text } from '../../components';
 import { RadioCard } from '../../components/RadioCard';
 import { errorText } from '../../i18n/errorText';
@@ -11,7 +12,8 @@ export function PayMethods({ methods, chosen, hold, onChange }) {
 
   function detailOf({ method, obstacle, cart }) {
     const amount = cart.walletBalanceAed;
-    if (obstacle === 'wallet_too_low') return t('checkout.walletShort', { amount });
+    if (obstacle === 'wallet_too_low')
+      return t(isPositive(amount) ? 'checkout.walletShort' : 'checkout.wallet.empty', { amount });
     if (obstacle) return errorText(obstacle);
     if (method === 'card' && hold) return t('checkout.card.held', { last4: hold.last4 });
     return t(`checkout.methodDetails.${method}`, { amount });

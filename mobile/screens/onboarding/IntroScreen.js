@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PanResponder, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { POINTS_PER_AED, pointsToAed } from '../../../rules/points.js';
 import { TIERS } from '../../../rules/tiers.js';
@@ -15,7 +15,7 @@ import {
   Text,
 } from '../../components';
 import { StatusBarInView } from '../../components/Screen';
-import { useLanguage } from '../../stores/language';
+import { Swipeable } from '../../components/Swipeable';
 import { radius, size, space, themedStyles } from '../../theme';
 import { ClimbArt, CompareArt, EarnArt, Honeycomb } from './art';
 
@@ -29,31 +29,21 @@ const FIGURES = {
   worth: pointsToAed(POINTS_PER_AED),
   multiplier: TIERS.queen.multiplier,
 };
-const SWIPE_DISTANCE = 24;
 
 export default function IntroScreen({ navigation }) {
   const { t } = useTranslation();
-  const { isRtl } = useLanguage();
   const { top, bottom } = useSafeAreaInsets();
   const styles = useStyles();
   const [shown, setShown] = useState(0);
   const { name, Art, gradient } = SLIDES[shown];
 
-  const swipe = PanResponder.create({
-    onMoveShouldSetPanResponder: (_event, { dx, dy }) =>
-      Math.abs(dx) > Math.max(SWIPE_DISTANCE / 2, Math.abs(dy)),
-    onPanResponderRelease(_event, { dx }) {
-      if (Math.abs(dx) < SWIPE_DISTANCE) return;
-      const step = Math.sign(isRtl ? dx : -dx);
-      setShown((shown + step + SLIDES.length) % SLIDES.length);
-    },
-  });
+  const turn = (step) => setShown((shown + step + SLIDES.length) % SLIDES.length);
 
   return (
     <View style={{ flex: 1, paddingBottom: bottom + space.page }}>
       <ScrollView tabIndex={0} contentContainerStyle={styles.page}>
         <StatusBarInView light />
-        <View style={styles.carousel} {...swipe.panHandlers}>
+        <Swipeable style={styles.carousel} onSwipe={turn}>
           <Gradient name={gradient} style={[styles.stage, { paddingTop: top + space.lg }]}>
             <Honeycomb />
             <Text variant="title" color="onPrimary" role="heading" align="center">
@@ -71,7 +61,7 @@ export default function IntroScreen({ navigation }) {
               {t(`onboarding.${name}.text`, FIGURES)}
             </Text>
           </Column>
-        </View>
+        </Swipeable>
         <Row gap={0} justify="center">
           {SLIDES.map((slide, index) => (
             <Tappable
@@ -97,7 +87,7 @@ export default function IntroScreen({ navigation }) {
 
 const useStyles = themedStyles((colors) => ({
   page: { flexGrow: 1 },
-  carousel: { flexGrow: 1, userSelect: 'none' },
+  carousel: { flexGrow: 1 },
   stage: {
     flexGrow: 1,
     overflow: 'hidden',

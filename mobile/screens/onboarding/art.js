@@ -3,10 +3,22 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { POINTS_PER_AED, pointsToAed } from '../../../rules/points.js';
 import { TIERS, TIER_NAMES } from '../../../rules/tiers.js';
-import { Card, Icon, IconTile, ProgressBar, Row, Stack, Text, TierBadge } from '../../components';
+import {
+  Card,
+  Divider,
+  FigureRow,
+  Icon,
+  IconTile,
+  Pill,
+  ProgressBar,
+  Row,
+  Stack,
+  Text,
+  TierBadge,
+} from '../../components';
 import { HEXAGON } from '../../components/TierBadge';
 import { radius, space, useColors } from '../../theme';
-import { formatMultiplier, formatPoints, formatPrice } from '../../utils/format';
+import { formatMultiplier, formatPercent, formatPoints, formatPrice } from '../../utils/format';
 
 // The column and row of each cell, along the edges of a grid of hexagons.
 const CELLS = [
@@ -56,33 +68,36 @@ function Coin({ size, icon = 'sparkles', style }) {
   );
 }
 
+const EXAMPLE = { theirs: 250, ours: 200, saving: 20 };
+
 export function CompareArt() {
   const { t } = useTranslation();
   return (
-    <Card style={styles.product} padding={20} gap={space.page}>
+    <Card style={styles.product} padding={space.page} gap={10}>
       <Row>
-        <IconTile name="headset" size={60} />
+        <IconTile name="headset" size={52} />
         <Stack grow gap={space.sm}>
           <ProgressBar value={0.9} color="line" ground="card" height={10} />
           <ProgressBar value={0.55} color="line" ground="card" height={10} />
         </Stack>
       </Row>
-      <Stack gap={6}>
-        <Text variant="caption" color="quiet">
-          {t('onboarding.compare.theirs')}
-        </Text>
-        <ProgressBar value={1} color="fieldLine" ground="card" height={12} />
-        <ProgressBar value={0.86} color="fieldLine" ground="card" height={12} />
-      </Stack>
-      <Stack gap={6}>
-        <Row gap={6}>
-          <Text bold color="link">
-            {t('onboarding.compare.ours')}
-          </Text>
-          <Icon name="checkmark-circle" size={18} color="good" />
-        </Row>
-        <ProgressBar value={0.64} ground="card" height={12} />
-      </Stack>
+      <FigureRow
+        label={t('onboarding.compare.theirs')}
+        value={formatPrice(EXAMPLE.theirs)}
+        color="quiet"
+      />
+      <Divider />
+      <FigureRow
+        strong
+        label={t('onboarding.compare.ours')}
+        value={formatPrice(EXAMPLE.ours)}
+        color="link"
+      />
+      <Pill
+        tone="good"
+        icon="checkmark-circle"
+        label={t('shop.save', { percent: formatPercent(EXAMPLE.saving) })}
+      />
     </Card>
   );
 }

@@ -14,7 +14,7 @@ export function SearchLink() {
     <Tappable onPress={() => openScreen('Products', { typing: 'yes' })}>
       <Row gap={space.sm} style={styles.box}>
         <Icon name="search" color="link" />
-        <Text color="quiet" numberOfLines={1} grow>
+        <Text color="quiet" numberOfLines={1} maxFontSizeMultiplier={1.4} grow>
           {t('shop.search')}
         </Text>
       </Row>
