@@ -12,14 +12,23 @@ import { api } from './client';
 function useWhileInView({ enabled = true, ...query }, read) {
   const screen = useContext(NavigationContext);
   const inView = () => screen?.isFocused() ?? true;
-  // A screen also hears `focus` as it opens, when its queries have just asked.
-  const hasBeenAway = useRef(!inView());
-  useEffect(() => screen?.addListener('blur', () => (hasBeenAway.current = true)), [screen]);
-  useEffect(() =>
-    screen?.addListener('focus', () => {
-      if (hasBeenAway.current && enabled && query.refetchOnMount !== false) read(query).catch(noop);
-    }),
-  );
+  // Set in effects: a screen may count as in view while it is drawn, and not yet when it mounts.
+  const isBehind = useRef(false);
+
+  useEffect(() => {
+    function fallBehind() {
+      isBehind.current = true;
+    }
+    function catchUp() {
+      const onlyIfMissing = query.refetchOnMount === false && { staleTime: Infinity };
+      if (isBehind.current && enabled) read({ ...query, ...onlyIfMissing }).catch(noop);
+      isBehind.current = false;
+    }
+    if (!inView()) fallBehind();
+    const stops = [screen?.addListener('blur', fallBehind), screen?.addListener('focus', catchUp)];
+    return () => stops.forEach((stop) => stop?.());
+  });
+
   return { ...query, enabled: () => enabled && inView() };
 }
 

@@ -29,41 +29,13 @@ const TIME = { hour: 'numeric', minute: '2-digit', hour12: true };
 export function createFormats(words) {
   const isArabic = () => words.language === 'ar';
 
-  /** Keeps a phone number, an IBAN or a sign in its order within Arabic. For display only. */
-  const ltr = (text) => (isArabic() ? `\u2066${text}\u2069` : String(text));
-
-  /** Lets text of either language, such as a name or a title, keep its own order in a sentence. */
-  const isolate = (text) => `\u2068${text}\u2069`;
-
-  /** The same for a message, since a line break ends an isolate. */
-  const isolateLines = (text) => text.replace(/.+/g, isolate);
-
   function withSign(style, value, signed) {
     const digits = style.format(Math.abs(value));
-    if (value < 0) return ltr(`−${digits}`);
-    return signed && value > 0 ? ltr(`+${digits}`) : digits;
+    if (value < 0) return format.ltr(`−${digits}`);
+    return signed && value > 0 ? format.ltr(`+${digits}`) : digits;
   }
 
   const inDirhams = (figure) => `${figure}\u00A0${words.t('common.aed')}`;
-
-  const formatNumber = (value, { signed } = {}) => withSign(PLAIN, Number(value), signed);
-
-  const formatAed = (amount, { signed } = {}) =>
-    inDirhams(withSign(CENTS, Number(aed(amount)), signed));
-
-  /** An amount in a sentence: whole dirhams drop their zeros. */
-  const formatPrice = (amount) =>
-    Number.isInteger(Number(amount)) ? inDirhams(formatNumber(amount)) : formatAed(amount);
-
-  const formatPoints = (points, options) =>
-    words.t('common.points', { count: Math.abs(points), figure: formatNumber(points, options) });
-
-  const formatMultiplier = (multiplier) => ltr(`${Number(multiplier)}×`);
-
-  const formatPercent = (percent) => ltr(`${percent}%`);
-
-  const formatPhone = (phone) =>
-    ltr(phone.replace(/^(\+971)(\d{2})(\d{3})(\d{4})$/, '$1\u00A0$2\u00A0$3\u00A0$4'));
 
   function inDubai(parts) {
     const styles = {};
@@ -74,55 +46,69 @@ export function createFormats(words) {
     };
   }
 
-  const formatDate = inDubai({ ...DAY, year: 'numeric' });
-  const formatShortDate = inDubai(DAY);
-  const formatMonth = inDubai({ month: 'short' });
-  const formatTime = inDubai(TIME);
-  const formatDateTime = inDubai({ ...DAY, year: 'numeric', ...TIME });
+  const format = {
+    /** Keeps a phone number, an IBAN or a sign in its order within Arabic. For display only. */
+    ltr: (text) => (isArabic() ? `\u2066${text}\u2069` : String(text)),
 
-  /** Today, Yesterday, or the date. */
-  function formatDay(instant, now) {
-    if (dubaiDay(instant) === dubaiDay(now)) return words.t('common.today');
-    if (dubaiDay(instant) === dubaiDay(daysAfter(now, -1))) return words.t('common.yesterday');
-    return formatDate(instant);
-  }
+    /** Lets text of either language, such as a name or a title, keep its own order in a sentence. */
+    isolate: (text) => `\u2068${text}\u2069`,
 
-  /** The time until an instant in its largest unit, worded to follow "in". */
-  function formatTimeLeft(until, now) {
-    const leftMs = new Date(until) - new Date(now);
-    if (leftMs >= DAY_MS) {
-      // By the calendar, so that it agrees with a date shown beside it.
-      const count = (Date.parse(dubaiDay(until)) - Date.parse(dubaiDay(now))) / DAY_MS;
-      return words.t('common.days', { count });
-    }
-    const [unit, unitMs] = leftMs >= HOUR_MS ? ['hours', HOUR_MS] : ['minutes', MINUTE_MS];
-    return words.t(`common.${unit}`, { count: Math.max(1, Math.round(leftMs / unitMs)) });
-  }
+    /** The same for a message, since a line break ends an isolate. */
+    isolateLines: (text) => text.replace(/.+/g, format.isolate),
 
-  /** A record's titleAr or titleEn (or nameAr or name) in the chosen language, else in English. */
-  const localised = (record, field) =>
-    (isArabic() && record[`${field}Ar`]) || record[`${field}En`] || record[field] || '';
+    formatNumber: (value, { signed } = {}) => withSign(PLAIN, Number(value), signed),
 
-  return {
-    ltr,
-    isolate,
-    isolateLines,
-    formatNumber,
-    formatAed,
-    formatPrice,
-    formatPoints,
-    formatMultiplier,
-    formatPercent,
-    formatPhone,
-    formatDate,
-    formatShortDate,
-    formatMonth,
-    formatTime,
-    formatDateTime,
-    formatDay,
-    formatTimeLeft,
-    localised,
+    formatAed: (amount, { signed } = {}) => inDirhams(withSign(CENTS, Number(aed(amount)), signed)),
+
+    /** An amount in a sentence: whole dirhams drop their zeros. */
+    formatPrice: (amount) =>
+      Number.isInteger(Number(amount))
+        ? inDirhams(format.formatNumber(amount))
+        : format.formatAed(amount),
+
+    formatPoints: (points, options) =>
+      words.t('common.points', {
+        count: Math.abs(points),
+        figure: format.formatNumber(points, options),
+      }),
+
+    formatMultiplier: (multiplier) => format.ltr(`${Number(multiplier)}×`),
+
+    formatPercent: (percent) => format.ltr(`${percent}%`),
+
+    formatPhone: (phone) =>
+      format.ltr(phone.replace(/^(\+971)(\d{2})(\d{3})(\d{4})$/, '$1\u00A0$2\u00A0$3\u00A0$4')),
+
+    formatDate: inDubai({ ...DAY, year: 'numeric' }),
+    formatShortDate: inDubai(DAY),
+    formatMonth: inDubai({ month: 'short' }),
+    formatTime: inDubai(TIME),
+    formatDateTime: inDubai({ ...DAY, year: 'numeric', ...TIME }),
+
+    /** Today, Yesterday, or the date. */
+    formatDay(instant, now) {
+      if (dubaiDay(instant) === dubaiDay(now)) return words.t('common.today');
+      if (dubaiDay(instant) === dubaiDay(daysAfter(now, -1))) return words.t('common.yesterday');
+      return format.formatDate(instant);
+    },
+
+    /** The time until an instant, worded to follow "in". Days are Dubai's, as the date beside them is. */
+    formatTimeLeft(until, now) {
+      const leftMs = new Date(until) - new Date(now);
+      const [unit, count] =
+        leftMs >= DAY_MS
+          ? ['days', (new Date(dubaiDay(until)) - new Date(dubaiDay(now))) / DAY_MS]
+          : leftMs >= HOUR_MS
+            ? ['hours', leftMs / HOUR_MS]
+            : ['minutes', leftMs / MINUTE_MS];
+      return words.t(`common.${unit}`, { count: Math.max(1, Math.round(count)) });
+    },
+
+    /** A record's titleAr or titleEn (or nameAr or name) in the chosen language, else in English. */
+    localised: (record, field) =>
+      (isArabic() && record[`${field}Ar`]) || record[`${field}En`] || record[field] || '',
   };
+  return format;
 }
 
 /** Lets a sentence ask for a format, as in {{total, aed}}. */
