@@ -30,7 +30,12 @@ export async function serve(options) {
   const { database, mediaDir, sms, email, acquirer, logLevel, ...settings } = readConfig(
     process.env,
   );
-  const config = { ...settings, ...options, logger: privateLogger(logLevel) };
+  const config = {
+    ...settings,
+    ...options,
+    poolSize: database.poolSize,
+    logger: privateLogger(logLevel),
+  };
   const gateways = {
     sms: httpSms(sms),
     email: email && smtpEmail(email),

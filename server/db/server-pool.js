@@ -1,7 +1,7 @@
 import pg from 'pg';
 import { ServerClient, outage } from './server-client.js';
+import { CONNECT_TIMEOUT_MS } from './write-turns.js';
 
-const CONNECT_TIMEOUT_MS = 10_000;
 // Frees the row locks of a process that froze, or lost its network, inside a transaction.
 const IDLE_TRANSACTION_MS = 60_000;
 const KEEP_ALIVE_MS = 10_000;

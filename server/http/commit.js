@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { json } from '../db/helpers.js';
 import { preparedWrite } from '../db/prepared.js';
+import { writeTurns } from '../db/write-turns.js';
 import { digest } from '../digest.js';
 import { logStaffAction } from '../staff/log.js';
 import { againstRule } from './errors.js';
@@ -63,9 +64,10 @@ const checkedBody = ({ routeOptions, body }) => (routeOptions.schema?.body ? bod
  * Adds `request.commit(work)`, the way that a route writes. A staff route's `config.logAs` is
  * logged in the same transaction, with what `describe(reply)` returns or else the request's body.
  */
-export function decorateCommit(app, { db, clock }) {
+export function decorateCommit(app, { db, clock, config }) {
+  const inTurn = writeTurns(config.poolSize);
   app.decorateRequest('commit', function commit(work, describe = () => checkedBody(this)) {
-    return commitOnce(db, idempotencyKeyOf(this), async (trx) => {
+    const logged = async (trx) => {
       const reply = await work(trx);
       const action = this.routeOptions.config.logAs;
       if (action) {
@@ -74,7 +76,8 @@ export function decorateCommit(app, { db, clock }) {
         await logStaffAction(trx, entry, clock.now());
       }
       return reply;
-    });
+    };
+    return inTurn(() => commitOnce(db, idempotencyKeyOf(this), logged));
   });
 }
 
