@@ -89,7 +89,7 @@ inBothLanguages('a tap drops the pin, and it can be removed', async ({ shop, ope
   const shopper = await shop.newShopper();
   const { id } = await addAddress(shopper, { emirate: 'dubai' });
   const app = await open({ as: shopper, path: `address/${id}` });
-  await app.field('addresses.map.label').click();
+  await app.field('addresses.map.label').locator('svg').click();
   await save(app);
   const [{ lat, lng }] = await addressesOf(shopper);
   assert.deepEqual([lat.toFixed(1), lng.toFixed(1)], ['25.2', '55.3']);
@@ -111,7 +111,7 @@ inBothLanguages(
     await app.button('addresses.makeDefault').click();
     await app.page
       .getByText(/Al Nuaimiya/)
-      .locator('../..')
+      .locator('../../..')
       .getByText(app.t('addresses.default'))
       .waitFor();
     await app.screenshot('addresses');

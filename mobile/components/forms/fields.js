@@ -30,7 +30,15 @@ function BoxedField({ form, name, icon, end, children, ...field }) {
   const { fontFamily, fontSize } = typeStyle(language, 'large');
   return (
     <Field error={error} {...field}>
-      <Row gap={space.sm} style={[styles.box, focused && styles.focused, error && styles.wrong]}>
+      <Row
+        gap={space.sm}
+        style={[
+          styles.box,
+          focused && styles.focused,
+          error && styles.wrong,
+          focused && error && styles.focusedWrong,
+        ]}
+      >
         {icon && <Icon name={icon} color="quiet" />}
         {children({
           value: String(form.valueOf(name) ?? ''),
@@ -127,6 +135,7 @@ const useStyles = themedStyles((colors) => ({
   },
   focused: { borderColor: colors.link, boxShadow: `0 0 0 1px ${colors.link}` },
   wrong: { borderColor: colors.bad },
+  focusedWrong: { boxShadow: `0 0 0 1px ${colors.bad}` },
   control: {
     flex: 1,
     minWidth: 0,
