@@ -53,6 +53,7 @@ export const palettes = {
     bad: '#FF8A9A',
     badTint: '#43161F',
     neutralTint: '#2E2040',
+    scrim: 'rgba(0, 0, 0, 0.75)',
   },
 };
 

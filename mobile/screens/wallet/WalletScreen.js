@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { isPositive } from '../../../rules/money.js';
 import { useStanding } from '../../api/rewards';
+import { useMe } from '../../api/session';
 import { useWallet } from '../../api/wallet';
 import {
   Card,
@@ -24,6 +25,8 @@ export default function WalletScreen() {
   const { t } = useTranslation();
   const wallet = useWallet();
   const standing = useStanding();
+  // The form needs it, and would ask only after these two.
+  useMe();
   return (
     <Screen
       refreshable
