@@ -47,12 +47,10 @@ export function QuestionSheet({ decision, settling, onSubmit, onClose }) {
   if (overtaken && !form.dirty)
     return <RefusalSheet {...{ decision, onClose }} refusal={form.error} />;
 
-  // On a small phone the field at fault may be out of sight.
-  const incomplete = Object.keys(form.values).some(form.errorOf);
   const leave = () => form.leave(onClose);
   const footer = (
     <>
-      <Refusal error={form.error ?? (incomplete && 'fields_to_fix')} />
+      <Refusal error={form.error ?? (form.incomplete && 'fields_to_fix')} />
       {overtaken ? (
         <Button kind="secondary" title={t('staff.understood')} onPress={leave} />
       ) : (
