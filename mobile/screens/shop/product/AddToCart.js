@@ -4,10 +4,12 @@ import { setCartQty, useCartBusy } from '../../../api/cart';
 import { useOnline } from '../../../api/connection';
 import { Button, ErrorNotice, Row, Stepper, Text, toast } from '../../../components';
 import { openScreen } from '../../../navigation/open';
+import { useLargeText } from '../../../theme';
 
 /** `room` is how many more the cart can take. `inCart` is undefined until the cart is known. */
 export function AddToCart({ product, inCart, room, qty, onQty }) {
   const { t } = useTranslation();
+  const largeText = useLargeText();
   const online = useOnline();
   const busy = useCartBusy();
   const [error, setError] = useState(null);
@@ -33,10 +35,10 @@ export function AddToCart({ product, inCart, room, qty, onQty }) {
         </Text>
       )}
       {room > 0 ? (
-        <Row wrap>
+        <Row wrap={largeText}>
           <Stepper value={qty} max={room} onChange={onQty} />
           <Button
-            style={{ flexGrow: 1 }}
+            style={{ flexGrow: 1, flexShrink: 1 }}
             title={t('shop.add')}
             busy={busy}
             disabled={!online || inCart === undefined}
