@@ -9,7 +9,8 @@ const POLLED = '/notifications';
 
 /** Runs in the page: enough idle moments in a row that no drawing or effect is still to come. */
 async function idle() {
-  for (let turn = 0; turn < 8; turn++) await new Promise((resolve) => requestIdleCallback(resolve));
+  for (let turn = 0; turn < 8; turn++)
+    await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 500 }));
 }
 
 /** Keeps answers back while a screen opens. What it asks for after them is a second round. */
