@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { daysAfter, dubaiDay } from '../rules/time.js';
+import { buy } from '../server/demo/driver.js';
 import { inBothLanguages } from './harness/index.js';
 import { receive } from './harness/rewards.js';
 import { addCategory, addProduct, holding, uploadPicture } from './harness/store.js';
@@ -39,6 +40,21 @@ inBothLanguages('Home leads to a category, a product and the cart', async ({ sho
   await app.see('shop.inCartAtLimit', { inCart: 3 });
   assert.equal((await shopper.get('/cart')).items[0].qty, 3);
 });
+
+inBothLanguages(
+  'a product offers the welcome discount until it is used',
+  async ({ shop, open }) => {
+    const shopper = await shop.newShopper();
+    const product = await addProduct(shop, '200');
+    const app = await open({ as: shopper, path: `products/${product.id}` });
+    const offer = app.text('shop.welcome', { welcomeDiscount: '50.00' });
+    await offer.waitFor();
+    await buy(shopper, [[product]]);
+    await app.page.reload();
+    await app.see('shop.returns');
+    await offer.waitFor({ state: 'detached' });
+  },
+);
 
 inBothLanguages('ايفون finds آيفون, and nonsense offers to clear', async ({ shop, open }) => {
   const product = await addProduct(shop, '49', {

@@ -34,6 +34,7 @@ const price = {
 export const cart = z.object({
   items: z.array(line.extend({ userId: z.string(), stock: count })),
   ...price,
+  firstOrder: z.boolean().describe('The welcome discount is still to be had'),
   walletBalanceAed: money,
   earningBase: money.describe('The part of the total that earns points'),
   nextTier: tierName.nullable(),

@@ -1,21 +1,33 @@
 import { useTranslation } from 'react-i18next';
 import { isPositive } from '../../../../rules/money.js';
-import { priceOrder } from '../../../../rules/pricing.js';
+import { WELCOME_DISCOUNT, priceOrder } from '../../../../rules/pricing.js';
 import { TIERS } from '../../../../rules/tiers.js';
 import { Card, ListRow } from '../../../components';
+import { formatPercent } from '../../../utils/format';
 
-/** What delivering this product alone costs the shopper, returns, and who sells it. */
-export function Assurances({ product, tier, shop }) {
+/** What this product alone would bring the shopper in discount and delivery, returns, and its seller. */
+export function Assurances({ product, tier, shop, firstOrder }) {
   const { t } = useTranslation();
   if (!tier || !shop) return null;
-  const { deliveryFee } = priceOrder({
+  const { deliveryFee, welcomeDiscount } = priceOrder({
     lines: [{ unitPrice: product.priceAed, qty: 1, campaignMultiplier: 1 }],
     tier,
+    firstOrder,
     walletBalance: 0,
     deliveryFeeAed: shop.deliveryFeeAed,
   });
   return (
     <Card>
+      {firstOrder && (
+        <ListRow
+          icon="gift-outline"
+          title={t('shop.welcome', { welcomeDiscount })}
+          detail={t('shop.welcomeText', {
+            percent: formatPercent(WELCOME_DISCOUNT.percent),
+            cap: WELCOME_DISCOUNT.capAed,
+          })}
+        />
+      )}
       <ListRow
         icon="cube-outline"
         title={t(isPositive(deliveryFee) ? 'shop.delivery.paid' : 'shop.delivery.free', {
