@@ -37,10 +37,11 @@ export const tierAfter = (tier) => TIER_NAMES[TIER_NAMES.indexOf(tier) + 1] ?? n
 export const outranks = (tier, other) => TIER_NAMES.indexOf(tier) > TIER_NAMES.indexOf(other);
 
 /** Delivery starts the wait, by the better of the order's tier and the shopper's tier then. */
-export function clearingTime(deliveredAt, orderTier, currentTier) {
-  const days = Math.min(TIERS[orderTier].clearingDays, TIERS[currentTier].clearingDays);
-  return daysAfter(deliveredAt, days);
-}
+export const daysToClear = (orderTier, currentTier) =>
+  Math.min(TIERS[orderTier].clearingDays, TIERS[currentTier].clearingDays);
+
+export const clearingTime = (deliveredAt, orderTier, currentTier) =>
+  daysAfter(deliveredAt, daysToClear(orderTier, currentTier));
 
 export function progressToNextTier(lifetimePoints) {
   const nextTier = tierAfter(tierFor(lifetimePoints));

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { TIERS, outranks } from '../../../rules/tiers.js';
+import { daysToClear } from '../../../rules/tiers.js';
 import { useKnownStanding } from '../../api/rewards';
 import { formatShortDate, formatTime } from '../../utils/format';
 import { Track } from '../progress';
@@ -8,7 +8,7 @@ import { Track } from '../progress';
 export function PointSteps({ entry, order, prefix }) {
   const { t } = useTranslation();
   const tierNow = useKnownStanding(prefix).data?.tier ?? order.tier;
-  const { clearingDays } = TIERS[outranks(tierNow, order.tier) ? tierNow : order.tier];
+  const days = daysToClear(order.tier, tierNow);
   const { status, clearsAt } = entry;
   const at = (instant) => `${formatShortDate(instant)}\n${formatTime(instant)}`;
   const step = (name, state, icon, detail) => ({
@@ -29,12 +29,7 @@ export function PointSteps({ entry, order, prefix }) {
     if (status === 'cleared') return step('cleared', 'done', 'checkmark', at(clearsAt));
     return clearsAt
       ? step('clears', 'current', 'time-outline', at(clearsAt))
-      : step(
-          'clears',
-          'todo',
-          'time-outline',
-          t('rewards.steps.afterDelivery', { days: clearingDays }),
-        );
+      : step('clears', 'todo', 'time-outline', t('rewards.steps.afterDelivery', { days }));
   }
 
   return <Track steps={[ordered, delivered, lastStep()].filter(Boolean)} />;

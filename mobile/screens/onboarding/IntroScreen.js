@@ -17,7 +17,7 @@ import {
 import { StatusBarInView } from '../../components/Screen';
 import { Swipeable } from '../../components/Swipeable';
 import { radius, size, space, themedStyles } from '../../theme';
-import { ClimbArt, CompareArt, EarnArt, Honeycomb } from './art';
+import { Backdrop, ClimbArt, CompareArt, EarnArt } from './art';
 
 const SLIDES = [
   { name: 'compare', Art: CompareArt, gradient: 'scout' },
@@ -45,7 +45,7 @@ export default function IntroScreen({ navigation }) {
         <StatusBarInView light />
         <Swipeable style={styles.carousel} onSwipe={turn}>
           <Gradient name={gradient} style={[styles.stage, { paddingTop: top + space.lg }]}>
-            <Honeycomb />
+            <Backdrop />
             <Text variant="title" color="onPrimary" role="heading" align="center">
               {t('common.appName')}
             </Text>

@@ -16,11 +16,12 @@ import {
   Text,
   TierBadge,
 } from '../../components';
+import { Honeycomb } from '../../components/Honeycomb';
 import { HEXAGON } from '../../components/TierBadge';
 import { radius, space, useColors } from '../../theme';
 import { formatMultiplier, formatPercent, formatPoints, formatPrice } from '../../utils/format';
 
-// The column and row of each cell, along the edges of a grid of hexagons.
+// The cells run along the edges, clear of the picture.
 const CELLS = [
   [-0.5, 0],
   [-1, 1],
@@ -36,24 +37,17 @@ const CELLS = [
   [3, 5],
 ];
 
-export function Honeycomb() {
-  const { onPrimary } = useColors();
-  return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Svg width="100%" height="100%" viewBox="0 0 390 480" preserveAspectRatio="xMidYMid slice">
-        {CELLS.map(([column, row]) => (
-          <Path
-            key={`${column} ${row}`}
-            d={HEXAGON}
-            transform={`translate(${column * 92} ${row * 80})`}
-            fill={onPrimary}
-            opacity={0.06}
-          />
-        ))}
-      </Svg>
-    </View>
-  );
-}
+export const Backdrop = () => (
+  <View aria-hidden style={StyleSheet.absoluteFill}>
+    <Honeycomb
+      cells={CELLS}
+      width="100%"
+      height="100%"
+      viewBox="0 0 390 480"
+      preserveAspectRatio="xMidYMid slice"
+    />
+  </View>
+);
 
 function Coin({ size, icon = 'sparkles', style }) {
   const { pointsFill, onPrimary } = useColors();

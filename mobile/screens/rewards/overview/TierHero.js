@@ -9,7 +9,7 @@ import { openScreen } from '../../../navigation/open';
 import { radius, space, themedStyles, useLargeText } from '../../../theme';
 import { formatNumber, formatShortDate } from '../../../utils/format';
 import { perksOf } from '../perks';
-import { Honeycomb } from './Honeycomb';
+import { HeroComb } from './HeroComb';
 
 export function TierHero({ standing }) {
   const { t } = useTranslation();
@@ -21,7 +21,7 @@ export function TierHero({ standing }) {
   return (
     <>
       <Row wrap={largeText} style={styles.balance}>
-        <Honeycomb />
+        <HeroComb />
         <Balance
           label={t('rewards.clearedPoints')}
           figure={formatNumber(clearedPoints)}
