@@ -4,23 +4,37 @@ const { withNoBackup, withNoPush } = require('./scripts/phones/plugins.js');
 // With no key, Android shows the outline map instead.
 const mapsKey = process.env.GOOGLE_MAPS_API_KEY;
 
-/** What iOS shows when it asks. Android words its own questions. */
+/**
+ * What iOS shows when it asks. Android words its own questions. Motion is never asked for, but
+ * expo-location links its API, and the App Store refuses such a build without a text.
+ */
 const REASONS = {
   en: {
     NSLocationWhenInUseUsageDescription: 'Your location puts the pin on your delivery address.',
     NSPhotoLibraryUsageDescription: 'Choose photos for a review, a return or a support ticket.',
+    NSMotionUsageDescription: 'This app does not read your motion or fitness activity.',
   },
   ar: {
     NSLocationWhenInUseUsageDescription: 'نستخدم موقعك لتحديد عنوان التوصيل على الخريطة.',
     NSPhotoLibraryUsageDescription: 'اختر صوراً لإرفاقها بتقييم أو طلب إرجاع أو تذكرة دعم.',
+    NSMotionUsageDescription: 'لا يقرأ هذا التطبيق بيانات حركتك أو لياقتك.',
   },
 };
+
+/** What the system shows of the app in a language: the name under its icon, and its reasons. */
+function systemWords(language) {
+  const { appName } = require(`./mobile/locales/${language}/common.json`);
+  return {
+    ios: { CFBundleDisplayName: appName, ...REASONS[language] },
+    android: { app_name: appName },
+  };
+}
 
 const location = {
   locationWhenInUsePermission: REASONS.en.NSLocationWhenInUseUsageDescription,
   locationAlwaysPermission: false,
   locationAlwaysAndWhenInUsePermission: false,
-  motionUsagePermission: false,
+  motionUsagePermission: REASONS.en.NSMotionUsageDescription,
 };
 
 const photos = {
@@ -43,7 +57,7 @@ const blockedPermissions = [
 module.exports = ({ config }) => ({
   ...config,
   android: { ...config.android, blockedPermissions },
-  locales: { en: { ios: REASONS.en }, ar: { ios: REASONS.ar } },
+  locales: { en: systemWords('en'), ar: systemWords('ar') },
   plugins: [
     // First, because a plugin's changes are applied after those of the plugins that follow it.
     withNoPush,

@@ -15,6 +15,7 @@ const MAPS_KEY = 'not-a-real-key';
 const copy = mkdtempSync(join(tmpdir(), 'cashback-phones-'));
 after(() => rmSync(copy, { recursive: true }));
 const read = (file) => readFileSync(join(copy, file), 'utf8');
+const worded = (language) => read(`ios/Cashback/Supporting/${language}.lproj/InfoPlist.strings`);
 
 const expo = (...command) =>
   promisify(execFile)(process.execPath, ['node_modules/expo/bin/cli', ...command], {
@@ -48,7 +49,14 @@ describe('the native projects', () => {
   let output, manifest, application, plist;
 
   before(async () => {
-    const inputs = ['package.json', 'app.json', 'app.config.js', 'scripts/phones', 'mobile/assets'];
+    const inputs = [
+      'package.json',
+      'app.json',
+      'app.config.js',
+      'scripts/phones',
+      'mobile/assets',
+      'mobile/locales',
+    ];
     for (const input of inputs) cpSync(input, join(copy, input), { recursive: true });
     symlinkSync(resolve('node_modules'), join(copy, 'node_modules'), 'junction');
     output = await expo('prebuild', copy, '--no-install');
@@ -71,16 +79,23 @@ describe('the native projects', () => {
     ]);
   });
 
-  test('iOS asks only for the location and photos, in each language', () => {
+  test('iOS has a reason for the location, its motion API and photos, in each language', () => {
     const reasons = (text) => text.match(/NS\w+UsageDescription/g).sort();
-    const expected = ['NSLocationWhenInUseUsageDescription', 'NSPhotoLibraryUsageDescription'];
-    const worded = (language) =>
-      read(`ios/Cashback/Supporting/${language}.lproj/InfoPlist.strings`);
+    const expected = [
+      'NSLocationWhenInUseUsageDescription',
+      'NSMotionUsageDescription',
+      'NSPhotoLibraryUsageDescription',
+    ];
     assert.deepEqual(reasons(plist), expected);
     for (const language of LOCALES) assert.deepEqual(reasons(worded(language)), expected);
     assert.doesNotMatch(worded('ar'), /= "[^"]*[a-z]/);
     assert.doesNotMatch(read('ios/Cashback/Cashback.entitlements'), /<key>/);
     assert.doesNotMatch(plist, /UIBackgroundModes/);
+  });
+
+  test('a phone in Arabic shows the Arabic name under the icon', () => {
+    assert.match(worded('ar'), /CFBundleDisplayName"? = "كاش باك"/);
+    assert.match(read('android/app/src/main/res/values-b+ar/strings.xml'), /app_name">"كاش باك"/);
   });
 
   test('the token is in no backup, and is not copied to a new phone', async () => {
