@@ -1,4 +1,4 @@
-import { instant } from '../../../rules/forms/fields.js';
+import { instant, typed } from '../../../rules/forms/fields.js';
 import { dubaiDay } from '../../../rules/time.js';
 import { plain } from '../../../rules/typed.js';
 
@@ -12,8 +12,11 @@ const iso = (year, month, day) => ({
   value: `${year.padStart(4, '20')}-${String(month).padStart(2, '0')}-${day.padStart(2, '0')}`,
 });
 
-/** A day as spreadsheets write it, as YYYY-MM-DD. Whether there is such a day is checked later. */
-export function readSheetDay(cell) {
+/**
+ * A day as spreadsheets write it, as YYYY-MM-DD. Whether there is such a day is checked later.
+ * 25/12/2026 also gives the `order` that it proves, and 01/02/2026 needs the file's.
+ */
+export function readSheetDay(cell, fileOrder) {
   const text = plain(cell);
   if (/T.*(?:Z|[+-]\d\d:\d\d)$/.test(text) && instant.safeParse(text).success) {
     return { value: dubaiDay(instant.parse(text)) };
@@ -31,6 +34,23 @@ export function readSheetDay(cell) {
   if (!parts.every((part) => /^\d+$/.test(part))) return { problem: 'date_invalid' };
   // With a short year, even the year's place is a guess.
   if (third.length !== 4) return { problem: 'date_ambiguous' };
-  if (first > 12 || Number(first) === Number(second)) return iso(third, second, first);
-  return second > 12 ? iso(third, first, second) : { problem: 'date_ambiguous' };
+  if (Number(first) === Number(second)) return iso(third, second, first);
+  const order = (first > 12 && 'day first') || (second > 12 && 'month first') || fileOrder;
+  if (!order) return { problem: 'date_ambiguous' };
+  const [day, month] = order === 'day first' ? [first, second] : [second, first];
+  return { ...iso(third, month, day), order };
+}
+
+const orderOfDay = typed((line) => ({ value: readSheetDay(line).order }));
+
+/** The order of day and month that the dates of these rows prove, unless they disagree. */
+export async function provenOrder(rows) {
+  const orders = new Set();
+  for await (const { cells } of rows) {
+    for (const line of cells.ref_checked_at?.split(/[\r\n]+/) ?? []) {
+      const { data: order } = orderOfDay.safeParse(line);
+      if (order) orders.add(order);
+    }
+  }
+  return orders.size === 1 ? [...orders][0] : undefined;
 }

@@ -24,8 +24,8 @@ async function stage(trx, sheet, readRow, report) {
   const batch = [];
   const flush = () => insertRows(trx, 'importRows', batch.splice(0));
 
-  for await (const { row, cells, strays, share } of sheet.rows) {
-    const read = strays ? { problems: [{ code: 'csv_extra_cells' }] } : readRow(cells);
+  for await (const { row, cells, strays, share } of sheet.rows()) {
+    const read = strays ? { problems: [{ code: 'csv_extra_cells' }] } : await readRow(cells);
     problems.push(...read.problems.map((problem) => ({ row, ...problem })));
     batch.push({ row, skuKey: cells.sku && skuKey(cells.sku), form: read.form });
     if (problems.length >= MAX_PROBLEMS) break;
@@ -79,7 +79,7 @@ export async function importProducts(trx, bytes, today, onProgress) {
   const sheet = await openSheet(bytes);
   await lockCatalogue(trx);
   const categories = await listCategories(trx);
-  const readRow = rowReader(categoryLabels(categories), today);
+  const readRow = rowReader(sheet, categoryLabels(categories), today);
   const total = await stage(trx, sheet, readRow, (share) => report('checking', share));
 
   const paths = new Map(categories.map(({ id, path }) => [id, path]));

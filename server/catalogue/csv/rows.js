@@ -1,6 +1,6 @@
 import { productForm, referencePriceForm } from '../../../rules/forms/catalogue.js';
 import { fieldProblems, isBlank, typed } from '../../../rules/forms/fields.js';
-import { readSheetDay } from './dates.js';
+import { provenOrder, readSheetDay } from './dates.js';
 import { EXPORT_ONLY_COLUMNS, PRODUCT_COLUMNS, REFERENCE_COLUMNS } from './format.js';
 import { readStockSeen } from './stock.js';
 
@@ -10,8 +10,7 @@ const ROW_COLUMNS = { ...PRODUCT_COLUMNS, ...EXPORT_ONLY_COLUMNS };
 
 const linesOf = (cell) => cell?.split('\n') ?? [];
 
-/** Returns a reader of one row's cells, which gives {form, problems}. It checks as the editor does. */
-export function rowReader(labels, today) {
+function readerInOrder(labels, today, dateOrder) {
   const rowForm = productForm.omit({ categoryId: true }).extend({
     sku: productForm.shape.sku
       .refine((sku) => !isBlank(sku), 'required')
@@ -26,7 +25,7 @@ export function rowReader(labels, today) {
     }),
   });
   const referenceForm = referencePriceForm.extend({
-    checkedAt: typed(readSheetDay)
+    checkedAt: typed((line) => readSheetDay(line, dateOrder))
       .pipe(referencePriceForm.shape.checkedAt)
       .refine((day) => day <= today, 'checked_in_future'),
   });
@@ -57,5 +56,18 @@ export function rowReader(labels, today) {
       referencePrices.push(read(referenceForm, REFERENCE_COLUMNS, (column) => lines[column][at]));
     }
     return { form: { ...form, categoryId: category?.id, referencePrices }, problems };
+  };
+}
+
+/** Returns a reader of one row's cells, which gives {form, problems}. It checks as the editor does. */
+export function rowReader(sheet, labels, today) {
+  const alone = readerInOrder(labels, today);
+  let asTheOthers;
+  return async (cells) => {
+    const read = alone(cells);
+    if (!read.problems.some(({ code }) => code === 'date_ambiguous')) return read;
+    // Only a file with such a date pays for a second pass.
+    asTheOthers ??= readerInOrder(labels, today, await provenOrder(sheet.rows()));
+    return asTheOthers(cells);
   };
 }

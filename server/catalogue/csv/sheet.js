@@ -73,10 +73,11 @@ function headerProblems({ row, cells, columns }) {
 /** Checks the file and its header. `ignoredColumns` are the headings that are none of ours. */
 export async function openSheet(bytes) {
   if (!isUtf8(bytes) || bytes.includes(0)) requireNone([{ row: 1, code: 'csv_not_utf8' }]);
+  if (isBlank(bytes.toString('utf8', 0, CHUNK_BYTES))) requireNone([{ row: 1, code: 'csv_empty' }]);
   const header = await findHeader(bytes);
   requireNone(headerProblems(header));
   const ignoredColumns = header.cells.filter((cell, at) => !header.columns[at] && !isBlank(cell));
-  return { ignoredColumns, rows: rowsBelow(header, bytes) };
+  return { ignoredColumns, rows: () => rowsBelow(header, bytes) };
 }
 
 /**
