@@ -18,9 +18,11 @@ const both = (queries) => `(${queries.join('&')})`;
 function readTerm(term, corrections = []) {
   const spellings = [term, withoutArticle(term)];
   const parts = lettersAndDigits(term);
+  // The "s" of "s24" is a model's letter, and not the start of "sofa".
+  const isModelLetter = (at) => at < parts.length - 1 && /^\p{L}$/u.test(parts[at]);
+  const byParts = (read) => parts.map((part, at) => (isModelLetter(at) ? part : read(part)));
   /** `read` gives the tsquery for one word. */
-  const query = (read) =>
-    either([...spellings.map(read), parts.map(read).join('&'), ...corrections]);
+  const query = (read) => either([...spellings.map(read), byParts(read).join('&'), ...corrections]);
   return { spellings, parts, forms: unique([...spellings, ...parts]), corrections, query };
 }
 

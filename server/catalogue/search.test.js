@@ -49,6 +49,13 @@ test('search', async (t) => {
     await finds([IPHONE], '128 gb', '١٢٨gb', 'iphone15 apple');
   });
 
+  await t.test("takes a lone letter before digits for a model's own", async () => {
+    await add('2000', 'Galaxy S 24');
+    await add('900', 'Sofa 240');
+    await finds(['Galaxy S 24'], 's24', 'S٢', 'gal24');
+    await finds(['Galaxy S 24', 'Sofa 240'], 's 24', '24s');
+  });
+
   await t.test('survives any one typo', async () => {
     const word = 'refrigerator';
     for (let at = 0; at < word.length; at++) {
