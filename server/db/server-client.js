@@ -1,7 +1,6 @@
 // One connection to a PostgreSQL server. Most of a statement's cost is its trip there and back, so
 // statements whose answers nobody reads wait, and travel with the next one.
 import pg from 'pg';
-import { prepareValue } from 'pg/lib/utils.js';
 import { Outage } from '../outage.js';
 import { UNREAD } from './prepared.js';
 
@@ -48,9 +47,10 @@ export class ServerClient extends pg.Client {
     return this.#send();
   }
 
-  /** A value that cannot be sent throws now, while it still stops the commit. */
   #wait(text, values) {
-    this.#waiting.push({ text, values: values.map((value) => prepareValue(value)) });
+    // A value that cannot be written out must throw now, while that still stops the commit.
+    JSON.stringify(values);
+    this.#waiting.push({ text, values });
     return { rows: [] };
   }
 
