@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { daysAfter, dubaiDay } from '../rules/time.js';
 import { buy } from '../server/demo/driver.js';
-import { inBothLanguages } from './harness/index.js';
+import { browserTest, inBothLanguages } from './harness/index.js';
 import { receive } from './harness/rewards.js';
 import { addCategory, addProduct, holding, uploadPicture } from './harness/store.js';
 
@@ -55,6 +55,25 @@ inBothLanguages(
     await offer.waitFor({ state: 'detached' });
   },
 );
+
+browserTest("a product's discount and delivery follow the quantity", async ({ shop, open }) => {
+  const scout = await shop.newShopper({ afterLaunch: true });
+  const app = await open({ as: scout, path: `products/${(await addProduct(shop, '60')).id}` });
+  await app.see('shop.welcome', { welcomeDiscount: '15.00' });
+  await app.see('shop.delivery.paid', { deliveryFee: 10, from: 100 });
+  await app.button('common.more').click();
+  await app.see('shop.welcome', { welcomeDiscount: '30.00' });
+  await app.see('shop.delivery.free');
+});
+
+browserTest('a product says when the cart holds more than is left', async ({ shop, open }) => {
+  const shopper = await shop.newShopper();
+  const product = await addProduct(shop, '60', { stock: 3 });
+  await shopper.put(`/cart/items/${product.id}`, { qty: 3 });
+  await buy(await shop.newShopper(), [[product]]);
+  const app = await open({ as: shopper, path: `products/${product.id}` });
+  await app.see('shop.inCartOverStock', { inCart: 3, stock: 2 });
+});
 
 inBothLanguages('ايفون finds آيفون, and nonsense offers to clear', async ({ shop, open }) => {
   const product = await addProduct(shop, '49', {

@@ -38,6 +38,8 @@ function ProductPreview({ product, qty }) {
     campaignNameAr: campaign?.nameAr,
   };
   const points = listPricePoints(line, tier);
+  if (points === 0) return null;
+
   const quote = {
     items: [line],
     subtotal: lineValue(line),

@@ -26,12 +26,13 @@ export function AddToCart({ product, inCart, room, qty, onQty }) {
   }
 
   if (product.stock === 0) return <Button disabled title={t('shop.stock.none')} />;
+  const noRoom = inCart > product.stock ? 'shop.inCartOverStock' : 'shop.inCartAtLimit';
   return (
     <>
       <ErrorNotice error={error} />
       {inCart > 0 && (
         <Text variant="caption" color="quiet" align="center">
-          {t(room > 0 ? 'shop.inCart' : 'shop.inCartAtLimit', { inCart })}
+          {t(room > 0 ? 'shop.inCart' : noRoom, { inCart, stock: product.stock })}
         </Text>
       )}
       {room > 0 ? (

@@ -5,12 +5,12 @@ import { TIERS } from '../../../../rules/tiers.js';
 import { Card, ListRow } from '../../../components';
 import { formatPercent } from '../../../utils/format';
 
-/** What this product alone would bring the shopper in discount and delivery, returns, and its seller. */
-export function Assurances({ product, tier, shop, firstOrder }) {
+/** The discount and delivery on `qty` of this product alone, its returns, and its seller. */
+export function Assurances({ product, qty, tier, shop, firstOrder }) {
   const { t } = useTranslation();
   if (!tier || !shop) return null;
   const { deliveryFee, welcomeDiscount } = priceOrder({
-    lines: [{ unitPrice: product.priceAed, qty: 1, campaignMultiplier: 1 }],
+    lines: [{ unitPrice: product.priceAed, qty, campaignMultiplier: 1 }],
     tier,
     firstOrder,
     walletBalance: 0,

@@ -84,7 +84,7 @@ function Product({ id }) {
               <Headline product={product} />
               <EarnPreview product={product} qty={qty} />
               <PricesElsewhere product={product} />
-              <Assurances product={product} tier={tier} shop={shop} firstOrder={cart?.firstOrder} />
+              <Assurances {...{ product, qty, tier, shop }} firstOrder={cart?.firstOrder} />
               <Description text={localised(product, 'desc')} />
               <Reviews product={product} query={reviews} due={due} />
             </>
