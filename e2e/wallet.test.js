@@ -80,6 +80,23 @@ inBothLanguages('only a Queen withdraws, and follows the request', async ({ shop
   await app.seeText('The name does not match');
 });
 
+browserTest(
+  'a Queen below the smallest withdrawal sees what is missing',
+  async ({ shop, open }) => {
+    const queen = await newQueen(shop);
+    await queen.post('/wallet/convert', { points: 20_300 });
+    const app = await open({ as: queen, path: 'withdraw' });
+    await seeBalance(app, 'wallet.withdraw.available', app.format.formatAed(50));
+    await app.button('wallet.withdraw.action').waitFor();
+
+    await queen.post('/wallet/convert', { points: 100 });
+    await app.page.reload();
+    await app.see('wallet.withdraw.tooFew', { points: 100 });
+    await seeBalance(app, 'wallet.withdraw.available', app.format.formatAed(0));
+    assert.equal(await app.button('wallet.withdraw.action').count(), 0);
+  },
+);
+
 browserTest('an email account is led to verify its phone', async ({ shop, open }) => {
   const email = 'no-phone@example.com';
   await shop.api.post('/auth/email', { email });

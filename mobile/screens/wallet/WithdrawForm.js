@@ -1,9 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { UAE_IBAN_LENGTH, readIban, withdrawalForm } from '../../../rules/forms/banking.js';
-import { aedToPoints, pointsToAed, withdrawalObstacle } from '../../../rules/points.js';
+import {
+  MIN_WITHDRAWAL_AED,
+  aedToPoints,
+  pointsToAed,
+  withdrawalObstacle,
+} from '../../../rules/points.js';
 import { compact, readAmount } from '../../../rules/typed.js';
 import { useWithdraw } from '../../api/wallet';
-import { Card, ErrorNotice, Icon, Text, toast } from '../../components';
+import { Card, ErrorNotice, Icon, Notice, Text, toast } from '../../components';
 import { TextField, useForm } from '../../components/forms';
 import { AllButton, SpendButton, withObstacle } from './spending';
 
@@ -34,6 +39,16 @@ export function WithdrawForm({ standing, name }) {
   });
   const { clearedPoints } = standing;
   if (clearedPoints < 0) return <ErrorNotice error="balance_negative" />;
+  const missing = aedToPoints(MIN_WITHDRAWAL_AED) - clearedPoints;
+  if (missing > 0) {
+    return (
+      <Notice
+        tone="points"
+        title={t('wallet.withdraw.tooFew', { points: missing })}
+        text={t('errors.withdrawal_too_small')}
+      />
+    );
+  }
 
   const amount = schema.shape.amountAed.safeParse(form.values.amountAed).data;
   const ibanIsValid = Boolean(readIban(form.values.iban).value);

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { pointsToAed } from '../../../rules/points.js';
+import { pointsToAed, withdrawalObstacle } from '../../../rules/points.js';
 import { TIERS, TIER_NAMES } from '../../../rules/tiers.js';
 import { useStanding } from '../../api/rewards';
 import { useMe } from '../../api/session';
@@ -13,6 +13,11 @@ import { WithdrawalCard } from './WithdrawalCard';
 import { WithdrawForm } from './WithdrawForm';
 
 const WITHDRAWING_TIER = TIER_NAMES.find((tier) => TIERS[tier].canWithdraw);
+
+function mostToWithdraw(standing) {
+  const worth = pointsToAed(standing.clearedPoints);
+  return withdrawalObstacle(standing, worth) ? 0 : worth;
+}
 
 export default function WithdrawScreen() {
   const { t } = useTranslation();
@@ -29,7 +34,7 @@ export default function WithdrawScreen() {
         canWithdraw && (
           <Balance
             label={t('wallet.withdraw.available')}
-            figure={formatAed(pointsToAed(Math.max(0, clearedPoints)))}
+            figure={formatAed(mostToWithdraw(standing.data))}
             detail={t('wallet.withdraw.from', { points: clearedPoints })}
           />
         )
