@@ -24,7 +24,6 @@ const KINDS = {
   danger: ['badTint', 'bad'],
   glass: ['glass', 'onPrimary'],
   light: ['onPrimary', 'deep'],
-  points: ['pointsFill', 'onPointsFill'],
 };
 
 export function Button({

@@ -27,7 +27,6 @@ export function Screen({
   scroll = true,
   refreshable,
   wide,
-  back,
   scrollRef,
   children,
 }) {
@@ -53,11 +52,7 @@ export function Screen({
       <Ground {...ground} style={{ paddingTop: top }}>
         <OfflineBanner />
         <Column wide={wide}>
-          <Header
-            {...{ title, heading, actions }}
-            back={back ?? !isTab}
-            glass={Boolean(gradient)}
-          />
+          <Header {...{ title, heading, actions }} back={!isTab} glass={Boolean(gradient)} />
         </Column>
       </Ground>
       {scroll ? (

@@ -6,18 +6,16 @@ import { Text } from './Text';
 
 const percent = (share) => Math.min(1, Math.max(0, share)) * 100;
 
-/** `value` is a share from 0 to 1. `coming` is a further share, drawn paler or in `comingColor`. */
+/** `value` is a share from 0 to 1. `coming` is a further share, drawn as pending points are. */
 export function ProgressBar({
   value,
   coming = 0,
   label,
   color = 'primary',
-  comingColor,
   ground = 'line',
   height = 8,
 }) {
   const colors = useColors();
-  const backgroundColor = colors[color];
   return (
     <View
       role="progressbar"
@@ -33,15 +31,8 @@ export function ProgressBar({
         backgroundColor: colors[ground],
       }}
     >
-      <View style={{ width: `${percent(value)}%`, backgroundColor }} />
-      <View
-        style={[
-          { width: `${percent(coming)}%` },
-          comingColor
-            ? { backgroundColor: colors[comingColor] }
-            : { backgroundColor, opacity: 0.45 },
-        ]}
-      />
+      <View style={{ width: `${percent(value)}%`, backgroundColor: colors[color] }} />
+      <View style={{ width: `${percent(coming)}%`, backgroundColor: colors.pendingFill }} />
     </View>
   );
 }
@@ -51,8 +42,8 @@ const STATE_ICONS = { done: 'checkmark', failed: 'close' };
 const isReached = (step) => step.state !== 'todo';
 
 /**
- * Ringed steps, across or `vertical`, as large text always is. Each is {label, detail?, icon?, state}, and its state is
- * done, current, todo or failed.
+ * Ringed steps, across or `vertical`, as large text always is.
+ * Each is {label, detail?, icon?, state}, and its state is done, current, todo or failed.
  */
 export function Track({ steps, vertical: upright }) {
   const vertical = useLargeText() || upright;

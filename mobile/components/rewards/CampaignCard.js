@@ -10,7 +10,7 @@ import { Row, Stack } from '../layout';
 import { Text } from '../Text';
 
 /** A campaign that runs or is to come, with its time left. It leaves by itself when it ends. */
-export function CampaignCard({ campaign, onPress, style }) {
+export function CampaignCard({ campaign, style }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const largeText = useLargeText();
@@ -31,7 +31,7 @@ export function CampaignCard({ campaign, onPress, style }) {
       : openScreen('Products', { categoryId: categoryIds[0] });
 
   return (
-    <Card tone="campaign" padding={space.gap} onPress={onPress ?? openProducts} style={style}>
+    <Card tone="campaign" padding={space.gap} onPress={openProducts} style={style}>
       <Row>
         {!largeText && (
           <Stack gap={0} align="center" justify="center" style={styles.tile}>

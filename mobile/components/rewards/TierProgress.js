@@ -13,7 +13,6 @@ export function TierProgress({ standing, height }) {
       value={lifetimePoints / goal}
       coming={pendingPoints / goal}
       color="pointsFill"
-      comingColor="pendingFill"
       ground="glass"
       height={height}
     />

@@ -1,43 +1,36 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { pointsToAed } from '../../../rules/points.js';
 import { useStanding } from '../../api/rewards';
 import { openScreen } from '../../navigation/open';
 import { radius, space, themedStyles, useColors } from '../../theme';
 import { formatPoints } from '../../utils/format';
 import { Tappable } from '../Button';
-import { Gradient } from '../Card';
 import { Icon } from '../Icon';
 import { Row, Stack } from '../layout';
 import { Text } from '../Text';
 import { TierBadge } from '../TierBadge';
 import { TierProgress } from './TierProgress';
 
-/** The badge, balance and progress, leading to Rewards. `glass` is for standing on a gradient. */
-export function TierSummary({ glass }) {
+/** The badge, balance and progress, leading to Rewards. For a gradient. */
+export function TierSummary() {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
   const query = useStanding();
   const standing = query.data;
-  const Ground = glass ? View : Gradient;
   return (
-    <Tappable onPress={() => openScreen('Rewards')}>
-      <Ground
-        {...(!glass && { name: standing?.tier })}
-        style={[styles.card, glass && styles.glass]}
-      >
-        {standing ? (
-          <Figures standing={standing} />
-        ) : (
-          <Row justify="center">
-            {query.isFetching && <ActivityIndicator aria-hidden color={colors.onPrimary} />}
-            <Text bold color="onPrimary">
-              {t('rewards.openRewards')}
-            </Text>
-          </Row>
-        )}
-      </Ground>
+    <Tappable onPress={() => openScreen('Rewards')} style={styles.card}>
+      {standing ? (
+        <Figures standing={standing} />
+      ) : (
+        <Row justify="center">
+          {query.isFetching && <ActivityIndicator aria-hidden color={colors.onPrimary} />}
+          <Text bold color="onPrimary">
+            {t('rewards.openRewards')}
+          </Text>
+        </Row>
+      )}
     </Tappable>
   );
 }
@@ -87,6 +80,6 @@ const useStyles = themedStyles((colors) => ({
     gap: space.gap,
     padding: space.page,
     borderRadius: radius.lg,
+    backgroundColor: colors.glass,
   },
-  glass: { backgroundColor: colors.glass },
 }));
