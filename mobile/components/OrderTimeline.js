@@ -27,7 +27,7 @@ export function OrderTimeline({ order: { status, payMethod, timeline }, vertical
       step(
         name,
         name === 'cancelled' ? 'failed' : 'done',
-        [formatShortDate(at), formatTime(at)].join(vertical ? ' · ' : '\n'),
+        [formatShortDate(at), formatTime(at)].join(vertical ? t('common.separator') : '\n'),
       ),
     ),
     ...ahead.map((name) => step(name, 'todo')),

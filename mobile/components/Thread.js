@@ -33,7 +33,7 @@ export function Thread({ messages, asStaff = false }) {
               <Text color={own ? 'onPrimary' : 'text'}>{isolateLines(text)}</Text>
             </Stack>
             <Text variant="caption" color="quiet">
-              {t(fromStaff ? 'support.team' : shopper)} · {when}
+              {t(fromStaff ? 'support.team' : shopper) + t('common.separator') + when}
             </Text>
           </Stack>
         );

@@ -49,7 +49,7 @@ function Figures({ standing }) {
           <Text variant="caption" color="onPrimary">
             {t(`common.tiers.${tier}`)}
             {clearedPoints > 0 &&
-              t('rewards.separator') + t('rewards.worth', { amount: pointsToAed(clearedPoints) })}
+              t('common.separator') + t('rewards.worth', { amount: pointsToAed(clearedPoints) })}
           </Text>
         </Stack>
         <Icon name="chevron-forward" size={18} color="onPrimary" />

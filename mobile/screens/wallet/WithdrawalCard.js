@@ -27,7 +27,7 @@ export function WithdrawalCard({ withdrawal }) {
           <Text variant="heading">{formatAed(amountAed)}</Text>
         </Beside>
         <Text variant="caption" color="quiet">
-          {ltr(iban) + t('rewards.separator') + formatDate(withdrawal.createdAt)}
+          {ltr(iban) + t('common.separator') + formatDate(withdrawal.createdAt)}
         </Text>
       </Stack>
       {status === 'rejected' ? (

@@ -54,7 +54,7 @@ function Review({ author, rating, text, photoIds, createdAt, onPhoto }) {
           <Stars rating={rating} />
         </Row>
         <Text variant="caption" color="quiet">
-          {t('shop.reviews.verified')} · {formatDate(createdAt)}
+          {t('shop.reviews.verified') + t('common.separator') + formatDate(createdAt)}
         </Text>
       </Stack>
       {Boolean(text) && <Text>{isolateLines(text)}</Text>}
