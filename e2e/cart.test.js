@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { inBothLanguages } from './harness/index.js';
+import { browserTest, inBothLanguages } from './harness/index.js';
 import { addProduct, holding, seeFigure, shopperWithCart } from './harness/store.js';
 
 inBothLanguages(
@@ -55,6 +55,23 @@ inBothLanguages('wallet credit lowers the total and the points', async ({ shop, 
   await holding(app, 'switch', app.t('checkout.wallet.use')).click();
   await seeFigure(app, 'total', app.format.formatAed('140'));
   await app.see('rewards.earn.title', { points: 210 });
+});
+
+browserTest('an earlier cart’s total with credit is never shown', async ({ shop, open }) => {
+  const shopper = await shopperWithCart(shop, await addProduct(shop, '200'));
+  await shopper.post('/wallet/convert', { points: 1000 });
+  const app = await open({ as: shopper, path: 'cart' });
+  const useCredit = holding(app, 'switch', app.t('checkout.wallet.use'));
+  await useCredit.click();
+  await seeFigure(app, 'total', app.format.formatAed('140'));
+  await useCredit.click();
+  await app.button('common.more').click();
+  await seeFigure(app, 'total', app.format.formatAed('300'));
+
+  await app.page.route('**/cart?useWallet=true', (route) => route.abort());
+  await useCredit.click();
+  await app.see('errors.network');
+  await seeFigure(app, 'total', app.format.formatAed('300'));
 });
 
 inBothLanguages(

@@ -21,6 +21,12 @@ import { EmptyCart } from './EmptyCart';
 import { TotalBar } from './TotalBar';
 import { WalletSwitch } from './WalletSwitch';
 
+// The priced copy with credit is read apart from the cart, so it can be of an earlier one.
+const pricesSameCart = (one, other) =>
+  ['subtotal', 'welcomeDiscount', 'deliveryFee', 'walletBalanceAed'].every(
+    (figure) => one[figure] === other[figure],
+  );
+
 export default function CartScreen() {
   const { t } = useTranslation();
   const { wanted, useWallet } = useCartChoices();
@@ -29,7 +35,9 @@ export default function CartScreen() {
   const busy = useCartBusy();
   const [error, setError] = useState(null);
 
-  const cart = (useWallet && withCredit.data) || plain.data;
+  const credited = useWallet && plain.data && withCredit.data;
+  const cart = credited && (busy || pricesSameCart(credited, plain.data)) ? credited : plain.data;
+  const creditError = useWallet && cart !== credited && withCredit.error;
   const lines = (plain.data?.items ?? [])
     .map((line) => ({ ...line, qty: wanted[line.productId] ?? line.qty }))
     .filter(({ qty }) => qty > 0);
@@ -77,6 +85,7 @@ export default function CartScreen() {
               ))}
               {isPositive(cart.deliveryFee) && <WayToFreeDelivery cart={cart} />}
               <WalletSwitch balanceAed={cart.walletBalanceAed} />
+              <ErrorNotice error={creditError} />
               <Card>
                 <PriceBreakdown figures={cart} />
               </Card>
