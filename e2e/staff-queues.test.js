@@ -3,6 +3,7 @@ import { browserTest, inBothLanguages } from './harness/index.js';
 import { seePrivatePhoto } from './harness/photos.js';
 import { IBAN, advance, askToReturn, buy, deliver } from './harness/rewards.js';
 import { newRecords, openConsole } from './harness/staff.js';
+import { addAddress, addProduct } from './harness/store.js';
 
 browserTest('a shopper is kept out of the console', async ({ shop, open }) => {
   const app = await open({ as: await shop.newShopper(), path: 'staff/orders' });
@@ -27,6 +28,15 @@ inBothLanguages('Orders: find one by phone, and take it to delivered', async (te
   assert.equal((await shopper.get(`/orders/${placed.id}`)).status, 'shipped');
   await app.agree('staff.steps.delivered');
   assert.equal((await shopper.get(`/orders/${placed.id}`)).status, 'delivered');
+});
+
+inBothLanguages('Orders: the shopper’s map pin reaches staff', async (test) => {
+  const shopper = await test.shop.newShopper();
+  await addAddress(shopper, { lat: 25.3241567, lng: 55.38 });
+  const { id } = await buy(shopper, [[await addProduct(test.shop, '80')]]);
+  const app = await openConsole(test, `orders/${id}`);
+  await app.see('staff.orders.pin', { place: '25.32416, 55.38000' });
+  await app.look('order-pin');
 });
 
 inBothLanguages('Orders: a colleague acted first', async (test) => {

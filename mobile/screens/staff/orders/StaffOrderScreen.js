@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useRecord } from '../../../api/staff';
-import { Divider, FigureRow, ListRow, Notice } from '../../../components';
+import { Divider, FigureRow, ListRow, Notice, Text } from '../../../components';
 import { AddressLines } from '../../../components/AddressLines';
 import { OrderLine } from '../../../components/OrderLine';
 import { OrderTimeline } from '../../../components/OrderTimeline';
@@ -13,6 +13,17 @@ import { ShopperLink } from '../queue/people';
 import { Status } from '../queue/QueueCard';
 import { RecordScreen } from '../queue/RecordScreen';
 import { orderDecisions } from './Orders';
+
+function Pin({ address }) {
+  const { t } = useTranslation();
+  if (!address?.lat || !address.lng) return null;
+  const place = [address.lat, address.lng].map((degrees) => degrees.toFixed(5)).join(',\u00A0');
+  return (
+    <Text color="quiet" selectable>
+      {t('staff.orders.pin', { place })}
+    </Text>
+  );
+}
 
 export default staffScreen(function Order({ route }) {
   const { t } = useTranslation();
@@ -40,6 +51,7 @@ export default staffScreen(function Order({ route }) {
             </Panel>
             <Panel title={t('staff.orders.delivery')}>
               <AddressLines address={order.addressSnapshot} />
+              <Pin address={order.addressSnapshot} />
               {Boolean(order.note) && (
                 <Notice title={t('staff.orders.note')} text={isolateLines(order.note)} />
               )}
