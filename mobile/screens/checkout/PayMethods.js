@@ -4,8 +4,7 @@ import { Icon, SectionTitle, Stack, Text } from '../../components';
 import { RadioCard } from '../../components/RadioCard';
 import { errorText } from '../../i18n/errorText';
 import { space } from '../../theme';
-
-const ICONS = { card: 'card-outline', cod: 'cash-outline', wallet: 'wallet-outline' };
+import { PAY_ICONS } from './payment';
 
 export function PayMethods({ methods, chosen, hold, onChange }) {
   const { t } = useTranslation();
@@ -31,7 +30,7 @@ export function PayMethods({ methods, chosen, hold, onChange }) {
             onPress={() => onChange(option.method)}
             end={
               <Icon
-                name={ICONS[option.method]}
+                name={PAY_ICONS[option.method]}
                 size={24}
                 color={option.obstacle ? 'fieldLine' : 'link'}
               />

@@ -1,5 +1,7 @@
 import { PAY_METHODS, payMethodObstacle } from '../../../rules/pricing.js';
 
+export const PAY_ICONS = { card: 'card-outline', cod: 'cash-outline', wallet: 'wallet-outline' };
+
 /**
  * The ways to pay, each with what stops it, and the one in effect: `preferred` if it can be used,
  * else the first that can. `cart` is the one, with credit or without, that it would pay.

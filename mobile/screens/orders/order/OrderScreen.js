@@ -53,7 +53,7 @@ export default function OrderScreen({ route }) {
       <SectionTitle title={t('orders.items')} />
       <Items order={order} />
       <OrderPoints order={order} />
-      <Actions order={order} />
+      <Actions key={order.id} order={order} />
       <SectionTitle title={t('orders.payment.title')} />
       <Payment order={order} />
       <SectionTitle title={t('orders.address')} />

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Card, Divider, ListRow } from '../../../components';
 import { PriceBreakdown } from '../../../components/PriceBreakdown';
-
-const ICONS = { card: 'card-outline', cod: 'cash-outline', wallet: 'wallet-outline' };
+import { PAY_ICONS } from '../../checkout/payment';
 
 function stateOf({ status, payMethod, deliveredAt, card }) {
   if (status === 'cancelled') return 'undone';
@@ -17,7 +16,7 @@ export function Payment({ order }) {
   return (
     <Card>
       <ListRow
-        icon={ICONS[payMethod]}
+        icon={PAY_ICONS[payMethod]}
         title={
           card
             ? t('orders.payment.card', { last4: card.last4 })
