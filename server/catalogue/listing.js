@@ -77,7 +77,7 @@ const browsePage = prepared((_db, { today, lastKey, lastSeq, ...given }, sort) =
 function browse(db, { sort, cursor: [lastKey, lastSeq] = [], ...filters }, today) {
   const isGiven = ([, value]) => value != null && value !== false;
   const given = Object.fromEntries(Object.entries(filters).filter(isGiven));
-  return browsePage(db, { ...given, today, lastKey, lastSeq }, sort ?? 'newest');
+  return browsePage(db, { today, lastKey, lastSeq, ...given }, sort ?? 'newest');
 }
 
 /** A category and a brand are among a product's words, so they narrow a search as words do. */
@@ -96,13 +96,13 @@ function search(db, filters, today) {
     cursor: filters.cursor,
   };
   return searching(db, searchOf(filters), ({ all, grades }) =>
-    order ? firstMatches(db, all, { ...list, order }) : bestMatches(db, grades, list),
+    order ? firstMatches(db, all, { order, ...list }) : bestMatches(db, grades, list),
   );
 }
 
 /** A page of products on sale, as the text of its JSON. */
 export async function listProducts(db, query, today) {
-  const filters = { ...query, brandKey: query.brand && nameKey(query.brand) };
+  const filters = { brandKey: query.brand && nameKey(query.brand), ...query };
   const { items, nextCursor } = keysetPage(await (filters.q ? search : browse)(db, filters, today));
   return `{"items":[${items.map((row) => row.card).join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
 }

@@ -85,7 +85,7 @@ export async function bestMatches(db, grades, { cursor, ...list }) {
     const top = (grades.length - at) * GRADE_STEP;
     const from = cursor && [Math.trunc(cursor[0]) - top, cursor[1]];
     if (page.length > PAGE_SIZE || from?.[0] <= -GRADE_STEP) continue;
-    const rows = await firstMatches(db, grade, { ...list, order: SHORTEST, cursor: from });
+    const rows = await firstMatches(db, grade, { order: SHORTEST, cursor: from, ...list });
     page.push(...rows.map((row) => ({ ...row, key: top + row.key })));
   }
   return page;

@@ -18,15 +18,15 @@ export const selectProducts = (extra = sql``) => sql`
     d.desc_en, d.desc_ar, d.reference_prices ${extra}
   from products p join product_details d on d.product_id = p.id`;
 
-export const describeProduct = (product, today) => ({
-  ...product,
-  ...savings(product.priceAed, product.referencePrices, today),
-  avgRating: Number(product.avgRating),
-  referencePrices: product.referencePrices.map((reference) => ({
-    ...reference,
+export const describeProduct = ({ avgRating, referencePrices, ...product }, today) => ({
+  avgRating: Number(avgRating),
+  referencePrices: referencePrices.map((reference) => ({
     productId: product.id,
     outdated: isOutdated(reference, today),
+    ...reference,
   })),
+  ...product,
+  ...savings(product.priceAed, referencePrices, today),
 });
 
 export function blankProduct() {

@@ -23,11 +23,9 @@ export function prepared(build) {
       const slots = Object.fromEntries(names.map((name) => [name, new Slot(name)]));
       statements.set(shape, build(db, slots, variant).compile(db));
     }
-    const statement = statements.get(shape);
-    const parameters = statement.parameters.map((given) =>
-      given instanceof Slot ? values[given.name] : given,
-    );
-    return (await db.executeQuery({ ...statement, parameters })).rows;
+    const { parameters: blanks, ...statement } = statements.get(shape);
+    const parameters = blanks.map((given) => (given instanceof Slot ? values[given.name] : given));
+    return (await db.executeQuery({ parameters, ...statement })).rows;
   };
 }
 

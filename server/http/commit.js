@@ -47,7 +47,7 @@ async function commitOnce(db, key, work) {
   try {
     return await db.transaction().execute(async (trx) => {
       const reply = (await work(trx)) ?? {};
-      if (key) await saveReply(trx, { ...key, reply: json(reply) });
+      if (key) await saveReply(trx, { reply: json(reply), ...key });
       return reply;
     });
   } catch (error) {

@@ -137,18 +137,18 @@ export async function quoteCart(db, shopper, useWallet) {
     walletBalance: useWallet ? walletBalanceAed : 0,
     deliveryFeeAed: deliveryFeeAed ?? undefined,
   };
-  const price = priceOrder({ ...terms, tier });
+  const price = priceOrder({ tier, ...terms });
   const nextTier = tierAfter(tier);
   return {
-    ...price,
     items,
+    ...price,
     firstOrder: terms.firstOrder,
     walletBalanceAed,
     tier,
     tierMultiplier: TIERS[tier].multiplier,
     earningBase: earningBase(price),
     nextTier,
-    nextTierPoints: nextTier && priceOrder({ ...terms, tier: nextTier }).points,
+    nextTierPoints: nextTier && priceOrder({ tier: nextTier, ...terms }).points,
     promotesTo: promotionByOrder(shopper, price.points),
   };
 }

@@ -47,7 +47,7 @@ const addressOf = preparedRow((db, { userId, addressId }) =>
     .where('id', '=', addressId),
 );
 
-const orderItem = ({ userId, stock, ...line }) => ({ ...line, refundedQty: 0 });
+const orderItem = ({ userId, stock, ...line }) => ({ refundedQty: 0, ...line });
 
 const insertOrder = preparedRow((db, order) =>
   db.insertInto('orders').values(order).returningAll(),

@@ -7,7 +7,7 @@ import { returnsOf } from './records.js';
 import { returnableQtys, withRefundTotal } from './returns.js';
 import { unreviewedItems } from './reviews.js';
 
-export const orderView = (order) => ({ ...order, number: order.seq });
+export const orderView = (order) => ({ number: order.seq, ...order });
 
 export const returnView = (request) => ({
   ...withRefundTotal(request),

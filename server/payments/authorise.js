@@ -59,7 +59,7 @@ const recordAttempt = (db, clock, attempt, key) =>
     if (earlier) return earlier;
     if (unused >= UNUSED_ATTEMPTS_PER_HOUR)
       throw tooOften('too_many_cards', 'Too many card attempts. Try later, or pay another way.');
-    const recorded = { ...attempt, ...key, id: newId(), status: 'attempted' };
+    const recorded = { id: newId(), status: 'attempted', ...attempt, ...key };
     await insertAttempt(trx, recorded);
     return recorded;
   });

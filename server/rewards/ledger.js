@@ -43,7 +43,7 @@ export async function postCleared(trx, shopper, { announceAs, ...fields }) {
 }
 
 export async function postPending(trx, shopper, fields) {
-  await insertEntry(trx, entryRow(shopper, { ...fields, status: 'pending' }));
+  await insertEntry(trx, entryRow(shopper, { status: 'pending', ...fields }));
   shopper.pendingPoints += fields.points;
   if (fields.clearsAt) await refreshNextClearing(trx, [shopper]);
   await saveShoppers(trx, [shopper]);

@@ -25,7 +25,7 @@ export async function refreshNextClearing(trx, shoppers) {
 /** The one way to clear: writes, reads that find something due and the periodic job all end here. */
 async function settle(trx, lockedAccounts, clock) {
   const now = clock.now();
-  const shoppers = lockedAccounts.map((account) => ({ ...account, now }));
+  const shoppers = lockedAccounts.map((account) => ({ now, ...account }));
   const due = new Map(
     shoppers.filter((shopper) => isDue(shopper, now)).map((shopper) => [shopper.userId, shopper]),
   );
@@ -105,7 +105,7 @@ async function readShoppers({ db, clock }, userIds) {
   const rows = await accountsOf(db, userIds, 'read');
   const now = clock.now();
   if (!rows.some((account) => isDue(account, now)))
-    return rows.map((account) => ({ ...account, now }));
+    return rows.map((account) => ({ now, ...account }));
   return db.transaction().execute((trx) => lockShoppers(trx, clock, userIds));
 }
 
