@@ -4,7 +4,7 @@ import { daysAfter } from './time.js';
 export const REFERENCE_FRESH_DAYS = 30;
 
 /** The first day on which a reference price is out of date. Days are Dubai's, as YYYY-MM-DD. */
-export const outdatedOn = ({ checkedAt }) =>
+const outdatedOn = ({ checkedAt }) =>
   daysAfter(checkedAt, REFERENCE_FRESH_DAYS).toISOString().slice(0, 10);
 
 export const isOutdated = (reference, today) => today >= outdatedOn(reference);

@@ -8,7 +8,7 @@ const running = new Set();
 process.once('exit', () => running.forEach((child) => child.kill('SIGKILL')));
 
 /** Starts `cashback` with no settings but those in `env`. `ended` gives {status, output}. */
-export function launch(args, { env, cwd, command: [file, ...before] = CLI } = {}) {
+function launch(args, { env, cwd, command: [file, ...before] = CLI } = {}) {
   const child = spawn(file, [...before, ...args], {
     cwd,
     env: { PATH: process.env.PATH, ...env },

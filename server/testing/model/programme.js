@@ -8,12 +8,12 @@ export const TERMS = {
   queen: { tenths: 20, days: 3, freeFrom: 0 },
 };
 
-export const total = (rows, amountOf) => rows.reduce((sum, row) => sum + amountOf(row), 0);
+const total = (rows, amountOf) => rows.reduce((sum, row) => sum + amountOf(row), 0);
 
 export const asAed = (fils) => `${Math.trunc(fils / 100)}.${String(fils % 100).padStart(2, '0')}`;
 
 /** amount × part / whole, rounded half-up. */
-export const share = (amount, part, whole) =>
+const share = (amount, part, whole) =>
   Number((2n * BigInt(amount) * BigInt(part) + BigInt(whole)) / (2n * BigInt(whole)));
 
 export const statusOf = ({ isVoid, clearsAt }, now) =>
