@@ -1,6 +1,5 @@
-import { sql } from 'kysely';
 import { OPEN_ORDER_STATUSES, RETURN_STEPS, openStatuses } from '../../rules/statuses.js';
-import { anyRow } from '../db/helpers.js';
+import { anyRow, probeEach, whereGiven } from '../db/helpers.js';
 import { forgetReplies } from '../http/commit.js';
 import { changed } from '../http/errors.js';
 import { erasePhotos } from '../media/photos.js';
@@ -44,10 +43,10 @@ const PERSONAL_FIELDS = [
 
 /** Which of `order`, `return` and `withdrawal` the shopper still has open. */
 export async function deletionObstacles(db, userId) {
-  // One probe for each status: given the list, the planner reads a shopper's whole history.
   const open = (table, statuses) =>
-    db.selectFrom(sql`unnest(${statuses}::text[])`.as('wanted')).where(sql`(
-      select true from ${sql.table(table)} where user_id = ${userId} and status = wanted limit 1)`);
+    probeEach(db, statuses, 'text', (status) =>
+      whereGiven(db.selectFrom(table).select('status'), { userId, status }),
+    );
   const queries = {
     order: open('orders', OPEN_ORDER_STATUSES),
     return: open('returnRequests', openStatuses(RETURN_STEPS)),
