@@ -68,10 +68,31 @@ inBothLanguages('with no network, the app restarts on what was saved', async (te
   );
 });
 
-browserTest('the page comes from the server whenever it answers', async ({ open }) => {
+async function installed(open) {
   const app = await open({ serviceWorkers: 'allow' });
   await app.page.waitForFunction(() => navigator.serviceWorker.controller);
-  await app.context.route('**/app/start', (route) => route.fulfill({ body: 'A newer build' }));
+  return app;
+}
+
+const isPage = ({ pathname }) => /^\/app[^.]*$/.test(pathname);
+
+browserTest('a return waits for no page from the server, and loads once', async ({ open }) => {
+  const app = await installed(open);
+  const held = [];
+  await app.context.route(isPage, (route) => held.push(route));
+  await app.go('start');
+  await app.button('onboarding.start').waitFor();
+
+  await held[0].continue();
+  await (await held[0].request().response()).finished();
+  await app.button('onboarding.start').click();
+  await app.field('onboarding.signIn.phone').waitFor();
+  assert.equal(held.length, 1);
+});
+
+browserTest('the first return after a deploy ends on the new build', async ({ open }) => {
+  const app = await installed(open);
+  await app.context.route(isPage, (route) => route.fulfill({ body: 'A newer build' }));
   await app.go('start');
   await app.seeText('A newer build');
 });

@@ -1,10 +1,7 @@
 import { join } from 'node:path';
 import { generateSW } from 'workbox-build';
 
-/**
- * Adds sw.js to a web build. It keeps the build's own files and nothing of the API. The page always
- * comes from the server when that answers, so a new build shows at the next load.
- */
+/** Adds sw.js to a web build. It serves the page and the build's files, and nothing of the API. */
 export async function writeOfflineWorker(folder) {
   const { warnings } = await generateSW({
     globDirectory: folder,
@@ -14,14 +11,11 @@ export async function writeOfflineWorker(folder) {
     globIgnores: ['**/{staffScreens,animatedParts}-*.js'],
     dontCacheBustURLsMatching: /^(?:_expo|assets)\//,
     maximumFileSizeToCacheInBytes: 10_000_000,
+    navigateFallback: 'index.html',
+    // A path with a dot is a file, and not a screen.
+    navigateFallbackDenylist: [/^[^?]*\./],
+    // A fetch of /app/ must reach the server, since that is how a page learns of a deploy.
     directoryIndex: null,
-    runtimeCaching: [
-      {
-        urlPattern: ({ request }) => request.mode === 'navigate',
-        handler: 'NetworkOnly',
-        options: { precacheFallback: { fallbackURL: 'index.html' } },
-      },
-    ],
     skipWaiting: true,
     clientsClaim: true,
     inlineWorkboxRuntime: true,

@@ -3,6 +3,4 @@ export const loadSharedCode = async () => {};
 
 export const isFetchFailure = () => false;
 
-export const isOutdated = async () => false;
-
-export function reloadUnlessTyping() {}
+export const renewIfOutdated = async () => false;

@@ -1,3 +1,6 @@
+import { queryClient } from '../api/cache';
+import { dropOfflineCopy } from './offlineCopy.web';
+
 // Expo's loader, which import() also calls.
 const loadScript = (address) =>
   globalThis[`${globalThis.__METRO_GLOBAL_PREFIX__}__loadBundleAsync`](address);
@@ -12,7 +15,7 @@ export async function loadSharedCode() {
 export const isFetchFailure = ({ name }) => name === 'AsyncRequireError';
 
 /** Whether the server now has another build than the one that this page runs. */
-export async function isOutdated() {
+async function isOutdated() {
   const reply = await fetch('/app/').catch(() => null);
   if (!reply?.ok) return false;
   const page = await reply.text();
@@ -24,7 +27,15 @@ const edited = new WeakSet();
 document.addEventListener('input', ({ target }) => edited.add(target), { capture: true });
 
 /** Fields of the screens beneath count too, as they stay in the page. */
-export function reloadUnlessTyping() {
+function holdsTypedText() {
   const fields = [...document.querySelectorAll('input, textarea, select')];
-  if (!fields.some((field) => edited.has(field) && field.value)) location.reload();
+  return fields.some((field) => edited.has(field) && field.value);
+}
+
+/** Tells whether the page is from before a deploy, and then reloads it if nothing would be lost. */
+export async function renewIfOutdated() {
+  if (!(await isOutdated())) return false;
+  await dropOfflineCopy();
+  if (queryClient.isMutating() === 0 && !holdsTypedText()) location.reload();
+  return true;
 }

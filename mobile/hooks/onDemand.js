@@ -1,8 +1,7 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
-import { queryClient } from '../api/cache';
 import { useOnline } from '../api/connection';
-import { isFetchFailure, isOutdated, loadSharedCode, reloadUnlessTyping } from '../device/chunks';
+import { isFetchFailure, loadSharedCode, renewIfOutdated } from '../device/chunks';
 
 /** Why a chunk did not load, as an error's code. A page from before a deploy renews itself. */
 async function causeOf(failure) {
@@ -10,9 +9,7 @@ async function causeOf(failure) {
     console.error(failure);
     return 'unknown';
   }
-  if (!(await isOutdated())) return 'network';
-  if (queryClient.isMutating() === 0) reloadUnlessTyping();
-  return 'outdated';
+  return (await renewIfOutdated()) ? 'outdated' : 'network';
 }
 
 /**
