@@ -1,7 +1,5 @@
 import { queryClient } from './cache';
-import { useRead, useWrite } from './hooks';
-
-const itemsOf = ({ items }) => items;
+import { itemsOf, useRead, useWrite } from './hooks';
 
 /** The default first, then the newest. */
 export const useAddresses = () => useRead('/addresses', { select: itemsOf });

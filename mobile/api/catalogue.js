@@ -1,7 +1,5 @@
 import { MINUTE_MS } from '../../rules/time.js';
-import { useRead } from './hooks';
-
-const itemsOf = ({ items }) => items;
+import { itemsOf, useRead } from './hooks';
 
 export const useCategories = () =>
   useRead('/categories', { select: itemsOf, staleTime: MINUTE_MS });

@@ -32,6 +32,14 @@ function useWhileInView({ enabled = true, ...query }, read) {
   return { ...query, enabled: () => enabled && inView() };
 }
 
+/** React Query redraws for the fields that were read, and for all of them while none has been. */
+function followingData(result) {
+  void result.data;
+  return result;
+}
+
+export const itemsOf = ({ items }) => items;
+
 export const queryOf = (path, params = {}) => ({
   queryKey: [path, params],
   queryFn: () => api.get(path, { params }),
@@ -40,10 +48,11 @@ export const queryOf = (path, params = {}) => ({
 /** A GET, shown at once from the cache and read again whenever its screen comes into view. */
 export function useRead(path, { params, ...options } = {}) {
   const query = { ...queryOf(path, params), ...options };
-  return useQuery(useWhileInView(query, (again) => queryClient.query(again)));
+  const read = (again) => queryClient.query(again);
+  return followingData(useQuery(useWhileInView(query, read)));
 }
 
-const joinPages = ({ pages }) => ({ ...pages[0], items: pages.flatMap(({ items }) => items) });
+const joinPages = ({ pages }) => ({ ...pages[0], items: pages.flatMap(itemsOf) });
 
 /** A list paged by cursor. Its `data` is the first reply, with the `items` of every page so far. */
 export function usePaged(path, { params = {}, ...options } = {}) {
@@ -55,7 +64,8 @@ export function usePaged(path, { params = {}, ...options } = {}) {
     select: joinPages,
     ...options,
   };
-  return useInfiniteQuery(useWhileInView(query, (again) => queryClient.infiniteQuery(again)));
+  const read = (again) => queryClient.infiniteQuery(again);
+  return followingData(useInfiniteQuery(useWhileInView(query, read)));
 }
 
 // randomUUID is missing from a page served over plain HTTP, as the demo is on a local network.

@@ -32,7 +32,7 @@ async function openScreenWith(useAnswer, { mountsEarly } = {}) {
     useLayoutEffect(() => {
       if (mountsEarly) focused = false;
     }, []);
-    return useAnswer().data;
+    return useAnswer()?.data;
   }
   const drawn = jest.fn(useScreen);
   const { result } = renderHook(drawn, {
@@ -68,6 +68,14 @@ describe.each([
     drawn.mockClear();
     await turn('blur');
     await turn('focus');
+    expect(requests).toHaveLength(2);
+    expect(drawn).not.toHaveBeenCalled();
+  });
+
+  test('a screen that reads only for its parts is not drawn again for the same answer', async () => {
+    const { drawn } = await openScreenWith(() => void useKind('/wallet'));
+    drawn.mockClear();
+    await pass(refreshAnswers);
     expect(requests).toHaveLength(2);
     expect(drawn).not.toHaveBeenCalled();
   });
