@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,13 +19,11 @@ export function TabBar({ state, navigation }) {
         {state.routes.map(({ key, name }, index) => (
           <Tab
             key={key}
+            routeKey={key}
             name={name}
+            navigation={navigation}
             selected={index === state.index}
             count={name === 'Cart' ? unitsInCart : 0}
-            onPress={() => {
-              navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-              navigation.navigate(name);
-            }}
           />
         ))}
       </Column>
@@ -32,14 +31,21 @@ export function TabBar({ state, navigation }) {
   );
 }
 
-function Tab({ name, selected, count, onPress }) {
+// The navigator draws its bar twice for each change of tab.
+const Tab = memo(function Tab({ routeKey, name, navigation, selected, count }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const label = t(`common.tabs.${name}`);
   const icon = TAB_ICONS[name];
   const color = selected ? 'link' : 'quiet';
+
+  function open() {
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
   return (
-    <Tappable role="tab" aria-selected={selected} onPress={onPress} style={styles.tab}>
+    <Tappable role="tab" aria-selected={selected} onPress={open} style={styles.tab}>
       {name === RAISED_TAB ? (
         <View style={styles.collar}>
           <Gradient style={styles.raised}>
@@ -64,7 +70,7 @@ function Tab({ name, selected, count, onPress }) {
       </Text>
     </Tappable>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   bar: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.line },
