@@ -68,8 +68,8 @@ inBothLanguages('with no network, the app restarts on what was saved', async (te
   );
 });
 
-async function installed(open) {
-  const app = await open({ serviceWorkers: 'allow' });
+async function installed(open, options) {
+  const app = await open({ serviceWorkers: 'allow', ...options });
   await app.page.waitForFunction(() => navigator.serviceWorker.controller);
   return app;
 }
@@ -96,6 +96,33 @@ browserTest('the first return after a deploy ends on the new build', async ({ op
   await app.go('start');
   await app.seeText('A newer build');
 });
+
+browserTest(
+  'an outdated page does not reload over a write, and the next load is new',
+  async (test) => {
+    const shopper = await test.shop.newShopper();
+    const product = await addProduct(test.shop, '80.00');
+    const app = await installed(test.open, { as: shopper });
+    const { page } = app;
+    await app.context.route('**/cart/items/*', () => {});
+    const writing = page.waitForRequest('**/cart/items/*');
+    await app.context.route(isPage, (route) =>
+      writing.then(() => route.fulfill({ body: 'A newer build' })),
+    );
+    await app.go(`products/${product.id}`);
+    await app.button('shop.add').click();
+
+    // A reload would end this with an error.
+    await page.evaluate(async () => {
+      const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
+      while (await navigator.serviceWorker.getRegistration()) await pause(100);
+      await pause(1000);
+    });
+    await app.seeText(product.titleEn);
+    await page.reload();
+    await app.seeText('A newer build');
+  },
+);
 
 browserTest('with the server down, saved pages open and recover by themselves', async (test) => {
   const visit = await browse(test);

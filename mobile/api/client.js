@@ -38,7 +38,16 @@ const authorization = () => {
   return token ? `Bearer ${token}` : undefined;
 };
 
+let writesUnderWay = 0;
+
+function countIfWrite(request, step) {
+  if (request && request.method !== 'get') writesUnderWay += step;
+}
+
+export const isWriting = () => writesUnderWay > 0;
+
 api.interceptors.request.use((request) => {
+  countIfWrite(request, 1);
   request.headers.Authorization ??= authorization();
   return request;
 });
@@ -53,7 +62,8 @@ const endsSession = (error, sent) =>
   error.code === 'not_signed_in' && sent && sent === authorization();
 
 api.interceptors.response.use(
-  ({ data }) => {
+  ({ data, config }) => {
+    countIfWrite(config, -1);
     if (!data?.now) return data;
     // Left in, the time would make each reply differ from the last, and redraw its screen.
     const { now, ...answer } = data;
@@ -61,6 +71,7 @@ api.interceptors.response.use(
     return answer;
   },
   (failure) => {
+    countIfWrite(failure.config, -1);
     const error = toApiError(failure);
     if (error.code === 'network') NetInfo.refresh();
     if (endsSession(error, failure.config?.headers.Authorization)) forgetShopper();

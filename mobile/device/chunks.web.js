@@ -1,4 +1,4 @@
-import { queryClient } from '../api/cache';
+import { isWriting } from '../api/client';
 import { dropOfflineCopy } from './offlineCopy.web';
 
 // Expo's loader, which import() also calls.
@@ -36,6 +36,6 @@ function holdsTypedText() {
 export async function renewIfOutdated() {
   if (!(await isOutdated())) return false;
   await dropOfflineCopy();
-  if (queryClient.isMutating() === 0 && !holdsTypedText()) location.reload();
+  if (!isWriting() && !holdsTypedText()) location.reload();
   return true;
 }
