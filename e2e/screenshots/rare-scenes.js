@@ -48,6 +48,12 @@ async function soldOut(shop, cast) {
   return arranged;
 }
 
+async function withoutAddress(shop, { boosted }) {
+  const shopper = await shop.newShopper({ afterLaunch: true });
+  await shopper.put(`/cart/items/${boosted.id}`, { qty: 1 });
+  return { shopper };
+}
+
 async function withdrawing(shop) {
   const shopper = await newQueen(shop);
   for (const status of ['rejected', 'approved']) {
@@ -91,6 +97,7 @@ export const RARE_SCENES = [
     ...withId(({ scarce }) => scarce),
   }),
   scene('cart-sold-out', 'Cart', 'shopper', { arrange: soldOut }),
+  scene('checkout-no-address', 'Checkout', 'shopper', { arrange: withoutAddress }),
   scene('checkout-shortage', 'Checkout', 'shopper', {
     arrange: lastUnit,
     ...doing(

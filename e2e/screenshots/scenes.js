@@ -112,6 +112,12 @@ const orders = [
     ...withId((cast) => cast.busy.placed),
     ...sheet('orders.cancel.action'),
   }),
+  scene(
+    'order-cancelled',
+    'Order',
+    'guard',
+    withId(({ guard }) => guard.orders.find(({ status }) => status === 'cancelled')),
+  ),
   scene('return', 'Return', 'guard', {
     params: ({ guard }) => ({ orderId: guard.orders.find(({ deliveredAt }) => deliveredAt).id }),
     act: press('common.more'),
