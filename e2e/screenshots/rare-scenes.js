@@ -112,7 +112,7 @@ export const RARE_SCENES = [
     'checkout-card-refused',
     'Checkout',
     'firstBuyer',
-    sheet('checkout.toCard', see('checkout.card.title'), pay),
+    sheet('checkout.toCard', see('checkout.card.title'), pay, see('errors.fields_to_fix')),
   ),
   scene(
     'checkout-declined',

@@ -16,6 +16,7 @@ export function CardSheet({ total, testCards, onPay, onClose }) {
   const { t } = useTranslation();
   const online = useOnline();
   const form = useForm({ schema: cardForm, initialValues: BLANK, onSubmit: onPay, guard: false });
+  const problem = form.error ?? (form.incomplete && 'fields_to_fix');
   const field = (name) => ({ form, name, label: t(`checkout.card.${name}`) });
 
   // Marks are added only while typing on at the end, so that the caret never jumps.
@@ -29,7 +30,7 @@ export function CardSheet({ total, testCards, onPay, onClose }) {
       onClose={onClose}
       footer={
         <>
-          <ErrorNotice error={online ? form.error : 'network'} />
+          <ErrorNotice error={online ? problem : 'network'} />
           <Button
             icon="lock-closed"
             title={total && t('checkout.card.pay', { total })}

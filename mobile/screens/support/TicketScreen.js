@@ -33,11 +33,11 @@ export default function TicketScreen({ route }) {
         </Composer>
       }
     >
-      <Card gap={space.sm} padding={space.gap}>
-        <RecordStatus kind="ticket" status={status} />
+      <Card padding={space.gap}>
         <ListRow
           icon="chatbubbles-outline"
           title={t(`support.topics.${topic}`)}
+          tag={<RecordStatus kind="ticket" status={status} />}
           {...(orderId && {
             detail: t('orders.number', { number: orderNumber }),
             onPress: () => openScreen('Order', { id: orderId }),
