@@ -10,12 +10,12 @@ function parsed(text) {
   }
 }
 
-export function httpAcquirer(settings) {
+export function httpAcquirer({ url: base, ...settings }) {
   // A reply must name its request: a repeated or cached answer is never taken for another's.
   async function ask(step, body, statuses) {
-    const url = new URL(settings.url);
+    const url = new URL(base);
     url.pathname = url.pathname.replace(/\/?$/, `/${step}`);
-    const reply = parsed(await postTo('The acquirer', { ...settings, url }, body));
+    const reply = parsed(await postTo('The acquirer', { url, ...settings }, body));
     if (reply?.id !== body.id || !statuses.includes(reply.status)) {
       throw new Outage(`The acquirer did not confirm this ${step}.`);
     }

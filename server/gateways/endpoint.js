@@ -31,7 +31,10 @@ export async function postTo(name, { url, token, timeoutMs }, body) {
   };
 
   async function attempt() {
-    const signal = AbortSignal.timeout(timeoutMs);
+    // AbortSignal.timeout cannot be cancelled, so a busy shop would hold thousands.
+    const deadline = new AbortController();
+    const { signal } = deadline;
+    const timer = setTimeout(() => deadline.abort(), timeoutMs);
     try {
       const { status, text } = await post(url, { headers, signal }, JSON.stringify(body));
       if (status >= 200 && status < 300) return { text };
@@ -41,6 +44,8 @@ export async function postTo(name, { url, token, timeoutMs }, body) {
         ? `did not answer in ${timeoutMs} ms`
         : `could not be reached (${error.code ?? error.name})`;
       return { problem, worthRetrying: true };
+    } finally {
+      clearTimeout(timer);
     }
   }
 
