@@ -28,7 +28,7 @@ export function MonthChart({ months }) {
             {t('rewards.chart.text', { count: months.length })}
           </Text>
         </Stack>
-        <Row role="list" gap={0} align="flex-start">
+        <Row role="list" gap={0} align="flex-start" style={{ marginHorizontal: -space.gap }}>
           {months.map(({ month, points }, index) => {
             const isNow = index === months.length - 1;
             const height = points === 0 ? 0 : Math.max(LEAST_BAR, Math.abs(points) * scale);

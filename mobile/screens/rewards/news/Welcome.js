@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { pointsToAed } from '../../../../rules/points.js';
 import { STARTING_TIER, TIERS, tierFor } from '../../../../rules/tiers.js';
@@ -14,6 +15,8 @@ import { Panel, Stage } from './Stage';
 import { TierTrail } from './TierTrail';
 
 const MS_PER_BONUS = 750;
+// On a shorter phone the buttons would cut the trail in half.
+const TRAIL_FROM_HEIGHT = 620;
 
 /** Runs evenly from 0 to `steps`. With reduced motion it starts at the end. */
 function useCount(steps) {
@@ -43,6 +46,7 @@ export function Welcome(props) {
 function CountedWelcome({ bonuses, standing, onClose }) {
   const { t } = useTranslation();
   const count = useCount(bonuses.length);
+  const trailFits = useWindowDimensions().height >= TRAIL_FROM_HEIGHT;
   const finished = count === bonuses.length;
   const shareOf = (index) => Math.min(1, Math.max(0, count - index));
   const counted = bonuses.map(({ points }, index) => Math.floor(points * shareOf(index)));
@@ -113,7 +117,7 @@ function CountedWelcome({ bonuses, standing, onClose }) {
           </Row>
         ))}
       </Panel>
-      <TierTrail points={finished ? standing.lifetimePoints : total} />
+      {trailFits && <TierTrail points={finished ? standing.lifetimePoints : total} />}
     </Stage>
   );
 }

@@ -12,13 +12,12 @@ const FOR_EVERYONE = [
 ];
 
 const ROOMY_WIDTH = 120;
-// Where one label would break, they all do.
-const TWO_LINES = { maxWidth: 66 };
 
 export function Shortcuts({ canWithdraw }) {
   const { t } = useTranslation();
   const shortcuts = canWithdraw ? [...FOR_EVERYONE, WITHDRAW] : FOR_EVERYONE;
   const largeText = useLargeText();
+  // Where one label would break, they all do.
   const tight = useWindowDimensions().width / shortcuts.length < ROOMY_WIDTH;
   if (largeText) {
     return (
@@ -43,8 +42,8 @@ export function Shortcuts({ canWithdraw }) {
             style={{ flex: 1, alignItems: 'center', gap: 6 }}
           >
             <IconTile name={icon} tone={tone} size={46} />
-            <Text variant="caption" bold align="center" style={tight && TWO_LINES}>
-              {t(`rewards.shortcuts.${screen}`)}
+            <Text variant="caption" bold align="center">
+              {t(`rewards.shortcuts.${screen}`).replace(' ', tight ? '\n' : ' ')}
             </Text>
           </Tappable>
         ))}
