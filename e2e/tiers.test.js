@@ -75,6 +75,8 @@ inBothLanguages('a drop is explained, and leads to its receipt', async ({ shop, 
   const app = await open({ as: shopper, news: true });
   await app.see('rewards.drop.title', { tier: 'scout' });
   await app.see('rewards.entries.grant_reversed.text', { note: 'Given twice' });
+  await app.seeText(app.format.formatPoints(-4700));
+  await app.see('rewards.perks.baseRate.text');
   await app.see('rewards.drop.wayBack', { tier: 'guard', points: 4700 });
   await closeNews(app, app.button('rewards.drop.receipt'));
   await app.see('rewards.receipt.related');

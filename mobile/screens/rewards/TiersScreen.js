@@ -21,7 +21,7 @@ export default function TiersScreen() {
           <>
             <TierTable current={tier} />
             <Text variant="caption" color="quiet" align="center">
-              {t('rewards.tiers.fromDelivery')}
+              {t('rewards.tiers.footnote')}
             </Text>
             <SectionTitle title={t('rewards.tiers.rules.title')} />
             <Card>

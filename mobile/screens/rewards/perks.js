@@ -11,7 +11,7 @@ export function perksOf(t, tier) {
     short: t(`rewards.perks.${name}.short`, values),
   });
   return [
-    perk('rate', 'sparkles'),
+    perk(multiplier === 1 ? 'baseRate' : 'rate', 'sparkles'),
     perk('clearing', 'time'),
     perk(isPositive(freeDeliveryFromAed) ? 'delivery' : 'freeDelivery', 'cube'),
     canWithdraw && perk('withdraw', 'business'),

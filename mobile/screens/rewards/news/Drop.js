@@ -4,6 +4,7 @@ import { useEntry } from '../../../api/rewards';
 import { Button, Card, Icon, Notice, Row, Sheet, Text, TierBadge } from '../../../components';
 import { entryWords } from '../../../components/rewards/entries';
 import { openReceipt } from '../../../components/rewards/open';
+import { formatPoints } from '../../../utils/format';
 import { PerkList } from '../PerkList';
 
 /** A drop, said plainly: what caused it, what applies now, and the way back. */
@@ -35,20 +36,20 @@ export function Drop({ standing: { tier, lifetimePoints, news }, onClose }) {
         <TierBadge tier={tier} size={72} />
       </Row>
       <Text>{t('rewards.drop.text', { tier: fromTier, points: lifetimePoints, threshold })}</Text>
+      <Text bold>
+        {t('rewards.drop.wayBack', { tier: fromTier, points: threshold - lifetimePoints })}
+      </Text>
       {cause?.type === 'reversal' && (
         <Notice
           tone="neutral"
           icon="arrow-undo"
-          title={entryWords(t, cause, 'title')}
+          title={entryWords(t, cause, 'title') + t('common.separator') + formatPoints(cause.points)}
           text={entryWords(t, cause, 'text')}
         />
       )}
       <Card>
         <PerkList tier={tier} />
       </Card>
-      <Text bold>
-        {t('rewards.drop.wayBack', { tier: fromTier, points: threshold - lifetimePoints })}
-      </Text>
     </Sheet>
   );
 }

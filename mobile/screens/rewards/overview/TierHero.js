@@ -105,16 +105,15 @@ function Key({ text, pale }) {
   );
 }
 
-function Summit({ standing: { tier, lifetimePoints, pendingPoints } }) {
+function Summit({ standing: { tier, pendingPoints } }) {
   const { t } = useTranslation();
   const width = useLargeText() ? '100%' : '50%';
   return (
     <>
-      <Text variant="large" bold color="onPrimary">
-        {t('rewards.progress.top')}
-      </Text>
-      <Row wrap style={{ rowGap: 0 }}>
-        <Key text={t('rewards.progress.earned', { points: lifetimePoints })} />
+      <Row wrap justify="space-between" style={{ rowGap: 0 }}>
+        <Text variant="large" bold color="onPrimary" style={{ flexShrink: 1 }}>
+          {t('rewards.progress.top')}
+        </Text>
         {pendingPoints > 0 && (
           <Key pale text={t('rewards.progress.pending', { points: pendingPoints })} />
         )}
