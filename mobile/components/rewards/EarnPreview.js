@@ -88,9 +88,14 @@ function Preview({ quote, atListPrice }) {
       <Row>
         {!largeText && <IconTile name="sparkles" tone="points" />}
         <Stack grow gap={0}>
-          <Text variant="heading" color="points">
-            {t('rewards.earn.title', { points })}
-          </Text>
+          <Row wrap justify="space-between" gap={space.xs}>
+            <Text variant="heading" color="points" style={{ flexShrink: 1 }}>
+              {t('rewards.earn.title', { points })}
+            </Text>
+            {boost > 1 && !largeText && (
+              <Pill tone="campaign" icon="flash" label={formatMultiplier(boost)} />
+            )}
+          </Row>
           <Text variant="caption" color="quiet">
             {t('rewards.earn.worth', {
               amount: pointsToAed(points),
@@ -98,9 +103,6 @@ function Preview({ quote, atListPrice }) {
             })}
           </Text>
         </Stack>
-        {boost > 1 && !largeText && (
-          <Pill tone="campaign" icon="flash" label={formatMultiplier(boost)} />
-        )}
       </Row>
       <Card tone="neutral" padding={space.gap} gap={2} style={{ borderRadius: radius.md }}>
         {working.plain ? (

@@ -15,7 +15,7 @@ export function Reviews({ product, query, due }) {
   return (
     <>
       {due && (
-        <Card padding={space.gap}>
+        <Card>
           <ListRow
             icon="create-outline"
             tone="points"
