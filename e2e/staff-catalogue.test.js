@@ -57,7 +57,11 @@ inBothLanguages(
     const { staff } = test.shop;
     const product = await addProduct(test.shop, '30.00');
     const app = await openConsole(test, 'products', 'wide');
-    await app.field('staff.search.products').fill(product.sku);
+    // The search replaces the rows, and a press at that moment would be lost.
+    await Promise.all([
+      app.page.waitForResponse(/[?&]q=/),
+      app.field('staff.search.products').fill(product.sku),
+    ]);
     await app.row(product.sku).getByRole('button').click();
     await app.field('staff.products.stock').fill('70');
     await buy(await test.shop.newShopper(), [[product, 3]]);
