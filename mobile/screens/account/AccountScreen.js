@@ -137,7 +137,9 @@ function Identity({ me: { name, phone, provedEmail, tier } }) {
           </Text>
           <Pill tone="glass" label={t(`common.tiers.${tier}`)} />
         </Row>
-        <Text color="onPrimaryQuiet">{phone ? formatPhone(phone) : ltr(provedEmail)}</Text>
+        <Text color="onPrimaryQuiet" maxFontSizeMultiplier={1.4}>
+          {phone ? formatPhone(phone) : ltr(provedEmail)}
+        </Text>
       </Stack>
     </Row>
   );

@@ -62,10 +62,16 @@ export default staffScreen(function Console({ navigation, route }) {
       scroll={false}
       heading={
         <Stack gap={0}>
-          <Text variant="caption" color="onPrimaryQuiet">
+          <Text variant="caption" color="onPrimaryQuiet" maxFontSizeMultiplier={1.4}>
             {t('staff.title')}
           </Text>
-          <Text variant={wide ? 'heading' : 'large'} bold role="heading" color="onPrimary">
+          <Text
+            variant={wide ? 'heading' : 'large'}
+            bold
+            role="heading"
+            color="onPrimary"
+            maxFontSizeMultiplier={1.4}
+          >
             {t(`staff.tabs.${tab}`)}
           </Text>
         </Stack>

@@ -6,7 +6,7 @@ import { AddressLines } from '../../../components/AddressLines';
 import { LoadingScreen } from '../../../components/frames';
 import { OrderTimeline } from '../../../components/OrderTimeline';
 import { OrderPoints } from '../../../components/rewards/OrderPoints';
-import { space } from '../../../theme';
+import { space, useLargeText } from '../../../theme';
 import { Actions } from './Actions';
 import { Items } from './Items';
 import { Payment } from './Payment';
@@ -16,6 +16,7 @@ export default function OrderScreen({ route }) {
   const { t } = useTranslation();
   const query = useOrder(route.params.id);
   const order = query.data;
+  const largeText = useLargeText();
 
   // The shopper cancels and returns from far down the page, and the outcome is at its top.
   const scroller = useRef();
@@ -26,7 +27,7 @@ export default function OrderScreen({ route }) {
 
   if (!order) return <LoadingScreen gradient title={t('support.order')} query={query} />;
   // A fifth step leaves a narrow phone no room for the names side by side.
-  const returned = order.status === 'returned';
+  const vertical = largeText || order.status === 'returned';
 
   return (
     <Screen
@@ -43,8 +44,8 @@ export default function OrderScreen({ route }) {
         </Stack>
       }
     >
-      <Card style={!returned && { paddingHorizontal: space.xs }}>
-        <OrderTimeline order={order} vertical={returned} />
+      <Card style={!vertical && { paddingHorizontal: space.xs }}>
+        <OrderTimeline order={order} vertical={vertical} />
       </Card>
       {order.returns.length > 0 && <SectionTitle title={t('orders.returns.title')} />}
       {[...order.returns].reverse().map((request) => (
