@@ -46,7 +46,8 @@ export default function NewTicketScreen({ navigation, route }) {
           placeholder={t('support.noOrder')}
           options={orders.map(({ id, number, createdAt }) => ({
             value: id,
-            label: `${t('orders.number', { number })} · ${formatShortDate(createdAt)}`,
+            label:
+              t('orders.number', { number }) + t('common.separator') + formatShortDate(createdAt),
           }))}
         />
       )}

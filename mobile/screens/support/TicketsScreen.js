@@ -45,7 +45,7 @@ function TicketCard({ id, number, orderNumber, topic, status, preview }) {
       <Text numberOfLines={2}>{isolateLines(preview)}</Text>
       <Text variant="caption" color="quiet">
         {t('support.number', { number })}
-        {orderNumber && ` · ${t('orders.number', { number: orderNumber })}`}
+        {orderNumber && t('common.separator') + t('orders.number', { number: orderNumber })}
       </Text>
     </Card>
   );

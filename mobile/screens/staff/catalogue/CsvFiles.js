@@ -51,7 +51,12 @@ function Problem({ problem }) {
     column && ltr(column),
     value && isolate(value),
   ];
-  return <ListRow title={place.filter(Boolean).join(' · ')} detail={errorText(problem)} />;
+  return (
+    <ListRow
+      title={place.filter(Boolean).join(t('common.separator'))}
+      detail={errorText(problem)}
+    />
+  );
 }
 
 function Import() {

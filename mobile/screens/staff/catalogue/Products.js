@@ -20,7 +20,7 @@ function Product({ product }) {
         product.featured && t('staff.products.featured'),
       ]
         .filter(Boolean)
-        .join(' · ')}
+        .join(t('common.separator'))}
       facts={[
         {
           title: formatAed(product.priceAed),

@@ -7,7 +7,6 @@ import { Chips, EmptyState, PagedList, Row, Stack } from '../../../components';
 import { badgeText } from '../../../components/Pill';
 import { useAfterPause } from '../../../hooks/useAfterPause';
 import { space } from '../../../theme';
-import { ltr } from '../../../utils/format';
 import { SearchField } from '../../shop/SearchBox';
 import { TABS } from '../frame/tabs';
 
@@ -28,12 +27,11 @@ export function Queue({ tab, path, statuses, searchable, params, action, childre
   });
   const counts = useWaiting().data?.[tab] ?? {};
 
-  const chip = (value) => ({
-    value,
-    label: [t(`staff.statuses.${value}`), counts[value] && ltr(badgeText(counts[value]))]
-      .filter(Boolean)
-      .join(' · '),
-  });
+  function chip(value) {
+    const name = t(`staff.statuses.${value}`);
+    const waiting = counts[value] && badgeText(counts[value]);
+    return { value, label: waiting ? t('staff.counted', { name, waiting }) : name };
+  }
 
   const header = (
     <Stack gap={space.sm} style={{ paddingTop: 10 }}>

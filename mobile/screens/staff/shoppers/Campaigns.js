@@ -70,7 +70,7 @@ export function Campaigns() {
         return (
           <QueueCard
             title={isolate(localised(campaign, 'name'))}
-            detail={`${formatMultiplier(campaign.bonusMultiplier)} · ${covers}`}
+            detail={formatMultiplier(campaign.bonusMultiplier) + t('common.separator') + covers}
             facts={[moment('starts', campaign.startsAt), moment('ends', campaign.endsAt)]}
             status={phase}
             decisions={phase === 'ended' ? [] : campaignDecisions(t, campaign)}

@@ -18,11 +18,13 @@ export function Shoppers() {
           <QueueCard
             start={<TierBadge tier={shopper.tier} size={40} />}
             title={title}
-            detail={[t(`common.tiers.${shopper.tier}`), detail].filter(Boolean).join(' · ')}
+            detail={[t(`common.tiers.${shopper.tier}`), detail]
+              .filter(Boolean)
+              .join(t('common.separator'))}
             facts={['clearedPoints', 'pendingPoints'].map((balance) => ({
               title: formatNumber(shopper[balance]),
               detail: t(`staff.balances.${balance}`),
-              color: 'points',
+              color: shopper[balance] < 0 ? 'bad' : 'points',
             }))}
             onPress={() => openScreen('StaffShopper', { id: shopper.id })}
           />

@@ -39,7 +39,7 @@ function Standing({ shopper, standing, prefix }) {
           key={balance}
           label={t(`staff.balances.${balance}`)}
           value={formatPoints(standing[balance])}
-          color="points"
+          color={standing[balance] < 0 ? 'bad' : 'points'}
         />
       ))}
       <FigureRow label={t('staff.balances.wallet')} value={formatAed(shopper.balanceAed)} />

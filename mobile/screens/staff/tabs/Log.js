@@ -41,11 +41,11 @@ function Entry({ entry }) {
   return (
     <Card role="article" gap={2} padding={14}>
       <Text bold>{t(`staff.log.actions.${action}`, { replace: values })}</Text>
-      {more.length > 0 && <Text>{more.join(' · ')}</Text>}
+      {more.length > 0 && <Text>{more.join(t('common.separator'))}</Text>}
       <Text variant="caption" color="quiet">
         {[formatTime(entry.createdAt), t('staff.log.by', { who: who.title }), who.detail]
           .filter(Boolean)
-          .join(' · ')}
+          .join(t('common.separator'))}
       </Text>
     </Card>
   );
