@@ -67,6 +67,11 @@ test('the rate is counted by address, which only a trusted proxy may report', as
   assert.deepEqual(await statuses('10.0.0.2', [3, 4, 5]), [200, 200, 429]);
 });
 
+test('a monitor can ask for the front page by HEAD', async () => {
+  const { statusCode, headers } = await shop.app.inject({ method: 'HEAD', url: '/' });
+  assert.deepEqual([statusCode, headers.location], [302, '/app/']);
+});
+
 test("replies cannot be framed or sniffed, and a shopper's are not cached", async () => {
   for (const url of ['/shop', '/nowhere', '/docs', '/app/']) {
     const { headers } = await shop.app.inject(url);

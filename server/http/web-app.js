@@ -15,12 +15,11 @@ export async function webApp(app) {
     suppressWarning: true,
   });
   securePages(app);
-  const hidden = { schema: { hide: true } };
+  const page = { schema: { hide: true }, exposeHeadRoute: true };
 
-  for (const url of ['/', '/app'])
-    app.get(url, hidden, (_request, reply) => reply.redirect('/app/'));
+  for (const url of ['/', '/app']) app.get(url, page, (_request, reply) => reply.redirect('/app/'));
 
-  app.get('/app/*', hidden, (request, reply) => {
+  app.get('/app/*', page, (request, reply) => {
     const path = request.params['*'];
     if (path.includes('\0')) throw missing('file');
     if (!extname(path)) return reply.sendFile('index.html');
