@@ -85,9 +85,7 @@ function Climb({ standing }) {
             goal: TIERS[nextTier].fromPoints,
           })}
         />
-        {pendingPoints > 0 && (
-          <Key pale text={t('rewards.progress.pending', { points: pendingPoints })} />
-        )}
+        <Key pale text={t('rewards.progress.pending', { points: pendingPoints })} />
       </Row>
     </>
   );
@@ -114,9 +112,7 @@ function Summit({ standing: { tier, pendingPoints } }) {
         <Text variant="large" bold color="onPrimary" style={{ flexShrink: 1 }}>
           {t('rewards.progress.top')}
         </Text>
-        {pendingPoints > 0 && (
-          <Key pale text={t('rewards.progress.pending', { points: pendingPoints })} />
-        )}
+        <Key pale text={t('rewards.progress.pending', { points: pendingPoints })} />
       </Row>
       <Row wrap gap={0} style={{ rowGap: 6 }}>
         {perksOf(t, tier).map(({ icon, short }) => (
