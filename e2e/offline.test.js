@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { buy } from '../server/demo/driver.js';
 import { browserTest, inBothLanguages } from './harness/index.js';
-import { addProduct } from './harness/store.js';
+import { addProduct, enterCard, orderShown, shopperWithCart } from './harness/store.js';
 
 const saved = (app) => app.page.evaluate(() => JSON.stringify(localStorage));
 
@@ -123,6 +123,19 @@ browserTest(
     await app.seeText('A newer build');
   },
 );
+
+browserTest('a new order is listed offline, though the list was never opened', async (test) => {
+  const product = await addProduct(test.shop, '200.00');
+  const app = await test.open({ as: await shopperWithCart(test.shop, product), path: 'checkout' });
+  await (await enterCard(app, '150.00')).click();
+  await orderShown(app);
+  await waitUntilSaved(app, '"paged"');
+  await app.context.setOffline(true);
+  await app.button('common.back').click();
+  await app.tab('Account').click();
+  await app.text('orders.title').click();
+  await app.seeText(product.titleEn);
+});
 
 browserTest('with the server down, saved pages open and recover by themselves', async (test) => {
   const visit = await browse(test);

@@ -54,16 +54,16 @@ export function useRead(path, { params, ...options } = {}) {
 
 const joinPages = ({ pages }) => ({ ...pages[0], items: pages.flatMap(itemsOf) });
 
+export const pagedQueryOf = (path, params = {}) => ({
+  queryKey: [path, params, 'paged'],
+  queryFn: ({ pageParam }) => api.get(path, { params: { ...params, cursor: pageParam } }),
+  initialPageParam: null,
+  getNextPageParam: ({ nextCursor }) => nextCursor,
+});
+
 /** A list paged by cursor. Its `data` is the first reply, with the `items` of every page so far. */
-export function usePaged(path, { params = {}, ...options } = {}) {
-  const query = {
-    queryKey: [path, params, 'paged'],
-    queryFn: ({ pageParam }) => api.get(path, { params: { ...params, cursor: pageParam } }),
-    initialPageParam: null,
-    getNextPageParam: ({ nextCursor }) => nextCursor,
-    select: joinPages,
-    ...options,
-  };
+export function usePaged(path, { params, ...options } = {}) {
+  const query = { ...pagedQueryOf(path, params), select: joinPages, ...options };
   const read = (again) => queryClient.infiniteQuery(again);
   return followingData(useInfiniteQuery(useWhileInView(query, read)));
 }

@@ -1,10 +1,14 @@
-import { keepPreviousData } from '@tanstack/react-query';
+import { keepPreviousData, noop } from '@tanstack/react-query';
+import { queryClient } from './cache';
 import { api } from './client';
-import { usePaged, useRead, useWrite } from './hooks';
+import { pagedQueryOf, usePaged, useRead, useWrite } from './hooks';
 
 const orderUrl = (id) => `/orders/${encodeURIComponent(id)}`;
 
 export const useOrders = () => usePaged('/orders');
+
+/** So that a new order can be found offline, even if the list was never opened. */
+export const readOrdersAhead = () => queryClient.infiniteQuery(pagedQueryOf('/orders')).catch(noop);
 
 export const useOrder = (id) => useRead(orderUrl(id), { enabled: Boolean(id) });
 

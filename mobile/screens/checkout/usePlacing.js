@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { refreshAnswers } from '../../api/cache';
 import { api } from '../../api/client';
 import { newKey } from '../../api/hooks';
+import { readOrdersAhead } from '../../api/orders';
 import { choose, forgetChoices, useCartChoices } from '../../stores/cart';
 
 // After these the server has released the card's approval, or would not take it.
@@ -59,6 +60,7 @@ export function usePlacing(onPlaced) {
     forgetChoices();
     onPlaced(placed);
     refreshAnswers();
+    readOrdersAhead();
   }
 
   async function passesCheck({ addressId, note, ...terms }) {
