@@ -96,4 +96,14 @@ browserTest('a silent server times out, and the retry goes through', async ({ op
 browserTest('a refused token returns to Onboarding', async ({ open }) => {
   const app = await open({ as: { token: 'ended' } });
   await app.see('onboarding.start');
+  await app.see('errors.not_signed_in');
+  await app.screenshot('session-ended');
+});
+
+browserTest('Arabic-Indic digits are shown in the order typed', async ({ open }) => {
+  const app = await open({ language: 'ar' });
+  await app.button('onboarding.start').click();
+  const phone = app.field('onboarding.signIn.phone');
+  await phone.pressSequentially('٠٥٢ ٧٠٠ ١٢٣٤');
+  assert.equal(await phone.inputValue(), '052 700 1234');
 });

@@ -7,7 +7,7 @@ const CURRENCY = /aed|dhs?\.?|د\.?\s?إ\.?|درهم(?:ا|اً)?|دراهم/gi;
 const MAX_AMOUNT_AED = '9999999.99';
 
 /** Arabic-Indic and Persian digits as Latin ones. Both blocks start at a multiple of 16. */
-const latinDigits = (text) =>
+export const latinDigits = (text) =>
   text.replace(/[\u0660-\u0669\u06F0-\u06F9]/g, (digit) => digit.charCodeAt(0) % 16);
 
 export const withoutMarks = (text) => text.replace(INVISIBLE_MARKS, '');

@@ -81,7 +81,7 @@ export const refreshAnswers = () => queryClient.invalidateQueries();
 
 /** Returns to Onboarding, leaving nothing of the shopper on the device. */
 export function forgetShopper() {
-  useSession.setState({ token: null });
+  useSession.setState({ token: null, wasRefused: false });
   queryClient.clear();
   return persister.removeClient();
 }

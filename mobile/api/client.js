@@ -74,7 +74,10 @@ api.interceptors.response.use(
     countIfWrite(failure.config, -1);
     const error = toApiError(failure);
     if (error.code === 'network') NetInfo.refresh();
-    if (endsSession(error, failure.config?.headers.Authorization)) forgetShopper();
+    if (endsSession(error, failure.config?.headers.Authorization)) {
+      forgetShopper();
+      useSession.setState({ wasRefused: true });
+    }
     throw error;
   },
 );

@@ -2,6 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
+import { latinDigits } from '../../../rules/typed.js';
 import { DateInput } from '../../device/DateInput';
 import { inputAlign } from '../../device/direction';
 import { useLanguage } from '../../stores/language';
@@ -58,13 +59,13 @@ export function TextField({ form, name, label, optional, hint, grow, icon, end, 
   const styles = useStyles();
   const colors = useColors();
   const { direction } = useLanguage();
+  const { onChangeText = (text) => form.set(name, text) } = input;
   return (
     <BoxedField {...{ form, name, label, optional, hint, grow, icon, end }}>
       {({ style, ...control }) => (
         <TextInput
           dir={kind ? 'ltr' : control.value ? 'auto' : direction}
           placeholderTextColor={colors.quiet}
-          onChangeText={(text) => form.set(name, text)}
           style={[
             style,
             { textAlign: inputAlign(input.dir ?? direction) },
@@ -73,6 +74,8 @@ export function TextField({ form, name, label, optional, hint, grow, icon, end, 
           {...control}
           {...KINDS[kind]}
           {...input}
+          // Spaced groups of Arabic-Indic digits would be shown last to first.
+          onChangeText={(text) => onChangeText(kind ? latinDigits(text) : text)}
         />
       )}
     </BoxedField>

@@ -9,6 +9,7 @@ import {
   Column,
   Gradient,
   LanguageChoice,
+  Notice,
   Row,
   Stack,
   Tappable,
@@ -16,6 +17,7 @@ import {
 } from '../../components';
 import { StatusBarInView } from '../../components/Screen';
 import { Swipeable } from '../../components/Swipeable';
+import { useSession } from '../../stores/session';
 import { radius, size, space, themedStyles } from '../../theme';
 import { Backdrop, ClimbArt, CompareArt, EarnArt } from './art';
 
@@ -34,6 +36,7 @@ export default function IntroScreen({ navigation }) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const styles = useStyles();
+  const { wasRefused } = useSession();
   const [shown, setShown] = useState(0);
   const { name, Art, gradient } = SLIDES[shown];
 
@@ -77,6 +80,7 @@ export default function IntroScreen({ navigation }) {
       </ScrollView>
       <Column style={styles.actions}>
         <Stack gap={space.page}>
+          {wasRefused && <Notice text={t('errors.not_signed_in')} />}
           <LanguageChoice />
           <Button title={t('onboarding.start')} onPress={() => navigation.navigate('SignIn')} />
         </Stack>
