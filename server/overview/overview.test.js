@@ -116,4 +116,18 @@ test('a grant is capped, needs a reason, and is reversed once, with unpaid withd
   assert.deepEqual([rejectionReason, tier, clearedPoints], ['points_reversed', 'guard', 20_300]);
 });
 
+test('the news of a drop names its reversal, even after a rise part of the way back', async () => {
+  const shopper = await shop.signUp({ afterLaunch: true });
+  await shopper.post('/rewards/seen', { tier: 'queen' });
+  assert.equal((await shopper.get('/rewards')).news, null);
+  const product = await shop.addProduct('25000');
+  const order = await receive(shop, shopper, [[product]]);
+  const request = await askToReturn(shopper, order, [[product]]);
+  shop.clock.advanceDays(14);
+  await refund(shop.staff, request);
+  await grant(shop, shopper, 4_700);
+  const { tier, news } = await shopper.get('/rewards');
+  assert.deepEqual([tier, news.kind, news.change.cause], ['guard', 'drop', 'reversal']);
+});
+
 test('the books agree after all of these', () => assertBooksAgree(shop.db));

@@ -16,9 +16,11 @@ export const pendingInOrder = async (db, { userId, pendingPoints }) =>
 /** The welcome, or a tier that the shopper has not been shown yet. */
 async function newsFor(db, { userId, tier, seenTier }) {
   if (seenTier === tier) return null;
-  const change = await lastTierChange(db, userId);
+  const isDrop = outranks(seenTier ?? tier, tier);
+  const change = await lastTierChange(db, userId, isDrop);
   if (!seenTier) return { kind: 'welcome', fromTier: null, change };
-  return { kind: outranks(tier, seenTier) ? 'rise' : 'drop', fromTier: seenTier, change };
+  // A client can mark as seen a tier that was never held.
+  return change ? { kind: isDrop ? 'drop' : 'rise', fromTier: seenTier, change } : null;
 }
 
 export async function describeStanding(shop, userId) {

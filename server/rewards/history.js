@@ -16,8 +16,11 @@ export async function listEntries(shop, userId, { type, status, cursor }) {
 
 const tierChanges = (db) => db.selectFrom('tierChanges').selectAll();
 
-export const lastTierChange = (db, userId) =>
-  firstRows(tierChanges(db), { limit: 1 }, { userId }).executeTakeFirst();
+/** The last step down if `isDrop`, which only a reversal causes, or else the last step up. */
+export const lastTierChange = (db, userId, isDrop) =>
+  firstRows(tierChanges(db), { limit: 1 }, { userId })
+    .where('cause', isDrop ? '=' : '<>', 'reversal')
+    .executeTakeFirst();
 
 export async function listTierChanges(shop, userId, page) {
   await readShopper(shop, userId);
