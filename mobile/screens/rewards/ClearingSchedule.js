@@ -43,6 +43,7 @@ export function ClearingSchedule({ standing, outlook: { clearing, awaitingDelive
           title={t('rewards.awaitingDelivery')}
           detail={t('rewards.clearing.awaiting', {
             count: awaitingDelivery.orders,
+            // At most: an order placed at a higher tier keeps that tier's wait.
             days: TIERS[standing.tier].clearingDays,
           })}
           tag={<Amount points={awaitingDelivery.points} />}

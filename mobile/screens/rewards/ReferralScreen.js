@@ -40,7 +40,8 @@ export default function ReferralScreen() {
   const { t } = useTranslation();
   const me = useMe();
   const friends = useFriends();
-  const mayEnterCode = useOutlook().data?.hasOrdered === false;
+  // A number that has had an account before has used its first order, and earns a friend nothing.
+  const mayEnterCode = useOutlook().data?.hasOrdered === false && !me.data?.firstOrderUsed;
   const steps = Object.entries(HOW).map(([name, icon]) => ({
     icon,
     state: 'current',
