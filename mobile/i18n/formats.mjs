@@ -42,7 +42,8 @@ export function createFormats(words) {
     return (instant) => {
       const locale = DATE_LOCALES[words.language];
       styles[locale] ??= new Intl.DateTimeFormat(locale, { ...parts, timeZone: TIME_ZONE });
-      return styles[locale].format(new Date(instant));
+      // A time never wraps before its am or pm.
+      return styles[locale].format(new Date(instant)).replace(/(:\d\d) /, '$1\u00A0');
     };
   }
 

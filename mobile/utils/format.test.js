@@ -5,6 +5,7 @@ import {
   formatDate,
   formatDay,
   formatPoints,
+  formatTime,
   formatTimeLeft,
   localised,
 } from './format';
@@ -49,6 +50,10 @@ describe('in Arabic', () => {
 
   test('a sign stays with its digits', () => {
     expect(formatAed('-60.5')).toBe('\u2066−60.50\u2069\u00A0د.إ');
+  });
+
+  test('a time stays on one line with its half of the day', () => {
+    expect(formatTime(NOW)).toBe('12:30\u00A0ص');
   });
 
   test('counts take their plural form', () => {
