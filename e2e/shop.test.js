@@ -19,6 +19,7 @@ inBothLanguages('Home leads to a category, a product and the cart', async ({ sho
   const app = await open({ as: shopper });
   const { localised, formatPoints } = app.format;
   await app.seeText(formatPoints(5300));
+  await app.see('shop.home.welcome', { percent: app.format.formatPercent(25), cap: 100 });
   const root = (await shop.api.get('/categories')).items.find(({ parentId }) => !parentId);
   const product = await addProduct(shop, '200', {
     categoryId: root.id,

@@ -46,6 +46,6 @@ export function CategoryGrid({ categories, rows = Infinity }) {
 }
 
 const styles = StyleSheet.create({
-  shortcut: { alignItems: 'center', gap: 6, paddingVertical: space.xs },
+  shortcut: { alignItems: 'center', gap: 6, paddingVertical: space.xs, paddingHorizontal: 2 },
   name: { fontSize: 11, lineHeight: 16 },
 });

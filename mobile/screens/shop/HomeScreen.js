@@ -1,16 +1,26 @@
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { WELCOME_DISCOUNT } from '../../../rules/pricing.js';
 import { isWithin } from '../../../rules/time.js';
 import { useUnreadCount } from '../../api/account';
+import { useCart } from '../../api/cart';
 import { childrenOf, useCategories, useProducts } from '../../api/catalogue';
 import { useShop } from '../../api/session';
-import { EmptyState, QueryState, RoundButton, Screen, SectionTitle } from '../../components';
+import {
+  EmptyState,
+  Notice,
+  QueryState,
+  RoundButton,
+  Screen,
+  SectionTitle,
+} from '../../components';
 import { CampaignCard } from '../../components/rewards/CampaignCard';
 import { TierSummary } from '../../components/rewards/TierSummary';
 import { openScreen } from '../../navigation/open';
 import { useNow } from '../../stores/clock';
 import { space } from '../../theme';
+import { formatPercent } from '../../utils/format';
 import { CategoryGrid } from './CategoryGrid';
 import { Grid } from './Grid';
 import { useProductCards } from './ProductCard';
@@ -31,8 +41,9 @@ export default function HomeScreen() {
       refreshable
       heading={<SearchLink />}
       actions={<InboxBell />}
-      hero={<TierSummary glass />}
+      hero={<TierSummary />}
     >
+      <WelcomeOffer />
       <RunningCampaigns />
       <QueryState query={[categories, noneFeatured ? newest : featured]}>
         {(all, products) => (
@@ -81,6 +92,16 @@ function InboxBell() {
       label={t('shop.home.inbox')}
       onPress={() => openScreen('Inbox')}
     />
+  );
+}
+
+function WelcomeOffer() {
+  const { t } = useTranslation();
+  // The tab bar keeps the cart current.
+  if (!useCart({ refetchOnMount: false }).data?.firstOrder) return null;
+  const { percent, capAed: cap } = WELCOME_DISCOUNT;
+  return (
+    <Notice icon="gift" text={t('shop.home.welcome', { percent: formatPercent(percent), cap })} />
   );
 }
 
