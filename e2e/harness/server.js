@@ -4,7 +4,7 @@ import { createInterface } from 'node:readline';
 import { apiClient, signIn } from './api.js';
 
 /** Starts the demo on a free port, in memory unless `options` give a --data-dir. */
-export async function startServer(options = []) {
+async function startServer(options = []) {
   const { DATABASE_URL, ...env } = process.env;
   const storage = options.includes('--data-dir') ? [] : ['--memory'];
   const child = spawn(

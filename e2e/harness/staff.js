@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { busyShopper } from '../../server/testing/records.js';
 import { addProduct, uploadPicture } from './store.js';
 
-export const SIZES = { phone: { width: 390, height: 844 }, wide: { width: 1280, height: 800 } };
+const SIZES = { phone: { width: 390, height: 844 }, wide: { width: 1280, height: 800 } };
 
 export const newRecords = async (shop) =>
   busyShopper(

@@ -92,8 +92,10 @@ export const MISHAPS = {
   async error({ context, page }) {
     await context.setOffline(false);
     await page.addInitScript(() => localStorage.removeItem('answers'));
+    // Without the account, the console would stop before any screen of its own.
+    const spared = page.url().includes('/app/staff') ? '/me' : null;
     await page.route(
-      ({ pathname }) => !/^\/(app|health|axe\.js)\b/.test(pathname),
+      ({ pathname }) => pathname !== spared && !/^\/(app|health|axe\.js)\b/.test(pathname),
       (route) => route.fulfill({ status: 500, json: { error: { code: 'unknown' } } }),
     );
     await page.reload();
