@@ -15,7 +15,11 @@ export function OrderLine({ item, onPress, end, children }) {
   const { t } = useTranslation();
   const Frame = onPress ? Tappable : View;
   const { qty, unitPrice } = item;
-  const value = !end && unitPrice && <Text bold>{formatAed(lineValue(item))}</Text>;
+  const value = !end && unitPrice && (
+    <Text bold align="end" style={{ flexGrow: 1 }}>
+      {formatAed(lineValue(item))}
+    </Text>
+  );
   return (
     <Row>
       <Frame onPress={onPress} style={{ flex: 1 }}>

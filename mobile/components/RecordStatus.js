@@ -5,7 +5,6 @@ const WORDS = {
   order: 'orders.statuses',
   return: 'orders.returns.statuses',
   ticket: 'support.statuses',
-  application: 'support.seller.statuses',
 };
 
 const TONES = {
@@ -17,7 +16,7 @@ const TONES = {
 export const statusTone = (status) =>
   Object.keys(TONES).find((tone) => TONES[tone].includes(status)) ?? 'brand';
 
-/** The status of an order, a return, a ticket or an application, as a pill. */
+/** The status of an order, a return or a ticket, as a pill. */
 export function RecordStatus({ kind, status }) {
   const { t } = useTranslation();
   return <Pill tone={statusTone(status)} label={t(`${WORDS[kind]}.${status}`)} />;

@@ -24,8 +24,8 @@ export function RefundFigures({ figures }) {
         row('shortfall', formatAed(`-${shortfallAed}`), { color: 'bad' })}
       <Divider />
       {isPositive(payoutAed) && row(payee, formatAed(payoutAed), { strong: true })}
-      {wallet.gt(0) && row('toWallet', formatAed(wallet), { strong: true })}
-      {wallet.lt(0) && row('fromWallet', formatAed(wallet), { color: 'bad' })}
+      {!wallet.isZero() &&
+        row(wallet.gt(0) ? 'toWallet' : 'fromWallet', formatAed(wallet), { strong: true })}
       {row('pointsLost', formatPoints(pointsLost), { color: 'points' })}
       {isPositive(shortfallAed) && (
         <Notice

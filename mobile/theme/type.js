@@ -32,8 +32,8 @@ export const familiesOf = (language) => Object.values(FAMILIES[language]);
 // Size, weight, and line height in English and in Arabic, whose letters need more room.
 const VARIANTS = {
   figure: [36, 'display', { en: 42, ar: 50 }],
-  title: [24, 'display', { en: 29, ar: 36 }],
-  heading: [19, 'display', { en: 24, ar: 29 }],
+  title: [24, 'display', { en: 29, ar: 42 }],
+  heading: [19, 'display', { en: 24, ar: 34 }],
   large: [16, 'regular', { en: 24, ar: 26 }],
   body: [14, 'regular', { en: 21, ar: 23 }],
   caption: [12, 'regular', { en: 18, ar: 19 }],

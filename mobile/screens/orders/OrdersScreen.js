@@ -47,7 +47,7 @@ function OrderCard({ order: { id, number, status, items, total } }) {
         <Picture id={items[0].imageId} size={56} thumb />
         <Stack grow gap={2}>
           <Text numberOfLines={2}>
-            {items.map((item) => isolate(localised(item, 'title'))).join(' · ')}
+            {items.map((item) => isolate(localised(item, 'title'))).join(t('common.separator'))}
           </Text>
           <Row justify="space-between" gap={space.xs} wrap>
             <Text variant="caption" color="quiet">
