@@ -21,9 +21,10 @@ export function prepared(build) {
     const shape = `${variant} ${names}`;
     if (!statements.has(shape)) {
       const slots = Object.fromEntries(names.map((name) => [name, new Slot(name)]));
-      statements.set(shape, build(db, slots, variant).compile(db));
+      const { parameters: blanks, ...statement } = build(db, slots, variant).compile(db);
+      statements.set(shape, { blanks, statement });
     }
-    const { parameters: blanks, ...statement } = statements.get(shape);
+    const { blanks, statement } = statements.get(shape);
     const parameters = blanks.map((given) => (given instanceof Slot ? values[given.name] : given));
     return (await db.executeQuery({ parameters, ...statement })).rows;
   };
