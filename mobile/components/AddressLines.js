@@ -8,7 +8,7 @@ export function AddressLines({ address, ...rest }) {
   const { t } = useTranslation();
   if (!address) return null;
   const { recipient, emirate, area, street, building, phone } = address;
-  const joined = (...parts) => parts.filter(Boolean).map(isolate).join(t('addresses.separator'));
+  const joined = (...parts) => parts.filter(Boolean).map(isolate).join(t('common.comma'));
   return (
     <Stack gap={0} {...rest}>
       <Text bold>{joined(area, t(`addresses.emirates.${emirate}`))}</Text>

@@ -46,7 +46,7 @@ export function CampaignCard({ campaign, style }) {
           <Text variant="caption" numberOfLines={largeText ? 4 : 2}>
             {t(`rewards.campaign.${scope}`, {
               multiplier: bonusMultiplier,
-              categories: names.join(t('rewards.comma')),
+              categories: names.join(t('common.comma')),
             })}
           </Text>
           <Row gap={space.xs}>

@@ -15,4 +15,4 @@ export const categoryNames = (t, categories, ids) =>
   categories
     .filter(({ id }) => ids.includes(id))
     .map((category) => localised(category, 'name'))
-    .join(t('addresses.separator'));
+    .join(t('common.comma'));
