@@ -3,7 +3,7 @@ import { QueryClientProvider, noop } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { keepSavingAnswers, queryClient } from './api/cache';
+import { persistQueryCache, queryClient } from './api/cache';
 import { watchConnection } from './api/connection';
 import { ConfirmHost, ToastHost } from './components';
 import { StartFailure } from './components/StartFailure';
@@ -32,7 +32,7 @@ export function App({ begun }) {
     );
   }, [preparing]);
 
-  useEffect(() => (stage === 'ready' ? keepSavingAnswers() : undefined), [stage]);
+  useEffect(() => (stage === 'ready' ? persistQueryCache() : undefined), [stage]);
 
   function retry() {
     setStage('preparing');

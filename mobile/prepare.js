@@ -1,4 +1,4 @@
-import { restoreAnswers } from './api/cache';
+import { restoreQueryCache } from './api/cache';
 import { readHomeAhead } from './api/home';
 import { loadFonts } from './device/fonts';
 import { showLanguage } from './i18n';
@@ -10,7 +10,7 @@ import { familiesOf, fontFiles } from './theme/type';
 /** Gathers all that the first screen shows, so that it is drawn once. */
 export async function prepare() {
   const saved = [useSession, useLanguageStore, useClock].map((store) => store.persist.rehydrate());
-  await Promise.all([...saved, restoreAnswers()]);
+  await Promise.all([...saved, restoreQueryCache()]);
   if (useSession.getState().token) readHomeAhead();
   const language = currentLanguage();
   await Promise.all([showLanguage(language), loadFonts(fontFiles, familiesOf(language))]);

@@ -1,12 +1,12 @@
-// Walks the server's own route table. A new route fails here until it is listed.
+// Walks the server's own route table. A new route fails here until testing/access/ lists it.
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { sql } from 'kysely';
 import { newId } from './db/helpers.js';
-import { TEST_CARD, prepareOrder } from './demo/driver.js';
+import { prepareOrder } from './demo/driver.js';
 import { accessOf } from './http/access.js';
+import { importFolder } from './testing/import-folder.js';
 import { busyShopper } from './testing/records.js';
-import { IBAN } from './testing/rewards.js';
 import { routeTable } from './testing/route-table.js';
 import { openTestShop } from './testing/shop.js';
 import { uploadPhoto } from './testing/uploads.js';
@@ -16,23 +16,23 @@ const { app, routes } = await routeTable(shop);
 after(() => app.close().then(shop.close));
 const product = await shop.addProduct('40.00');
 
-const PUBLIC_ROUTES = [
-  'GET /brands',
-  'GET /campaigns',
-  'GET /categories',
-  'GET /health',
-  'GET /media/:id',
-  'GET /products',
-  'GET /products/:id',
-  'GET /products/:id/reviews',
-  'GET /ready',
-  'GET /shop',
-  'HEAD /health',
-  'HEAD /ready',
-  'POST /auth/email',
-  'POST /auth/otp/request',
-  'POST /auth/otp/verify',
-];
+// Each file in testing/access/ lists an area's routes in up to three groups:
+// - open: the routes that answer a guest.
+// - namingARecord: requests that name the owner's record, as (owner, caller) => [id in the path, body].
+// - onTheCaller: a valid request for each route that can only act on the caller's own records.
+const areas = (await importFolder(new URL('testing/access/', import.meta.url))).map((routesOf) =>
+  routesOf({ product }),
+);
+const PUBLIC_ROUTES = areas.flatMap(({ open = [] }) => open).sort();
+const NAMING_A_RECORD = Object.assign({}, ...areas.map((area) => area.namingARecord));
+// The requests that end the caller's session go last.
+const endsSession = ([name]) => ['DELETE /me', 'POST /auth/sign-out'].indexOf(name);
+const ON_THE_CALLER = Object.fromEntries(
+  areas
+    .flatMap(({ onTheCaller = {} }) => Object.entries(onTheCaller))
+    .sort((one, other) => endsSession(one) - endsSession(other)),
+);
+
 const isPage = ({ method, url }) =>
   ['GET', 'HEAD'].includes(method) && /^\/($|(app|docs)(\/|$))/.test(url);
 const isForStaff = ({ url }) => /^\/(staff|demo)\b/.test(url);
@@ -73,90 +73,6 @@ test('every staff route refuses a guest and a shopper', async () => {
     );
   }
 });
-
-const units = { items: [{ productId: product.id, qty: 1 }], reason: 'Too small' };
-const review = { productId: product.id, rating: 5 };
-const message = { topic: 'other', text: 'Hello' };
-
-// Requests that name the owner's record, as [id in the path, body]. `own` are the caller's records.
-const NAMING_A_RECORD = {
-  'GET /orders/:id': [({ placed }) => [placed.id]],
-  'POST /orders/:id/cancel': [({ placed }) => [placed.id]],
-  'POST /orders/:id/returns/estimate': [({ delivered }) => [delivered.id, units]],
-  'POST /orders/:id/returns': [
-    ({ delivered }) => [delivered.id, units],
-    ({ loosePhotoId }, own) => [own.delivered.id, { ...units, photoIds: [loosePhotoId] }],
-  ],
-  'POST /orders': [
-    ({ checkout }, own) => [null, { ...own.checkout, addressId: checkout.addressId }],
-    ({ checkout }, own) => [null, { ...own.checkout, paymentRef: checkout.paymentRef }],
-  ],
-  'POST /reviews': [
-    ({ delivered }) => [null, { ...review, orderId: delivered.id }],
-    ({ loosePhotoId }, own) => [
-      null,
-      { ...review, orderId: own.delivered.id, photoIds: [loosePhotoId] },
-    ],
-  ],
-  'GET /points/:entryId': [({ grant }) => [grant.id]],
-  'PUT /addresses/:id': [({ address }) => [address.id, { ...address, street: 'Elsewhere' }]],
-  'POST /addresses/:id/default': [({ address }) => [address.id]],
-  'DELETE /addresses/:id': [({ address }) => [address.id]],
-  'GET /tickets/:id': [({ ticket }) => [ticket.id]],
-  'POST /tickets': [
-    ({ placed }) => [null, { ...message, orderId: placed.id }],
-    ({ loosePhotoId }) => [null, { ...message, photoId: loosePhotoId }],
-  ],
-  'POST /tickets/:id/messages': [
-    ({ ticket }) => [ticket.id, message],
-    ({ loosePhotoId }, own) => [own.ticket.id, { ...message, photoId: loosePhotoId }],
-  ],
-  'GET /media/:id': [({ photoId }) => [photoId]],
-};
-
-// Routes that can name no shopper's record, and act on the caller's own. Each has a valid request.
-const ON_THE_CALLER = {
-  'GET /me': [],
-  'PATCH /me': [null, { name: 'Caller' }],
-  'GET /me/deletion': [],
-  'POST /me/phone': [null, { phone: '+971509999999', code: '123456' }],
-  'POST /me/email': [null, { email: 'caller@example.com', code: '123456' }],
-  'POST /me/referral': [null, { referralCode: 'NOBODY' }],
-  'GET /addresses': [],
-  'POST /addresses': [
-    null,
-    { emirate: 'ajman', area: 'A', street: 'B', building: 'C', phone: '0501234567' },
-  ],
-  'GET /cart': [],
-  'PUT /cart/items/:productId': [product.id, { qty: 2 }],
-  'POST /cart/check': [null, { payMethod: 'cod', expectedTotal: '1' }],
-  'POST /payments/card': [null, { ...TEST_CARD, amountAed: '5' }],
-  'POST /media': [],
-  'GET /orders': [],
-  'GET /reviews/due': [],
-  'GET /rewards': [],
-  'GET /rewards/outlook': [],
-  'GET /rewards/tier-changes': [],
-  'POST /rewards/follow': [],
-  'DELETE /rewards/follow': [],
-  'POST /rewards/seen': [null, { tier: 'guard' }],
-  'GET /points': [],
-  'GET /referrals': [],
-  'GET /wallet': [],
-  'POST /wallet/convert': [null, { points: 100 }],
-  'GET /withdrawals': [],
-  'POST /withdrawals': [null, { iban: IBAN, amountAed: '50' }],
-  'GET /notifications': [],
-  'POST /notifications/read': [null, { upToSeq: 1_000_000 }],
-  'GET /tickets': [],
-  'GET /seller-applications': [],
-  'POST /seller-applications': [
-    null,
-    { company: 'A', licenceNo: 'CN123', categories: [product.categoryId], contact: '0501234567' },
-  ],
-  'DELETE /me': [],
-  'POST /auth/sign-out': [],
-};
 
 async function shopperWithEverything() {
   const records = await busyShopper(shop, product, (shopper) => uploadPhoto(shop, shopper));

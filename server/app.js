@@ -21,11 +21,11 @@ const COMPRESSION = {
 };
 
 /**
- * Builds the server without listening. `shop` is {db, clock, gateways, config}, which every area's
+ * Builds the server without listening. `services` is {db, clock, gateways, config}, which every area's
  * routes receive; `extraRoutes` are the demo's.
  */
-export async function buildApp(shop, extraRoutes = []) {
-  const { config } = shop;
+export async function buildApp(services, extraRoutes = []) {
+  const { config } = services;
   const app = Fastify({
     logger: config.logger ?? false,
     logController: new RequestLog(),
@@ -50,9 +50,9 @@ export async function buildApp(shop, extraRoutes = []) {
   serveDocs(app);
   app.register(webApp);
   app.register(async (api) => {
-    guardRoutes(api, (token) => userOfToken(shop, token));
-    decorateCommit(api, shop);
-    for (const addRoutes of [...routes, ...extraRoutes]) await addRoutes(api, shop);
+    guardRoutes(api, (token) => userOfToken(services, token));
+    decorateCommit(api, services);
+    for (const addRoutes of [...routes, ...extraRoutes]) await addRoutes(api, services);
   });
   return app;
 }

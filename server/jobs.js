@@ -5,7 +5,7 @@ import { forgetExpiredSessions } from './accounts/sessions.js';
 import { sweepMedia } from './media/pictures.js';
 import { runCardActions } from './payments/actions.js';
 import { releaseAbandoned } from './payments/payments.js';
-import { settleAllDue } from './rewards/shoppers.js';
+import { settleAllDue } from './rewards/members.js';
 
 const FIRST_RUN_MS = 1_000;
 
@@ -20,14 +20,16 @@ export const JOBS = [
 ];
 
 /** Starts the jobs, and returns a function that stops them once their current runs end. */
-export function startJobs(shop, jobs = JOBS) {
+export function startJobs(services, jobs = JOBS) {
   const stopping = new AbortController();
   const { signal } = stopping;
   const loops = jobs.map(async ({ run, everyMs }) => {
     // The first run comes soon, or a process that keeps restarting would never reach a slow job.
     let wait = FIRST_RUN_MS;
     while (await sleep(wait, true, { signal }).catch(() => false)) {
-      await run(shop, signal).catch((err) => shop.log.error({ err, job: run.name }, 'job failed'));
+      await run(services, signal).catch((err) =>
+        services.log.error({ err, job: run.name }, 'job failed'),
+      );
       wait = everyMs;
     }
   });

@@ -9,8 +9,8 @@ import { notificationRoutes } from './notifications/routes.js';
 import { checkoutRoutes } from './orders/checkout-routes.js';
 import { orderRoutes, reviewRoutes } from './orders/routes.js';
 import { staffOrderRoutes, staffReturnRoutes } from './orders/staff-routes.js';
-import { overviewRoutes } from './overview/routes.js';
-import { staffShopperRoutes } from './overview/staff-routes.js';
+import { membershipRoutes } from './membership/routes.js';
+import { staffShopperRoutes } from './reports/staff-routes.js';
 import { paymentRoutes } from './payments/routes.js';
 import { staffCardRoutes } from './payments/staff-routes.js';
 import { rewardRoutes } from './rewards/routes.js';
@@ -20,7 +20,7 @@ import {
   staffWithdrawalRoutes,
 } from './rewards/staff-routes.js';
 import { sellerRoutes, staffSellerRoutes } from './sellers/routes.js';
-import { shopRoutes } from './shop/routes.js';
+import { shopRoutes } from './settings/routes.js';
 import { consoleRoutes } from './staff/routes.js';
 import { staffTicketRoutes, ticketRoutes } from './support/routes.js';
 import { walletRoutes } from './wallet/routes.js';
@@ -37,7 +37,7 @@ export const routes = [
   paymentRoutes,
   orderRoutes,
   reviewRoutes,
-  overviewRoutes,
+  membershipRoutes,
   rewardRoutes,
   walletRoutes,
   notificationRoutes,

@@ -42,7 +42,7 @@ export async function serve(options) {
   await withDatabase(database, async (db) => {
     await prepareDatabase(db, { kind: 'production', secret: config.secret });
     await addStandardCategories(db);
-    const shop = { db, clock: systemClock, gateways, config };
-    await runShop(shop, await buildApp(shop), config);
+    const services = { db, clock: systemClock, gateways, config };
+    await runShop(services, await buildApp(services), config);
   });
 }

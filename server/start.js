@@ -38,19 +38,19 @@ function listenProblem({ code, message }, { host, port }) {
 }
 
 /** Listens and runs the jobs. On a signal, it finishes what it has begun and then exits. */
-export async function runShop(shop, app, { host, port, jobs }) {
-  shop.log = app.log;
+export async function runShop(services, app, { host, port, jobs }) {
+  services.log = app.log;
   const address = await app.listen({ host, port }).catch((cause) => {
     throw new Error(listenProblem(cause, { host, port }), { cause });
   });
-  const stopJobs = startJobs(shop, jobs);
+  const stopJobs = startJobs(services, jobs);
   closeWithGrace({ delay: SHUTDOWN_MS, logger: app.log }, async ({ err, signal }) => {
     if (err) app.log.fatal({ err }, 'crashed');
     else app.log.info({ signal }, 'stopping');
     // A kept-alive connection whose request ends after the close would hold the server open.
     setInterval(() => app.server.closeIdleConnections(), IDLE_SWEEP_MS).unref();
     await Promise.all([app.close(), stopJobs()]);
-    await shop.db.destroy();
+    await services.db.destroy();
   });
   return address;
 }

@@ -32,7 +32,7 @@ const firstSceneOf = (screen) => SCENES.find((scene) => scene.screen === screen)
 
 const unseen = Object.keys(ROUTES).filter((screen) => !firstSceneOf(screen));
 if (unseen.length > 0)
-  program.error(`No scene in e2e/screenshots/scenes.js shows: ${unseen.join(', ')}`);
+  program.error(`No scene in e2e/screenshots/scenes/ shows: ${unseen.join(', ')}`);
 
 /** The pictures to take of a scene, each as its name and what befalls the page first. */
 function statesOf(scene) {

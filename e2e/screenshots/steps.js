@@ -29,3 +29,7 @@ export async function askForCode(app) {
   await app.button('onboarding.signIn.send').click();
   await app.field('onboarding.code.label').waitFor();
 }
+
+export const staffScene = (name, screen, more) => scene(`staff-${name}`, screen, 'staff', more);
+
+export const tab = (name) => ({ params: () => ({ tab: name }) });

@@ -68,16 +68,16 @@ const saving = {
 };
 
 /** Fills the cache from the device. The library drops a copy that it cannot read. */
-export function restoreAnswers() {
+export function restoreQueryCache() {
   restoredAt = Date.now();
   return persistQueryClientRestore(saving).catch(() => {});
 }
 
 /** Copies each change to the device, and returns the way to stop. */
-export const keepSavingAnswers = () => persistQueryClientSubscribe(saving);
+export const persistQueryCache = () => persistQueryClientSubscribe(saving);
 
 /** Reads again what is on screen, and everything else when it is next shown. */
-export const refreshAnswers = () => queryClient.invalidateQueries();
+export const refreshQueries = () => queryClient.invalidateQueries();
 
 /** Returns to Onboarding, leaving nothing of the shopper on the device. */
 export function forgetShopper() {

@@ -2,7 +2,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { noop, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { getRandomValues } from 'expo-crypto';
 import { useContext, useEffect, useRef } from 'react';
-import { queryClient, refreshAnswers } from './cache';
+import { queryClient, refreshQueries } from './cache';
 import { api } from './client';
 
 /**
@@ -91,7 +91,7 @@ export function useWrite(describe, { refresh = true, ...options } = {}) {
       if (!error.mayHaveActed) unanswered.delete(identity);
       throw error;
     } finally {
-      if (refresh) refreshAnswers();
+      if (refresh) refreshQueries();
     }
   }
 

@@ -4,7 +4,7 @@ import { act, renderHook } from '@testing-library/react-native';
 import { EventEmitter } from 'node:events';
 import { useLayoutEffect } from 'react';
 import { answerWith } from '../testing/replies';
-import { queryClient, refreshAnswers } from './cache';
+import { queryClient, refreshQueries } from './cache';
 import { usePaged, useRead } from './hooks';
 
 jest.useFakeTimers();
@@ -75,7 +75,7 @@ describe.each([
   test('a screen that reads only for its parts is not drawn again for the same answer', async () => {
     const { drawn } = await openScreenWith(() => void useKind('/wallet'));
     drawn.mockClear();
-    await pass(refreshAnswers);
+    await pass(refreshQueries);
     expect(requests).toHaveLength(2);
     expect(drawn).not.toHaveBeenCalled();
   });
@@ -84,7 +84,7 @@ describe.each([
     const { result, turn } = await openScreenWith(() => useKind('/wallet', { staleTime: 60_000 }));
     await turn('blur');
     balance = '0.00';
-    await pass(refreshAnswers);
+    await pass(refreshQueries);
     expect(requests).toHaveLength(1);
     await turn('focus');
     expect(result.current.balance).toBe('0.00');

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../../rules/time.js';
 import { ApiError, api } from './client';
-import { refreshAnswers } from './cache';
+import { refreshQueries } from './cache';
 import { useRead } from './hooks';
 
 /** Often enough that new work, and a colleague's, shows without being asked for. */
@@ -44,7 +44,7 @@ export async function importCsv(body, onPercent) {
     if (outcome.created === undefined) throw new ApiError(outcome.error ?? { code: 'network' });
     return outcome;
   } finally {
-    refreshAnswers();
+    refreshQueries();
   }
 }
 

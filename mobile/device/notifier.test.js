@@ -1,4 +1,4 @@
-import { queryClient, restoreAnswers } from '../api/cache';
+import { queryClient, restoreQueryCache } from '../api/cache';
 import { answerWith } from '../testing/replies';
 import { Notifier, POLL_MS } from './notifier';
 
@@ -35,7 +35,7 @@ test('each new message is heard once, oldest first', async () => {
 
 test('what came while the app was closed is not replayed, even after a start offline', async () => {
   queryClient.setQueryData(['/notifications', {}], inboxOf(1));
-  await restoreAnswers();
+  await restoreQueryCache();
   inbox = undefined;
   await start();
   await poll();

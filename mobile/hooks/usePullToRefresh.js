@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
-import { refreshAnswers } from '../api/cache';
+import { refreshQueries } from '../api/cache';
 import { useColors } from '../theme';
 
 /** A list's `refreshControl`, which reads again whatever is on screen. */
@@ -10,7 +10,7 @@ export function usePullToRefresh() {
 
   async function refresh() {
     setRefreshing(true);
-    await refreshAnswers();
+    await refreshQueries();
     setRefreshing(false);
   }
 

@@ -22,11 +22,19 @@ i18next.use(initReactI18next).init({
 
 teachFormats(i18next, format);
 
-/** Loads a language and turns the app to it. Each file's name is the first part of its keys. */
+/**
+ * Loads a language and turns the app to it. The first part of a key is the name of its file, or of
+ * the folder whose files are merged under that name.
+ */
 export async function showLanguage(language) {
   const { files } = await LOADERS[language]();
-  const areas = files.keys().map((file) => [file.slice('./'.length, -'.json'.length), files(file)]);
-  i18next.addResourceBundle(language, 'translation', Object.fromEntries(areas));
+  for (const file of files.keys())
+    i18next.addResourceBundle(
+      language,
+      'translation',
+      { [/\w+/.exec(file)[0]]: files(file) },
+      true,
+    );
   await Promise.all([useLanguageStore.setState({ language }), i18next.changeLanguage(language)]);
   await applyDirection(directionOf(language), language);
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { EMIRATES } from '../../rules/choices.js';
 import { addressForm } from '../../rules/forms/account.js';
 import { done, idParams, listOf, wholeList } from '../http/schemas.js';
-import { commitAsShopper } from '../rewards/shoppers.js';
+import { commitAsMember } from '../rewards/members.js';
 import {
   addAddress,
   listAddresses,
@@ -28,7 +28,7 @@ const address = z.object({
 export function addressRoutes(app, { db, clock }) {
   const response = { 200: address };
   const changing = (change) => (request) =>
-    commitAsShopper(request, clock, (trx, { userId }) =>
+    commitAsMember(request, clock, (trx, { userId }) =>
       change(trx, userId, request.params.id, request.body),
     );
 
@@ -36,7 +36,7 @@ export function addressRoutes(app, { db, clock }) {
     wholeList(await listAddresses(db, user.id)),
   );
   app.post('/addresses', { schema: { body: addressForm, response } }, (request) =>
-    commitAsShopper(request, clock, (trx, { userId }) => addAddress(trx, userId, request.body)),
+    commitAsMember(request, clock, (trx, { userId }) => addAddress(trx, userId, request.body)),
   );
   app.put(
     '/addresses/:id',

@@ -1,14 +1,14 @@
 import { OPEN_ORDER_STATUSES, RETURN_STEPS, openStatuses } from '../../rules/statuses.js';
 import { anyRow, probeEach, whereGiven } from '../db/helpers.js';
 import { forgetReplies } from '../http/commit.js';
-import { changed } from '../http/errors.js';
+import { conflict } from '../http/errors.js';
 import { erasePhotos } from '../media/photos.js';
 import { eraseNotifications } from '../notifications/notify.js';
 import { emptyCart } from '../orders/cart.js';
 import { anonymiseOrders } from '../orders/records.js';
 import { eraseCardDigits } from '../payments/payments.js';
 import { forfeitBalances } from '../rewards/redemption.js';
-import { closeShopper } from '../rewards/shoppers.js';
+import { closeMember } from '../rewards/members.js';
 import { eraseBankDetails, unpaidWithdrawals } from '../rewards/withdrawals.js';
 import { eraseApplications } from '../sellers/applications.js';
 import { eraseTickets } from '../support/tickets.js';
@@ -17,7 +17,7 @@ import { endAllSessions } from './sessions.js';
 import { findUser, retirePhone, updateUser } from './users.js';
 
 const ERASERS = [
-  closeShopper,
+  closeMember,
   endAllSessions,
   eraseAddresses,
   emptyCart,
@@ -58,13 +58,14 @@ export async function deletionObstacles(db, userId) {
   return obstacles;
 }
 
-export async function deleteAccount(trx, config, shopper) {
-  const { userId, now } = shopper;
+export async function deleteAccount(trx, config, member) {
+  const { userId, now } = member;
   const open = await deletionObstacles(trx, userId);
-  if (open.length > 0) throw changed('account_in_use', `Still open: ${open.join(', ')}.`, { open });
+  if (open.length > 0)
+    throw conflict('account_in_use', `Still open: ${open.join(', ')}.`, { open });
   const { phone } = await findUser(trx, { id: userId });
   if (phone) await retirePhone(trx, config, phone);
-  await forfeitBalances(trx, shopper);
+  await forfeitBalances(trx, member);
   for (const erase of ERASERS) await erase(trx, userId);
   const erased = Object.fromEntries(PERSONAL_FIELDS.map((field) => [field, null]));
   await updateUser(trx, userId, { ...erased, role: 'shopper', deletedAt: now });

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { sql } from 'kysely';
 import { TEST_CARD, advance, askToReturn, buy, refund } from '../demo/driver.js';
 import { DEMO_CODE } from '../demo/stand-ins.js';
-import { lockShopper } from '../rewards/shoppers.js';
+import { lockMember } from '../rewards/members.js';
 import { assertBooksAgree } from '../testing/books.js';
 import { onServerOnly, untilBlocked } from '../testing/database.js';
 import { IBAN, grant, receive } from '../testing/rewards.js';
@@ -139,7 +139,7 @@ test('a deleted referrer earns no award, but a reversal still reaches the ledger
 async function duringDeletion({ user }, send) {
   let reply;
   await shop.db.transaction().execute(async (trx) => {
-    await deleteAccount(trx, shop.config, await lockShopper(trx, shop.clock, user.id));
+    await deleteAccount(trx, shop.config, await lockMember(trx, shop.clock, user.id));
     reply = Promise.resolve(send());
     await untilBlocked(shop.db);
   });

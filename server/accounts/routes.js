@@ -12,7 +12,7 @@ import { PUBLIC, bearerToken } from '../http/access.js';
 import { addressOf } from '../http/limits.js';
 import { count, done, money } from '../http/schemas.js';
 import { enterReferralCode } from '../rewards/referrals.js';
-import { commitAsShopper, readShopper } from '../rewards/shoppers.js';
+import { commitAsMember, readMember } from '../rewards/members.js';
 import { walletBalance } from '../wallet/wallet.js';
 import { sendCode } from './codes.js';
 import { deleteAccount, deletionObstacles } from './deletion.js';
@@ -24,12 +24,12 @@ import { describeUser } from './users.js';
 
 const session = z.object({ token: z.string(), user });
 
-export function signInRoutes(app, shop) {
-  const demoChoices = shop.demo ? { afterLaunch: z.boolean().optional() } : {};
+export function signInRoutes(app, services) {
+  const demoChoices = services.demo ? { afterLaunch: z.boolean().optional() } : {};
 
   const send = async (request, channel, recipient) => {
     const { locale } = request.body;
-    await sendCode(shop, { channel, recipient, requester: addressOf(request), locale });
+    await sendCode(services, { channel, recipient, requester: addressOf(request), locale });
     return {};
   };
 
@@ -45,7 +45,7 @@ export function signInRoutes(app, shop) {
       config: PUBLIC,
       schema: { body: phoneSignInForm.extend(demoChoices), response: { 200: session } },
     },
-    ({ body }) => signIn(shop, { phone: body.phone }, body),
+    ({ body }) => signIn(services, { phone: body.phone }, body),
   );
 
   app.post(
@@ -61,13 +61,13 @@ export function signInRoutes(app, shop) {
     (request) => {
       const { email, code } = request.body;
       return code
-        ? signIn(shop, { provedEmail: email }, request.body)
+        ? signIn(services, { provedEmail: email }, request.body)
         : send(request, 'email', email);
     },
   );
 
   app.post('/auth/sign-out', { schema: { response: { 200: done } } }, (request) =>
-    endSession(shop.db, bearerToken(request)),
+    endSession(services.db, bearerToken(request)),
   );
 }
 
@@ -78,34 +78,34 @@ const deletionPreview = z.object({
   open: z.array(z.enum(['order', 'return', 'withdrawal'])),
 });
 
-export function profileRoutes(app, shop) {
-  const { db, clock, config } = shop;
+export function profileRoutes(app, services) {
+  const { db, clock, config } = services;
   const response = { 200: user };
   const thenUser = (change) => async (request) => {
     await change(request);
-    return describeUser(shop, request.user.id);
+    return describeUser(services, request.user.id);
   };
 
-  app.get('/me', { schema: { response } }, (request) => describeUser(shop, request.user.id));
+  app.get('/me', { schema: { response } }, (request) => describeUser(services, request.user.id));
 
   app.patch(
     '/me',
     { schema: { body: profileForm, response } },
     thenUser((request) =>
-      commitAsShopper(request, clock, (trx, shopper) => changeProfile(trx, shopper, request.body)),
+      commitAsMember(request, clock, (trx, member) => changeProfile(trx, member, request.body)),
     ),
   );
 
   app.post(
     '/me/phone',
     { schema: { body: phoneProofForm, response } },
-    thenUser((request) => provePhone(shop, request.user.id, request.body)),
+    thenUser((request) => provePhone(services, request.user.id, request.body)),
   );
 
   app.post(
     '/me/email',
     { schema: { body: emailProofForm, response } },
-    thenUser((request) => proveEmail(shop, request.user.id, request.body)),
+    thenUser((request) => proveEmail(services, request.user.id, request.body)),
   );
 
   app.post(
@@ -127,13 +127,13 @@ export function profileRoutes(app, shop) {
       },
     },
     async ({ user: { id } }) => ({
-      ...(await readShopper(shop, id)),
+      ...(await readMember(services, id)),
       balanceAed: await walletBalance(db, id),
       open: await deletionObstacles(db, id),
     }),
   );
 
   app.delete('/me', { schema: { response: { 200: done } } }, (request) =>
-    commitAsShopper(request, clock, (trx, shopper) => deleteAccount(trx, config, shopper)),
+    commitAsMember(request, clock, (trx, member) => deleteAccount(trx, config, member)),
   );
 }

@@ -3,7 +3,7 @@ import { anyRow, newId } from '../db/helpers.js';
 import { keyedDigest } from '../digest.js';
 import { found } from '../http/errors.js';
 import { isWelcomeUsed } from '../orders/cart.js';
-import { enrolShopper, readShopper } from '../rewards/shoppers.js';
+import { enrolMember, readMember } from '../rewards/members.js';
 import { openWallet } from '../wallet/wallet.js';
 
 // Without the characters that are misread for one another.
@@ -60,13 +60,13 @@ export async function createUser(trx, { clock, config }, identity, locale = 'en'
     })
     .execute();
   await openWallet(trx, id);
-  return enrolShopper(trx, id, createdAt);
+  return enrolMember(trx, id, createdAt);
 }
 
 /** The User record of the API. */
-export async function describeUser(shop, userId) {
-  const { db } = shop;
-  const { tier, lifetimePoints } = await readShopper(shop, userId);
+export async function describeUser(services, userId) {
+  const { db } = services;
+  const { tier, lifetimePoints } = await readMember(services, userId);
   const user = await db
     .selectFrom('users')
     .leftJoin('referrals', 'referrals.userId', 'users.id')
@@ -86,10 +86,10 @@ export async function describeUser(shop, userId) {
 }
 
 /** For the operator's command. A number with no account yet gets one. */
-export const setStaffRole = (shop, phone, isStaff) =>
-  shop.db.transaction().execute(async (trx) => {
+export const setStaffRole = (services, phone, isStaff) =>
+  services.db.transaction().execute(async (trx) => {
     const user = await findUser(trx, { phone });
     if (!isStaff && user?.role !== 'staff') throw new Error(`${phone} is not a staff account.`);
-    const id = user?.id ?? (await createUser(trx, shop, { phone })).userId;
+    const id = user?.id ?? (await createUser(trx, services, { phone })).userId;
     await updateUser(trx, id, { role: isStaff ? 'staff' : 'shopper' });
   });

@@ -34,7 +34,7 @@ const oneOffs = check({
 // Only an order's points are reversed in part, and orders.js checks those.
 const reversals = check({
   record: `'reversal entry ' || reversal.id`,
-  shopper: 'reversal.user_id',
+  member: 'reversal.user_id',
   from: `(select * from point_entries where type = 'reversal') reversal
     left join point_entries original
       on (original.user_id, original.id) = (reversal.user_id, reversal.reverses_id)
@@ -82,7 +82,7 @@ const REFERRALS = `(
 
 const referrals = check({
   record: `'referral of ' || coalesce(referral.user_id::text, once_key)`,
-  shopper: 'coalesce(referrer_id, award.user_id)',
+  member: 'coalesce(referrer_id, award.user_id)',
   from: `${REFERRALS} full join ${awards(`'referral'`)}
     on (award.user_id, once_key) = (referrer_id, 'referral:' || referral.user_id)`,
   figures: {

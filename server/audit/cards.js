@@ -5,7 +5,7 @@ const total = (kind) => `sum(amount_aed) filter (where kind = '${kind}' and stat
 // An action that the acquirer has yet to hear of counts: it is owed, and the job will send it.
 const payments = check({
   record: `coalesce('payment ' || payment.id, 'payment of order ' || orders.seq)`,
-  shopper: 'coalesce(payment.user_id, orders.user_id)',
+  member: 'coalesce(payment.user_id, orders.user_id)',
   from: `card_payments payment
     full join (select * from orders where pay_method = 'card') orders
       on (orders.user_id, orders.payment_ref) = (payment.user_id, payment.id)

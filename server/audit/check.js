@@ -10,13 +10,13 @@ export const listed = (names) => names.map((name) => `'${name}'`).join(', ');
  * A query for the rows of `from` whose `figures`, {name: [stored, right]}, differ.
  * `record` and `shopper` say which row it is. All are SQL.
  */
-export function check({ record, shopper = 'user_id', from, figures }) {
+export function check({ record, member = 'user_id', from, figures }) {
   const compared = Object.entries(figures).map(([name, [stored, right]]) => ({
     differs: `(${stored}) is distinct from (${right})`,
     shown: `'${name}', (${stored})::text, (${right})::text`,
   }));
   return `
-    select ${record} as record, ${shopper} as shopper, compared.figure, compared.stored, compared.expected
+    select ${record} as record, ${member} as shopper, compared.figure, compared.stored, compared.expected
     from ${from}
     cross join lateral (values ${compared.map(({ shown, differs }) => `(${shown}, ${differs})`)})
       as compared (figure, stored, expected, differs)

@@ -19,11 +19,11 @@ const ORDERS_WITH_SUMS = `orders cross join lateral (
   from ${ORDER_LINES}) lines`;
 
 const record = `'order ' || orders.seq`;
-const shopper = 'orders.user_id';
+const member = 'orders.user_id';
 
 const totals = check({
   record,
-  shopper,
+  member,
   from: `${ORDERS_WITH_SUMS} join users on users.id = orders.user_id`,
   figures: {
     subtotal: ['subtotal', 'list_value'],
@@ -49,7 +49,7 @@ const totals = check({
 
 const tiers = check({
   record,
-  shopper,
+  member,
   from: `(
     select orders.user_id, orders.seq, orders.tier, array_agg(held.tier) as held
     from orders left join ${TIERS_HELD} held
@@ -61,7 +61,7 @@ const tiers = check({
 // Points that a closing account gave up were rightly earned, so they still count here.
 const ledger = check({
   record: `'order ' || coalesce(orders.seq::text, posted.order_id::text, 'unknown')`,
-  shopper: 'coalesce(orders.user_id, posted.user_id)',
+  member: 'coalesce(orders.user_id, posted.user_id)',
   from: `(${ORDERS_WITH_SUMS})
     full join (
       select user_id, order_id,

@@ -56,7 +56,7 @@ const WALLET_AFTER = totalAtRefund(
 
 const figures = check({
   record: `'return ' || refund.id`,
-  shopper: 'refund.user_id',
+  member: 'refund.user_id',
   from: `${REFUNDS}
     join ${POINTS_AFTER} points_after using (id)
     join ${WALLET_AFTER} wallet_after using (id)
@@ -86,7 +86,7 @@ const figures = check({
 
 const units = check({
   record: `'order ' || seq || ', product ' || "productId"`,
-  shopper: 'coalesce(ordered.user_id, claimed.user_id)',
+  member: 'coalesce(ordered.user_id, claimed.user_id)',
   from: `(
       select user_id, seq, line.* from orders cross join ${ORDER_LINES}
       where "refundedQty" <> 0 or id in (select order_id from return_requests)

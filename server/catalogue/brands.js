@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { hidden } from '../db/helpers.js';
+import { opaqueParam } from '../db/helpers.js';
 import { ON_SALE, categoriesUnder, searchOf } from './listing.js';
 import { isCommon, matches, productAt } from './matches.js';
 import { searching } from './search.js';
@@ -25,7 +25,7 @@ const brandsUnder = (categoryId) => sql`(
 const brandsOfCommon = (match) => sql`(
   with recursive step as (
     select word collate "C", '' collate "C" as brand_key, null as brand
-    from unnest(${hidden(match.words, 'text[]')}) word
+    from unnest(${opaqueParam(match.words, 'text[]')}) word
     union all
     select next.* from step, lateral (
       select w.word, w.brand_key, p.brand

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { anyOf, lockName, newId } from '../db/helpers.js';
-import { againstRule, changed, found } from '../http/errors.js';
+import { againstRule, conflict, found } from '../http/errors.js';
 import { publishPictures } from '../media/photos.js';
 import { learnWords } from './typos.js';
 import { indexWords, nameKey } from './words.js';
@@ -34,7 +34,7 @@ async function saveCategory(trx, staffId, category, categories) {
     other.parentId === category.parentId &&
     nameKeysOf(other).some((name) => names.includes(name));
   if (categories.some(isTwin)) {
-    throw changed('category_name_taken', 'A category beside this one has that name.');
+    throw conflict('category_name_taken', 'A category beside this one has that name.');
   }
   await publishPictures(trx, staffId, category.imageId ? [category.imageId] : []);
   const words = indexWords(category.nameEn, category.nameAr);

@@ -2,7 +2,7 @@
 // and they are sorted. Where they are many, a page of them is near the start of a word's products,
 // which product_words has in order. Counts only choose the way: both give the same page.
 import { sql } from 'kysely';
-import { hidden } from '../db/helpers.js';
+import { opaqueParam } from '../db/helpers.js';
 import { PAGE_SIZE } from '../db/paging.js';
 import { allOf, orderOf, pageLimit } from './keyset.js';
 
@@ -12,7 +12,7 @@ const STEP_COST = 4;
 // More than any title's bytes, so that a key tells its grade.
 const GRADE_STEP = 1_000;
 
-export const matches = ({ query }) => sql`p.words @@ ${hidden(query, 'tsquery')}`;
+export const matches = ({ query }) => sql`p.words @@ ${opaqueParam(query, 'tsquery')}`;
 
 const columns = ({ select, order }) => sql`${select}, ${order.key} as key, p.seq`;
 
@@ -37,12 +37,12 @@ export const productAt = (seq, conditions) =>
 /** The page among the first `depth` products that have one of the match's words. */
 async function walk(db, match, list, depth) {
   const { conditions = [], order } = list;
-  const first = sql`order by ${order.by} limit ${hidden(depth, 'int')}`;
+  const first = sql`order by ${order.by} limit ${opaqueParam(depth, 'int')}`;
   const { rows } = await sql`
     select cardinality(ahead) as seen, ${columns(list)}
     from (
       select array(
-        select p.seq from unnest(${hidden(match.words, 'text[]')}) wanted, lateral (
+        select p.seq from unnest(${opaqueParam(match.words, 'text[]')}) wanted, lateral (
           select ${order.columns} from product_words p
           where ${allOf([sql`p.word = wanted`, ...bounds(list)])} ${first}
         ) p group by ${order.columns} ${first}

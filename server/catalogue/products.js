@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { anyRow } from '../db/helpers.js';
 import { preparedLookup } from '../db/prepared.js';
-import { againstRule, changed, found } from '../http/errors.js';
+import { againstRule, conflict, found } from '../http/errors.js';
 import { publishPictures } from '../media/photos.js';
 import { lockCatalogue, requireCategories } from './categories.js';
 import { NEWEST, NEWEST_OF_ALL, allOf, keysetPage, orderOf, pageLimit } from './keyset.js';
@@ -79,7 +79,7 @@ async function claimSku(trx, { id, sku }) {
     .executeTakeFirst();
   if (!holder)
     await trx.updateTable('products').set({ skuKey: key }).where('id', '=', id).execute();
-  else if (holder.id !== id) throw changed('sku_taken', 'Another product has this SKU.');
+  else if (holder.id !== id) throw conflict('sku_taken', 'Another product has this SKU.');
 }
 
 async function requireAcceptedSeller(trx, id) {
@@ -118,7 +118,7 @@ export async function changeProduct(trx, staffId, id, { stockSeen, ...form }, to
   const before = found(rows[0], 'product');
   const stock = before.stock + (form.stock === undefined ? 0 : form.stock - stockSeen);
   if (stock < 0) {
-    throw changed('stock_changed', `Only ${before.stock} are left to take from stock.`, {
+    throw conflict('stock_changed', `Only ${before.stock} are left to take from stock.`, {
       stock: before.stock,
     });
   }

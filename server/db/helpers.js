@@ -53,7 +53,7 @@ export const anyRow = async (query) =>
  */
 export const probeEach = (db, values, type, find) =>
   db
-    .selectFrom(sql`unnest(${hidden(values, `${type}[]`)})`.as('wanted'))
+    .selectFrom(sql`unnest(${opaqueParam(values, `${type}[]`)})`.as('wanted'))
     .crossJoinLateral(
       find(sql`wanted`)
         .offset(literal(0))
@@ -86,4 +86,4 @@ export const whereGiven = (query, filters) =>
 export const literal = (constant) => sql.lit(constant);
 
 /** A value that the planner cannot see, so that a statement is planned once for all its values. */
-export const hidden = (value, type) => sql`(select ${value}::${sql.raw(type)})`;
+export const opaqueParam = (value, type) => sql`(select ${value}::${sql.raw(type)})`;

@@ -2,7 +2,7 @@
 // the planner may walk a whole table by seq in hope of early matches, or sort a long history that it
 // takes for a short one. The conditions here leave it only the index that has the page in order.
 import { sql } from 'kysely';
-import { hidden, literal } from './helpers.js';
+import { opaqueParam, literal } from './helpers.js';
 
 export const PAGE_SIZE = 24;
 
@@ -17,15 +17,15 @@ export function firstRows(query, page, { status, ...ids } = {}, table) {
   const owners = Object.entries(ids).filter(([, id]) => id != null);
   // An unseen owner is taken for a usual one, and an unseen limit favours an index over a sort.
   const owned = owners
-    .reduce((rest, [name, id]) => rest.where(column(name), '=', hidden(id, 'uuid')), query)
-    .limit(owners.length > 0 ? hidden(limit, 'int') : literal(limit));
+    .reduce((rest, [name, id]) => rest.where(column(name), '=', opaqueParam(id, 'uuid')), query)
+    .limit(owners.length > 0 ? opaqueParam(limit, 'int') : literal(limit));
   if (status == null) {
     return owned
       .$if(cursor != null, (rest) => rest.where(column('seq'), beyond, cursor))
       .orderBy(column('seq'), way);
   }
   // As a range, the status becomes part of the order.
-  const wanted = hidden(status, 'text');
+  const wanted = opaqueParam(status, 'text');
   const from = cursor ?? (oldestFirst ? 0 : Number.MAX_SAFE_INTEGER);
   return owned
     .where(sql`(${column('status')}, ${column('seq')})`, beyond, sql`(${wanted}, ${from}::bigint)`)

@@ -1,6 +1,6 @@
 import DataLoader from 'dataloader';
 import { sql } from 'kysely';
-import { anyOf, hidden } from './helpers.js';
+import { anyOf, opaqueParam } from './helpers.js';
 
 /** Stands for a value while its statement is built. */
 class Slot {
@@ -43,7 +43,9 @@ const LOOKUP = { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate 
  * together share one statement, which starts after all of them, so none sees an older state.
  */
 export function preparedLookup(build) {
-  const run = prepared((db, { ids }) => build(db, anyOf(sql`${hidden(ids, 'uuid[]')}::uuid[]`)));
+  const run = prepared((db, { ids }) =>
+    build(db, anyOf(sql`${opaqueParam(ids, 'uuid[]')}::uuid[]`)),
+  );
   const loaders = new WeakMap();
   const loadFrom = (db) => async (ids) => {
     const rows = await run(db, { ids });

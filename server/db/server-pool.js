@@ -1,6 +1,6 @@
 import pg from 'pg';
 import { ServerClient, outage } from './server-client.js';
-import { CONNECT_TIMEOUT_MS } from './write-turns.js';
+import { CONNECT_TIMEOUT_MS } from './write-limit.js';
 
 // Frees the row locks of a process that froze, or lost its network, inside a transaction.
 const IDLE_TRANSACTION_MS = 60_000;

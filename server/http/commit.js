@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { json } from '../db/helpers.js';
 import { preparedWrite } from '../db/prepared.js';
-import { writeTurns } from '../db/write-turns.js';
+import { writeLimit } from '../db/write-limit.js';
 import { digest } from '../digest.js';
 import { logStaffAction } from '../staff/log.js';
 import { againstRule } from './errors.js';
@@ -65,7 +65,7 @@ const checkedBody = ({ routeOptions, body }) => (routeOptions.schema?.body ? bod
  * logged in the same transaction, with what `describe(reply)` returns or else the request's body.
  */
 export function decorateCommit(app, { db, clock, config }) {
-  const inTurn = writeTurns(config.poolSize);
+  const inTurn = writeLimit(config.poolSize);
   app.decorateRequest('commit', function commit(work, describe = () => checkedBody(this)) {
     const logged = async (trx) => {
       const reply = await work(trx);

@@ -16,7 +16,7 @@ export const malformed = refusal(400);
 export const unauthorised = refusal(401);
 export const declined = refusal(402);
 export const forbidden = refusal(403);
-export const changed = refusal(409);
+export const conflict = refusal(409);
 export const againstRule = refusal(422);
 export const tooOften = refusal(429);
 /** `cause` goes to the log, never to the client. */
@@ -34,7 +34,7 @@ export function found(record, what) {
 /** Enforces one of the tables in rules/statuses.js. */
 export function requireStep(steps, from, to) {
   if (!nextStatuses(steps, from).includes(to)) {
-    throw changed('status_changed', `It is ${from} now, and cannot become ${to}.`, {
+    throw conflict('status_changed', `It is ${from} now, and cannot become ${to}.`, {
       status: from,
     });
   }

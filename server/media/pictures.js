@@ -2,7 +2,7 @@ import { Semaphore } from 'async-mutex';
 import { DAY_MS } from '../../rules/time.js';
 import { anyOf, newId } from '../db/helpers.js';
 import { againstRule, tooOften } from '../http/errors.js';
-import { lockShopper } from '../rewards/shoppers.js';
+import { lockMember } from '../rewards/members.js';
 
 const SIDES = { full: 1600, thumb: 400 };
 export const SIZES = Object.keys(SIDES);
@@ -69,9 +69,9 @@ async function requireAllowance(db, user, now) {
  * Stores a picture and returns {id, url}. It is private to `user` until something takes it up; with
  * no user, any staff member may put it in the catalogue.
  */
-export async function storePicture(shop, bytes, user) {
-  await requireAllowance(shop.db, user, shop.clock.wallTime());
-  return storeEncoded(shop, await decoders.runExclusive(() => reencode(bytes)), user);
+export async function storePicture(services, bytes, user) {
+  await requireAllowance(services.db, user, services.clock.wallTime());
+  return storeEncoded(services, await decoders.runExclusive(() => reencode(bytes)), user);
 }
 
 /** As `storePicture`, for the `files` that `reencode` made. */
@@ -80,7 +80,7 @@ export async function storeEncoded({ db, clock, gateways }, files, user) {
   const id = newId();
   // The row comes first, so that the sweep finds whatever a crash leaves.
   await db.transaction().execute(async (trx) => {
-    if (user) await lockShopper(trx, clock, user.id);
+    if (user) await lockMember(trx, clock, user.id);
     await requireAllowance(trx, user, createdAt);
     await trx.insertInto('media').values({ id, userId: user?.id, createdAt }).execute();
   });

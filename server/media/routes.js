@@ -23,11 +23,11 @@ function cacheControl({ isPublic, userId }) {
   return userId ? 'public, max-age=86400' : 'public, max-age=31536000, immutable';
 }
 
-export function mediaRoutes(app, shop) {
+export function mediaRoutes(app, services) {
   async function maySee(request, photo) {
     if (photo.isPublic) return true;
     const token = bearerToken(request);
-    const user = token && (await userOfToken(shop, token));
+    const user = token && (await userOfToken(services, token));
     return user && (user.role === 'staff' || [photo.userId, photo.shownTo].includes(user.id));
   }
 
@@ -36,7 +36,7 @@ export function mediaRoutes(app, shop) {
       '/media',
       { schema: uploadSchema('Stores a photo', z.object({ id: z.string(), url: z.string() })) },
       async (request) =>
-        storePicture(shop, await uploadedFile(request, MAX_PHOTO_MB), request.user),
+        storePicture(services, await uploadedFile(request, MAX_PHOTO_MB), request.user),
     ),
   );
 
@@ -51,10 +51,10 @@ export function mediaRoutes(app, shop) {
       },
     },
     async (request, reply) => {
-      const photo = await photoById(shop.db, request.params.id);
+      const photo = await photoById(services.db, request.params.id);
       if (!photo || !(await maySee(request, photo))) throw missing('picture');
       const file = fileName(photo.id, request.query.size);
-      const bytes = found(await shop.gateways.media.read(file), 'picture');
+      const bytes = found(await services.gateways.media.read(file), 'picture');
       return reply.type('image/webp').header('cache-control', cacheControl(photo)).send(bytes);
     },
   );

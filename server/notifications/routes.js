@@ -3,7 +3,7 @@ import { whole } from '../../rules/forms/fields.js';
 import { literal } from '../db/helpers.js';
 import { firstRows, pageOf } from '../db/paging.js';
 import { count, done, facts, listOf, pageQuery, time } from '../http/schemas.js';
-import { readShopper } from '../rewards/shoppers.js';
+import { readMember } from '../rewards/members.js';
 
 const MAX_UNREAD_COUNTED = 100;
 
@@ -20,8 +20,8 @@ const notification = z.object({
 
 const unread = (query) => query.where('isRead', '=', literal(false));
 
-export function notificationRoutes(app, shop) {
-  const { db } = shop;
+export function notificationRoutes(app, services) {
+  const { db } = services;
   const inbox = listOf(notification).extend({
     unread: count.describe(`At most ${MAX_UNREAD_COUNTED}`),
   });
@@ -32,7 +32,7 @@ export function notificationRoutes(app, shop) {
     async ({ user, query }) => {
       const own = { userId: user.id };
       const all = db.selectFrom('notifications');
-      await readShopper(shop, user.id);
+      await readMember(services, user.id);
       const [page, waiting] = await Promise.all([
         pageOf(all.selectAll(), query, own),
         firstRows(unread(all).select('seq'), { limit: MAX_UNREAD_COUNTED }, own).execute(),

@@ -5,7 +5,7 @@ import { anyOf, anyRow, literal } from '../db/helpers.js';
 import { prepared, preparedRow, preparedWrite } from '../db/prepared.js';
 import { againstRule, found } from '../http/errors.js';
 import { liveCampaigns, unendedCampaigns } from '../rewards/campaigns.js';
-import { whileOpen } from '../rewards/shoppers.js';
+import { whileOpen } from '../rewards/members.js';
 
 const deleteLines = preparedWrite((db, { userId, productIds }) =>
   db
@@ -125,8 +125,8 @@ function cartLine(row, campaigns, now) {
 }
 
 /** The cart as it would be ordered now. The order is made from this, so the two cannot differ. */
-export async function quoteCart(db, shopper, useWallet) {
-  const { userId, tier, now } = shopper;
+export async function quoteCart(db, member, useWallet) {
+  const { userId, tier, now } = member;
   const rows = await cartRows(db, { userId, now });
   const [{ balanceAed: walletBalanceAed, deliveryFeeAed, welcomeUsed, hasCampaigns }] = rows;
   const campaigns = hasCampaigns ? await liveCampaigns(db, now) : [];
@@ -149,6 +149,6 @@ export async function quoteCart(db, shopper, useWallet) {
     earningBase: earningBase(price),
     nextTier,
     nextTierPoints: nextTier && priceOrder({ tier: nextTier, ...terms }).points,
-    promotesTo: promotionByOrder(shopper, price.points),
+    promotesTo: promotionByOrder(member, price.points),
   };
 }

@@ -4,7 +4,7 @@ import { checkoutTermsForm, orderForm } from '../../rules/forms/orders.js';
 import { MAX_QTY } from '../../rules/pricing.js';
 import { requirePhone } from '../http/access.js';
 import { followUpPayment } from '../payments/actions.js';
-import { commitAsShopper, readShopper } from '../rewards/shoppers.js';
+import { commitAsMember, readMember } from '../rewards/members.js';
 import { quoteCart, setCartQty } from './cart.js';
 import { confirmQuote, placeOrder, tidyAfterRefusal } from './checkout.js';
 import { cart, order } from './schemas.js';
@@ -12,11 +12,11 @@ import { orderView } from './views.js';
 
 const cartQuery = z.object({ useWallet: flag.default(false) });
 
-export function checkoutRoutes(app, shop) {
-  const { db, clock } = shop;
+export function checkoutRoutes(app, services) {
+  const { db, clock } = services;
 
   const showCart = async ({ user, query }) =>
-    quoteCart(db, await readShopper(shop, user.id), query.useWallet);
+    quoteCart(db, await readMember(services, user.id), query.useWallet);
 
   const checkingOut = (work) => async (request) => {
     requirePhone(request.user);
@@ -24,7 +24,7 @@ export function checkoutRoutes(app, shop) {
       return await work(request);
     } catch (refusal) {
       await tidyAfterRefusal(db, request.user.id, request.body, refusal);
-      await followUpPayment(shop, request.body);
+      await followUpPayment(services, request.body);
       throw refusal;
     }
   };
@@ -56,15 +56,17 @@ export function checkoutRoutes(app, shop) {
         response: { 200: cart },
       },
     },
-    checkingOut(async ({ user, body }) => confirmQuote(db, await readShopper(shop, user.id), body)),
+    checkingOut(async ({ user, body }) =>
+      confirmQuote(db, await readMember(services, user.id), body),
+    ),
   );
 
   app.post(
     '/orders',
     { schema: { body: orderForm, response: { 200: order } } },
     checkingOut((request) =>
-      commitAsShopper(request, clock, (trx, shopper) =>
-        placeOrder(trx, shopper, request.body).then(orderView),
+      commitAsMember(request, clock, (trx, member) =>
+        placeOrder(trx, member, request.body).then(orderView),
       ),
     ),
   );

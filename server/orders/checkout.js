@@ -2,7 +2,7 @@ import { COD_LIMIT_AED, payMethodObstacle } from '../../rules/pricing.js';
 import { takeStock } from '../catalogue/stock.js';
 import { json, newId } from '../db/helpers.js';
 import { preparedRow } from '../db/prepared.js';
-import { againstRule, changed, found } from '../http/errors.js';
+import { againstRule, conflict, found } from '../http/errors.js';
 import { releaseUntaken, takePayment } from '../payments/payments.js';
 import { postOrderPoints } from '../rewards/order-points.js';
 import { debitWallet } from '../wallet/wallet.js';
@@ -17,23 +17,23 @@ const METHOD_MESSAGES = {
 function refuseShortage(lines) {
   if (lines.length === 0) return;
   const items = lines.map(({ productId, titleEn, titleAr }) => ({ productId, titleEn, titleAr }));
-  throw changed('out_of_stock', 'Some items ran out, and were removed from the cart.', { items });
+  throw conflict('out_of_stock', 'Some items ran out, and were removed from the cart.', { items });
 }
 
 /** The cart's quote, if it can be ordered on the terms that the shopper saw. */
 export async function confirmQuote(
   db,
-  shopper,
+  member,
   { payMethod, useWallet, expectedTotal, expectedPoints },
 ) {
-  const quote = await quoteCart(db, shopper, useWallet || payMethod === 'wallet');
+  const quote = await quoteCart(db, member, useWallet || payMethod === 'wallet');
   const { items, total, points } = quote;
   if (items.length === 0) throw againstRule('cart_empty', 'The cart is empty.');
   refuseShortage(items.filter(({ qty, stock }) => qty > stock));
   if (total !== expectedTotal)
-    throw changed('total_changed', `The total is now ${total} AED.`, { total, points });
+    throw conflict('total_changed', `The total is now ${total} AED.`, { total, points });
   if (points < (expectedPoints ?? 0))
-    throw changed('points_changed', `This order now earns ${points} points.`, { total, points });
+    throw conflict('points_changed', `This order now earns ${points} points.`, { total, points });
   const obstacle = payMethodObstacle(payMethod, total);
   if (obstacle) throw againstRule(obstacle, METHOD_MESSAGES[obstacle]);
   return quote;
@@ -53,11 +53,11 @@ const insertOrder = preparedRow((db, order) =>
   db.insertInto('orders').values(order).returningAll(),
 );
 
-export async function placeOrder(trx, shopper, request) {
-  const { userId, now } = shopper;
+export async function placeOrder(trx, member, request) {
+  const { userId, now } = member;
   const { payMethod, note, addressId } = request;
   const address = found(await addressOf(trx, { userId, addressId }), 'address');
-  const quote = await confirmQuote(trx, shopper, request);
+  const quote = await confirmQuote(trx, member, request);
   const {
     subtotal,
     welcomeDiscount,
@@ -92,8 +92,8 @@ export async function placeOrder(trx, shopper, request) {
     timeline: json([{ status: 'placed', at: now }]),
     createdAt: now,
   });
-  await debitWallet(trx, shopper, walletUsed, { reason: 'order', refId: order.id });
-  await postOrderPoints(trx, shopper, order);
+  await debitWallet(trx, member, walletUsed, { reason: 'order', refId: order.id });
+  await postOrderPoints(trx, member, order);
   await removeFromCart(
     trx,
     userId,

@@ -2,7 +2,7 @@
 import { orderSteps } from '../../rules/statuses.js';
 import { restock } from '../catalogue/stock.js';
 import { requireSomeoneElse } from '../http/access.js';
-import { changed, requireStep } from '../http/errors.js';
+import { conflict, requireStep } from '../http/errors.js';
 import { cancelPayment, capturePayment, readPayment } from '../payments/payments.js';
 import { startClearing, voidOrderPoints } from '../rewards/order-points.js';
 import { awardReferral, lockWithReferrer } from '../rewards/referrals.js';
@@ -16,19 +16,19 @@ const EFFECTS = {
 
   async shipped(trx, order) {
     if (order.paymentRef && (await readPayment(trx, order)).status !== 'captured') {
-      throw changed('capture_pending', 'The bank has not confirmed the payment yet.');
+      throw conflict('capture_pending', 'The bank has not confirmed the payment yet.');
     }
   },
 
-  async delivered(trx, order, { shopper, referrer }) {
-    await startClearing(trx, shopper, order);
+  async delivered(trx, order, { member, referrer }) {
+    await startClearing(trx, member, order);
     await awardReferral(trx, referrer, order);
-    return { deliveredAt: shopper.now };
+    return { deliveredAt: member.now };
   },
 
-  async cancelled(trx, order, { shopper }) {
-    await voidOrderPoints(trx, shopper, order);
-    await creditWallet(trx, shopper, order.walletUsed, { reason: 'refund', refId: order.id });
+  async cancelled(trx, order, { member }) {
+    await voidOrderPoints(trx, member, order);
+    await creditWallet(trx, member, order.walletUsed, { reason: 'refund', refId: order.id });
     if (order.paymentRef) await cancelPayment(trx, order);
     await restock(trx, order.items);
   },
@@ -36,7 +36,7 @@ const EFFECTS = {
 
 async function moveOrder(trx, order, status, locked, steps) {
   requireStep(steps, order.status, status);
-  const { now } = locked.shopper;
+  const { now } = locked.member;
   await notifyAboutOrder(trx, order, `order_${status}`, now);
   const changes = await EFFECTS[status](trx, order, locked);
   return updateOrder(trx, order, { ...changes, ...statusChange(order, status, now) });
@@ -44,12 +44,12 @@ async function moveOrder(trx, order, status, locked, steps) {
 
 const SHOPPER_STEPS = { placed: ['cancelled'] };
 
-export async function cancelOwnOrder(trx, shopper, orderId) {
+export async function cancelOwnOrder(trx, member, orderId) {
   return moveOrder(
     trx,
-    await readOrder(trx, orderId, shopper.userId),
+    await readOrder(trx, orderId, member.userId),
     'cancelled',
-    { shopper },
+    { member },
     SHOPPER_STEPS,
   );
 }

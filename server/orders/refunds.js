@@ -26,12 +26,12 @@ export function refundDestination({ payMethod }, { iban }) {
   return iban ? 'bank' : 'wallet';
 }
 
-async function takeBackPoints(trx, { shopper, referrer }, order, shares) {
+async function takeBackPoints(trx, { member, referrer }, order, shares) {
   const refundedQtys = order.items.map(({ refundedQty }) => refundedQty);
-  await reduceOrderPoints(trx, shopper, order, { ...shares, refundedQtys });
+  await reduceOrderPoints(trx, member, order, { ...shares, refundedQtys });
   let pointsLost = shares.pointsLost;
   for (const { productId, qty, refundedQty } of order.items) {
-    if (refundedQty === qty) pointsLost += await reverseReview(trx, shopper, order.id, productId);
+    if (refundedQty === qty) pointsLost += await reverseReview(trx, member, order.id, productId);
   }
   if (order.status === 'returned') await reverseReferral(trx, referrer, order);
   return pointsLost;
@@ -39,7 +39,7 @@ async function takeBackPoints(trx, { shopper, referrer }, order, shares) {
 
 /** Moves the money and the points of one return request, and returns its figures. */
 export async function refundRequest(trx, locked, placed, request) {
-  const { shopper } = locked;
+  const { member } = locked;
   const returning = qtysByItem(placed, request.items);
   const shares = refundShares(
     placed,
@@ -53,16 +53,16 @@ export async function refundRequest(trx, locked, placed, request) {
   const nothingKept = items.every(({ qty, refundedQty }) => refundedQty === qty);
   const order = await updateOrder(trx, placed, {
     items: json(items),
-    ...(nothingKept && statusChange(placed, 'returned', shopper.now)),
+    ...(nothingKept && statusChange(placed, 'returned', member.now)),
   });
   const pointsLost = await takeBackPoints(trx, locked, order, shares);
 
   const paysOut = refundDestination(order, request) !== 'wallet';
   const credit = aed(sum([shares.toWallet, paysOut ? 0 : shares.toPayment]));
-  await creditWallet(trx, shopper, credit, { reason: 'refund', refId: order.id });
+  await creditWallet(trx, member, credit, { reason: 'refund', refId: order.id });
   const { shortfallAed, payoutAed } = await settleShortfall(
     trx,
-    shopper,
+    member,
     order.id,
     paysOut ? shares.toPayment : 0,
   );

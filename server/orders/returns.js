@@ -3,7 +3,7 @@ import { RETURN_WINDOW_DAYS, returnDeadline } from '../../rules/returns.js';
 import { RETURN_STEPS } from '../../rules/statuses.js';
 import { json, newId, nextSeqOf, rehearse } from '../db/helpers.js';
 import { requireSomeoneElse } from '../http/access.js';
-import { againstRule, changed, found, requireStep } from '../http/errors.js';
+import { againstRule, conflict, found, requireStep } from '../http/errors.js';
 import { attachPhotos } from '../media/photos.js';
 import { lockWithReferrer } from '../rewards/referrals.js';
 import { notifyAboutOrder, readOrder, returnsOf } from './records.js';
@@ -57,11 +57,11 @@ async function draftRequest(trx, { now }, order, { items: asked, iban }) {
   return { items, iban: order.payMethod === 'cod' ? iban : null };
 }
 
-export async function requestReturn(trx, shopper, orderId, form) {
-  const { userId } = shopper;
+export async function requestReturn(trx, member, orderId, form) {
+  const { userId } = member;
   const { items, iban } = await draftRequest(
     trx,
-    shopper,
+    member,
     await readOrder(trx, orderId, userId),
     form,
   );
@@ -79,7 +79,7 @@ export async function requestReturn(trx, shopper, orderId, form) {
       photoIds,
       iban,
       toBank: Boolean(iban),
-      createdAt: shopper.now,
+      createdAt: member.now,
     })
     .returningAll()
     .executeTakeFirstOrThrow();
@@ -95,13 +95,15 @@ const estimate = ({ db, clock }, userId, orderId, findRequest) =>
   rehearse(db, async (trx) => {
     const locked = await lockWithReferrer(trx, clock, userId);
     const order = await readOrder(trx, orderId, userId);
-    const request = await findRequest(trx, locked.shopper, order);
+    const request = await findRequest(trx, locked.member, order);
     if (!request) return null;
     return asEstimate(await refundRequest(trx, locked, order, request), order, request);
   });
 
-export const estimateNewReturn = (shop, userId, orderId, form) =>
-  estimate(shop, userId, orderId, (trx, shopper, order) => draftRequest(trx, shopper, order, form));
+export const estimateNewReturn = (services, userId, orderId, form) =>
+  estimate(services, userId, orderId, (trx, member, order) =>
+    draftRequest(trx, member, order, form),
+  );
 
 const readReturn = async (db, id) =>
   found(
@@ -110,8 +112,8 @@ const readReturn = async (db, id) =>
   );
 
 /** Null once the request is refunded or rejected. */
-export const estimateOpenReturn = (shop, { id, userId, orderId }) =>
-  estimate(shop, userId, orderId, async (trx) => {
+export const estimateOpenReturn = (services, { id, userId, orderId }) =>
+  estimate(services, userId, orderId, async (trx) => {
     const request = await readReturn(trx, id);
     return request.status in RETURN_STEPS && request;
   });
@@ -120,7 +122,7 @@ export const estimateOpenReturn = (shop, { id, userId, orderId }) =>
 function requireAsSeen(figures, expected) {
   if (Object.entries(expected).some(([name, amount]) => figures[name] !== amount)) {
     const message = `The refund has changed: ${figures.payoutAed} AED is now due to the card or bank.`;
-    throw changed('refund_changed', message, figures);
+    throw conflict('refund_changed', message, figures);
   }
 }
 
@@ -128,7 +130,7 @@ export async function decideReturn(trx, clock, staff, id, { status, note, unfit,
   const { userId, orderId } = await readReturn(trx, id);
   requireSomeoneElse(staff, userId);
   const locked = await lockWithReferrer(trx, clock, userId);
-  const { now } = locked.shopper;
+  const { now } = locked.member;
   const request = await readReturn(trx, id);
   requireStep(RETURN_STEPS, request.status, status);
   const order = await readOrder(trx, orderId);

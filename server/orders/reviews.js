@@ -1,7 +1,7 @@
 import { addRating } from '../catalogue/ratings.js';
 import { newId, probeEach, whereGiven } from '../db/helpers.js';
 import { firstRows, pageOf } from '../db/paging.js';
-import { againstRule, changed } from '../http/errors.js';
+import { againstRule, conflict } from '../http/errors.js';
 import { mapItems } from '../http/schemas.js';
 import { attachPhotos } from '../media/photos.js';
 import { awardReview } from '../rewards/bonuses.js';
@@ -11,8 +11,8 @@ const RECENT_ORDERS = 50;
 
 const isKept = (order, item) => order.status === 'delivered' && item.refundedQty < item.qty;
 
-export async function writeReview(trx, shopper, form) {
-  const { userId, now } = shopper;
+export async function writeReview(trx, member, form) {
+  const { userId, now } = member;
   const { orderId, productId, rating, photoIds } = form;
   const order = await readOrder(trx, orderId, userId);
   const item = order.items.find((line) => line.productId === productId);
@@ -25,9 +25,9 @@ export async function writeReview(trx, shopper, form) {
     .onConflict((conflict) => conflict.doNothing())
     .returningAll()
     .executeTakeFirst();
-  if (!review) throw changed('already_reviewed', 'This product has a review from this order.');
+  if (!review) throw conflict('already_reviewed', 'This product has a review from this order.');
   await attachPhotos(trx, userId, photoIds, { isPublic: true });
-  await awardReview(trx, shopper, orderId, item);
+  await awardReview(trx, member, orderId, item);
   await addRating(trx, productId, rating);
   return review;
 }

@@ -4,7 +4,7 @@ import { pageOf } from '../db/paging.js';
 import { PUBLIC } from '../http/access.js';
 import { idParams, listOf, mapItems, pageQuery, wholeList } from '../http/schemas.js';
 import { followUpPayment } from '../payments/actions.js';
-import { commitAsShopper } from '../rewards/shoppers.js';
+import { commitAsMember } from '../rewards/members.js';
 import { cancelOwnOrder } from './lifecycle.js';
 import { readOrder } from './records.js';
 import { estimateNewReturn, requestReturn } from './returns.js';
@@ -20,8 +20,8 @@ import {
 } from './schemas.js';
 import { describeOrder, orderView, ownReturnView } from './views.js';
 
-export function orderRoutes(app, shop) {
-  const { db, clock } = shop;
+export function orderRoutes(app, services) {
+  const { db, clock } = services;
 
   app.get(
     '/orders',
@@ -36,17 +36,17 @@ export function orderRoutes(app, shop) {
   app.get(
     '/orders/:id',
     { schema: { params: idParams, response: { 200: orderDetail } } },
-    async ({ user, params }) => describeOrder(shop, await readOrder(db, params.id, user.id)),
+    async ({ user, params }) => describeOrder(services, await readOrder(db, params.id, user.id)),
   );
 
   app.post(
     '/orders/:id/cancel',
     { schema: { params: idParams, response: { 200: order } } },
     async (request) => {
-      const cancelled = await commitAsShopper(request, clock, (trx, shopper) =>
-        cancelOwnOrder(trx, shopper, request.params.id).then(orderView),
+      const cancelled = await commitAsMember(request, clock, (trx, member) =>
+        cancelOwnOrder(trx, member, request.params.id).then(orderView),
       );
-      await followUpPayment(shop, cancelled);
+      await followUpPayment(services, cancelled);
       return cancelled;
     },
   );
@@ -61,22 +61,22 @@ export function orderRoutes(app, shop) {
         response: { 200: refundEstimate },
       },
     },
-    ({ user, params, body }) => estimateNewReturn(shop, user.id, params.id, body),
+    ({ user, params, body }) => estimateNewReturn(services, user.id, params.id, body),
   );
 
   app.post(
     '/orders/:id/returns',
     { schema: { params: idParams, body: returnForm, response: { 200: returnRequest } } },
     (request) =>
-      commitAsShopper(request, clock, (trx, shopper) =>
-        requestReturn(trx, shopper, request.params.id, request.body).then(ownReturnView),
+      commitAsMember(request, clock, (trx, member) =>
+        requestReturn(trx, member, request.params.id, request.body).then(ownReturnView),
       ),
   );
 }
 
 export function reviewRoutes(app, { db, clock }) {
   app.post('/reviews', { schema: { body: reviewForm, response: { 200: ownReview } } }, (request) =>
-    commitAsShopper(request, clock, (trx, shopper) => writeReview(trx, shopper, request.body)),
+    commitAsMember(request, clock, (trx, member) => writeReview(trx, member, request.body)),
   );
 
   app.get(

@@ -26,8 +26,8 @@ function orderSearch(db, typed) {
   return { number };
 }
 
-export function staffOrderRoutes(app, shop) {
-  const orders = withContact(shop.db, 'orders');
+export function staffOrderRoutes(app, services) {
+  const orders = withContact(services.db, 'orders');
 
   app.get(
     '/staff/orders',
@@ -38,7 +38,7 @@ export function staffOrderRoutes(app, shop) {
       },
     },
     async ({ query }) => {
-      const { userId, number } = orderSearch(shop.db, query.q);
+      const { userId, number } = orderSearch(services.db, query.q);
       const numbered = whereGiven(orders, { 'orders.seq': number });
       const page = await pageOf(numbered, query, { userId, status: query.status }, 'orders');
       return mapItems(page, orderView);
@@ -50,7 +50,7 @@ export function staffOrderRoutes(app, shop) {
     { schema: { params: idParams, response: { 200: orderDetail.extend(contact) } } },
     async ({ params }) =>
       describeOrder(
-        shop,
+        services,
         found(await orders.where('orders.id', '=', params.id).executeTakeFirst(), 'order'),
       ),
   );
@@ -68,12 +68,16 @@ export function staffOrderRoutes(app, shop) {
     async (request) => {
       const moved = await request.commit(
         (trx) =>
-          advanceOrder(trx, shop.clock, request.user, request.params.id, request.body.status).then(
-            orderView,
-          ),
+          advanceOrder(
+            trx,
+            services.clock,
+            request.user,
+            request.params.id,
+            request.body.status,
+          ).then(orderView),
         ({ status, number }) => ({ status, orderNumber: number }),
       );
-      await followUpPayment(shop, moved);
+      await followUpPayment(services, moved);
       return moved;
     },
   );
@@ -81,8 +85,8 @@ export function staffOrderRoutes(app, shop) {
 
 const queuedReturn = returnRequest.extend({ ...contact, orderNumber: count });
 
-export function staffReturnRoutes(app, shop) {
-  const returns = withContact(shop.db, 'returnRequests')
+export function staffReturnRoutes(app, services) {
+  const returns = withContact(services.db, 'returnRequests')
     .innerJoin('orders', 'orders.id', 'returnRequests.orderId')
     .select('orders.seq as orderNumber');
 
@@ -111,7 +115,7 @@ export function staffReturnRoutes(app, shop) {
         await returns.where('returnRequests.id', '=', params.id).executeTakeFirst(),
         'return',
       );
-      return { ...returnView(request), estimate: await estimateOpenReturn(shop, request) };
+      return { ...returnView(request), estimate: await estimateOpenReturn(services, request) };
     },
   );
 
@@ -130,11 +134,11 @@ export function staffReturnRoutes(app, shop) {
     },
     async (request) => {
       const decided = await request.commit((trx) =>
-        decideReturn(trx, shop.clock, request.user, request.params.id, request.body).then(
+        decideReturn(trx, services.clock, request.user, request.params.id, request.body).then(
           returnView,
         ),
       );
-      await followUpPayment(shop, await readOrder(shop.db, decided.orderId));
+      await followUpPayment(services, await readOrder(services.db, decided.orderId));
       return decided;
     },
   );

@@ -2,7 +2,7 @@ import { returnDeadline } from '../../rules/returns.js';
 import { readPayment } from '../payments/payments.js';
 import { entriesOf } from '../rewards/ledger.js';
 import { withMaskedIban } from '../rewards/schemas.js';
-import { readShopper } from '../rewards/shoppers.js';
+import { readMember } from '../rewards/members.js';
 import { returnsOf } from './records.js';
 import { returnableQtys, withRefundTotal } from './returns.js';
 import { unreviewedItems } from './reviews.js';
@@ -17,10 +17,10 @@ export const returnView = (request) => ({
 export const ownReturnView = (request) => withMaskedIban(returnView(request));
 
 /** An order with its points, returns and payment, and what can still be done with each item. */
-export async function describeOrder(shop, order) {
-  const { db } = shop;
+export async function describeOrder(services, order) {
+  const { db } = services;
   const { id, userId, deliveredAt } = order;
-  const { now } = await readShopper(shop, userId);
+  const { now } = await readMember(services, userId);
   const [pointEntries, returns, unreviewed, card] = await Promise.all([
     entriesOf(db, userId).where('orderId', '=', id).execute(),
     returnsOf(db, id),

@@ -72,17 +72,17 @@ async function carryOut({ db, clock, gateways, log }, action) {
   return db.transaction().execute((trx) => confirm(trx, action));
 }
 
-async function workThrough(shop, { paymentId, signal }) {
+async function workThrough(services, { paymentId, signal }) {
   while (!signal?.aborted) {
-    const action = await claimAction(shop.db, shop.clock.wallTime(), paymentId);
+    const action = await claimAction(services.db, services.clock.wallTime(), paymentId);
     if (!action) return;
-    await carryOut(shop, action);
+    await carryOut(services, action);
   }
 }
 
 /** Tells the acquirer everything that is due, until `signal` stops it. */
-export async function runCardActions(shop, signal) {
-  const workers = Array.from({ length: CALLS_AT_ONCE }, () => workThrough(shop, { signal }));
+export async function runCardActions(services, signal) {
+  const workers = Array.from({ length: CALLS_AT_ONCE }, () => workThrough(services, { signal }));
   await Promise.allSettled(workers);
   await Promise.all(workers);
 }
@@ -91,10 +91,10 @@ export async function runCardActions(shop, signal) {
  * Acts on a payment straight after its commit. The change is saved by then, so the reply waits only
  * briefly and never fails here: the periodic job takes up whatever is left.
  */
-export async function followUpPayment(shop, { paymentRef }) {
+export async function followUpPayment(services, { paymentRef }) {
   if (!paymentRef) return;
-  const acting = workThrough(shop, { paymentId: paymentRef }).catch((error) =>
-    shop.log?.warn({ err: error }, 'card action left to the job'),
+  const acting = workThrough(services, { paymentId: paymentRef }).catch((error) =>
+    services.log?.warn({ err: error }, 'card action left to the job'),
   );
   await Promise.race([acting, sleep(FOLLOW_UP_WAIT_MS, null, { ref: false })]);
 }

@@ -4,7 +4,7 @@ import { newId } from '../db/helpers.js';
 import { preparedRow, preparedWrite } from '../db/prepared.js';
 import { requireSameRequest } from '../http/commit.js';
 import { againstRule, declined, tooOften, unavailable } from '../http/errors.js';
-import { lockShopper } from '../rewards/shoppers.js';
+import { lockMember } from '../rewards/members.js';
 import { releaseUntaken, unusablePayment } from './payments.js';
 
 // Stops an account from trying out stolen cards. Attempts that became orders do not count.
@@ -49,7 +49,7 @@ async function earlierAttempt(trx, key) {
 /** The attempt holds the Idempotency-Key, so a retry asks the acquirer about the same payment. */
 const recordAttempt = (db, clock, attempt, key) =>
   db.transaction().execute(async (trx) => {
-    const { userId, now } = await lockShopper(trx, clock, attempt.userId);
+    const { userId, now } = await lockMember(trx, clock, attempt.userId);
     const { unused, keyIsHeld } = await attemptsSoFar(trx, {
       userId,
       since: new Date(now - HOUR_MS),

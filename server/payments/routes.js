@@ -5,7 +5,7 @@ import { requirePhone } from '../http/access.js';
 import { idempotencyKeyOf } from '../http/commit.js';
 import { authoriseCard } from './authorise.js';
 
-export function paymentRoutes(app, shop) {
+export function paymentRoutes(app, services) {
   app.post(
     '/payments/card',
     {
@@ -19,7 +19,7 @@ export function paymentRoutes(app, shop) {
       const { number, expiry, amountAed } = request.body;
       // Even a hash of the whole number or the CVC could be reversed by trying them all.
       const key = idempotencyKeyOf(request, [number.slice(-4), expiry, amountAed]);
-      return { paymentRef: await authoriseCard(shop, request.user.id, request.body, key) };
+      return { paymentRef: await authoriseCard(services, request.user.id, request.body, key) };
     },
   );
 }

@@ -44,8 +44,8 @@ async function readAction(db, id) {
   return action.status === 'pending' ? action : { ...action, nextAttemptAt: null };
 }
 
-export function staffCardRoutes(app, shop) {
-  const { db } = shop;
+export function staffCardRoutes(app, services) {
+  const { db } = services;
 
   app.get(
     '/staff/card-actions',
@@ -79,7 +79,7 @@ export function staffCardRoutes(app, shop) {
         },
         ({ paymentRef, ...detail }) => detail,
       );
-      await followUpPayment(shop, hurried);
+      await followUpPayment(services, hurried);
       return readAction(db, id);
     },
   );

@@ -1,7 +1,7 @@
 import { requireCategories } from '../catalogue/categories.js';
 import { literal, newId } from '../db/helpers.js';
 import { prepared } from '../db/prepared.js';
-import { changed, found } from '../http/errors.js';
+import { conflict, found } from '../http/errors.js';
 
 /** Campaigns that are running or still to come. As a range, they are read by index. */
 export const unendedCampaigns = (db, now) =>
@@ -49,7 +49,7 @@ async function lockUnended(trx, clock, id) {
     'campaign',
   );
   if (campaign.endsAt <= clock.now())
-    throw changed('campaign_ended', 'This campaign has ended already.');
+    throw conflict('campaign_ended', 'This campaign has ended already.');
   return campaign;
 }
 
@@ -58,7 +58,7 @@ export async function changeCampaign(trx, clock, id, { versionSeen, ...form }) {
   const campaign = await lockUnended(trx, clock, id);
   if (versionSeen != null && versionSeen !== campaign.version) {
     const { seq, ...current } = campaign;
-    throw changed('campaign_changed', 'This campaign was changed after the form was opened.', {
+    throw conflict('campaign_changed', 'This campaign was changed after the form was opened.', {
       ...current,
       bonusMultiplier: Number(current.bonusMultiplier),
     });

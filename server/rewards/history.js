@@ -1,13 +1,13 @@
 import { literal, whereGiven } from '../db/helpers.js';
 import { asPage, firstRows, pageOf } from '../db/paging.js';
-import { readShopper } from './shoppers.js';
+import { readMember } from './members.js';
 
-export async function listEntries(shop, userId, { type, status, cursor }) {
-  await readShopper(shop, userId);
+export async function listEntries(services, userId, { type, status, cursor }) {
+  await readMember(services, userId);
   // Only an order's points are ever pending or void.
   if (type && type !== 'order' && status && status !== 'cleared') return asPage([]);
   // As literals, which the partial indexes need.
-  const entries = whereGiven(shop.db.selectFrom('pointEntries').selectAll(), {
+  const entries = whereGiven(services.db.selectFrom('pointEntries').selectAll(), {
     type: type && literal(type),
     status: status && literal(status),
   });
@@ -22,7 +22,7 @@ export const lastTierChange = (db, userId, isDrop) =>
     .where('cause', isDrop ? '=' : '<>', 'reversal')
     .executeTakeFirst();
 
-export async function listTierChanges(shop, userId, page) {
-  await readShopper(shop, userId);
-  return pageOf(tierChanges(shop.db), page, { userId });
+export async function listTierChanges(services, userId, page) {
+  await readMember(services, userId);
+  return pageOf(tierChanges(services.db), page, { userId });
 }

@@ -7,8 +7,8 @@ import { notify } from '../notifications/notify.js';
 
 const ACCOUNT_TOTALS = ['tier', 'lifetimePoints', 'clearedPoints', 'pendingPoints', 'nextClearsAt'];
 
-const totalsOf = (shopper) =>
-  Object.fromEntries(['userId', ...ACCOUNT_TOTALS].map((column) => [column, shopper[column]]));
+const totalsOf = (member) =>
+  Object.fromEntries(['userId', ...ACCOUNT_TOTALS].map((column) => [column, member[column]]));
 
 const replaceTotals = (conflict) =>
   conflict.column('userId').doUpdateSet(fromExcluded(ACCOUNT_TOTALS));
@@ -18,10 +18,10 @@ const saveOne = preparedWrite((db, totals) =>
 );
 
 /** Writes the running totals of locked shoppers. The upsert is one indexed statement for many. */
-export const saveShoppers = (trx, shoppers) =>
-  shoppers.length === 1
-    ? saveOne(trx, totalsOf(shoppers[0]))
-    : insertRows(trx, 'rewardAccounts', shoppers.map(totalsOf), replaceTotals);
+export const saveMembers = (trx, members) =>
+  members.length === 1
+    ? saveOne(trx, totalsOf(members[0]))
+    : insertRows(trx, 'rewardAccounts', members.map(totalsOf), replaceTotals);
 
 /** Gathers all that follows from entries clearing, for one shopper or many, and saves it at once. */
 export class Journal {
@@ -30,13 +30,13 @@ export class Journal {
   #messages = [];
 
   /** Counts an entry as cleared at its `clearsAt`. This is the only way that a tier changes. */
-  clear(shopper, entry) {
-    shopper.clearedPoints += entry.points;
+  clear(member, entry) {
+    member.clearedPoints += entry.points;
     if (!countsTowardTier(entry.type)) return;
-    shopper.lifetimePoints += entry.points;
-    this.#addToMonth(shopper.userId, entry);
-    const tier = tierFor(shopper.lifetimePoints);
-    if (tier !== shopper.tier) this.#changeTier(shopper, tier, entry);
+    member.lifetimePoints += entry.points;
+    this.#addToMonth(member.userId, entry);
+    const tier = tierFor(member.lifetimePoints);
+    if (tier !== member.tier) this.#changeTier(member, tier, entry);
   }
 
   /** Tells the shopper about an entry, as of the moment that it cleared. */
@@ -45,15 +45,15 @@ export class Journal {
     this.#messages.push({ userId, code, facts, entryId, createdAt });
   }
 
-  async save(trx, shoppers) {
-    await saveShoppers(trx, shoppers);
+  async save(trx, members) {
+    await saveMembers(trx, members);
     await insertRows(trx, 'pointMonths', [...this.#months.values()], (conflict) =>
       conflict.columns(['userId', 'month']).doUpdateSet((month) => ({
         points: month('pointMonths.points', '+', month.ref('excluded.points')),
       })),
     );
     await insertRows(trx, 'tierChanges', this.#tierChanges);
-    const closed = new Set(shoppers.filter((one) => one.closed).map(({ userId }) => userId));
+    const closed = new Set(members.filter((one) => one.closed).map(({ userId }) => userId));
     await notify(
       trx,
       this.#messages.filter(({ userId }) => !closed.has(userId)),
@@ -66,18 +66,18 @@ export class Journal {
     this.#months.set(key, { userId, month, points: points + (this.#months.get(key)?.points ?? 0) });
   }
 
-  #changeTier(shopper, tier, entry) {
+  #changeTier(member, tier, entry) {
     this.#tierChanges.push({
-      userId: shopper.userId,
+      userId: member.userId,
       id: newId(),
-      fromTier: shopper.tier,
+      fromTier: member.tier,
       toTier: tier,
       cause: entry.type,
       entryId: entry.id,
-      lifetimePoints: shopper.lifetimePoints,
+      lifetimePoints: member.lifetimePoints,
       createdAt: entry.clearsAt,
     });
-    this.announce(outranks(tier, shopper.tier) ? 'tier_rose' : 'tier_dropped', entry, { tier });
-    shopper.tier = tier;
+    this.announce(outranks(tier, member.tier) ? 'tier_rose' : 'tier_dropped', entry, { tier });
+    member.tier = tier;
   }
 }

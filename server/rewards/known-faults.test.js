@@ -6,7 +6,7 @@ import { assertBooksAgree } from '../testing/books.js';
 import { onServerOnly } from '../testing/database.js';
 import { IBAN, grant, receive } from '../testing/rewards.js';
 import { useTestShop } from '../testing/shop.js';
-import { settleAllDue } from './shoppers.js';
+import { settleAllDue } from './members.js';
 
 const shop = useTestShop();
 const COD = { payMethod: 'cod' };

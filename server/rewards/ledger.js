@@ -1,8 +1,8 @@
 // Every function here takes a locked shopper, and keeps its totals in step with the entries.
 import { json, newId } from '../db/helpers.js';
 import { preparedRow, preparedWrite } from '../db/prepared.js';
-import { Journal, saveShoppers } from './journal.js';
-import { refreshNextClearing } from './shoppers.js';
+import { Journal, saveMembers } from './journal.js';
+import { refreshNextClearing } from './members.js';
 
 const entryRow = ({ userId, now }, { facts = {}, ...entry }) => ({
   userId,
@@ -29,43 +29,43 @@ const insertOnce = preparedRow((db, entry) =>
 );
 
 /** Posts an entry that clears at once. `announceAs` is the code of a notification about it. */
-export async function postCleared(trx, shopper, { announceAs, ...fields }) {
+export async function postCleared(trx, member, { announceAs, ...fields }) {
   const entry = await insertOnce(
     trx,
-    entryRow(shopper, { ...fields, status: 'cleared', clearsAt: shopper.now }),
+    entryRow(member, { ...fields, status: 'cleared', clearsAt: member.now }),
   );
   if (!entry) return undefined;
   const journal = new Journal();
   if (announceAs) journal.announce(announceAs, entry, { points: Math.abs(entry.points) });
-  journal.clear(shopper, entry);
-  await journal.save(trx, [shopper]);
+  journal.clear(member, entry);
+  await journal.save(trx, [member]);
   return entry;
 }
 
-export async function postPending(trx, shopper, fields) {
-  await insertEntry(trx, entryRow(shopper, { status: 'pending', ...fields }));
-  shopper.pendingPoints += fields.points;
-  if (fields.clearsAt) await refreshNextClearing(trx, [shopper]);
-  await saveShoppers(trx, [shopper]);
+export async function postPending(trx, member, fields) {
+  await insertEntry(trx, entryRow(member, { status: 'pending', ...fields }));
+  member.pendingPoints += fields.points;
+  if (fields.clearsAt) await refreshNextClearing(trx, [member]);
+  await saveMembers(trx, [member]);
 }
 
-async function changePending(trx, shopper, entry, changes) {
+async function changePending(trx, member, entry, changes) {
   await trx
     .updateTable('pointEntries')
     .set(changes)
-    .where('userId', '=', shopper.userId)
+    .where('userId', '=', member.userId)
     .where('id', '=', entry.id)
     .execute();
-  await refreshNextClearing(trx, [shopper]);
-  await saveShoppers(trx, [shopper]);
+  await refreshNextClearing(trx, [member]);
+  await saveMembers(trx, [member]);
 }
 
-export const scheduleClearing = (trx, shopper, entry, clearsAt) =>
-  changePending(trx, shopper, entry, { clearsAt });
+export const scheduleClearing = (trx, member, entry, clearsAt) =>
+  changePending(trx, member, entry, { clearsAt });
 
-export function voidPending(trx, shopper, entry, voidReason) {
-  shopper.pendingPoints -= entry.points;
-  return changePending(trx, shopper, entry, { status: 'void', voidReason });
+export function voidPending(trx, member, entry, voidReason) {
+  member.pendingPoints -= entry.points;
+  return changePending(trx, member, entry, { status: 'void', voidReason });
 }
 
 export const entriesOf = (db, userId) =>

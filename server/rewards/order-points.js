@@ -13,9 +13,9 @@ const liveEntry = (trx, { userId, id }) =>
 
 const orderFacts = (order) => ({ orderNumber: order.seq });
 
-async function postForOrder(trx, shopper, order, { points, facts, ...rest }) {
+async function postForOrder(trx, member, order, { points, facts, ...rest }) {
   if (points === 0) return;
-  await postPending(trx, shopper, {
+  await postPending(trx, member, {
     type: 'order',
     points,
     multiplier: order.tierMultiplier,
@@ -25,40 +25,40 @@ async function postForOrder(trx, shopper, order, { points, facts, ...rest }) {
   });
 }
 
-export const postOrderPoints = (trx, shopper, order) =>
-  postForOrder(trx, shopper, order, { points: order.points });
+export const postOrderPoints = (trx, member, order) =>
+  postForOrder(trx, member, order, { points: order.points });
 
-export async function startClearing(trx, shopper, order) {
+export async function startClearing(trx, member, order) {
   const entry = await liveEntry(trx, order);
-  const clearsAt = clearingTime(shopper.now, order.tier, shopper.tier);
-  if (entry) await scheduleClearing(trx, shopper, entry, clearsAt);
+  const clearsAt = clearingTime(member.now, order.tier, member.tier);
+  if (entry) await scheduleClearing(trx, member, entry, clearsAt);
 }
 
-export async function voidOrderPoints(trx, shopper, order) {
+export async function voidOrderPoints(trx, member, order) {
   const entry = await liveEntry(trx, order);
-  if (entry) await voidPending(trx, shopper, entry, 'order_cancelled');
+  if (entry) await voidPending(trx, member, entry, 'order_cancelled');
 }
 
 /** Leaves an order with `pointsKept` after a refund. `refundedQtys` goes on the receipt. */
 export async function reduceOrderPoints(
   trx,
-  shopper,
+  member,
   order,
   { pointsKept, pointsLost, refundedQtys },
 ) {
   const entry = await liveEntry(trx, order);
   const facts = { ...orderFacts(order), refundedQtys };
   if (entry?.status === 'pending') {
-    await voidPending(trx, shopper, entry, 'items_returned');
+    await voidPending(trx, member, entry, 'items_returned');
     const { clearsAt } = entry;
-    await postForOrder(trx, shopper, order, {
+    await postForOrder(trx, member, order, {
       points: pointsKept,
       clearsAt,
       reason: 'kept_after_return',
       facts,
     });
   } else if (pointsLost > 0) {
-    await reverseEntry(trx, shopper, entry, {
+    await reverseEntry(trx, member, entry, {
       points: pointsLost,
       reason: 'items_returned',
       facts,

@@ -5,7 +5,7 @@ import { againstRule } from '../http/errors.js';
 import { mapItems } from '../http/schemas.js';
 import { postCleared } from './ledger.js';
 import { reverseAward } from './reversals.js';
-import { lockShopper, lockShoppers } from './shoppers.js';
+import { lockMember, lockMembers } from './members.js';
 
 const referralOf = (db, userId) =>
   db.selectFrom('referrals').selectAll().where('userId', '=', userId).executeTakeFirst();
@@ -54,15 +54,15 @@ const link = (trx, { userId, now }, referrerId) =>
     .execute();
 
 /** For an account made in this transaction: nobody has its code yet, so no circle can close. */
-export const referNewcomer = async (trx, shopper, referralCode) =>
-  link(trx, shopper, await ownerOfCode(trx, referralCode));
+export const referNewcomer = async (trx, member, referralCode) =>
+  link(trx, member, await ownerOfCode(trx, referralCode));
 
 export async function enterReferralCode(trx, clock, userId, referralCode) {
   const referrerId = await ownerOfCode(trx, referralCode);
   if (referrerId === userId) throw refused('referral_own', 'This is your own referral code.');
   // Two links made at once could close a circle that neither of them sees.
   await lockName(trx, 'referrals');
-  const shopper = await lockShopper(trx, clock, userId);
+  const member = await lockMember(trx, clock, userId);
   const existing = await referralOf(trx, userId);
   if (existing?.referrerId === referrerId) return;
   if (existing) throw refused('referral_already_set', 'This account has a referrer already.');
@@ -71,18 +71,18 @@ export async function enterReferralCode(trx, clock, userId, referralCode) {
   if (await isReferredThrough(trx, referrerId, userId)) {
     throw refused('referral_circle', 'This code belongs to someone who joined through you.');
   }
-  await link(trx, shopper, referrerId);
+  await link(trx, member, referrerId);
 }
 
 /** Locks a shopper who has ordered, whose referrer is therefore fixed, together with that referrer. */
 export async function lockWithReferrer(trx, clock, userId) {
   const referrerId = (await referralOf(trx, userId))?.referrerId;
-  const [shopper, referrer] = await lockShoppers(
+  const [member, referrer] = await lockMembers(
     trx,
     clock,
     referrerId ? [userId, referrerId] : [userId],
   );
-  return { shopper, referrer };
+  return { member, referrer };
 }
 
 const awardKey = (friendId) => `referral:${friendId}`;

@@ -6,8 +6,8 @@ import { rejectUnpaidWithdrawals } from './withdrawals.js';
  * Takes back `points` of a cleared entry, or all of them, whatever the balance is.
  * Returns nothing if the whole entry has been reversed before.
  */
-export async function reverseEntry(trx, shopper, entry, { points, reason, facts }) {
-  const reversal = await postCleared(trx, shopper, {
+export async function reverseEntry(trx, member, entry, { points, reason, facts }) {
+  const reversal = await postCleared(trx, member, {
     type: 'reversal',
     points: -(points ?? entry.points),
     multiplier: entry.multiplier,
@@ -18,17 +18,17 @@ export async function reverseEntry(trx, shopper, entry, { points, reason, facts 
     facts: { ...facts, reversedType: entry.type },
     announceAs: 'points_reversed',
   });
-  if (reversal && (!TIERS[shopper.tier].canWithdraw || shopper.clearedPoints < 0)) {
-    await rejectUnpaidWithdrawals(trx, shopper);
+  if (reversal && (!TIERS[member.tier].canWithdraw || member.clearedPoints < 0)) {
+    await rejectUnpaidWithdrawals(trx, member);
   }
   return reversal;
 }
 
 /** Takes back the award that `onceKey` names, if it was made, and returns the points taken. */
-export async function reverseAward(trx, shopper, onceKey, reason) {
-  const award = await entriesOf(trx, shopper.userId)
+export async function reverseAward(trx, member, onceKey, reason) {
+  const award = await entriesOf(trx, member.userId)
     .where('onceKey', '=', onceKey)
     .executeTakeFirst();
-  const reversal = award && (await reverseEntry(trx, shopper, award, { reason }));
+  const reversal = award && (await reverseEntry(trx, member, award, { reason }));
   return reversal ? award.points : 0;
 }

@@ -19,7 +19,7 @@ import { liveCampaigns } from './campaigns.js';
 import { convertPoints } from './redemption.js';
 import { listFriends } from './referrals.js';
 import { campaign, withMaskedIban, withdrawal } from './schemas.js';
-import { commitAsShopper, markTierSeen } from './shoppers.js';
+import { commitAsMember, markTierSeen } from './members.js';
 import { requestWithdrawal } from './withdrawals.js';
 
 const conversion = z.object({
@@ -38,13 +38,13 @@ const friend = z.object({
 export function rewardRoutes(app, { db, clock }) {
   const spend = (request, work) => {
     requirePhone(request.user);
-    return commitAsShopper(request, clock, work);
+    return commitAsMember(request, clock, work);
   };
 
   app.post(
     '/wallet/convert',
     { schema: { body: conversionForm, response: { 200: conversion } } },
-    (request) => spend(request, (trx, shopper) => convertPoints(trx, shopper, request.body.points)),
+    (request) => spend(request, (trx, member) => convertPoints(trx, member, request.body.points)),
   );
 
   app.post(
@@ -52,8 +52,8 @@ export function rewardRoutes(app, { db, clock }) {
     { schema: { body: withdrawalForm, response: { 200: withdrawal } } },
     (request) => {
       const accountHolder = request.body.accountHolder ?? request.user.name;
-      return spend(request, async (trx, shopper) =>
-        withMaskedIban(await requestWithdrawal(trx, shopper, { ...request.body, accountHolder })),
+      return spend(request, async (trx, member) =>
+        withMaskedIban(await requestWithdrawal(trx, member, { ...request.body, accountHolder })),
       );
     },
   );

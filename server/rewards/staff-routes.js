@@ -15,7 +15,7 @@ import { contact, decision, queueQuery, withContact } from '../staff/schemas.js'
 import { grantPoints, reverseGrant } from './bonuses.js';
 import { changeCampaign, createCampaign, endCampaign } from './campaigns.js';
 import { campaign, pointEntry, tierName, withdrawal } from './schemas.js';
-import { lockShopper, withStanding } from './shoppers.js';
+import { lockMember, withStanding } from './members.js';
 import { decideWithdrawal } from './withdrawals.js';
 
 const queuedWithdrawal = withdrawal.extend({
@@ -37,7 +37,7 @@ const openReturns = (eb) =>
     .select(eb.fn.countAll().as('count'))
     .as('openReturns');
 
-export function staffWithdrawalRoutes(app, shop) {
+export function staffWithdrawalRoutes(app, services) {
   app.get(
     '/staff/withdrawals',
     {
@@ -47,9 +47,9 @@ export function staffWithdrawalRoutes(app, shop) {
       },
     },
     async ({ query }) => {
-      const queue = withContact(shop.db, 'withdrawals').select(openReturns);
+      const queue = withContact(services.db, 'withdrawals').select(openReturns);
       const page = await pageOf(queue, query, { status: query.status }, 'withdrawals');
-      return { ...page, items: await withStanding(shop, page.items) };
+      return { ...page, items: await withStanding(services, page.items) };
     },
   );
 
@@ -65,7 +65,7 @@ export function staffWithdrawalRoutes(app, shop) {
     },
     (request) =>
       request.commit((trx) =>
-        decideWithdrawal(trx, shop.clock, request.user, request.params.id, request.body),
+        decideWithdrawal(trx, services.clock, request.user, request.params.id, request.body),
       ),
   );
 }
@@ -74,7 +74,7 @@ export function staffGrantRoutes(app, { clock }) {
   const adjust = (request, work) => {
     requireSomeoneElse(request.user, request.params.id);
     return request.commit(async (trx) =>
-      work(trx, await lockShopper(trx, clock, request.params.id)),
+      work(trx, await lockMember(trx, clock, request.params.id)),
     );
   };
   const response = { 200: pointEntry };
@@ -85,7 +85,7 @@ export function staffGrantRoutes(app, { clock }) {
       config: { logAs: 'points_granted' },
       schema: { params: idParams, body: grantForm, response },
     },
-    (request) => adjust(request, (trx, shopper) => grantPoints(trx, shopper, request.body)),
+    (request) => adjust(request, (trx, member) => grantPoints(trx, member, request.body)),
   );
 
   app.post(
@@ -95,8 +95,8 @@ export function staffGrantRoutes(app, { clock }) {
       schema: { params: z.object({ id, entryId: id }), body: staffReasonForm, response },
     },
     (request) =>
-      adjust(request, (trx, shopper) =>
-        reverseGrant(trx, shopper, request.params.entryId, request.body),
+      adjust(request, (trx, member) =>
+        reverseGrant(trx, member, request.params.entryId, request.body),
       ),
   );
 }

@@ -6,10 +6,10 @@ import { found, requireStep } from '../http/errors.js';
 import { notify } from '../notifications/notify.js';
 import { postCleared } from './ledger.js';
 import { refuseIf } from './refusals.js';
-import { lockShopper } from './shoppers.js';
+import { lockMember } from './members.js';
 
-const postMovement = (trx, shopper, { id, amountAed }, points, reason) =>
-  postCleared(trx, shopper, {
+const postMovement = (trx, member, { id, amountAed }, points, reason) =>
+  postCleared(trx, member, {
     type: 'withdraw',
     points,
     reason,
@@ -17,9 +17,9 @@ const postMovement = (trx, shopper, { id, amountAed }, points, reason) =>
     onceKey: `${reason}:${id}`,
   });
 
-export async function requestWithdrawal(trx, shopper, { iban, amountAed, accountHolder }) {
-  refuseIf(withdrawalObstacle(shopper, amountAed));
-  const { userId, now } = shopper;
+export async function requestWithdrawal(trx, member, { iban, amountAed, accountHolder }) {
+  refuseIf(withdrawalObstacle(member, amountAed));
+  const { userId, now } = member;
   const points = aedToPoints(amountAed);
   const withdrawal = await trx
     .insertInto('withdrawals')
@@ -36,15 +36,15 @@ export async function requestWithdrawal(trx, shopper, { iban, amountAed, account
     })
     .returningAll()
     .executeTakeFirstOrThrow();
-  await postMovement(trx, shopper, withdrawal, -points, 'withdrawal_requested');
+  await postMovement(trx, member, withdrawal, -points, 'withdrawal_requested');
   return withdrawal;
 }
 
-async function applyStatus(trx, shopper, withdrawal, changes) {
+async function applyStatus(trx, member, withdrawal, changes) {
   requireStep(WITHDRAWAL_STEPS, withdrawal.status, changes.status);
-  const { userId, now } = shopper;
+  const { userId, now } = member;
   if (changes.status === 'rejected') {
-    await postMovement(trx, shopper, withdrawal, withdrawal.points, 'withdrawal_rejected');
+    await postMovement(trx, member, withdrawal, withdrawal.points, 'withdrawal_rejected');
   }
   const facts = { withdrawalId: withdrawal.id, amountAed: withdrawal.amountAed };
   await notify(trx, [{ userId, code: `withdrawal_${changes.status}`, facts, createdAt: now }]);
@@ -61,9 +61,9 @@ export async function decideWithdrawal(trx, clock, staff, id, { status, note }) 
     trx.selectFrom('withdrawals').selectAll().where('id', '=', id).executeTakeFirst();
   const { userId } = found(await read(), 'withdrawal');
   requireSomeoneElse(staff, userId);
-  const shopper = await lockShopper(trx, clock, userId);
+  const member = await lockMember(trx, clock, userId);
   const rejectionReason = status === 'rejected' ? 'by_staff' : null;
-  return applyStatus(trx, shopper, await read(), { status, rejectionReason, staffNote: note });
+  return applyStatus(trx, member, await read(), { status, rejectionReason, staffNote: note });
 }
 
 export const unpaidWithdrawals = (db, userId) =>
@@ -72,12 +72,12 @@ export const unpaidWithdrawals = (db, userId) =>
     .where('userId', '=', userId)
     .where('status', '=', anyOf(openStatuses(WITHDRAWAL_STEPS)));
 
-export async function rejectUnpaidWithdrawals(trx, shopper) {
-  for (const withdrawal of await unpaidWithdrawals(trx, shopper.userId)
+export async function rejectUnpaidWithdrawals(trx, member) {
+  for (const withdrawal of await unpaidWithdrawals(trx, member.userId)
     .selectAll()
     .orderBy('seq')
     .execute()) {
-    await applyStatus(trx, shopper, withdrawal, {
+    await applyStatus(trx, member, withdrawal, {
       status: 'rejected',
       rejectionReason: 'points_reversed',
     });

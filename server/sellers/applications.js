@@ -2,9 +2,9 @@ import { APPLICATION_STEPS } from '../../rules/statuses.js';
 import { requireCategories } from '../catalogue/categories.js';
 import { newId } from '../db/helpers.js';
 import { requireSomeoneElse } from '../http/access.js';
-import { changed, found, requireStep } from '../http/errors.js';
+import { conflict, found, requireStep } from '../http/errors.js';
 import { notify } from '../notifications/notify.js';
-import { lockShopper } from '../rewards/shoppers.js';
+import { lockMember } from '../rewards/members.js';
 
 export const allApplications = (db) => db.selectFrom('sellerApplications').selectAll();
 
@@ -19,14 +19,14 @@ export async function submitApplication(trx, { userId, now }, form) {
     .onConflict((conflict) => conflict.doNothing())
     .returningAll()
     .executeTakeFirst();
-  if (!application) throw changed('application_open', 'An application is under review already.');
+  if (!application) throw conflict('application_open', 'An application is under review already.');
   return application;
 }
 
 export async function decideApplication(trx, clock, staff, id, { status, note }) {
   const { userId } = await readApplication(trx, id);
   requireSomeoneElse(staff, userId);
-  const { now } = await lockShopper(trx, clock, userId);
+  const { now } = await lockMember(trx, clock, userId);
   const { company, status: current } = await readApplication(trx, id);
   requireStep(APPLICATION_STEPS, current, status);
   await trx

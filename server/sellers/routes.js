@@ -3,7 +3,7 @@ import { applicationForm } from '../../rules/forms/support.js';
 import { APPLICATION_STATUSES } from '../../rules/statuses.js';
 import { pageOf } from '../db/paging.js';
 import { idParams, listOf, pageQuery, time } from '../http/schemas.js';
-import { commitAsShopper } from '../rewards/shoppers.js';
+import { commitAsMember } from '../rewards/members.js';
 import { contact, decision, queueQuery, withContact } from '../staff/schemas.js';
 import {
   allApplications,
@@ -42,9 +42,7 @@ export function sellerRoutes(app, { db, clock }) {
       },
     },
     (request) =>
-      commitAsShopper(request, clock, (trx, shopper) =>
-        submitApplication(trx, shopper, request.body),
-      ),
+      commitAsMember(request, clock, (trx, member) => submitApplication(trx, member, request.body)),
   );
 }
 

@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { LOCALES } from '../../rules/choices.js';
 import { setStaffRole } from '../accounts/users.js';
@@ -8,6 +7,7 @@ import { onServerOnly } from '../testing/database.js';
 import { busyShopper } from '../testing/records.js';
 import { routeTable } from '../testing/route-table.js';
 import { useTestShop } from '../testing/shop.js';
+import { wordingIn } from '../testing/words.js';
 import { sendFile } from '../testing/uploads.js';
 import { MAX_COUNTED } from './waiting.js';
 
@@ -137,10 +137,7 @@ test('every staff write is logged once, even when sent twice, and is worded in b
   const actions = Object.keys(writes).sort();
   assert.deepEqual(staffWrites.map(({ config }) => config.logAs).sort(), actions);
   for (const locale of LOCALES) {
-    const words = readFileSync(
-      new URL(`../../mobile/locales/${locale}/staff.json`, import.meta.url),
-    );
-    assert.deepEqual(Object.keys(JSON.parse(words).log.actions).sort(), actions);
+    assert.deepEqual(Object.keys(wordingIn(locale).staff.log.actions).sort(), actions);
   }
 
   for (const [logAs, [path, body, subject]] of Object.entries(writes)) {

@@ -4,7 +4,7 @@ import { TICKET_TOPICS, messageForm, ticketForm } from '../../rules/forms/suppor
 import { TICKET_STATUSES } from '../../rules/statuses.js';
 import { pageOf } from '../db/paging.js';
 import { count, idParams, listOf, pageQuery, time } from '../http/schemas.js';
-import { commitAsShopper } from '../rewards/shoppers.js';
+import { commitAsMember } from '../rewards/members.js';
 import { contact, queueQuery } from '../staff/schemas.js';
 import {
   MAX_MESSAGES,
@@ -64,7 +64,7 @@ export function ticketRoutes(app, { db, clock }) {
       },
     },
     (request) =>
-      commitAsShopper(request, clock, (trx, shopper) => openTicket(trx, shopper, request.body)),
+      commitAsMember(request, clock, (trx, member) => openTicket(trx, member, request.body)),
   );
 
   app.get('/tickets/:id', { schema: { params: idParams, response } }, ({ user, params }) =>
@@ -75,8 +75,8 @@ export function ticketRoutes(app, { db, clock }) {
     '/tickets/:id/messages',
     { schema: { params: idParams, body: messageForm, response } },
     (request) =>
-      commitAsShopper(request, clock, (trx, shopper) =>
-        writeToStaff(trx, shopper, request.params.id, request.body),
+      commitAsMember(request, clock, (trx, member) =>
+        writeToStaff(trx, member, request.params.id, request.body),
       ),
   );
 }

@@ -3,11 +3,11 @@ import { sql } from 'kysely';
 import { TICKET_STEPS } from '../../rules/statuses.js';
 import { literal, newId, whereGiven } from '../db/helpers.js';
 import { requireSomeoneElse } from '../http/access.js';
-import { againstRule, changed, found, requireStep } from '../http/errors.js';
+import { againstRule, conflict, found, requireStep } from '../http/errors.js';
 import { attachPhotos } from '../media/photos.js';
 import { notify } from '../notifications/notify.js';
 import { readOrder } from '../orders/records.js';
-import { lockShopper } from '../rewards/shoppers.js';
+import { lockMember } from '../rewards/members.js';
 import { withContact } from '../staff/schemas.js';
 
 export const MAX_WAITING_TICKETS = 10;
@@ -39,7 +39,7 @@ async function updateTicket(trx, id, changes) {
 
 async function addMessage(trx, { userId, now }, ticket, { text, photoId }, staff) {
   const fromStaff = Boolean(staff);
-  if (ticket.status === 'closed') throw changed('ticket_closed', 'This ticket is closed.');
+  if (ticket.status === 'closed') throw conflict('ticket_closed', 'This ticket is closed.');
   if (ticket.messages.length >= MAX_MESSAGES)
     throw againstRule('ticket_full', `A ticket holds at most ${MAX_MESSAGES} messages.`);
   if (photoId) await attachPhotos(trx, staff?.id ?? userId, [photoId], { shownTo: userId });
@@ -55,8 +55,8 @@ async function addMessage(trx, { userId, now }, ticket, { text, photoId }, staff
   });
 }
 
-export async function openTicket(trx, shopper, { topic, orderId, ...message }) {
-  const { userId, now } = shopper;
+export async function openTicket(trx, member, { topic, orderId, ...message }) {
+  const { userId, now } = member;
   if (orderId) await readOrder(trx, orderId, userId);
   const waiting = await whereGiven(trx.selectFrom('tickets'), { userId, status: literal('open') })
     .select('id')
@@ -72,26 +72,26 @@ export async function openTicket(trx, shopper, { topic, orderId, ...message }) {
     .insertInto('tickets')
     .values({ ...ticket, createdAt: now, updatedAt: now })
     .execute();
-  return addMessage(trx, shopper, { ...ticket, messages: [] }, message);
+  return addMessage(trx, member, { ...ticket, messages: [] }, message);
 }
 
-export const writeToStaff = async (trx, shopper, id, message) =>
-  addMessage(trx, shopper, await readTicket(trx, id, shopper.userId), message);
+export const writeToStaff = async (trx, member, id, message) =>
+  addMessage(trx, member, await readTicket(trx, id, member.userId), message);
 
 /** Runs a staff member's `change` on someone else's ticket, and tells its shopper. */
 async function handleTicket(trx, clock, staff, id, change) {
   const { userId } = await readTicket(trx, id);
   requireSomeoneElse(staff, userId);
-  const shopper = await lockShopper(trx, clock, userId);
-  const ticket = await change(shopper, await readTicket(trx, id));
+  const member = await lockMember(trx, clock, userId);
+  const ticket = await change(member, await readTicket(trx, id));
   const facts = { ticketId: id, ticketNumber: ticket.number };
-  await notify(trx, [{ userId, code: `ticket_${ticket.status}`, facts, createdAt: shopper.now }]);
+  await notify(trx, [{ userId, code: `ticket_${ticket.status}`, facts, createdAt: member.now }]);
   return ticket;
 }
 
 export const answerTicket = (trx, clock, staff, id, message) =>
-  handleTicket(trx, clock, staff, id, (shopper, ticket) =>
-    addMessage(trx, shopper, ticket, message, staff),
+  handleTicket(trx, clock, staff, id, (member, ticket) =>
+    addMessage(trx, member, ticket, message, staff),
   );
 
 export const moveTicket = (trx, clock, staff, id, { status }) =>

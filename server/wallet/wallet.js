@@ -27,5 +27,5 @@ export async function creditWallet(trx, { userId, now }, amount, cause) {
     .execute();
 }
 
-export const debitWallet = (trx, shopper, amount, cause) =>
-  creditWallet(trx, shopper, new Decimal(amount).negated(), cause);
+export const debitWallet = (trx, member, amount, cause) =>
+  creditWallet(trx, member, new Decimal(amount).negated(), cause);

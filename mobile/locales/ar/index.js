@@ -1,1 +1,1 @@
-export const files = require.context('.', false, /\.json$/);
+export const files = require.context('.', true, /\.json$/);

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { refreshAnswers } from '../../api/cache';
+import { refreshQueries } from '../../api/cache';
 import { api } from '../../api/client';
 import { newKey } from '../../api/hooks';
 import { readOrdersAhead } from '../../api/orders';
@@ -45,7 +45,7 @@ export function usePlacing(onPlaced) {
     if (HOLD_ENDED_BY.includes(error.code)) choose({ hold: null });
     setAwaitingCard(null);
     // The new figures arrive before the button can be pressed again.
-    if (!error.mayHaveActed) await refreshAnswers();
+    if (!error.mayHaveActed) await refreshQueries();
     setRefusal(error);
   }
 
@@ -59,7 +59,7 @@ export function usePlacing(onPlaced) {
     }
     forgetChoices();
     onPlaced(placed);
-    refreshAnswers();
+    refreshQueries();
     readOrdersAhead();
   }
 

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
-import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import { parse } from 'csv-parse/sync';
 import { buy } from '../../demo/driver.js';
 import { onServerOnly } from '../../testing/database.js';
 import { useTestShop } from '../../testing/shop.js';
+import { wordingIn } from '../../testing/words.js';
 import { sendFile } from '../../testing/uploads.js';
 import { readSheetDay } from './dates.js';
 import { EXPORT_COLUMNS } from './format.js';
@@ -277,8 +277,7 @@ test('dates are read in any order that leaves no doubt', () => {
 
 test('the app has words for every problem', async () => {
   for (const language of ['en', 'ar']) {
-    const file = new URL(`../../../mobile/locales/${language}/errors.json`, import.meta.url);
-    const words = JSON.parse(await readFile(file));
+    const words = wordingIn(language).errors;
     assert.deepEqual(
       PROBLEM_CODES.filter((code) => !words[code]),
       [],

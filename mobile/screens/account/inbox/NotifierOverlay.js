@@ -1,6 +1,6 @@
 import i18next from 'i18next';
 import { useEffect } from 'react';
-import { refreshAnswers } from '../../../api/cache';
+import { refreshQueries } from '../../../api/cache';
 import { toast } from '../../../components';
 import { Notifier } from '../../../device/notifier';
 import { clearTray, openTray, showInTray } from '../../../device/notifierTray';
@@ -24,7 +24,7 @@ export default function NotifierOverlay() {
         announce(message);
         // Once for all the messages of a reply.
         clearTimeout(refresh);
-        refresh = setTimeout(refreshAnswers);
+        refresh = setTimeout(refreshQueries);
       }),
       () => clearTimeout(refresh),
       clearTray,

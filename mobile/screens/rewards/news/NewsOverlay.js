@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { UNLESS_READ, isOfThisRun, refreshAnswers } from '../../../api/cache';
+import { UNLESS_READ, isOfThisRun, refreshQueries } from '../../../api/cache';
 import { useMarkSeen, useStanding } from '../../../api/rewards';
 import { onDemand } from '../../../hooks/onDemand';
 import { serverNow } from '../../../stores/clock';
@@ -13,7 +13,7 @@ function useRefreshOnClearing({ data, dataUpdatedAt }) {
   useEffect(() => {
     if (!nextClearsAt) return;
     const leftMs = new Date(nextClearsAt) - serverNow();
-    const timer = setTimeout(refreshAnswers, Math.max(SOONEST_REFRESH_MS, leftMs));
+    const timer = setTimeout(refreshQueries, Math.max(SOONEST_REFRESH_MS, leftMs));
     return () => clearTimeout(timer);
   }, [nextClearsAt, dataUpdatedAt]);
 }

@@ -7,7 +7,7 @@ import { Chips, EmptyState, PagedList, Row, Stack } from '../../../components';
 import { badgeText } from '../../../components/Pill';
 import { useAfterPause } from '../../../hooks/useAfterPause';
 import { space } from '../../../theme';
-import { SearchField } from '../../shop/SearchBox';
+import { SearchField } from '../../catalogue/SearchBox';
 import { TABS } from '../frame/tabs';
 
 /**

@@ -1,0 +1,28 @@
+import { askForCode, doing, press, scene, see, type } from '../steps.js';
+
+const slide = (number) => doing(press('onboarding.slide', { number, total: 3 }));
+
+export default [
+  scene('intro', 'Intro'),
+  scene('sign-in', 'SignIn'),
+  scene('sign-in-code', 'SignInCode', undefined, { lostOnReload: true, act: askForCode }),
+  scene('account', 'Account', 'guard'),
+  scene('account-phoneless', 'Account', 'phoneless'),
+  scene('profile', 'Profile', 'guard'),
+  scene('verify-phone', 'VerifyPhone', 'phoneless'),
+  scene('delete-account', 'DeleteAccount', 'queen'),
+  scene('intro-earn', 'Intro', undefined, slide(2)),
+  scene('intro-climb', 'Intro', undefined, slide(3)),
+  scene(
+    'sign-in-refused',
+    'SignIn',
+    undefined,
+    doing('onboarding.signIn.use.email', 'onboarding.referral.ask', 'onboarding.signIn.send'),
+  ),
+  scene(
+    'sign-in-code-refused',
+    'SignInCode',
+    undefined,
+    doing(askForCode, type('onboarding.code.label', '000000'), see('errors.wrong_code')),
+  ),
+];

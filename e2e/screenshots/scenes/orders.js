@@ -1,0 +1,74 @@
+import { advance } from '../../harness/rewards.js';
+import { newRecords } from '../../harness/staff.js';
+import { doing, press, scene, sheet, staffScene, tab, type, withId } from '../steps.js';
+
+async function approvedReturn(shop) {
+  const { request } = await newRecords(shop);
+  return { request: await advance(shop.staff, 'returns', request, 'approved') };
+}
+
+export default [
+  scene('orders', 'Orders', 'guard'),
+  scene('orders-empty', 'Orders', 'newcomer'),
+  scene(
+    'order',
+    'Order',
+    'guard',
+    withId((cast) => cast.guard.orders[0]),
+  ),
+  scene(
+    'order-returned',
+    'Order',
+    'returner',
+    withId((cast) => cast.returned),
+  ),
+  scene('order-cancel', 'Order', 'customer', {
+    ...withId((cast) => cast.busy.placed),
+    ...sheet('orders.cancel.action'),
+  }),
+  scene(
+    'order-cancelled',
+    'Order',
+    'guard',
+    withId(({ guard }) => guard.orders.find(({ status }) => status === 'cancelled')),
+  ),
+  scene('return', 'Return', 'guard', {
+    params: ({ guard }) => ({ orderId: guard.orders.find(({ deliveredAt }) => deliveredAt).id }),
+    act: press('common.more'),
+  }),
+  scene(
+    'order-returning',
+    'Order',
+    'customer',
+    withId((cast) => cast.busy.delivered),
+  ),
+  scene('return-cash', 'Return', 'customer', {
+    params: ({ busy }) => ({ orderId: busy.delivered.id }),
+    ...doing(type('orders.returns.iban', 'AE07 0331'), 'orders.returns.send'),
+  }),
+  scene('review', 'Review', 'guard', {
+    async params({ guard }) {
+      const [{ orderId, productId }] = (await guard.get('/reviews/due')).items;
+      return { orderId, productId };
+    },
+  }),
+  scene('reviews-due', 'ReviewsDue', 'guard'),
+  scene('reviews-due-empty', 'ReviewsDue', 'newcomer'),
+  staffScene('orders', 'Staff', tab('orders')),
+  staffScene('returns', 'Staff', tab('returns')),
+  staffScene(
+    'order',
+    'StaffOrder',
+    withId((cast) => cast.busy.placed),
+  ),
+  staffScene(
+    'return',
+    'StaffReturn',
+    withId((cast) => cast.busy.request),
+  ),
+  staffScene('refund', 'StaffReturn', {
+    arrange: approvedReturn,
+    ...withId(({ request }) => request),
+    ...sheet('staff.steps.refunded'),
+  }),
+];

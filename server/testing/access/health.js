@@ -1,0 +1,3 @@
+export default () => ({
+  open: ['GET /health', 'GET /ready', 'HEAD /health', 'HEAD /ready'],
+});

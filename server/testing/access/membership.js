@@ -1,0 +1,13 @@
+export default () => ({
+  namingARecord: {
+    'GET /points/:entryId': [({ grant }) => [grant.id]],
+  },
+  onTheCaller: {
+    'GET /rewards': [],
+    'GET /rewards/outlook': [],
+    'GET /rewards/tier-changes': [],
+    'POST /rewards/seen': [null, { tier: 'guard' }],
+    'GET /notifications': [],
+    'POST /notifications/read': [null, { upToSeq: 1_000_000 }],
+  },
+});

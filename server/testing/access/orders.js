@@ -1,0 +1,27 @@
+export default ({ product }) => {
+  const units = { items: [{ productId: product.id, qty: 1 }], reason: 'Too small' };
+  const review = { productId: product.id, rating: 5 };
+  return {
+    open: ['GET /products/:id/reviews'],
+    namingARecord: {
+      'GET /orders/:id': [({ placed }) => [placed.id]],
+      'POST /orders/:id/cancel': [({ placed }) => [placed.id]],
+      'POST /orders/:id/returns/estimate': [({ delivered }) => [delivered.id, units]],
+      'POST /orders/:id/returns': [
+        ({ delivered }) => [delivered.id, units],
+        ({ loosePhotoId }, own) => [own.delivered.id, { ...units, photoIds: [loosePhotoId] }],
+      ],
+      'POST /reviews': [
+        ({ delivered }) => [null, { ...review, orderId: delivered.id }],
+        ({ loosePhotoId }, own) => [
+          null,
+          { ...review, orderId: own.delivered.id, photoIds: [loosePhotoId] },
+        ],
+      ],
+    },
+    onTheCaller: {
+      'GET /orders': [],
+      'GET /reviews/due': [],
+    },
+  };
+};

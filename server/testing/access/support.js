@@ -1,0 +1,23 @@
+const message = { topic: 'other', text: 'Hello' };
+
+export default ({ product }) => ({
+  namingARecord: {
+    'GET /tickets/:id': [({ ticket }) => [ticket.id]],
+    'POST /tickets': [
+      ({ placed }) => [null, { ...message, orderId: placed.id }],
+      ({ loosePhotoId }) => [null, { ...message, photoId: loosePhotoId }],
+    ],
+    'POST /tickets/:id/messages': [
+      ({ ticket }) => [ticket.id, message],
+      ({ loosePhotoId }, own) => [own.ticket.id, { ...message, photoId: loosePhotoId }],
+    ],
+  },
+  onTheCaller: {
+    'GET /tickets': [],
+    'GET /seller-applications': [],
+    'POST /seller-applications': [
+      null,
+      { company: 'A', licenceNo: 'CN123', categories: [product.categoryId], contact: '0501234567' },
+    ],
+  },
+});
