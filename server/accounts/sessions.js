@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { daysAfter } from '../../rules/time.js';
-import { preparedRow } from '../db/prepared.js';
+import { param, preparedRow } from '../db/prepared.js';
 import { digest } from '../digest.js';
 
 const SESSION_DAYS = 60;
@@ -18,13 +18,13 @@ export async function startSession(trx, clock, userId) {
   return token;
 }
 
-const sessionUser = preparedRow((db, { tokenHash, now }) =>
+const sessionUser = preparedRow((db) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select(['users.id', 'role', 'phone', 'name', 'locale'])
-    .where('tokenHash', '=', tokenHash)
-    .where('expiresAt', '>', now)
+    .where('tokenHash', '=', param('tokenHash'))
+    .where('expiresAt', '>', param('now'))
     .where('deletedAt', 'is', null),
 );
 

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { prepared } from '../db/prepared.js';
+import { params, prepared } from '../db/prepared.js';
 import { NEWEST, allOf, keysetPage, orderOf, pageLimit } from './keyset.js';
 import { bestMatches, firstMatches } from './matches.js';
 import { searching } from './search.js';
@@ -45,7 +45,8 @@ const otherConditions = ({ brand, brandKey, inStock, featured }) => [
   featured && sql`p.featured`,
 ];
 
-const browsePage = prepared((_db, { today, lastKey, lastSeq, ...given }, sort) => {
+const browsePage = prepared((_db, { names, sort }) => {
+  const { today, lastKey, lastSeq, ...given } = params(names);
   const filters = { ...given, sort };
   const { categoryId, minPrice, maxPrice, featured } = filters;
   const order = ORDERS[sort] ?? NEWEST;
@@ -76,8 +77,10 @@ const browsePage = prepared((_db, { today, lastKey, lastSeq, ...given }, sort) =
 
 function browse(db, { sort, cursor: [lastKey, lastSeq] = [], ...filters }, today) {
   const isGiven = ([, value]) => value != null && value !== false;
-  const given = Object.fromEntries(Object.entries(filters).filter(isGiven));
-  return browsePage(db, { today, lastKey, lastSeq, ...given }, sort ?? 'newest');
+  const values = Object.fromEntries(
+    Object.entries({ today, lastKey, lastSeq, ...filters }).filter(isGiven),
+  );
+  return browsePage(db, values, { names: Object.keys(values), sort: sort ?? 'newest' });
 }
 
 /** A category and a brand are among a product's words, so they narrow a search as words do. */

@@ -1,4 +1,4 @@
-import { preparedRow } from '../db/prepared.js';
+import { param, params, preparedRow } from '../db/prepared.js';
 
 // Products are locked in the order of their ids, so that two orders never wait on each other.
 const byProduct = (lines) => lines.toSorted((a, b) => (a.productId < b.productId ? -1 : 1));
@@ -9,10 +9,10 @@ const adding = (db, { productId, qty }) =>
     .set((product) => ({ stock: product('stock', '+', qty) }))
     .where('id', '=', productId);
 
-const addIfLeft = preparedRow((db, change) =>
-  adding(db, change)
+const addIfLeft = preparedRow((db) =>
+  adding(db, params(['productId', 'qty']))
     .where('active', '=', true)
-    .where((product) => product(product('stock', '+', change.qty), '>=', 0))
+    .where((product) => product(product('stock', '+', param('qty')), '>=', 0))
     .returning('id'),
 );
 

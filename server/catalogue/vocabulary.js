@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { opaqueParam, insertRows } from '../db/helpers.js';
-import { prepared } from '../db/prepared.js';
+import { param, prepared } from '../db/prepared.js';
 import { categoryWord } from './words.js';
 
 /** A prefix of more words than this is not followed word by word. */
@@ -31,18 +31,18 @@ export async function recountWords(trx, products) {
 }
 
 const knownWords = prepared(
-  (_db, { words, prefixes, names }) => sql`
-    select 'word' as kind, asked, word, uses from unnest(${opaqueParam(words, 'text[]')}) asked,
+  () => sql`
+    select 'word' as kind, asked, word, uses from unnest(${opaqueParam(param('words'), 'text[]')}) asked,
       lateral (select * from search_words where word = asked and uses > 0 limit 1) known
     union all
-    select 'prefix', asked, word, uses from unnest(${opaqueParam(prefixes, 'text[]')}) asked,
+    select 'prefix', asked, word, uses from unnest(${opaqueParam(param('prefixes'), 'text[]')}) asked,
       lateral (
         select * from search_words
         where word > asked and word < asked || chr(1114111) and uses > 0
         order by word limit ${sql.lit(MAX_COMPLETIONS + 1)}
       ) known
     union all
-    select 'name', asked, word, uses from unnest(${opaqueParam(names, 'text[]')}) asked,
+    select 'name', asked, word, uses from unnest(${opaqueParam(param('names'), 'text[]')}) asked,
       lateral (select id from categories where words @@ (select asked::tsquery) offset 0) named,
       lateral (
         select * from search_words where word = ${sql.lit(categoryWord(''))} || id and uses > 0 limit 1

@@ -1,5 +1,4 @@
-import { Kysely } from 'kysely';
-import { SnakeCaseDialect, camelCaseRows } from './names.js';
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 
 // Left alone, the two drivers disagree on bigint, and both turn a calendar day into an instant.
 const BIGINT = 20;
@@ -12,7 +11,7 @@ export async function openDatabase({ url, dataDir, poolSize }) {
     ? await (await import('./server-pool.js')).serverPool({ url, poolSize, parsers })
     : await (await import('./embedded-pool.js')).embeddedPool({ dataDir, parsers });
   return new Kysely({
-    dialect: new SnakeCaseDialect({ pool }),
-    plugins: [camelCaseRows],
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

@@ -1,5 +1,4 @@
 import { sql } from 'kysely';
-import { camelCaseRows } from './names.js';
 
 // Ids that grow with time keep inserts at the end of their indexes.
 export { v7 as newId } from 'uuid';
@@ -24,7 +23,7 @@ export const nextSeqOf = (table) => sql`nextval(pg_get_serial_sequence(${table},
 export async function insertRows(db, table, rows, onConflict) {
   if (rows.length === 0) return;
   const columns = [...new Set(rows.flatMap(Object.keys))];
-  const names = columns.map((column) => camelCaseRows.snakeCase(column));
+  const names = columns.map((column) => column.replace(/[A-Z]/g, '_$&').toLowerCase());
   const records = rows.map((row) =>
     Object.fromEntries(names.map((name, at) => [name, row[columns[at]]])),
   );

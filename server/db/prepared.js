@@ -1,39 +1,57 @@
+// Statements for the few paths where a profile shows that building and planning them costs more
+// than running them: the session, browsing and checkout. Everything else is a plain Kysely query.
 import DataLoader from 'dataloader';
 import { sql } from 'kysely';
-import { anyOf, opaqueParam } from './helpers.js';
+import { digest } from '../digest.js';
 
-/** Stands for a value while its statement is built. */
-class Slot {
+class Placeholder {
   constructor(name) {
     this.name = name;
   }
+
+  valueIn(values) {
+    if (values[this.name] === undefined) throw new Error(`No value is given for ${this.name}.`);
+    return values[this.name];
+  }
 }
 
+/** Where a prepared statement takes the value of this name. */
+export const param = (name) => sql.val(new Placeholder(name));
+
+/** The `values` or `set` of a prepared write, with a parameter for each of `columns`. */
+export const params = (columns) => Object.fromEntries(columns.map((name) => [name, param(name)]));
+
+const namesByText = new Map();
+
+/** The name under which PostgreSQL keeps the plan of this text, if it is a prepared statement's. */
+export const statementName = (text) => namesByText.get(text);
+
 /**
- * A statement for a busy path: `build(db, values)` is compiled once, and then only run. It gets
- * stand-ins for the values, so it may ask whether one is undefined but never what it is. Each set
- * of defined values is compiled apart, and so is each `variant`, which `build` gets as it is.
+ * Compiles `build(db, variant)` once, and returns `run(db, values, variant)`, which gives its rows.
+ * The builder never sees the values: it places them with `param`. A `variant` is a small JSON value
+ * that picks among a few forms of the statement.
+ *
+ * Name the result's columns. A kept plan that selects `*` fails once a migration adds a column.
  */
 export function prepared(build) {
-  const statements = new Map();
-  return async (db, values, variant = '') => {
-    const names = Object.keys(values).filter((name) => values[name] !== undefined);
-    const shape = `${variant} ${names}`;
-    if (!statements.has(shape)) {
-      const slots = Object.fromEntries(names.map((name) => [name, new Slot(name)]));
-      const { parameters: blanks, ...statement } = build(db, slots, variant).compile(db);
-      statements.set(shape, { blanks, statement });
+  const compiled = new Map();
+  return async (db, values, variant) => {
+    const key = JSON.stringify(variant);
+    if (!compiled.has(key)) {
+      const statement = build(db, variant).compile(db);
+      compiled.set(key, statement);
+      namesByText.set(statement.sql, digest(statement.sql).slice(0, 32));
     }
-    const { blanks, statement } = statements.get(shape);
-    const parameters = blanks.map((given) => (given instanceof Slot ? values[given.name] : given));
-    return (await db.executeQuery({ parameters, ...statement })).rows;
+    const { query, queryId, sql: text, parameters: places } = compiled.get(key);
+    const parameters = places.map((at) => (at instanceof Placeholder ? at.valueIn(values) : at));
+    return (await db.executeQuery({ query, queryId, sql: text, parameters })).rows;
   };
 }
 
 /** As `prepared`, for a statement's first row, if it has one. */
 export function preparedRow(build) {
   const run = prepared(build);
-  return async (db, values) => (await run(db, values))[0];
+  return async (db, values, variant) => (await run(db, values, variant))[0];
 }
 
 const LOOKUP = { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate };
@@ -43,9 +61,8 @@ const LOOKUP = { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate 
  * together share one statement, which starts after all of them, so none sees an older state.
  */
 export function preparedLookup(build) {
-  const run = prepared((db, { ids }) =>
-    build(db, anyOf(sql`${opaqueParam(ids, 'uuid[]')}::uuid[]`)),
-  );
+  // The subquery hides the list's length, so that PostgreSQL keeps one plan for all lengths.
+  const run = prepared((db) => build(db, sql`any((select ${param('ids')}::uuid[])::uuid[])`));
   const loaders = new WeakMap();
   const loadFrom = (db) => async (ids) => {
     const rows = await run(db, { ids });
@@ -55,15 +72,4 @@ export function preparedLookup(build) {
     if (!loaders.has(db)) loaders.set(db, new DataLoader(loadFrom(db), LOOKUP));
     return loaders.get(db).load(id);
   };
-}
-
-export const UNREAD = '/* unread */';
-
-/**
- * As `prepared`, for a write whose answer is not needed. In a transaction it may be sent with the
- * next statement or the commit, which then throws its failure.
- */
-export function preparedWrite(build) {
-  const run = prepared((db, values) => sql`${sql.raw(UNREAD)} ${build(db, values)}`);
-  return async (db, values) => void (await run(db, values));
 }

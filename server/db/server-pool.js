@@ -1,25 +1,43 @@
 import pg from 'pg';
-import { ServerClient, outage } from './server-client.js';
+import { Outage } from '../outage.js';
+import { statementName } from './prepared.js';
 import { CONNECT_TIMEOUT_MS } from './write-limit.js';
 
-// Frees the row locks of a process that froze, or lost its network, inside a transaction.
-const IDLE_TRANSACTION_MS = 60_000;
+// Frees the row locks of a process that froze, or lost its network, inside a transaction. It is set
+// after connecting, because PgBouncer refuses it as a start-up parameter.
+const SESSION_SETUP = "set idle_in_transaction_session_timeout = '60s'";
 const KEEP_ALIVE_MS = 10_000;
+
+// Connection failures, shutdowns, a full disk, and a primary that has become a read-only standby.
+const OUTAGE_CODES = /^(?:08|53|57P|25006|25P03)/;
+
+const outage = (cause) => new Outage('The database is not available.', { cause });
+
+/** What Kysely needs of a connection. It names prepared statements, and tells outages from faults. */
+function connectionOver(client, lostClients) {
+  return {
+    query: (text, values) =>
+      client.query({ name: statementName(text), text, values }).catch((error) => {
+        throw lostClients.has(client) || OUTAGE_CODES.test(error.code) ? outage(error) : error;
+      }),
+    release: () => client.release(),
+  };
+}
 
 export async function serverPool({ url, poolSize = 10, parsers }) {
   const types = new pg.TypeOverrides();
   for (const [type, parse] of Object.entries(parsers)) types.setTypeParser(Number(type), parse);
+  const lostClients = new WeakSet();
   const pool = new pg.Pool({
-    Client: ServerClient,
     connectionString: url,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    idle_in_transaction_session_timeout: IDLE_TRANSACTION_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_MS,
     max: poolSize,
     types,
+    onConnect: (client) => client.on('error', () => lostClients.add(client)).query(SESSION_SETUP),
   });
-  // An idle connection that is lost leaves the pool. Unheard, it would also end the process.
+  // An idle connection that is lost leaves the pool. Without a listener, it would end the process.
   pool.on('error', () => {});
   try {
     (await pool.connect()).release();
@@ -28,7 +46,11 @@ export async function serverPool({ url, poolSize = 10, parsers }) {
     throw new Error(`The database at DATABASE_URL cannot be reached: ${reason}.`, { cause });
   }
   return {
-    connect: () => pool.connect().catch((error) => Promise.reject(outage(error))),
+    connect: () =>
+      pool.connect().then(
+        (client) => connectionOver(client, lostClients),
+        (error) => Promise.reject(outage(error)),
+      ),
     end: () => pool.end(),
   };
 }

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { json } from '../db/helpers.js';
-import { preparedWrite } from '../db/prepared.js';
+import { params, prepared } from '../db/prepared.js';
 import { writeLimit } from '../db/write-limit.js';
 import { digest } from '../digest.js';
 import { logStaffAction } from '../staff/log.js';
@@ -37,7 +37,9 @@ async function firstReply(db, key) {
   return first?.reply;
 }
 
-const saveReply = preparedWrite((db, row) => db.insertInto('idempotencyKeys').values(row));
+const saveReply = prepared((db) =>
+  db.insertInto('idempotencyKeys').values(params(['userId', 'keyHash', 'requestHash', 'reply'])),
+);
 
 /**
  * Runs `work` in one transaction, at most once for `key`. The key goes in last, so a first request

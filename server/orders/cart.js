@@ -2,16 +2,16 @@ import { bestCampaign } from '../../rules/points.js';
 import { MAX_CART_LINES, earningBase, priceOrder } from '../../rules/pricing.js';
 import { TIERS, promotionByOrder, tierAfter } from '../../rules/tiers.js';
 import { anyOf, anyRow, literal } from '../db/helpers.js';
-import { prepared, preparedRow, preparedWrite } from '../db/prepared.js';
+import { param, params, prepared, preparedRow } from '../db/prepared.js';
 import { againstRule, found } from '../http/errors.js';
 import { liveCampaigns, unendedCampaigns } from '../rewards/campaigns.js';
 import { whileOpen } from '../rewards/members.js';
 
-const deleteLines = preparedWrite((db, { userId, productIds }) =>
+const deleteLines = prepared((db) =>
   db
     .deleteFrom('cartItems')
-    .where('userId', '=', userId)
-    .where('productId', '=', anyOf(productIds)),
+    .where('userId', '=', param('userId'))
+    .where('productId', '=', anyOf(param('productIds'))),
 );
 
 export const removeFromCart = (db, userId, productIds) => deleteLines(db, { userId, productIds });
@@ -20,7 +20,8 @@ export const emptyCart = (db, userId) =>
   db.deleteFrom('cartItems').where('userId', '=', userId).execute();
 
 /** Saves the line if the cart has room, and tells whether it had. No row for a product not on sale. */
-const saveLine = preparedRow((db, { userId, productId, qty }) => {
+const saveLine = preparedRow((db) => {
+  const { userId, productId, qty } = params(['userId', 'productId', 'qty']);
   const otherLines = db
     .selectFrom('cartItems')
     .select(({ fn }) => fn.countAll().as('count'))
@@ -40,7 +41,7 @@ const saveLine = preparedRow((db, { userId, productId, qty }) => {
         .columns(['userId', 'productId', 'qty'])
         .expression(
           whileOpen(db, userId)
-            .select(({ val }) => ['userId', val(productId).as('productId'), val(qty).as('qty')])
+            .select(['userId', productId.as('productId'), qty.as('qty')])
             .where(({ selectFrom }) => selectFrom('product').select('hasRoom')),
         )
         .onConflict((conflict) => conflict.columns(['userId', 'productId']).doUpdateSet({ qty })),
@@ -78,7 +79,7 @@ const usedWelcome = (db, userId) =>
 export const isWelcomeUsed = (db, userId) => anyRow(usedWelcome(db, userId));
 
 /** A row for each line, with what else prices the cart. An empty cart has one row, and no product. */
-const cartRows = prepared((db, { userId, now }) =>
+const cartRows = prepared((db) =>
   db
     .selectFrom('wallets')
     .leftJoin('cartItems', 'cartItems.userId', 'wallets.userId')
@@ -98,10 +99,10 @@ const cartRows = prepared((db, { userId, now }) =>
     .select(({ exists, selectFrom }) => [
       'balanceAed',
       selectFrom('settings').select('deliveryFeeAed').as('deliveryFeeAed'),
-      exists(usedWelcome(db, userId).select('id')).as('welcomeUsed'),
-      exists(unendedCampaigns(db, now).select('id')).as('hasCampaigns'),
+      exists(usedWelcome(db, param('userId')).select('id')).as('welcomeUsed'),
+      exists(unendedCampaigns(db, param('now')).select('id')).as('hasCampaigns'),
     ])
-    .where('wallets.userId', '=', userId)
+    .where('wallets.userId', '=', param('userId'))
     .orderBy('cartItems.seq'),
 );
 

@@ -1,7 +1,7 @@
 import { COD_LIMIT_AED, payMethodObstacle } from '../../rules/pricing.js';
 import { takeStock } from '../catalogue/stock.js';
 import { json, newId } from '../db/helpers.js';
-import { preparedRow } from '../db/prepared.js';
+import { param, params, preparedRow } from '../db/prepared.js';
 import { againstRule, conflict, found } from '../http/errors.js';
 import { releaseUntaken, takePayment } from '../payments/payments.js';
 import { postOrderPoints } from '../rewards/order-points.js';
@@ -39,19 +39,24 @@ export async function confirmQuote(
   return quote;
 }
 
-const addressOf = preparedRow((db, { userId, addressId }) =>
+const addressOf = preparedRow((db) =>
   db
     .selectFrom('addresses')
     .select(['recipient', 'emirate', 'area', 'street', 'building', 'phone', 'lat', 'lng'])
-    .where('userId', '=', userId)
-    .where('id', '=', addressId),
+    .where('userId', '=', param('userId'))
+    .where('id', '=', param('addressId')),
 );
 
 const orderItem = ({ userId, stock, ...line }) => ({ refundedQty: 0, ...line });
 
-const insertOrder = preparedRow((db, order) =>
-  db.insertInto('orders').values(order).returningAll(),
+const insertColumns = preparedRow((db, columns) =>
+  db
+    .insertInto('orders')
+    .values(params(columns))
+    .returning([...columns, 'seq', 'deliveredAt']),
 );
+
+const insertOrder = (db, order) => insertColumns(db, order, Object.keys(order));
 
 export async function placeOrder(trx, member, request) {
   const { userId, now } = member;
@@ -76,7 +81,7 @@ export async function placeOrder(trx, member, request) {
     id: newId(),
     status: 'placed',
     addressSnapshot: json(address),
-    note,
+    note: note ?? null,
     items: json(quote.items.map(orderItem)),
     subtotal,
     welcomeDiscount,

@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
 import { HOUR_MS, dubaiMonth } from '../../rules/time.js';
 import { newId } from '../db/helpers.js';
-import { preparedRow, preparedWrite } from '../db/prepared.js';
 import { requireSameRequest } from '../http/commit.js';
 import { againstRule, declined, tooOften, unavailable } from '../http/errors.js';
 import { lockMember } from '../rewards/members.js';
@@ -15,24 +14,22 @@ const hasExpired = (expiry, today) =>
 
 const attemptsOf = (db, userId) => db.selectFrom('cardPayments').where('userId', '=', userId);
 
-const attemptsSoFar = preparedRow((db, { userId, since, keyHash }) =>
+const attemptsSoFar = (db, { userId, since, keyHash }) =>
   attemptsOf(db, userId)
     .select(({ fn, exists }) => [
       fn.countAll().as('unused'),
       exists(attemptsOf(db, userId).select('id').where('keyHash', '=', keyHash)).as('keyIsHeld'),
     ])
     .where('createdAt', '>', since)
-    .where(sql`not ordered`),
-);
+    .where(sql`not ordered`)
+    .executeTakeFirst();
 
-const lockAttempt = preparedRow((db, { userId, keyHash }) =>
+const lockAttempt = (db, { userId, keyHash }) =>
   attemptsOf(db, userId)
     .select(['id', 'status', 'requestHash', 'unanswered'])
     .where('keyHash', '=', keyHash)
-    .forUpdate(),
-);
-
-const insertAttempt = preparedWrite((db, attempt) => db.insertInto('cardPayments').values(attempt));
+    .forUpdate()
+    .executeTakeFirst();
 
 /** The attempt that holds this key, unless it failed and the key now comes with another request. */
 async function earlierAttempt(trx, key) {
@@ -60,18 +57,18 @@ const recordAttempt = (db, clock, attempt, key) =>
     if (unused >= UNUSED_ATTEMPTS_PER_HOUR)
       throw tooOften('too_many_cards', 'Too many card attempts. Try later, or pay another way.');
     const recorded = { id: newId(), status: 'attempted', ...attempt, ...key };
-    await insertAttempt(trx, recorded);
+    await trx.insertInto('cardPayments').values(recorded).execute();
     return recorded;
   });
 
-const updateAttempt = preparedRow((db, { id, ...changes }) =>
+const updateAttempt = (db, { id, ...changes }) =>
   db
     .updateTable('cardPayments')
     .set(changes)
     .where('id', '=', id)
     .where('status', '=', 'attempted')
-    .returning('status'),
-);
+    .returning('status')
+    .executeTakeFirst();
 
 /** Saves the acquirer's answer and returns the status. A repeat or a release may have come first. */
 async function recordAnswer(db, id, approved) {

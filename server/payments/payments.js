@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { isPositive } from '../../rules/money.js';
 import { MINUTE_MS } from '../../rules/time.js';
 import { insertRows, newId } from '../db/helpers.js';
-import { preparedRow } from '../db/prepared.js';
+import { param, preparedRow } from '../db/prepared.js';
 import { againstRule } from '../http/errors.js';
 
 const UNTAKEN_FOR_MS = 15 * MINUTE_MS;
@@ -36,13 +36,13 @@ const release = async (trx, update) => queue(trx, 'release', await update.execut
 export const unusablePayment = () =>
   againstRule('payment_unusable', 'This payment is used, expired or for another amount.');
 
-const markTaken = preparedRow((db, { userId, paymentRef, total }) =>
+const markTaken = preparedRow((db) =>
   db
     .updateTable('cardPayments')
     .set({ status: 'taken', ordered: true })
-    .where('id', '=', paymentRef)
-    .where('userId', '=', userId)
-    .where('amountAed', '=', total)
+    .where('id', '=', param('paymentRef'))
+    .where('userId', '=', param('userId'))
+    .where('amountAed', '=', param('total'))
     .where('status', '=', 'authorised')
     .returning('id'),
 );

@@ -1,6 +1,5 @@
 import { requireCategories } from '../catalogue/categories.js';
 import { literal, newId } from '../db/helpers.js';
-import { prepared } from '../db/prepared.js';
 import { conflict, found } from '../http/errors.js';
 
 /** Campaigns that are running or still to come. As a range, they are read by index. */
@@ -11,11 +10,8 @@ export const unendedCampaigns = (db, now) =>
     .where('endsAt', '<', literal('infinity'))
     .whereRef('endsAt', '>', 'startsAt');
 
-const soonestFirst = prepared((db, { now }) =>
-  unendedCampaigns(db, now).selectAll().orderBy('startsAt').orderBy('seq'),
-);
-
-export const liveCampaigns = (db, now) => soonestFirst(db, { now });
+export const liveCampaigns = (db, now) =>
+  unendedCampaigns(db, now).selectAll().orderBy('startsAt').orderBy('seq').execute();
 
 async function checked(trx, campaign) {
   const categoryIds = [...new Set(campaign.categoryIds)];

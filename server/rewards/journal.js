@@ -2,7 +2,7 @@ import { countsTowardTier } from '../../rules/points.js';
 import { outranks, tierFor } from '../../rules/tiers.js';
 import { dubaiMonth } from '../../rules/time.js';
 import { fromExcluded, insertRows, newId } from '../db/helpers.js';
-import { preparedWrite } from '../db/prepared.js';
+import { params, prepared } from '../db/prepared.js';
 import { notify } from '../notifications/notify.js';
 
 const ACCOUNT_TOTALS = ['tier', 'lifetimePoints', 'clearedPoints', 'pendingPoints', 'nextClearsAt'];
@@ -13,8 +13,11 @@ const totalsOf = (member) =>
 const replaceTotals = (conflict) =>
   conflict.column('userId').doUpdateSet(fromExcluded(ACCOUNT_TOTALS));
 
-const saveOne = preparedWrite((db, totals) =>
-  db.insertInto('rewardAccounts').values(totals).onConflict(replaceTotals),
+const saveOne = prepared((db) =>
+  db
+    .insertInto('rewardAccounts')
+    .values(params(['userId', ...ACCOUNT_TOTALS]))
+    .onConflict(replaceTotals),
 );
 
 /** Writes the running totals of locked shoppers. The upsert is one indexed statement for many. */

@@ -1,6 +1,6 @@
 // Every function here takes a locked shopper, and keeps its totals in step with the entries.
 import { json, newId } from '../db/helpers.js';
-import { preparedRow, preparedWrite } from '../db/prepared.js';
+import { params, prepared } from '../db/prepared.js';
 import { Journal, saveMembers } from './journal.js';
 import { refreshNextClearing } from './members.js';
 
@@ -13,20 +13,27 @@ const entryRow = ({ userId, now }, { facts = {}, ...entry }) => ({
   createdAt: now,
 });
 
-const inserting = (db, entry) => db.insertInto('pointEntries').values(entry);
+const insertColumns = prepared((db, columns) =>
+  db.insertInto('pointEntries').values(params(columns)),
+);
 
-const insertEntry = preparedWrite(inserting);
+const insertEntry = (db, entry) =>
+  insertColumns(
+    db,
+    entry,
+    Object.keys(entry).filter((column) => entry[column] !== undefined),
+  );
 
 /** Returns nothing if the entry's `onceKey` has been posted before. */
-const insertOnce = preparedRow((db, entry) =>
-  inserting(db, entry)
-    .$if(Boolean(entry.onceKey), (insert) =>
-      insert.onConflict((conflict) =>
-        conflict.columns(['userId', 'onceKey']).where('onceKey', 'is not', null).doNothing(),
-      ),
+const insertOnce = (db, entry) =>
+  db
+    .insertInto('pointEntries')
+    .values(entry)
+    .onConflict((conflict) =>
+      conflict.columns(['userId', 'onceKey']).where('onceKey', 'is not', null).doNothing(),
     )
-    .returningAll(),
-);
+    .returningAll()
+    .executeTakeFirst();
 
 /** Posts an entry that clears at once. `announceAs` is the code of a notification about it. */
 export async function postCleared(trx, member, { announceAs, ...fields }) {

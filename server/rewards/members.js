@@ -1,7 +1,7 @@
 // A member is a shopper's row of reward_accounts, settled, with the `now` at which that was so.
 import { STARTING_TIER } from '../../rules/tiers.js';
 import { anyOf, literal, newId } from '../db/helpers.js';
-import { prepared } from '../db/prepared.js';
+import { param, prepared } from '../db/prepared.js';
 import { conflict, found } from '../http/errors.js';
 import { Journal, saveMembers } from './journal.js';
 
@@ -51,17 +51,28 @@ async function settle(trx, lockedAccounts, clock) {
   return members;
 }
 
-const accounts = (db) => db.selectFrom('rewardAccounts').selectAll();
+const ACCOUNT_COLUMNS = [
+  'userId',
+  'tier',
+  'lifetimePoints',
+  'clearedPoints',
+  'pendingPoints',
+  'nextClearsAt',
+  'seenTier',
+  'closed',
+];
 
-const selectAccounts = prepared((db, { userId, userIds }, purpose) =>
+const accounts = (db) => db.selectFrom('rewardAccounts').select(ACCOUNT_COLUMNS);
+
+// PostgreSQL plans a list afresh each time, and a single id only once.
+const selectAccounts = prepared((db, { many, purpose }) =>
   accounts(db)
-    .where('userId', '=', userId ?? anyOf(userIds))
+    .where('userId', '=', many ? anyOf(param('userIds')) : param('userId'))
     .$if(purpose === 'lock', (query) => query.orderBy('userId').forUpdate()),
 );
 
-// PostgreSQL plans a list afresh each time, and a single id only once.
 const accountsOf = (db, userIds, purpose) =>
-  selectAccounts(db, userIds.length === 1 ? { userId: userIds[0] } : { userIds }, purpose);
+  selectAccounts(db, { userIds, userId: userIds[0] }, { many: userIds.length !== 1, purpose });
 
 /**
  * Locks shoppers in the order of their ids, settles them, and returns them in the order asked.
