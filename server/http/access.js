@@ -12,10 +12,14 @@ export const bearerToken = (request) =>
 /** Guards every route that `app` gains from here on, and sets `request.user`. */
 export function guardRoutes(app, userOfToken) {
   app.decorateRequest('user', null);
+  // For a public route whose answer depends on who asks.
+  app.decorateRequest('userIfSignedIn', function userIfSignedIn() {
+    const token = bearerToken(this);
+    return token && userOfToken(token);
+  });
 
   const requireRole = (access) => async (request) => {
-    const token = bearerToken(request);
-    request.user = token && (await userOfToken(token));
+    request.user = await request.userIfSignedIn();
     if (!request.user) throw unauthorised('not_signed_in', 'Sign in first.');
     if (access === 'staff' && request.user.role !== 'staff') {
       throw forbidden('staff_only', 'Only staff may do this.');
