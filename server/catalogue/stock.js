@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { param, params, preparedRow } from '../db/prepared.js';
 
 // Products are locked in the order of their ids, so that two orders never wait on each other.
@@ -28,3 +29,6 @@ export async function takeStock(trx, lines) {
 export async function restock(trx, lines) {
   for (const line of byProduct(lines)) await adding(trx, line).execute();
 }
+
+/** The units in stock of the product that a query calls `table`. */
+export const stockOf = (table) => sql`${sql.ref(`${table}.stock`)}`;
