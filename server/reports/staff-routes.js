@@ -26,7 +26,7 @@ const programme = z.object({
 export function staffShopperRoutes(app, services) {
   const querystring = pageQuery.extend({
     q: optional(text(254)).describe(
-      'A phone, an email address, a referral code or the start of a name',
+      'A phone or its last digits, an email address, a referral code, or the start of any words of a name',
     ),
   });
 

@@ -60,8 +60,8 @@ test('a server that is stopping leaves the settling to the next reader', async (
   assert.equal((await shopper.get('/rewards')).clearedPoints, 5_525);
 });
 
-test('staff find shoppers by phone, email, code, or the start of a name', async () => {
-  const names = ['Émile', '100% Amal', 'Omara', 'Oma', 'OMAR Ali', ...Array(26).fill('Omar')];
+test('staff find shoppers by phone or its last digits, email, code, or any part of a name', async () => {
+  const names = ['Émile', "100% O'Amal", 'Omara', 'Oma', 'OMAR Ali', ...Array(26).fill('Omar')];
   const users = [];
   for (const [n, name] of names.entries()) {
     const { user } = await shop.signUp();
@@ -73,10 +73,13 @@ test('staff find shoppers by phone, email, code, or the start of a name', async 
     return page.nextCursor ? [...ids, ...(await found(q, page.nextCursor))] : ids;
   }
   const [emile, amal, omara, , ali, ...omars] = users.map(({ id }) => id);
-  assert.deepEqual(await found('oMar'), [...omars, ali, omara]);
+  assert.deepEqual(await found('oMar'), [omara, ali, ...omars].reverse());
+  for (const q of ['ali', 'Ali  om']) assert.deepEqual(await found(q), [ali]);
+  assert.deepEqual(await found("o'a"), [amal]);
   assert.deepEqual(await found('100%'), [amal]);
-  assert.deepEqual(await found('%'), []);
+  for (const q of ['%', '\\', "'", '& !']) assert.deepEqual(await found(q), []);
   const { phone, referralCode } = users[0];
-  for (const q of ['Émi', `0${phone.slice(4)}`, 'N0@example.com', referralCode.toLowerCase()])
+  const digits = [`0${phone.slice(4)}`, phone.slice(-4)];
+  for (const q of ['Émi', ...digits, 'N0@example.com', referralCode.toLowerCase()])
     assert.deepEqual(await found(q), [emile]);
 });
