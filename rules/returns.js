@@ -47,9 +47,70 @@ export function refundShares(order, refundedBefore, returning) {
   };
 }
 
-/** Buys back a negative balance: from the wallet, then from the payout, as far as they reach. */
-export function shortfallShares({ clearedPoints, walletBalance, payout }) {
-  const owed = new Decimal(pointsToAed(Math.max(0, -clearedPoints)));
+export const refundedQtysOf = ({ items }) => items.map(({ refundedQty }) => refundedQty);
+
+/** An order's earning base, less what has been refunded of it. */
+export const baseKept = (order) =>
+  aed(runningTotals(order, refundedQtysOf(order)).toPayment.negated().plus(earningBase(order)));
+
+/** How many units of each of the order's items `lines` of {productId, qty} name. */
+export const qtysByItem = (order, lines) =>
+  order.items.map(({ productId }) =>
+    lines.reduce((units, line) => units + (line.productId === productId ? line.qty : 0), 0),
+  );
+
+/** The figures of refunding a request's `items`, and the delivery fee if it has `deliveryFeeAed`. */
+export function refundOf(order, { items, deliveryFeeAed = 0 }) {
+  const shares = refundShares(order, refundedQtysOf(order), qtysByItem(order, items));
+  // Wallet credit pays for the goods first, so the card or cash pays the fee as far as it goes.
+  const feeToPayment = Decimal.min(deliveryFeeAed, order.total);
+  return {
+    toPaymentAed: aed(feeToPayment.plus(shares.toPayment)),
+    toWalletAed: aed(sum([shares.toWallet, deliveryFeeAed]).minus(feeToPayment)),
+    pointsLost: shares.pointsLost,
+    pointsKept: shares.pointsKept,
+  };
+}
+
+export const refundTotal = ({ toPaymentAed, toWalletAed }) => aed(sum([toPaymentAed, toWalletAed]));
+
+/** What the refunds among an order's `requests` have left of it, in the shape of a refund. */
+export function remainderOf(order, requests) {
+  const refunds = requests.filter(({ status }) => status === 'refunded');
+  const left = (amount, field) =>
+    aed(new Decimal(amount).minus(sum(refunds.map((refund) => refund[field]))));
+  return {
+    items: order.items
+      .map((item) => ({ ...item, qty: item.qty - item.refundedQty }))
+      .filter(({ qty }) => qty > 0),
+    deliveryFeeAed: left(order.deliveryFee, 'deliveryFeeAed'),
+    toPaymentAed: left(order.total, 'toPaymentAed'),
+    toWalletAed: left(order.walletUsed, 'toWalletAed'),
+  };
+}
+
+/** What the card is charged, or the driver collects. */
+export const amountToCollect = ({ total, uncollectedAed = 0 }) =>
+  aed(new Decimal(total).minus(uncollectedAed));
+
+/** Where a refund's paid share goes. Cash becomes wallet credit, unless the shopper gave an IBAN. */
+export function refundDestination({ payMethod }, { uncollected, toBank }) {
+  if (uncollected) return 'uncollected';
+  if (payMethod === 'card') return 'card';
+  return toBank ? 'bank' : 'wallet';
+}
+
+/**
+ * Buys back a negative balance, up to the points that were reversed: from the wallet, then from
+ * the payout, as far as they reach.
+ */
+export function shortfallShares({
+  clearedPoints,
+  pointsReversed = Infinity,
+  walletBalance,
+  payout,
+}) {
+  const owed = new Decimal(pointsToAed(Math.min(Math.max(0, -clearedPoints), pointsReversed)));
   const fromWallet = Decimal.min(owed, walletBalance);
   const fromPayout = Decimal.min(owed.minus(fromWallet), payout);
   const shortfall = fromWallet.plus(fromPayout);

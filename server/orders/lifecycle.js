@@ -7,7 +7,7 @@ import { cancelPayment, capturePayment, readPayment } from '../payments/payments
 import { startClearing, voidOrderPoints } from '../rewards/order-points.js';
 import { awardReferral, lockWithReferrer } from '../rewards/referrals.js';
 import { creditWallet } from '../wallet/wallet.js';
-import { notifyAboutOrder, readOrder, statusChange, updateOrder } from './records.js';
+import { notifyAboutOrder, readOrder, statusChange, updateOrder } from './store.js';
 
 const EFFECTS = {
   async paid(trx, order) {

@@ -9,7 +9,7 @@ import { reduceOrderPoints } from '../rewards/order-points.js';
 import { settleShortfall } from '../rewards/redemption.js';
 import { reverseReferral } from '../rewards/referrals.js';
 import { creditWallet } from '../wallet/wallet.js';
-import { statusChange, updateOrder } from './records.js';
+import { statusChange, updateOrder } from './store.js';
 
 /** How many units of each of the order's items `lines` of {productId, qty} name. */
 export const qtysByItem = (order, lines) =>

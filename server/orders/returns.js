@@ -6,7 +6,7 @@ import { requireSomeoneElse } from '../http/access.js';
 import { againstRule, conflict, found, requireStep } from '../http/errors.js';
 import { attachPhotos } from '../media/photos.js';
 import { lockWithReferrer } from '../rewards/referrals.js';
-import { notifyAboutOrder, readOrder, returnsOf } from './records.js';
+import { notifyAboutOrder, readOrder, returnsOf } from './store.js';
 import {
   namesOtherProduct,
   qtysByItem,

@@ -5,7 +5,7 @@ import { againstRule, conflict } from '../http/errors.js';
 import { mapItems } from '../http/schemas.js';
 import { attachPhotos } from '../media/photos.js';
 import { awardReview } from '../rewards/bonuses.js';
-import { readOrder } from './records.js';
+import { readOrder } from './store.js';
 
 const RECENT_ORDERS = 50;
 

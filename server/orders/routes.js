@@ -6,7 +6,7 @@ import { idParams, listOf, mapItems, pageQuery, wholeList } from '../http/schema
 import { followUpPayment } from '../payments/actions.js';
 import { commitAsMember } from '../rewards/members.js';
 import { cancelOwnOrder } from './lifecycle.js';
-import { readOrder } from './records.js';
+import { readOrder } from './store.js';
 import { estimateNewReturn, requestReturn } from './returns.js';
 import { listReviews, reviewsDue, writeReview } from './reviews.js';
 import {
@@ -18,7 +18,7 @@ import {
   refundEstimate,
   returnRequest,
 } from './schemas.js';
-import { describeOrder, orderView, ownReturnView } from './views.js';
+import { describeOrder, orderReply, ownReturnReply } from './replies.js';
 
 export function orderRoutes(app, services) {
   const { db, clock } = services;
@@ -29,7 +29,7 @@ export function orderRoutes(app, services) {
     async ({ user, query }) =>
       mapItems(
         await pageOf(db.selectFrom('orders').selectAll(), query, { userId: user.id }),
-        orderView,
+        orderReply,
       ),
   );
 
@@ -44,7 +44,7 @@ export function orderRoutes(app, services) {
     { schema: { params: idParams, response: { 200: order } } },
     async (request) => {
       const cancelled = await commitAsMember(request, clock, (trx, member) =>
-        cancelOwnOrder(trx, member, request.params.id).then(orderView),
+        cancelOwnOrder(trx, member, request.params.id).then(orderReply),
       );
       await followUpPayment(services, cancelled);
       return cancelled;
@@ -69,7 +69,7 @@ export function orderRoutes(app, services) {
     { schema: { params: idParams, body: returnForm, response: { 200: returnRequest } } },
     (request) =>
       commitAsMember(request, clock, (trx, member) =>
-        requestReturn(trx, member, request.params.id, request.body).then(ownReturnView),
+        requestReturn(trx, member, request.params.id, request.body).then(ownReturnReply),
       ),
   );
 }

@@ -11,7 +11,7 @@ export const namedProduct = z.object({
   imageId: z.string().nullable(),
 });
 
-const line = namedProduct.extend({
+export const line = namedProduct.extend({
   title: z.string(),
   unitPrice: money,
   qty: count,
@@ -20,7 +20,7 @@ const line = namedProduct.extend({
   campaignNameAr: z.string().nullable(),
 });
 
-const price = {
+export const price = {
   subtotal: money,
   welcomeDiscount: money,
   deliveryFee: money,

@@ -10,10 +10,10 @@ import { count, idParams, listOf, mapItems } from '../http/schemas.js';
 import { followUpPayment } from '../payments/actions.js';
 import { contact, decision, queueQuery, withContact } from '../staff/schemas.js';
 import { advanceOrder } from './lifecycle.js';
-import { readOrder } from './records.js';
+import { readOrder } from './store.js';
 import { decideReturn, estimateOpenReturn } from './returns.js';
 import { order, orderDetail, refundEstimate, returnRequest } from './schemas.js';
-import { describeOrder, orderView, returnView } from './views.js';
+import { describeOrder, orderReply, returnReply } from './replies.js';
 
 function orderSearch(db, typed) {
   if (!typed) return {};
@@ -41,7 +41,7 @@ export function staffOrderRoutes(app, services) {
       const { userId, number } = orderSearch(services.db, query.q);
       const numbered = whereGiven(orders, { 'orders.seq': number });
       const page = await pageOf(numbered, query, { userId, status: query.status }, 'orders');
-      return mapItems(page, orderView);
+      return mapItems(page, orderReply);
     },
   );
 
@@ -74,7 +74,7 @@ export function staffOrderRoutes(app, services) {
             request.user,
             request.params.id,
             request.body.status,
-          ).then(orderView),
+          ).then(orderReply),
         ({ status, number }) => ({ status, orderNumber: number }),
       );
       await followUpPayment(services, moved);
@@ -98,7 +98,7 @@ export function staffReturnRoutes(app, services) {
     async ({ query }) =>
       mapItems(
         await pageOf(returns, query, { status: query.status }, 'returnRequests'),
-        returnView,
+        returnReply,
       ),
   );
 
@@ -115,7 +115,7 @@ export function staffReturnRoutes(app, services) {
         await returns.where('returnRequests.id', '=', params.id).executeTakeFirst(),
         'return',
       );
-      return { ...returnView(request), estimate: await estimateOpenReturn(services, request) };
+      return { ...returnReply(request), estimate: await estimateOpenReturn(services, request) };
     },
   );
 
@@ -135,7 +135,7 @@ export function staffReturnRoutes(app, services) {
     async (request) => {
       const decided = await request.commit((trx) =>
         decideReturn(trx, services.clock, request.user, request.params.id, request.body).then(
-          returnView,
+          returnReply,
         ),
       );
       await followUpPayment(services, await readOrder(services.db, decided.orderId));

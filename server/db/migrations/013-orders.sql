@@ -10,13 +10,6 @@ alter table orders
   add column invoiceable boolean not null default false;
 alter table orders alter column invoiceable set default true;
 
--- Orders that are still to be packed need their SKUs.
-update orders set items = (
-  select jsonb_agg(item || jsonb_build_object('sku', products.sku) order by place)
-  from jsonb_array_elements(orders.items) with ordinality as line (item, place)
-  left join products on products.id = (item ->> 'productId')::uuid)
-where status in ('placed', 'paid');
-
 alter table return_requests
   -- Units that the shop could not supply are stored as a return, refunded as it is made.
   add column kind text not null default 'shopper' check (kind in ('shopper', 'staff', 'unsupplied')),
