@@ -1,0 +1,2 @@
+-- For pruning by age.
+create index on notifications (created_at);
