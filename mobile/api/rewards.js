@@ -1,7 +1,11 @@
 // A `prefix` such as /staff/shoppers/:id reads the same figures for staff.
+import { STARTING_TIER } from '../../rules/tiers.js';
+import { useSignedIn } from '../stores/session';
 import { usePaged, useRead, useWrite } from './hooks';
 
-export const useStanding = (prefix = '', options) => useRead(`${prefix}/rewards`, options);
+/** A guest has no standing, and the query stays without data. */
+export const useStanding = (prefix = '', options) =>
+  useRead(`${prefix}/rewards`, { enabled: useSignedIn(), ...options });
 
 /** For parts that appear once their screen has loaded, such as each card of a list: no new request. */
 export const useKnownStanding = (prefix = '') => useStanding(prefix, { refetchOnMount: false });
@@ -22,3 +26,9 @@ export const useFollow = () => useWrite(() => ({ url: '/rewards/follow', data: {
 export const useFriends = () => usePaged('/referrals');
 
 export const useEnterReferral = () => useWrite((data) => ({ url: '/me/referral', data }));
+
+/** The tier whose figures to show: the shopper's, or for a guest the one that everyone starts at. */
+export function useShownTier() {
+  const tier = useKnownStanding().data?.tier;
+  return useSignedIn() ? tier : STARTING_TIER;
+}

@@ -8,7 +8,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, daysAfter, dubaiDay } from '../../rules/tim
 
 export const TIME_ZONE = 'Asia/Dubai';
 
-/** The numbers that any sentence may name without being given them. */
+/** Figures that no terms change, which any sentence may name without being given them. */
 export const PROGRAMME_FIGURES = {
   codeLength: SIGN_IN_CODE_LENGTH,
   codLimit: COD_LIMIT_AED,
@@ -23,7 +23,11 @@ const PLAIN = new Intl.NumberFormat('en-US');
 const CENTS = new Intl.NumberFormat('en-US', { minimumFractionDigits: 2 });
 const DATE_LOCALES = { en: 'en-GB', ar: 'ar-AE-u-nu-latn' };
 const DAY = { day: 'numeric', month: 'short' };
-const TIME = { hour: 'numeric', minute: '2-digit', hour12: true };
+// With `hour12`, British English counts the hours from 0, and half past noon reads "0:30 pm".
+const TIME = { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
+const ENGLISH_ORDINALS = { one: 'st', two: 'nd', few: 'rd', other: 'th' };
+const ARABIC_ORDINALS =
+  'الأول الثاني الثالث الرابع الخامس السادس السابع الثامن التاسع العاشر'.split(' ');
 
 /** Figures and dates in the language of an i18next instance. Digits are Latin in both. */
 export function createFormats(words) {
@@ -77,12 +81,19 @@ export function createFormats(words) {
 
     formatPercent: (percent) => format.ltr(`${percent}%`),
 
+    /** "2nd", or in Arabic the word that follows a masculine noun. */
+    formatOrdinal: (count) =>
+      isArabic()
+        ? (ARABIC_ORDINALS[count - 1] ?? `رقم ${count}`)
+        : count + ENGLISH_ORDINALS[new Intl.PluralRules('en', { type: 'ordinal' }).select(count)],
+
     formatPhone: (phone) =>
       format.ltr(phone.replace(/^(\+971)(\d{2})(\d{3})(\d{4})$/, '$1\u00A0$2\u00A0$3\u00A0$4')),
 
     formatDate: inDubai({ ...DAY, year: 'numeric' }),
     formatShortDate: inDubai(DAY),
     formatMonth: inDubai({ month: 'short' }),
+    formatMonthAndYear: inDubai({ month: 'long', year: 'numeric' }),
     formatTime: inDubai(TIME),
     formatDateTime: inDubai({ ...DAY, year: 'numeric', ...TIME }),
 
@@ -120,7 +131,13 @@ export function teachFormats(words, format) {
     number: format.formatNumber,
     points: format.formatPoints,
     multiplier: format.formatMultiplier,
+    percent: format.formatPercent,
+    ordinal: format.formatOrdinal,
+    days: (count) => words.t('common.days', { count }),
+    tier: (tier) => words.t(`common.tiers.${tier}`),
     date: format.formatDate,
+    shortdate: format.formatShortDate,
+    month: format.formatMonthAndYear,
     datetime: format.formatDateTime,
     ltr: format.ltr,
     isolate: format.isolate,

@@ -13,6 +13,7 @@ export const {
   formatPoints,
   formatMultiplier,
   formatPercent,
+  formatOrdinal,
   formatPhone,
   formatDate,
   formatShortDate,

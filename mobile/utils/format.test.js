@@ -4,6 +4,7 @@ import {
   formatAed,
   formatDate,
   formatDay,
+  formatOrdinal,
   formatPoints,
   formatTime,
   formatTimeLeft,
@@ -26,6 +27,14 @@ describe('in English', () => {
   test('a day turns at midnight in Dubai', () => {
     expect(formatDate(NOW)).toBe('2 Mar 2027');
     expect(formatDay(hoursOn(-1), NOW)).toBe('Yesterday');
+  });
+
+  test('the hour after noon and after midnight is 12', () => {
+    expect([NOW, hoursOn(12)].map(formatTime)).toEqual(['12:30\u00A0am', '12:30\u00A0pm']);
+  });
+
+  test('ordinals take their suffix', () => {
+    expect([1, 2, 3, 8, 12, 21].map(formatOrdinal).join()).toBe('1st,2nd,3rd,8th,12th,21st');
   });
 
   test('time left is told in its largest unit', () => {
