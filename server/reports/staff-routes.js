@@ -8,7 +8,8 @@ import { withStanding } from '../rewards/members.js';
 import { walletBalance } from '../wallet/wallet.js';
 import { describeProgramme } from './programme.js';
 import { balances } from '../membership/schemas.js';
-import { findShoppers } from './shopper-search.js';
+import { shoppersMatching } from '../staff/shopper-match.js';
+import { pageOf } from '../db/paging.js';
 
 const listedShopper = user
   .pick({ id: true, phone: true, email: true, name: true, createdAt: true })
@@ -34,7 +35,8 @@ export function staffShopperRoutes(app, services) {
     '/staff/shoppers',
     { schema: { querystring, response: { 200: listOf(listedShopper) } } },
     async ({ query }) => {
-      const page = await findShoppers(services.db, query);
+      const shoppers = shoppersMatching(services.db, query.q).selectAll().select('id as userId');
+      const page = await pageOf(shoppers, query);
       return { ...page, items: await withStanding(services, page.items) };
     },
   );

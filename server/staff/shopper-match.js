@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
 import { compact, plain, readPhone } from '../../rules/typed.js';
-import { pageOf } from '../db/paging.js';
 
 const LAST_DIGITS = /^\d{3,9}$/;
 
@@ -20,12 +19,12 @@ function matches(q) {
   return sql`(referral_code = ${code} or ${LAST_DIGITS.test(code) ? byDigits : byName})`;
 }
 
-/** A page of accounts, newest first. The route's schema says what `q` may be. */
-export function findShoppers(db, { q, ...page }) {
-  const shoppers = db
+/**
+ * The accounts that `q` names, or all with no `q`. It is a phone or its last digits, an email
+ * address, a referral code, or the start of any words of a name.
+ */
+export const shoppersMatching = (db, q) =>
+  db
     .selectFrom('users')
-    .selectAll()
-    .select('id as userId')
-    .where('deletedAt', 'is', null);
-  return pageOf(q ? shoppers.where(matches(q)) : shoppers, page);
-}
+    .where('deletedAt', 'is', null)
+    .$if(Boolean(q), (users) => users.where(matches(q)));
