@@ -32,6 +32,10 @@ export const publishPictures = (trx, staffId, pictureIds) =>
     userId: null,
   });
 
+/** Withdraws or restores the photos of a review. */
+export const setPhotosPublic = (trx, photoIds, isPublic) =>
+  trx.updateTable('media').set({ isPublic }).where('id', '=', anyOf(photoIds)).execute();
+
 /** Stops serving a deleted account's photos at once. The sweep then removes their files. */
 export const erasePhotos = (trx, userId) =>
   trx

@@ -1,9 +1,8 @@
 import { z } from 'zod';
 import { MAX_PHOTO_MB } from '../../rules/forms/catalogue.js';
 import { oneOf } from '../../rules/forms/fields.js';
-import { userOfToken } from '../accounts/sessions.js';
 import { preparedLookup } from '../db/prepared.js';
-import { PUBLIC, bearerToken } from '../http/access.js';
+import { PUBLIC } from '../http/access.js';
 import { found, missing } from '../http/errors.js';
 import { idParams } from '../http/schemas.js';
 import { uploadSchema, uploadedFile, withUploads } from '../http/uploads.js';
@@ -26,8 +25,7 @@ function cacheControl({ isPublic, userId }) {
 export function mediaRoutes(app, services) {
   async function maySee(request, photo) {
     if (photo.isPublic) return true;
-    const token = bearerToken(request);
-    const user = token && (await userOfToken(services, token));
+    const user = await request.userIfSignedIn();
     return user && (user.role === 'staff' || [photo.userId, photo.shownTo].includes(user.id));
   }
 
