@@ -1,4 +1,5 @@
 import 'intl-pluralrules';
-import { launch } from './mobile/device/launch';
+import { registerRootComponent } from 'expo';
+import { App } from './mobile/App';
 
-launch();
+registerRootComponent(App);

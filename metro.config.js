@@ -29,8 +29,4 @@ config.transformer.getTransformOptions = async (_entries, { platform }) => ({
   transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
 });
 
-// Only the web build sets SLIM_FONTS. Its polyfills are in a small script that arrives first.
-if (process.env.SLIM_FONTS)
-  config.serializer.polyfillModuleNames = [require.resolve('./mobile/device/warmUp.web.js')];
-
 module.exports = config;

@@ -7,20 +7,22 @@ import { persistQueryCache, queryClient } from './api/cache';
 import { watchConnection } from './api/connection';
 import { ConfirmHost, ToastHost } from './components';
 import { StartFailure } from './components/StartFailure';
+import { renewOfflineCopy } from './device/updates';
+import { ErrorBoundary } from './navigation/ErrorBoundary';
 import { Navigation } from './navigation/Navigation';
 import { prepare } from './prepare';
 import { useLanguage } from './stores/language';
 import { useColors } from './theme';
 
-/** `begun` is a call of `prepare` that was made before React was ready. */
-export function App({ begun }) {
-  const [preparing, setPreparing] = useState(() => begun ?? prepare());
+export function App() {
+  const [preparing, setPreparing] = useState(prepare);
   const [stage, setStage] = useState('preparing');
   const { direction } = useLanguage();
   const colors = useColors();
 
   useEffect(() => {
     watchConnection();
+    renewOfflineCopy();
     // Nothing waits for the icons, and each asks again if this fails.
     Ionicons.loadFont().catch(noop);
   }, []);
@@ -45,9 +47,11 @@ export function App({ begun }) {
         {stage === 'failed' && <StartFailure onRetry={retry} />}
         {stage === 'ready' && (
           <QueryClientProvider client={queryClient}>
-            <Navigation />
-            <ToastHost />
-            <ConfirmHost />
+            <ErrorBoundary fallback={StartFailure}>
+              <Navigation />
+              <ToastHost />
+              <ConfirmHost />
+            </ErrorBoundary>
           </QueryClientProvider>
         )}
       </SafeAreaProvider>

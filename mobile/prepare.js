@@ -2,15 +2,18 @@ import { restoreQueryCache } from './api/cache';
 import { readHomeAhead } from './api/home';
 import { loadFonts } from './device/fonts';
 import { showLanguage } from './i18n';
+import { useArrival } from './stores/arrival';
 import { useClock } from './stores/clock';
 import { currentLanguage, useLanguageStore } from './stores/language';
 import { useSession } from './stores/session';
 import { familiesOf, fontFiles } from './theme/type';
 
+const SAVED_STORES = [useSession, useLanguageStore, useClock, useArrival];
+
 /** Gathers all that the first screen shows, so that it is drawn once. */
 export async function prepare() {
-  const saved = [useSession, useLanguageStore, useClock].map((store) => store.persist.rehydrate());
-  await Promise.all([...saved, restoreQueryCache()]);
+  const restoring = SAVED_STORES.map((store) => store.persist.rehydrate());
+  await Promise.all([...restoring, restoreQueryCache()]);
   if (useSession.getState().token) readHomeAhead();
   const language = currentLanguage();
   await Promise.all([showLanguage(language), loadFonts(fontFiles, familiesOf(language))]);

@@ -4,7 +4,6 @@ import { spawnSync } from 'node:child_process';
 import { readdirSync, renameSync, rmSync, statSync, utimesSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { precompress } from './precompress.mjs';
-import { postponeSharedCode } from './shared-code.mjs';
 
 const OUTPUT = 'dist/web';
 const DRAFT = 'dist/web-draft';
@@ -69,7 +68,6 @@ if (isStale(PAGE, sources)) {
     { stdio: 'inherit', env },
   );
   if (status !== 0) process.exit(status ?? 1);
-  postponeSharedCode(join(DRAFT, 'index.html'));
   await (await import('./offline-worker.mjs')).writeOfflineWorker(DRAFT);
   await precompress(filesIn(DRAFT).filter((file) => file.endsWith('.js')));
   rmSync(OUTPUT, { recursive: true, force: true });

@@ -6,9 +6,9 @@ export async function writeOfflineWorker(folder) {
   const { warnings } = await generateSW({
     globDirectory: folder,
     globPatterns: ['index.html', 'favicon.ico', '{_expo,assets}/**/*'],
-    // These are of no use without the server. The list also replaces Workbox's own, which
+    // The map and celebrations are of no use without the server. The list also replaces Workbox's own, which
     // would leave out the pictures under assets/node_modules.
-    globIgnores: ['**/{staffScreens,animatedParts}-*.js'],
+    globIgnores: ['**/animatedParts-*.js'],
     dontCacheBustURLsMatching: /^(?:_expo|assets)\//,
     maximumFileSizeToCacheInBytes: 10_000_000,
     navigateFallback: 'index.html',

@@ -1,3 +1,4 @@
+import { useSignedIn } from '../stores/session';
 import { forgetShopper } from './cache';
 import { usePaged, useRead, useWrite } from './hooks';
 import { signOut, startSession } from './session';
@@ -25,7 +26,8 @@ export const useDeleteAccount = () =>
 
 export const useInbox = () => usePaged('/notifications');
 
-export const useUnreadCount = () => useRead('/notifications').data?.unread ?? 0;
+export const useUnreadCount = () =>
+  useRead('/notifications', { enabled: useSignedIn() }).data?.unread ?? 0;
 
 export const useMarkRead = () =>
   useWrite((upToSeq) => ({ url: '/notifications/read', data: { upToSeq } }));

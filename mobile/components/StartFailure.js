@@ -2,7 +2,7 @@ import { Button } from './Button';
 import { Stack } from './layout';
 import { Text } from './Text';
 
-/** For a start that could not fetch its language, so its few words are here, in both. */
+/** Shown when the whole app fails. Its language may not have loaded, so the words are here. */
 export function StartFailure({ onRetry }) {
   return (
     <Stack grow align="center" justify="center" role="alert">

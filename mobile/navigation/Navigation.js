@@ -4,12 +4,16 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import { enableScreens, screensEnabled } from 'react-native-screens';
 import { markReadAhead } from '../api/cache';
+import { SignInPrompt } from '../screens/onboarding/SignInPrompt';
 import { useLanguage } from '../stores/language';
-import { useSession, useSignedIn } from '../stores/session';
+import { useSessionsEnded, useSignedIn } from '../stores/session';
 import { useColors } from '../theme';
-import { Overlays } from './deferred';
+import { DeferredScreen, Overlays } from './deferred';
+import { ErrorBoundary } from './ErrorBoundary';
+import { linking } from './linking';
 import { navigationRef } from './open';
-import { linking, onboardingRoutes, stackRoutes, tabRoutes } from './routes';
+import { onboardingRoutes, stackRoutes, tabRoutes } from './routes';
+import { ScreenFailure } from './ScreenFailure';
 import { TabBar } from './TabBar';
 
 // Off by default on the web, where the tabs out of view would stay within the keyboard's reach.
@@ -19,10 +23,26 @@ const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
 const OPTIONS = { headerShown: false };
 
+/** A guest sees a prompt in the screen's place, so signing in leaves them where they were going. */
+function RouteScreen({ guest, component: Component = DeferredScreen, route, navigation }) {
+  const signedIn = useSignedIn();
+  return (
+    <ErrorBoundary fallback={ScreenFailure}>
+      {signedIn || guest ? <Component route={route} navigation={navigation} /> : <SignInPrompt />}
+    </ErrorBoundary>
+  );
+}
+
 const screensOf = (Navigator, routes) =>
-  routes.map(({ name, component }) => (
-    <Navigator.Screen key={name} name={name} component={component} />
+  routes.map(({ name, guest, component }) => (
+    <Navigator.Screen key={name} name={name}>
+      {(props) => <RouteScreen {...props} guest={guest} component={component} />}
+    </Navigator.Screen>
   ));
+
+const TABS = screensOf(Tab, tabRoutes);
+const STACK = screensOf(Stack, stackRoutes);
+const ONBOARDING = screensOf(Stack, onboardingRoutes);
 
 function Tabs() {
   return (
@@ -31,35 +51,37 @@ function Tabs() {
       backBehavior="history"
       tabBar={(bar) => <TabBar {...bar} />}
     >
-      {screensOf(Tab, tabRoutes)}
+      {TABS}
     </Tab.Navigator>
   );
 }
-
-const signedInRoutes = [{ name: 'Tabs', component: Tabs }, ...stackRoutes];
 
 export function Navigation() {
   const { t } = useTranslation();
   const { direction } = useLanguage();
   const colors = useColors();
   const signedIn = useSignedIn();
-  // Going straight from one account to another starts the screens and the overlays afresh.
-  const { token } = useSession();
+  // Leaving an account closes its screens. Signing in closes only those of Onboarding.
+  const sessionKey = String(useSessionsEnded());
   return (
     <NavigationContainer
       ref={navigationRef}
       onReady={() => markReadAhead(false)}
       direction={direction}
-      linking={linking(signedIn)}
+      linking={linking}
       documentTitle={{ formatter: () => t('common.appName') }}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } }}
     >
       <Stack.Navigator screenOptions={OPTIONS}>
-        <Stack.Group navigationKey={token ?? undefined}>
-          {screensOf(Stack, signedIn ? signedInRoutes : onboardingRoutes)}
+        <Stack.Group navigationKey={sessionKey}>
+          {!signedIn && ONBOARDING}
+          <Stack.Screen name="Tabs" component={Tabs} />
+          {STACK}
         </Stack.Group>
       </Stack.Navigator>
-      <Overlays key={token} signedIn={signedIn} />
+      <ErrorBoundary key={sessionKey}>
+        <Overlays signedIn={signedIn} />
+      </ErrorBoundary>
     </NavigationContainer>
   );
 }

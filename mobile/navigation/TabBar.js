@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { countUnits, useCart } from '../api/cart';
 import { Column, CountBadge, Gradient, Icon, Tappable, Text } from '../components';
+import { useSignedIn } from '../stores/session';
 import { radius, shadow, space, themedStyles } from '../theme';
 import { TAB_ICONS } from './open';
 
@@ -12,7 +13,7 @@ const RAISED_TAB = 'Rewards';
 export function TabBar({ state, navigation }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const { data: unitsInCart } = useCart({ select: countUnits });
+  const { data: unitsInCart } = useCart({ select: countUnits, enabled: useSignedIn() });
   return (
     <View style={[styles.bar, { paddingBottom: bottom }]}>
       <Column role="tablist" style={styles.tabs}>

@@ -6,14 +6,7 @@ import { onDemand } from '../hooks/onDemand';
 
 const PAUSE_MS = 200;
 
-const useShopperScreens = onDemand(() => import('./shopperScreens'));
-const useStaffScreens = onDemand(() => import('./staffScreens'));
-
-const exportsEnding = (files, ending) =>
-  files
-    .keys()
-    .filter((file) => file.endsWith(ending))
-    .map((file) => files(file).default);
+const useScreens = onDemand(() => import('./screens'));
 
 /** True from the first pause in the requests, by when the first screen has been drawn. */
 function useHasPaused() {
@@ -27,22 +20,20 @@ function useHasPaused() {
   return paused;
 }
 
-/** Fetches the shopper's screens once the first is up, so that they open at once, and offline. */
+/** Also fetches the other screens once the first is up, so that they open at once, and offline. */
 export function Overlays({ signedIn }) {
-  const { code } = useShopperScreens(useHasPaused());
+  const { code } = useScreens(useHasPaused());
   useEffect(() => {
     if (code) keepAppOffline();
   }, [code]);
   if (!code || !signedIn) return null;
-  return exportsEnding(code.files, 'Overlay.js').map((Overlay, index) => <Overlay key={index} />);
+  return code.overlays().map((Overlay, index) => <Overlay key={index} />);
 }
 
-export function deferredScreen({ name, path }) {
-  const useScreens = path.startsWith('staff/') ? useStaffScreens : useShopperScreens;
-  return function Deferred(props) {
-    const { code, error, retry } = useScreens();
-    const [Loaded] = code ? exportsEnding(code.files, `/${name}Screen.js`) : [];
-    if (Loaded) return <Loaded {...props} />;
+export function DeferredScreen(props) {
+  const { code, error, retry } = useScreens();
+  if (!code)
     return <Screen>{error ? <Failure error={error} onRetry={retry} /> : <Loading />}</Screen>;
-  };
+  const Loaded = code.screenNamed(props.route.name);
+  return <Loaded {...props} />;
 }

@@ -1,4 +1,5 @@
-// Everything that uses Reanimated. As two chunks, they would put it in the code that all share.
+// Everything that uses Reanimated. As two chunks they would share it, and Expo loads shared code
+// before Home.
 export { PinField } from './checkout/addresses/PinField';
 export { Promotion } from './rewards/news/Promotion';
 export { Welcome } from './rewards/news/Welcome';

@@ -17,6 +17,7 @@ import {
 } from '../../components';
 import { StatusBarInView } from '../../components/Screen';
 import { Swipeable } from '../../components/Swipeable';
+import { useArrival } from '../../stores/arrival';
 import { useSession } from '../../stores/session';
 import { radius, size, space, themedStyles } from '../../theme';
 import { Backdrop, ClimbArt, CompareArt, EarnArt } from './art';
@@ -41,6 +42,11 @@ export default function IntroScreen({ navigation }) {
   const { name, Art, gradient } = SLIDES[shown];
 
   const turn = (step) => setShown((shown + step + SLIDES.length) % SLIDES.length);
+
+  function lookAround() {
+    useArrival.setState({ isBrowsing: true });
+    navigation.navigate('Tabs');
+  }
 
   return (
     <View style={{ flex: 1, paddingBottom: bottom + space.page }}>
@@ -82,7 +88,10 @@ export default function IntroScreen({ navigation }) {
         <Stack gap={space.page}>
           {wasRefused && <Notice text={t('errors.not_signed_in')} />}
           <LanguageChoice />
-          <Button title={t('onboarding.start')} onPress={() => navigation.navigate('SignIn')} />
+          <Stack gap={space.xs}>
+            <Button title={t('onboarding.start')} onPress={() => navigation.navigate('SignIn')} />
+            <Button small kind="plain" title={t('onboarding.lookAround')} onPress={lookAround} />
+          </Stack>
         </Stack>
       </Column>
     </View>

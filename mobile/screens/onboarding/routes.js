@@ -1,7 +1,7 @@
 import IntroScreen from './IntroScreen';
 
 export default [
-  { name: 'Intro', path: 'start', signedOut: true, component: IntroScreen },
-  { name: 'SignIn', path: 'sign-in', signedOut: true },
-  { name: 'SignInCode', path: 'sign-in/code', signedOut: true },
+  { name: 'Intro', path: 'start', guest: true, component: IntroScreen },
+  { name: 'SignIn', path: 'sign-in', guest: true },
+  { name: 'SignInCode', path: 'sign-in/code', guest: true },
 ];

@@ -1,18 +1,5 @@
 import { isWriting } from '../api/client';
-import { dropOfflineCopy } from './offlineCopy.web';
-
-// Expo's loader, which import() also calls.
-const loadScript = (address) =>
-  globalThis[`${globalThis.__METRO_GLOBAL_PREFIX__}__loadBundleAsync`](address);
-
-/** Fetches, once, what the on-demand chunks share. The development server makes no such file. */
-export async function loadSharedCode() {
-  const address = document.getElementById('shared-code')?.value;
-  if (address) await loadScript(address);
-}
-
-/** Whether a chunk failed to arrive, and did not arrive and then throw. */
-export const isFetchFailure = ({ name }) => name === 'AsyncRequireError';
+import { dropOfflineCopy, isOfflineCopy } from './offlineCopy.web';
 
 /** Whether the server now has another build than the one that this page runs. */
 async function isOutdated() {
@@ -38,4 +25,9 @@ export async function renewIfOutdated() {
   await dropOfflineCopy();
   if (!isWriting() && !holdsTypedText()) location.reload();
   return true;
+}
+
+/** A page that came from the service worker may be from before a deploy. */
+export function renewOfflineCopy() {
+  if (isOfflineCopy()) renewIfOutdated();
 }

@@ -1,3 +1,0 @@
-import './zodSetup';
-
-export const files = require.context('../screens/staff', true, /Screen\.js$/);

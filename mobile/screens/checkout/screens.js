@@ -1,0 +1,4 @@
+export { default as Cart } from './CartScreen';
+export { default as Checkout } from './CheckoutScreen';
+export { default as Addresses } from './addresses/AddressesScreen';
+export { default as Address } from './addresses/AddressScreen';

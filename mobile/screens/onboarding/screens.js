@@ -1,0 +1,2 @@
+export { default as SignIn } from './SignInScreen';
+export { default as SignInCode } from './SignInCodeScreen';

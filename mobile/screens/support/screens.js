@@ -1,0 +1,4 @@
+export { default as Tickets } from './TicketsScreen';
+export { default as NewTicket } from './NewTicketScreen';
+export { default as Ticket } from './TicketScreen';
+export { default as Seller } from './seller/SellerScreen';

@@ -1,0 +1,2 @@
+export { default as Wallet } from './WalletScreen';
+export { default as Withdraw } from './WithdrawScreen';
