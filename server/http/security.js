@@ -1,40 +1,29 @@
-const COMMON = {
-  'x-content-type-options': 'nosniff',
-  'referrer-policy': 'no-referrer',
-  // Browsers heed this only over https, so a demo on plain http still opens.
-  'strict-transport-security': 'max-age=31536000',
-};
-
-const DATA_HEADERS = {
-  ...COMMON,
-  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
-};
+import helmet from '@fastify/helmet';
 
 // React Native for Web and Swagger UI write styles inline. Picked photos are blob: and data: URLs.
-const PAGE_POLICY = [
-  "default-src 'self'",
-  "style-src 'self' 'unsafe-inline'",
-  "img-src 'self' blob: data:",
-  "connect-src 'self' blob: data:",
-  "object-src 'none'",
-  "base-uri 'none'",
-  "form-action 'self'",
-  "frame-ancestors 'none'",
-].join('; ');
+const POLICY = {
+  defaultSrc: ["'self'"],
+  styleSrc: ["'self'", "'unsafe-inline'"],
+  imgSrc: ["'self'", 'blob:', 'data:'],
+  connectSrc: ["'self'", 'blob:', 'data:'],
+  objectSrc: ["'none'"],
+  baseUri: ["'none'"],
+  formAction: ["'self'"],
+  frameAncestors: ["'none'"],
+};
 
-/** Fixed headers, which cost a request almost nothing. A route may replace them. */
-export function secureReplies(app) {
-  app.addHook('onRequest', (request, reply, done) => {
-    reply.headers(DATA_HEADERS);
-    if (request.headers.authorization) reply.header('cache-control', 'no-store');
-    done();
+export async function secureReplies(app) {
+  await app.register(helmet, {
+    contentSecurityPolicy: { useDefaults: false, directives: POLICY },
+    // The operator's other subdomains may not have TLS.
+    strictTransportSecurity: { includeSubDomains: false },
+    // Expo's development server shows our pictures from another origin.
+    crossOriginResourcePolicy: false,
+    // A bank's challenge opens in a window of its own, which the app must be able to close.
+    crossOriginOpenerPolicy: false,
   });
-}
-
-/** For the plugins that serve HTML: the web app and the API reference. */
-export function securePages(pages) {
-  pages.addHook('onRequest', (_request, reply, done) => {
-    reply.header('content-security-policy', PAGE_POLICY);
+  app.addHook('onRequest', (request, reply, done) => {
+    if (request.headers.authorization) reply.header('cache-control', 'no-store');
     done();
   });
 }

@@ -2,7 +2,6 @@ import { extname } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import staticFiles from '@fastify/static';
 import { missing } from './errors.js';
-import { securePages } from './security.js';
 
 const root = fileURLToPath(new URL('../../dist/web', import.meta.url));
 
@@ -14,7 +13,6 @@ export async function webApp(app) {
     preCompressed: true,
     suppressWarning: true,
   });
-  securePages(app);
   const page = { schema: { hide: true }, exposeHeadRoute: true };
 
   for (const url of ['/', '/app']) app.get(url, page, (_request, reply) => reply.redirect('/app/'));
