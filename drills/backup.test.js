@@ -1,22 +1,22 @@
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
-import { readFileSync, rmSync } from 'node:fs';
+import { rmSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
-import { apiClient, askToReturn, buy, deliver, fetchFrom, refund } from '../server/demo/driver.js';
+import { askToReturn, buy, deliver, refund } from '../server/demo/driver.js';
 import { picture } from '../server/testing/uploads.js';
+import { printedUnder } from './harness/manual.js';
 import { postgresBin } from './harness/postgres.js';
 import { serve, upload, useSite } from './harness/site.js';
 
 const site = useSite();
-const manual = readFileSync(new URL('../docs/operations.md', import.meta.url), 'utf8');
 const cli = fileURLToPath(new URL('../server/cli.js', import.meta.url));
 
 /** Runs the commands under a heading of the manual, as they are printed there. */
 function follow(heading, env) {
-  const [, steps] = new RegExp(`### ${heading}\n[^]*?\`\`\`sh\n([^]*?)\`\`\``).exec(manual);
+  const steps = printedUnder('backup.md', heading, 'sh');
   return promisify(execFile)('sh', ['-ec', `cashback() { node "$CLI" "$@"; }\n${steps}`], {
     env: { ...env, CLI: cli, PATH: postgresBin + delimiter + process.env.PATH },
   });
@@ -30,8 +30,8 @@ async function photoBytes(origin, id, token) {
   return Buffer.from(await reply.arrayBuffer());
 }
 
-test('a backup of a running shop restores with its books, sessions and photos', async () => {
-  const shopper = await site.signIn();
+test('a backup of a running shop restores with its books and photos, and issues no number twice', async () => {
+  const [shopper, leaver] = [await site.signIn(), await site.signIn()];
   const addPhoto = async ({ token }, width) => {
     const bytes = await picture(width).jpeg().toBuffer();
     return (await (await upload(`${site.nextOrigin()}/media`, token, bytes)).json()).id;
@@ -43,19 +43,22 @@ test('a backup of a running shop restores with its books, sessions and photos', 
   await refund(site.staff, request);
   await shopper.post('/wallet/convert', { points: 1_000 });
 
-  async function view(origin) {
-    const client = apiClient(fetchFrom(origin), shopper.token);
+  async function view(client) {
     const lists = ['/orders', '/points', '/wallet', `/products?q=${encodeURIComponent('غلاية')}`];
     return {
       lists: await Promise.all(lists.map(async (url) => (await client.get(url)).items)),
-      photos: await Promise.all(photoIds.map((id) => photoBytes(origin, id, shopper.token))),
+      photos: await Promise.all(
+        photoIds.map((id) => photoBytes(site.nextOrigin(), id, client.token)),
+      ),
     };
   }
-  const before = await view(site.nextOrigin());
+  const before = await view(shopper);
   assert.ok(before.lists.every((items) => items.length > 0));
 
   const BACKUP = join(site.folder, 'backup');
   await follow('Back up', { ...site.env, BACKUP });
+  const lost = await buy(shopper, [[product]]);
+  await leaver.delete('/me');
   await Promise.all(site.servers.map((server) => server.stop()));
   rmSync(site.env.MEDIA_DIR, { recursive: true });
   const env = {
@@ -66,8 +69,8 @@ test('a backup of a running shop restores with its books, sessions and photos', 
   await follow('Restore', { ...env, BACKUP });
 
   site.servers = [await serve(env)];
-  const { origin } = site.servers[0];
-  assert.deepEqual(await view(origin), before);
-  const next = await buy(apiClient(fetchFrom(origin), shopper.token), [[product]]);
-  assert.ok(next.number > order.number);
+  await assert.rejects(leaver.get('/me'), { code: 'not_signed_in' });
+  const back = await site.signIn(shopper.user.phone);
+  assert.deepEqual(await view(back), before);
+  assert.ok((await buy(back, [[product]])).number > lost.number);
 });

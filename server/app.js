@@ -5,7 +5,13 @@ import { guardRoutes } from './http/access.js';
 import { decorateCommit } from './http/commit.js';
 import { serveDocs } from './http/docs.js';
 import { missing, sendError } from './http/errors.js';
-import { MAX_BODY_BYTES, REQUEST_TIMEOUT_MS, limitNesting, limitRate } from './http/limits.js';
+import {
+  MAX_BODY_BYTES,
+  REQUEST_TIMEOUT_MS,
+  limitNesting,
+  limitRate,
+  refuseWhenOverloaded,
+} from './http/limits.js';
 import { serializerCompiler, validatorCompiler } from './http/schemas.js';
 import { allowOrigins, secureReplies } from './http/security.js';
 import { webApp } from './http/web-app.js';
@@ -41,13 +47,14 @@ export async function buildApp(services, extraRoutes = []) {
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(missing('route'), request, reply));
 
-  secureReplies(app);
+  await secureReplies(app);
+  refuseWhenOverloaded(app, services.db);
   limitNesting(app);
   if (config.allowedOrigin) await allowOrigins(app, config.allowedOrigin);
   if (config.ipLimit) await limitRate(app, config);
   await app.register(compress, COMPRESSION);
 
-  serveDocs(app);
+  await serveDocs(app);
   app.register(webApp);
   app.register(async (api) => {
     guardRoutes(api, (token) => userOfToken(services, token));

@@ -17,7 +17,8 @@ const FORMATS = {
       (protocol === 'https:' || (protocol === 'http:' && isLoopback(hostname))),
   ),
   smtp: urlThat(({ protocol, hostname }) => /^smtps?:$/.test(protocol) && Boolean(hostname)),
-  addresses: (text) => listed(text).every((item) => address.safeParse(item).success),
+  addresses: (text) =>
+    text === 'none' || listed(text).every((item) => address.safeParse(item).success),
 };
 
 const text = (description, rules) => ({ type: 'string', description, ...rules });
@@ -57,7 +58,7 @@ export const SETTINGS = {
   GATEWAY_TIMEOUT_MS: whole('milliseconds for one try at a gateway', 100, 6_000, 6_000),
   HOST: text('the address to listen on', { default: '127.0.0.1' }),
   PORT: whole('the port to listen on', 0, 65_535, 3_000),
-  TRUST_PROXY: text("your proxies' IP addresses or CIDR ranges, separated by commas", {
+  TRUST_PROXY: text("your proxies' IP addresses or CIDR ranges, separated by commas, or none", {
     format: 'addresses',
   }),
   DATABASE_POOL_SIZE: whole('database connections for each process', 2, 500, 10),
@@ -66,7 +67,8 @@ export const SETTINGS = {
   LOG_LEVEL: text(`one of ${LOG_LEVELS.join(', ')}`, { enum: LOG_LEVELS, default: 'info' }),
 };
 
-const NEEDED_TO_SERVE = ['DATABASE_URL', 'SECRET', 'MEDIA_DIR', 'SMS_URL'];
+// Unset behind a proxy, TRUST_PROXY would make the whole shop share one address's limits.
+const NEEDED_TO_SERVE = ['DATABASE_URL', 'SECRET', 'MEDIA_DIR', 'SMS_URL', 'TRUST_PROXY'];
 
 // Half a gateway is a slip, which would otherwise turn email or cards off without a word.
 const NEEDED_TOGETHER = {
@@ -108,7 +110,7 @@ export function readConfig(env, required = NEEDED_TO_SERVE) {
     acquirer: gateway(settings.ACQUIRER_URL, { token: settings.ACQUIRER_TOKEN }),
     host: settings.HOST,
     port: settings.PORT,
-    trustProxy: settings.TRUST_PROXY && listed(settings.TRUST_PROXY),
+    trustProxy: settings.TRUST_PROXY !== 'none' && listed(settings.TRUST_PROXY ?? ''),
     requestsPerMinute: settings.REQUESTS_PER_MINUTE,
     codesPerAddress: settings.CODES_PER_ADDRESS,
     logLevel: settings.LOG_LEVEL,

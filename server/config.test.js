@@ -8,6 +8,7 @@ const least = {
   SECRET: 's'.repeat(32),
   MEDIA_DIR: 'media',
   SMS_URL: 'https://sms.example.com/send',
+  TRUST_PROXY: 'none',
 };
 
 function problemsOf(env) {
@@ -27,12 +28,13 @@ test('everything missing or wrong is named at once, without its value', () => {
     'Set DATABASE_URL',
     'Set MEDIA_DIR',
     'Set SMS_URL',
+    'Set TRUST_PROXY',
   ]);
 });
 
 test('the defaults are private, and offer neither cards nor email', () => {
   const { host, trustProxy, acquirer, email, sms } = readConfig({ ...least, ACQUIRER_URL: '' });
-  assert.deepEqual([host, trustProxy, acquirer, email], ['127.0.0.1', ...Array(3)]);
+  assert.deepEqual([host, trustProxy, acquirer, email], ['127.0.0.1', false, undefined, undefined]);
   assert.ok(2 * sms.timeoutMs < 15_000);
 });
 
@@ -62,7 +64,7 @@ test('proxies are named by address', () => {
 });
 
 test('the manual lists every setting', () => {
-  const manual = readFileSync(new URL('../docs/operations.md', import.meta.url), 'utf8');
+  const manual = readFileSync(new URL('../docs/setup.md', import.meta.url), 'utf8');
   assert.deepEqual(
     Object.keys(SETTINGS).filter((name) => !manual.includes(`\`${name}\``)),
     [],

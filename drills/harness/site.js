@@ -6,6 +6,7 @@ import { after, before } from 'node:test';
 import { apiClient, fetchFrom } from '../../server/demo/driver.js';
 import { cashback, startServer } from '../../server/testing/command.js';
 import { PEER_TOKEN, acquirerPeer, smsPeer, smtpPeer } from '../../server/testing/peers.js';
+import { startNginx } from './nginx.js';
 import { query, startCluster } from './postgres.js';
 
 const STAFF_PHONE = '+971520000001';
@@ -13,7 +14,8 @@ const STAFF_PHONE = '+971520000001';
 // A signal would skip the exit handlers, which end the servers.
 for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit(1));
 
-export const serve = (env) => startServer(['serve', '--no-ip-limit'], { env });
+export const serve = (env, ipLimit) =>
+  startServer(ipLimit ? ['serve'] : ['serve', '--no-ip-limit'], { env });
 
 export async function requireAudit(url) {
   const { status, output } = await cashback(['audit'], { env: { DATABASE_URL: url } });
@@ -28,7 +30,7 @@ export function upload(url, token, bytes) {
   return fetch(url, { method: 'POST', body, headers: { authorization: `Bearer ${token}` } });
 }
 
-async function openSite(site, settings) {
+async function openSite(site, settings, { behindNginx, ipLimit }) {
   site.folder = mkdtempSync(join(tmpdir(), 'cashback-drill-'));
   site.cluster = await startCluster();
   [site.sms, site.smtp, site.acquirer] = await Promise.all([smsPeer(), smtpPeer(), acquirerPeer()]);
@@ -42,14 +44,16 @@ async function openSite(site, settings) {
     EMAIL_FROM: 'Cashback <codes@example.com>',
     ACQUIRER_URL: site.acquirer.url,
     ACQUIRER_TOKEN: PEER_TOKEN,
+    TRUST_PROXY: behindNginx ? '127.0.0.1' : 'none',
     ...settings,
   };
   // Both start at once on the empty database, and race to migrate it.
-  site.servers = await Promise.all([serve(env), serve(env)]);
+  site.servers = await Promise.all([serve(env, ipLimit), serve(env, ipLimit)]);
+  if (behindNginx) site.nginx = await startNginx(site.folder, site.servers);
 
   let requests = 0;
   let phones = 0;
-  const nextOrigin = () => site.servers[requests++ % site.servers.length].origin;
+  const nextOrigin = () => (site.nginx ?? site.servers[requests++ % site.servers.length]).origin;
   const transport = (request) => fetchFrom(nextOrigin())(request);
 
   async function signIn(phone = `+97155${String(++phones).padStart(7, '0')}`) {
@@ -79,10 +83,11 @@ async function openSite(site, settings) {
 }
 
 /** A production shop for one file: two API processes that take requests in turn, and their peers. */
-export function useSite(settings) {
+export function useSite(settings, options = {}) {
   const site = { servers: [] };
-  before(() => openSite(site, settings));
+  before(() => openSite(site, settings, options));
   after(async () => {
+    await site.nginx?.stop();
     await Promise.all(site.servers.map((server) => server.stop('SIGKILL')));
     for (const peer of [site.sms, site.smtp, site.acquirer]) peer?.close();
     await site.cluster?.remove();

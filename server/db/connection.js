@@ -10,8 +10,9 @@ export async function openDatabase({ url, dataDir, poolSize }) {
   const pool = url
     ? await (await import('./server-pool.js')).serverPool({ url, poolSize, parsers })
     : await (await import('./embedded-pool.js')).embeddedPool({ dataDir, parsers });
-  return new Kysely({
+  const db = new Kysely({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
+  return Object.assign(db, { isOverloaded: pool.isOverloaded });
 }

@@ -1,7 +1,7 @@
 import pg from 'pg';
 import { Outage } from '../outage.js';
 import { statementName } from './prepared.js';
-import { CONNECT_TIMEOUT_MS } from './write-limit.js';
+import { CONNECT_TIMEOUT_MS, MAX_WAITING } from './write-limit.js';
 
 // Frees the row locks of a process that froze, or lost its network, inside a transaction. It is set
 // after connecting, because PgBouncer refuses it as a start-up parameter.
@@ -51,6 +51,7 @@ export async function serverPool({ url, poolSize = 10, parsers }) {
         (client) => connectionOver(client, lostClients),
         (error) => Promise.reject(outage(error)),
       ),
+    isOverloaded: () => pool.waitingCount >= MAX_WAITING,
     end: () => pool.end(),
   };
 }

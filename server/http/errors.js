@@ -40,6 +40,11 @@ export function requireStep(steps, from, to) {
   }
 }
 
+export const BUSY = {
+  code: 'unavailable',
+  message: 'The shop cannot answer just now. Try again shortly.',
+};
+
 const FRAMEWORK_CODES = {
   403: 'forbidden',
   404: 'not_found',
@@ -49,8 +54,7 @@ const FRAMEWORK_CODES = {
 
 function asApiError(error) {
   if (error instanceof ApiError) return error;
-  if (error instanceof Outage)
-    return unavailable('unavailable', 'The shop cannot answer just now. Try again shortly.');
+  if (error instanceof Outage) return unavailable(BUSY.code, BUSY.message);
   if (error.statusCode >= 400 && error.statusCode < 500) {
     const code = FRAMEWORK_CODES[error.statusCode];
     return code

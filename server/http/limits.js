@@ -1,6 +1,6 @@
 import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import { MINUTE_MS } from '../../rules/time.js';
-import { malformed } from './errors.js';
+import { BUSY, malformed } from './errors.js';
 
 export const MAX_BODY_BYTES = 100_000;
 export const MAX_JSON_DEPTH = 8;
@@ -29,6 +29,14 @@ export function limitNesting(app) {
         ? done(malformed('invalid', `JSON may nest ${MAX_JSON_DEPTH} levels deep.`))
         : done(error, body),
     );
+  });
+}
+
+/** Turns new requests away while the database's queue is long, so that those in hand can finish. */
+export function refuseWhenOverloaded(app, db) {
+  app.addHook('onRequest', (request, reply, done) => {
+    if (!db.isOverloaded() || request.url === '/health') return done();
+    return reply.code(503).header('retry-after', 1).send({ error: BUSY });
   });
 }
 

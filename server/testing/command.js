@@ -31,9 +31,9 @@ function launch(args, { env, cwd, command: [file, ...before] = CLI } = {}) {
 
 export const cashback = (args, options) => launch(args, options).ended;
 
-/** Starts `serve` or `demo` on a free port, and waits for its address. */
+/** Starts `serve` or `demo` on `options.port` or a free one, and waits for its address. */
 export async function startServer(args, options) {
-  const server = launch([...args, '--port', '0'], options);
+  const server = launch([...args, '--port', options?.port ?? '0'], options);
   const origin = await new Promise((resolve, reject) => {
     server.child.stdout.on('data', function findAddress() {
       const [address] = /http:\/\/127\.0\.0\.1:\d+(?=\D)/.exec(server.output()) ?? [];
