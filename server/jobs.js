@@ -1,8 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { MINUTE_MS } from '../rules/time.js';
+import { HOUR_MS, MINUTE_MS } from '../rules/time.js';
 import { forgetOldCodes } from './accounts/codes.js';
 import { forgetExpiredSessions } from './accounts/sessions.js';
 import { sweepMedia } from './media/pictures.js';
+import { pruneNotifications } from './notifications/prune.js';
 import { runCardActions } from './payments/actions.js';
 import { releaseAbandoned } from './payments/payments.js';
 import { settleAllDue } from './rewards/members.js';
@@ -17,6 +18,7 @@ export const JOBS = [
   { run: sweepMedia, everyMs: MINUTE_MS },
   { run: forgetOldCodes, everyMs: MINUTE_MS },
   { run: forgetExpiredSessions, everyMs: 10 * MINUTE_MS },
+  { run: pruneNotifications, everyMs: HOUR_MS },
 ];
 
 /** Starts the jobs, and returns a function that stops them once their current runs end. */

@@ -5,7 +5,7 @@ import { catalogueRoutes } from './catalogue/routes.js';
 import { staffCategoryRoutes, staffProductRoutes } from './catalogue/staff-routes.js';
 import { mediaRoutes } from './media/routes.js';
 import { healthRoutes } from './http/health.js';
-import { notificationRoutes } from './notifications/routes.js';
+import { inboxRoutes } from './membership/inbox-routes.js';
 import { checkoutRoutes } from './orders/checkout-routes.js';
 import { orderRoutes, reviewRoutes } from './orders/routes.js';
 import { staffOrderRoutes, staffReturnRoutes } from './orders/staff-routes.js';
@@ -40,7 +40,7 @@ export const routes = [
   membershipRoutes,
   rewardRoutes,
   walletRoutes,
-  notificationRoutes,
+  inboxRoutes,
   staffCategoryRoutes,
   staffProductRoutes,
   csvRoutes,

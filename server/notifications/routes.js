@@ -1,1 +1,0 @@
-export { inboxRoutes as notificationRoutes } from '../membership/inbox-routes.js';
