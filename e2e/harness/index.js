@@ -27,27 +27,30 @@ export function browserTest(name, run, language = 'en') {
 
   test(`${name} (${language})`, async () => {
     const shop = await (shared ??= startShop());
-    const apps = [];
-    async function open(page) {
-      apps.push(await shop.open({ language, ...page }));
-      return apps.at(-1);
-    }
-    try {
-      await run({ shop, open, language });
-      assert.deepEqual(
-        apps.flatMap(({ problems }) => problems),
-        [],
-      );
-    } catch (error) {
-      await apps.at(-1)?.page.screenshot({
-        path: `screenshots/failed-${name.replace(/\W+/g, '-')}-${language}.png`,
-      });
-      apps.flatMap(({ problems }) => problems).forEach((problem) => console.error(problem));
-      throw error;
-    } finally {
-      await Promise.all(apps.map(({ context }) => context.close()));
-    }
+    await withApps(shop, name, language, (open) => run({ shop, open, language }));
   });
+}
+
+/** Gives `run` a way to open the app. Any error in a page fails it, and a failure is pictured. */
+export async function withApps(shop, name, language, run) {
+  const apps = [];
+  const problems = () => apps.flatMap((app) => app.problems);
+  async function open(page) {
+    apps.push(await shop.open({ language, ...page }));
+    return apps.at(-1);
+  }
+  try {
+    await run(open);
+    assert.deepEqual(problems(), []);
+  } catch (error) {
+    await apps.at(-1)?.page.screenshot({
+      path: `screenshots/failed-${name.replace(/\W+/g, '-')}-${language}.png`,
+    });
+    problems().forEach((problem) => console.error(problem));
+    throw error;
+  } finally {
+    await Promise.all(apps.map(({ context }) => context.close()));
+  }
 }
 
 export const inBothLanguages = (name, run) =>

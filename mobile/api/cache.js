@@ -5,8 +5,11 @@ import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
+import app from '../../app.json';
 import { DAY_MS } from '../../rules/time.js';
+import { dropDrafts, useDrafts } from '../stores/drafts';
 import { useSession } from '../stores/session';
+import { forgetWrites, restoreWrites } from '../stores/writes';
 
 const KEPT_FOR_MS = 14 * DAY_MS;
 // Android reads at most 2 MB under one key.
@@ -43,10 +46,27 @@ export const queryClient = new QueryClient({
 const firstPage = (data) =>
   data.pages ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) } : data;
 
-/** The newest answers, each as it last succeeded. */
-function serialize({ clientState, ...saved }) {
-  const queries = [...clientState.queries]
+/** Queries of one kind differ only in their ids and values, as all searches or all products do. */
+const kindOf = ([path, params = {}, paged]) =>
+  [path.replace(/[^/]*\d[^/]*/g, ''), ...Object.keys(params).sort(), paged].join();
+
+/** The newest query of each kind, then the second newest, and so on: no kind crowds out another. */
+function byWorth(queries) {
+  const counts = {};
+  return [...queries]
     .sort((one, other) => other.state.dataUpdatedAt - one.state.dataUpdatedAt)
+    .map((query) => {
+      const kind = kindOf(query.queryKey);
+      counts[kind] = (counts[kind] ?? 0) + 1;
+      return { query, place: counts[kind] };
+    })
+    .sort((one, other) => one.place - other.place)
+    .map(({ query }) => query);
+}
+
+/** Saves each query as it last succeeded. */
+function serialize({ clientState, ...saved }) {
+  const queries = byWorth(clientState.queries)
     .slice(0, MAX_SAVED_QUERIES)
     .map(({ state, ...query }) => ({
       ...query,
@@ -61,16 +81,22 @@ const saving = {
   queryClient,
   persister,
   maxAge: KEPT_FOR_MS,
+  // Another version's screens may expect replies of another shape.
+  buster: app.expo.version,
   dehydrateOptions: {
     shouldDehydrateQuery: ({ queryKey: [path], state }) =>
       state.data !== undefined && !path.startsWith('/staff'),
   },
 };
 
-/** Fills the cache from the device. The library drops a copy that it cannot read. */
+/** Reads the cache, drafts and open writes from the device. What cannot be read is left out. */
 export function restoreQueryCache() {
   restoredAt = Date.now();
-  return persistQueryClientRestore(saving).catch(() => {});
+  return Promise.allSettled([
+    persistQueryClientRestore(saving),
+    useDrafts.persist.rehydrate(),
+    restoreWrites(),
+  ]);
 }
 
 /** Copies each change to the device, and returns the way to stop. */
@@ -83,5 +109,5 @@ export const refreshQueries = () => queryClient.invalidateQueries();
 export function forgetShopper() {
   useSession.setState({ token: null, wasRefused: false });
   queryClient.clear();
-  return persister.removeClient();
+  return Promise.all([persister.removeClient(), dropDrafts(), forgetWrites()]);
 }

@@ -3,6 +3,7 @@ import axios from 'axios';
 import { serverAddress } from '../device/serverAddress';
 import { noteServerTime } from '../stores/clock';
 import { useSession } from '../stores/session';
+import { findOpenWrite, setWrite, useWrites } from '../stores/writes';
 import { forgetShopper } from './cache';
 
 const TIMEOUT_MS = 15_000;
@@ -18,9 +19,14 @@ export class ApiError extends Error {
     Object.assign(this, { code, details: list, values, status });
   }
 
-  /** No reply or a fault leaves it open, and a limit turns a retry away unread. */
+  /** With no reply, or a fault of the server or a proxy, the request may still have been done. */
   get mayHaveActed() {
-    return !(this.status < 500) || this.status === 429;
+    return !(this.status < 500);
+  }
+
+  /** WriteNotices is showing this write's result, so its screen has nothing to add. */
+  get isAnnounced() {
+    return this.code === 'write_announced';
   }
 }
 
@@ -61,23 +67,29 @@ function toApiError({ response, code }) {
 const endsSession = (error, sent) =>
   error.code === 'not_signed_in' && sent && sent === authorization();
 
+/** A deleted account has no session left to settle its deletion in, so that refusal is the proof. */
+function endSession({ method, url }) {
+  const wasDeletion = method === 'delete' && url === '/me';
+  const deletion = !wasDeletion && findOpenWrite(useWrites.getState(), 'delete', '/me');
+  forgetShopper();
+  if (deletion) setWrite({ ...deletion, outcome: 'done' });
+  else useSession.setState({ wasRefused: true });
+}
+
 api.interceptors.response.use(
   ({ data, config }) => {
     countIfWrite(config, -1);
     if (!data?.now) return data;
     // Left in, the time would make each reply differ from the last, and redraw its screen.
-    const { now, ...answer } = data;
+    const { now, ...body } = data;
     noteServerTime(now);
-    return answer;
+    return body;
   },
   (failure) => {
     countIfWrite(failure.config, -1);
     const error = toApiError(failure);
     if (error.code === 'network') NetInfo.refresh();
-    if (endsSession(error, failure.config?.headers.Authorization)) {
-      forgetShopper();
-      useSession.setState({ wasRefused: true });
-    }
+    if (endsSession(error, failure.config?.headers.Authorization)) endSession(failure.config);
     throw error;
   },
 );

@@ -1,9 +1,11 @@
 import { NavigationContext } from '@react-navigation/native';
 import { noop, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
-import { getRandomValues } from 'expo-crypto';
 import { useContext, useEffect, useRef } from 'react';
 import { queryClient, refreshQueries } from './cache';
 import { api } from './client';
+import { newKey, sendRepeatable, sendWrite } from './writes';
+
+export { newKey };
 
 /**
  * Makes a query ask the server only while its screen is in view, and again on coming back to it.
@@ -68,28 +70,24 @@ export function usePaged(path, { params, ...options } = {}) {
   return followingData(useInfiniteQuery(useWhileInView(query, read)));
 }
 
-// randomUUID is missing from a page served over plain HTTP, as the demo is on a local network.
-export const newKey = () => getRandomValues(new Uint32Array(4)).join('-');
-
 /**
- * A write. `describe(input)` gives {url, data, method = 'post'}. The same request keeps its
- * Idempotency-Key until the server has clearly accepted or refused it, so a retry acts once.
+ * A mutation over `sendWrite`. `describe(input)` gives {url, data, method = 'post', label?}. Give a
+ * `scope` to writes that must reach the server in order. A `repeatable` write is one that does no
+ * harm twice, or has no session to be settled in: see `sendRepeatable`.
  */
-export function useWrite(describe, { refresh = true, ...options } = {}) {
-  const unanswered = useRef(new Map()).current;
+export function useWrite(describe, { refresh = true, repeatable, ...options } = {}) {
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => void (isMounted.current = false);
+  }, []);
 
   async function send(input) {
-    const request = { method: 'post', ...describe(input) };
-    const identity = JSON.stringify(request);
-    if (!unanswered.has(identity)) unanswered.set(identity, newKey());
-    const headers = { 'Idempotency-Key': unanswered.get(identity), ...request.headers };
+    const request = describe(input);
     try {
-      const reply = await api.request({ ...request, headers });
-      unanswered.delete(identity);
-      return reply;
-    } catch (error) {
-      if (!error.mayHaveActed) unanswered.delete(identity);
-      throw error;
+      return await (repeatable
+        ? sendRepeatable(request)
+        : sendWrite(request, () => isMounted.current));
     } finally {
       if (refresh) refreshQueries();
     }

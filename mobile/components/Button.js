@@ -1,11 +1,29 @@
 import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
+import { holdTaps, useTapGuard } from '../hooks/useTapGuard';
 import { radius, shadow, size, space, useColors } from '../theme';
 import { Icon } from './Icon';
 import { CountBadge, badgeText } from './Pill';
 import { Text } from './Text';
 
-/** Anything that can be tapped: it has a role, and shows that it was pressed. */
-export function Tappable({ label, style, pressedStyle = styles.pressed, ...rest }) {
+/**
+ * Anything that can be tapped: it has a role, and shows that it was pressed. One that spends or
+ * decides has `commits`: true, or what a tap agrees to, such as a total. It ignores taps for a moment
+ * after it appears, after that value changes, and after any committing tap.
+ */
+export function Tappable({ commits, ...props }) {
+  return commits ? <GuardedTappable meaning={commits} {...props} /> : <PlainTappable {...props} />;
+}
+
+function GuardedTappable({ meaning, disabled, onPress, ...rest }) {
+  const isReady = useTapGuard(meaning);
+  function press() {
+    holdTaps();
+    onPress();
+  }
+  return <PlainTappable {...rest} disabled={disabled || !isReady} onPress={press} />;
+}
+
+function PlainTappable({ label, style, pressedStyle = styles.pressed, ...rest }) {
   return (
     <Pressable
       role="button"
@@ -34,6 +52,7 @@ export function Button({
   grow,
   busy,
   disabled,
+  commits,
   onPress,
   style,
   ...rest
@@ -43,6 +62,7 @@ export function Button({
   return (
     <Tappable
       disabled={Boolean(disabled || busy)}
+      commits={commits && [commits, title, Boolean(busy)]}
       aria-busy={busy}
       onPress={() => onPress()}
       pressedStyle={kind === 'primary' ? { backgroundColor: colors.primaryPressed } : undefined}

@@ -42,5 +42,7 @@ export function Notice({ text, title, tone = 'brand', icon, children, style, ...
 
 /** Words a failure by its code. With no error it shows nothing. */
 export function ErrorNotice({ error, ...rest }) {
-  return error ? <Notice tone="bad" text={errorText(error)} {...rest} /> : null;
+  return error && !error.isAnnounced ? (
+    <Notice tone="bad" text={errorText(error)} {...rest} />
+  ) : null;
 }

@@ -12,6 +12,7 @@ import { Gradient } from './Card';
 import { Column, Row } from './layout';
 import { OfflineBanner } from './OfflineBanner';
 import { Text } from './Text';
+import { WriteNotices } from './WriteNotices';
 
 /**
  * The frame of every screen. With `gradient` (true, or a tier) the header is coloured, and `hero`
@@ -53,6 +54,7 @@ export function Screen({
         <OfflineBanner />
         <Column wide={wide}>
           <Header {...{ title, heading, actions }} back={!isTab} glass={Boolean(gradient)} />
+          <WriteNotices style={styles.notices} />
         </Column>
       </Ground>
       {scroll ? (
@@ -133,6 +135,7 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: space.gap,
   },
   title: { flex: 1 },
+  notices: { paddingHorizontal: space.page, paddingBottom: space.gap },
   heroGround: { borderBottomLeftRadius: radius.sheet, borderBottomRightRadius: radius.sheet },
   hero: { gap: space.gap, paddingHorizontal: space.page, paddingBottom: space.lg },
   body: { flexGrow: 1, gap: space.gap, padding: space.page, paddingBottom: space.xl },

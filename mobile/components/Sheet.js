@@ -6,6 +6,7 @@ import { ConfirmHost, useAsking } from './confirm';
 import { Divider, Row, Stack } from './layout';
 import { SheetFrame } from './SheetFrame';
 import { Text } from './Text';
+import { WriteNotices } from './WriteNotices';
 
 export function Sheet({ visible = true, title, onClose, footer, children }) {
   const { t } = useTranslation();
@@ -21,6 +22,7 @@ export function Sheet({ visible = true, title, onClose, footer, children }) {
         </Text>
         <RoundButton icon="close" label={t('common.close')} onPress={onClose} />
       </Row>
+      <WriteNotices style={styles.notices} />
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
         {children}
         {footerScrolls && footer}
@@ -40,6 +42,7 @@ export function Sheet({ visible = true, title, onClose, footer, children }) {
 
 const styles = StyleSheet.create({
   edge: { padding: space.page, paddingBottom: space.sm },
+  notices: { paddingHorizontal: space.page, paddingBottom: space.sm },
   body: { gap: space.gap, padding: space.page, paddingTop: space.xs },
   footer: { paddingTop: space.gap, paddingBottom: space.page },
 });

@@ -1,6 +1,8 @@
+import { useEffect } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Layer } from '../device/Layer';
+import { holdTaps } from '../hooks/useTapGuard';
 import { useLanguage } from '../stores/language';
 import { radius, space, themedStyles } from '../theme';
 import { Column } from './layout';
@@ -11,6 +13,8 @@ export function SheetFrame({ label, covered, onClose, children }) {
   const styles = useStyles();
   const { direction } = useLanguage();
   const { top, bottom } = useSafeAreaInsets();
+  // Closing uncovers whatever button lies under the finger.
+  useEffect(() => holdTaps, []);
   return (
     <Layer label={label} covered={covered} onClose={onClose}>
       <KeyboardAvoidingView

@@ -85,6 +85,7 @@ export function Composer({ onSend, closed, children }) {
         />
         <RoundButton
           glass
+          commits
           icon="send"
           label={t('support.send')}
           disabled={closed || form.busy || isBlank(form.values.text)}

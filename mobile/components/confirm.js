@@ -44,6 +44,7 @@ export function ConfirmHost() {
         />
         <Stack gap={space.sm}>
           <Button
+            commits={[title, text]}
             title={action}
             kind={danger ? 'danger' : 'primary'}
             onPress={() => answer(true)}

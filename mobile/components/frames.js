@@ -22,6 +22,7 @@ export function FormScreen({ form, action, actionStyle, disabled, ...screen }) {
         <>
           <ErrorNotice error={form.error ?? (form.incomplete && 'fields_to_fix')} />
           <Button
+            commits
             title={action}
             busy={form.busy}
             disabled={!online || disabled}

@@ -19,3 +19,4 @@ export { EmptyState, Failure, Loading, QueryState } from './states';
 export { Text } from './Text';
 export { TierBadge } from './TierBadge';
 export { ToastHost, toast } from './toast';
+export { WriteNotices } from './WriteNotices';

@@ -6,7 +6,7 @@ import { requireSomeoneElse } from '../http/access.js';
 import { againstRule, conflict, found, requireStep } from '../http/errors.js';
 import { attachPhotos } from '../media/photos.js';
 import { notify } from '../notifications/notify.js';
-import { readOrder } from '../orders/records.js';
+import { readOrder } from '../orders/store.js';
 import { lockMember } from '../rewards/members.js';
 import { withContact } from '../staff/schemas.js';
 

@@ -7,6 +7,7 @@ import { DateInput } from '../../device/DateInput';
 import { inputAlign } from '../../device/direction';
 import { useLanguage } from '../../stores/language';
 import { radius, size, space, themedStyles, typeStyle, useColors } from '../../theme';
+import { formatDate, formatDateTime } from '../../utils/format';
 import { Icon } from '../Icon';
 import { Row } from '../layout';
 import { Field } from './Field';
@@ -23,11 +24,11 @@ const KINDS = {
 };
 
 /** The outlined box of a field, which gives its control the value, handlers and type. */
-function BoxedField({ form, name, icon, end, children, ...field }) {
+function BoxedField({ form, name, icon, end, show, children, ...field }) {
   const styles = useStyles();
   const { language } = useLanguage();
   const [focused, setFocused] = useState(false);
-  const error = form.errorOf(name);
+  const error = form.errorOf(name, show);
   const { fontFamily, fontSize } = typeStyle(language, 'large');
   return (
     <Field error={error} {...field}>
@@ -88,7 +89,7 @@ export function SelectField({ options, placeholder, ...field }) {
   const styles = useStyles();
   const colors = useColors();
   return (
-    <BoxedField {...field}>
+    <BoxedField show={(held) => options.find(({ value }) => value === held)?.label} {...field}>
       {({ value, style, ...control }) => (
         <Picker
           accessibilityLabel={field.label}
@@ -113,7 +114,11 @@ export function SelectField({ options, placeholder, ...field }) {
 export function DateField({ withTime, max, ...field }) {
   const { t } = useTranslation();
   return (
-    <BoxedField hint={withTime && t('common.dubaiTime')} {...field}>
+    <BoxedField
+      show={withTime ? formatDateTime : formatDate}
+      hint={withTime && t('common.dubaiTime')}
+      {...field}
+    >
       {(control) => (
         <DateInput
           {...control}

@@ -4,13 +4,19 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fieldProblems } from '../../../rules/forms/fields.js';
 import { errorText } from '../../i18n/errorText';
+import { dropDraft } from '../../stores/drafts';
 import { confirm } from '../confirm';
+import { useEdits } from './useEdits';
 
 /**
  * A form over a schema from rules/forms. `onSubmit` gets the clean values. When it throws, the
  * error shows beside the field that its details or `errorFields` ({code: field}) name, and
  * otherwise becomes `form.error`. Leaving with unsaved changes asks first, unless `guard` is false.
  * A form that `clears` starts afresh after each success.
+ *
+ * A form that is `editing` a record submits only its changed fields, with `seen`: the record's
+ * values that they replace. `draft` is the URL that the form writes to; with it, what was typed
+ * outlives a reload.
  */
 export function useForm({
   schema,
@@ -19,6 +25,8 @@ export function useForm({
   errorFields = {},
   guard = true,
   clears,
+  editing,
+  draft,
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -27,22 +35,31 @@ export function useForm({
 
   const formik = useFormik({
     initialValues,
-    async onSubmit(values, { resetForm }) {
+    async onSubmit(values) {
       const { success, data } = schema.safeParse(values);
       if (!success || sending.current) return;
       sending.current = true;
       setRefusal(null);
+      const changes = editing && edits.changesIn(data);
+      function finish() {
+        edits.see(changes);
+        edits.restart(clears ? initialValues : values);
+      }
       try {
-        await onSubmit(data, values);
-        resetForm({ values: clears ? initialValues : values });
+        await onSubmit(changes || data, values);
+        finish();
       } catch (error) {
+        if (error.isDone) return finish();
         if (!error.code) console.error(error);
+        if (error.code === 'edit_conflict') edits.see(currentValues(error));
         setRefusal({ error, values });
       } finally {
         sending.current = false;
       }
     },
   });
+
+  const edits = useEdits(formik, { initialValues, record: editing, draft });
 
   const { values, touched, submitCount } = formik;
   const isField = ({ field }) => Boolean(field) && field.split('.')[0] in values;
@@ -57,7 +74,7 @@ export function useForm({
     return (shown && problems.find(concerns)) || (unchanged && refused.find(concerns));
   }
 
-  const unsaved = guard && formik.dirty;
+  const unsaved = guard && edits.dirty;
 
   async function leave(go) {
     const agreed =
@@ -71,7 +88,9 @@ export function useForm({
         cancel: t('common.discard.cancel'),
         danger: true,
       }));
-    if (agreed) go();
+    if (!agreed) return;
+    if (draft && !sending.current) dropDraft(draft);
+    go();
   }
 
   usePreventRemove(unsaved, ({ data }) => leave(() => navigation.dispatch(data.action)));
@@ -80,12 +99,20 @@ export function useForm({
 
   return {
     values,
-    dirty: formik.dirty,
+    dirty: edits.dirty,
     busy: formik.isSubmitting,
     error: unplaced ?? (refused.length === 0 ? refusal?.error : null),
     /** A refused field may be out of sight of the button. */
     incomplete: submitCount > 0 && Object.keys(values).some(problemOf),
-    errorOf: (name) => (problemOf(name) ? errorText(problemOf(name)) : null),
+    /** `show` words the value that someone else gave the field, if that is its problem. */
+    errorOf(name, show = String) {
+      const problem = problemOf(name);
+      if (!problem) return null;
+      const isShowable = ['string', 'number'].includes(typeof problem.current);
+      return isShowable
+        ? t('common.changedTo', { value: show(problem.current) })
+        : errorText(problem);
+    },
     valueOf: (name) => getIn(values, name),
     set: (name, value) => formik.setFieldValue(name, value),
     reveal: (name) => formik.setFieldTouched(name),
@@ -93,11 +120,14 @@ export function useForm({
     submit: () => sending.current || formik.submitForm(),
     reset(next = initialValues) {
       setRefusal(null);
-      formik.resetForm({ values: next });
+      edits.restart(next);
     },
     leave,
   };
 }
+
+const currentValues = ({ details }) =>
+  Object.fromEntries(details.map(({ field, current }) => [field, current]));
 
 const CODE_ERRORS = { wrong_code: 'code', code_expired: 'code' };
 

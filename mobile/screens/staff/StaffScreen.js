@@ -3,41 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { RoundButton, Row, Screen, Sheet, Stack, Text } from '../../components';
 import { space } from '../../theme';
-import { Categories } from './catalogue/Categories';
-import { CsvFiles } from './catalogue/CsvFiles';
-import { Products } from './catalogue/Products';
 import { useWide } from './frame/layout';
 import { staffScreen } from './frame/staffScreen';
 import { TabList } from './frame/TabList';
 import { total, useTabCounts } from './frame/tabs';
-import { Cards } from './orders/Cards';
-import { Orders } from './orders/Orders';
-import { Returns } from './returns/Returns';
-import { Campaigns } from './shoppers/Campaigns';
-import { Shoppers } from './shoppers/Shoppers';
-import { Withdrawals } from './shoppers/Withdrawals';
-import { Applications } from './support/Applications';
-import { Tickets } from './support/Tickets';
-import { Log } from './tabs/Log';
-import { Overview } from './tabs/Overview';
-import { Settings } from './tabs/Settings';
-
-const CONTENTS = {
-  overview: Overview,
-  orders: Orders,
-  returns: Returns,
-  withdrawals: Withdrawals,
-  tickets: Tickets,
-  applications: Applications,
-  cards: Cards,
-  shoppers: Shoppers,
-  campaigns: Campaigns,
-  products: Products,
-  categories: Categories,
-  csv: CsvFiles,
-  settings: Settings,
-  log: Log,
-};
+import { SECTIONS, TABS } from './sections';
 
 /** The tabs stand beside their content in a wide window, and in a sheet on a phone. */
 export default staffScreen(function Console({ navigation, route }) {
@@ -46,14 +16,14 @@ export default staffScreen(function Console({ navigation, route }) {
   const counts = useTabCounts();
   const waiting = total(counts);
   const [menuOpen, setMenuOpen] = useState(false);
-  const tab = Object.keys(CONTENTS).find((name) => name === route.params?.tab) ?? 'overview';
-  const Content = CONTENTS[tab];
+  const tab = Object.keys(TABS).find((name) => name === route.params?.tab) ?? 'overview';
+  const { Content } = TABS[tab];
 
   function openTab(chosen) {
     setMenuOpen(false);
     navigation.setParams({ tab: chosen });
   }
-  const tabs = <TabList current={tab} counts={counts} onChoose={openTab} />;
+  const tabs = <TabList sections={SECTIONS} current={tab} counts={counts} onChoose={openTab} />;
 
   return (
     <Screen
@@ -95,7 +65,7 @@ export default staffScreen(function Console({ navigation, route }) {
           </ScrollView>
         )}
         <Stack grow gap={0}>
-          <Content openTab={openTab} />
+          <Content tabs={TABS} openTab={openTab} />
         </Stack>
       </Row>
       <Sheet visible={menuOpen} title={t('staff.menu')} onClose={() => setMenuOpen(false)}>

@@ -13,6 +13,7 @@ export default ({ product }) => ({
     ],
   },
   onTheCaller: {
+    'POST /idempotency-keys/settle': [null, { key: 'any', method: 'POST', url: '/tickets' }],
     'GET /tickets': [],
     'GET /seller-applications': [],
     'POST /seller-applications': [

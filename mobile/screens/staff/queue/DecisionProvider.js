@@ -4,9 +4,6 @@ import { useWrite } from '../../../api/hooks';
 import { toast } from '../../../components';
 import { QuestionSheet, RefusalSheet } from './DecisionSheets';
 
-// A double click's second half would land on the next row, or agree to figures that nobody has read.
-const SETTLE_MS = 600;
-
 const Decisions = createContext(null);
 
 /**
@@ -19,31 +16,26 @@ export const useDecisions = () => useContext(Decisions);
 export function DecisionProvider({ children }) {
   const { t } = useTranslation();
   const [shown, setShown] = useState(null);
-  const [busy, setBusy] = useState(false);
   const write = useWrite((request) => request);
   const close = () => setShown(null);
 
   async function carryOut(decision, input) {
-    setBusy(true);
-    try {
-      const reply = await write.mutateAsync(decision.request(input));
-      close();
-      toast(decision.done?.(reply) ?? t('common.saved'));
-    } finally {
-      setTimeout(() => setBusy(false), SETTLE_MS);
-    }
+    const label = [decision.subject, decision.label].filter(Boolean).join(t('common.separator'));
+    const reply = await write.mutateAsync({ label, ...decision.request(input) });
+    close();
+    toast(decision.done?.(reply) ?? t('common.saved'));
   }
 
   function decide(decision) {
     if (decision.ask) return setShown({ decision });
-    carryOut(decision).catch((refusal) => setShown({ decision, refusal }));
+    carryOut(decision).catch((refusal) => refusal.isAnnounced || setShown({ decision, refusal }));
   }
 
   const Shown = shown?.refusal ? RefusalSheet : QuestionSheet;
   return (
-    <Decisions value={{ decide, busy }}>
+    <Decisions value={{ decide, busy: write.isPending }}>
       {children}
-      {shown && <Shown {...shown} settling={busy} onSubmit={carryOut} onClose={close} />}
+      {shown && <Shown {...shown} onSubmit={carryOut} onClose={close} />}
     </Decisions>
   );
 }

@@ -4,8 +4,8 @@ import { z } from 'zod';
 import { useOnline } from '../../../api/connection';
 import { Button, ErrorNotice, Notice, Sheet, Text } from '../../../components';
 import { useForm } from '../../../components/forms';
+import { editedFields } from '../../../components/forms/useEdits';
 import { errorText } from '../../../i18n/errorText';
-import { editedFields } from './editedFields';
 
 const NO_INPUT = z.object({});
 
@@ -14,11 +14,11 @@ const OVERTAKEN = ['status_changed', 'campaign_ended', 'already_reversed'];
 const isOvertaken = (error) => OVERTAKEN.includes(error?.code);
 
 /**
- * Puts a decision's `ask`: {text, schema, initialValues, fields(form), action, seen, again}. `seen`
- * is sent with the answer, for the server to check against the record. If the record has changed,
+ * Puts a decision's `ask`: {text, schema, initialValues, fields(form), action, editing, draft, seen,
+ * again}. `editing` and `draft` are useForm's. `seen` is sent with the answer, for the server to check against the record. If the record has changed,
  * `again[code](values)` gives the question anew. No refusal takes away what was typed.
  */
-export function QuestionSheet({ decision, settling, onSubmit, onClose }) {
+export function QuestionSheet({ decision, onSubmit, onClose }) {
   const { t } = useTranslation();
   const online = useOnline();
   const { label, subject, danger } = decision;
@@ -26,10 +26,13 @@ export function QuestionSheet({ decision, settling, onSubmit, onClose }) {
   const form = useForm({
     schema: ask.schema ?? NO_INPUT,
     initialValues: ask.initialValues ?? {},
+    editing: ask.editing,
+    draft: ask.draft,
     async onSubmit(input, typed) {
       try {
         await onSubmit(decision, { ...input, ...ask.seen });
       } catch (error) {
+        if (error.isDone) onClose();
         const anew = ask.again?.[error.code]?.(error.values);
         if (anew) askAgain(anew, editedFields(ask.initialValues, typed));
         throw error;
@@ -57,7 +60,8 @@ export function QuestionSheet({ decision, settling, onSubmit, onClose }) {
         <Button
           title={ask.action ?? label}
           kind={danger ? 'danger' : 'primary'}
-          busy={form.busy || settling}
+          commits={[ask.text, ask.seen]}
+          busy={form.busy}
           disabled={!online}
           onPress={form.submit}
         />

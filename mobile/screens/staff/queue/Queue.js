@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { WAITING_STATUSES } from '../../../../rules/statuses.js';
 import { usePaged } from '../../../api/hooks';
@@ -6,9 +6,12 @@ import { LIVE, useWaiting } from '../../../api/staff';
 import { Chips, EmptyState, PagedList, Row, Stack } from '../../../components';
 import { badgeText } from '../../../components/Pill';
 import { useAfterPause } from '../../../hooks/useAfterPause';
+import { holdTaps } from '../../../hooks/useTapGuard';
 import { space } from '../../../theme';
 import { SearchField } from '../../catalogue/SearchBox';
-import { TABS } from '../frame/tabs';
+
+// Longer than the usual guard, as a decided row's place is taken by one that looks the same.
+const SLIDE_GUARD_MS = 1_200;
 
 /**
  * The list of a tab, opening on the first of its `statuses`. A search looks through every status.
@@ -25,6 +28,7 @@ export function Queue({ tab, path, statuses, searchable, params, action, childre
     params: { ...params, status, q, oldestFirst },
     ...LIVE,
   });
+  useHoldWhenRowsMove(query.data?.items);
   const counts = useWaiting().data?.[tab] ?? {};
 
   function chip(value) {
@@ -73,8 +77,21 @@ export function Queue({ tab, path, statuses, searchable, params, action, childre
       onPress={() => setTyped('')}
     />
   ) : (
-    <EmptyState icon={TABS[tab]} title={t('staff.empty.title')} text={t(`staff.empty.${tab}`)} />
+    <EmptyState
+      icon="file-tray-outline"
+      title={t('staff.empty.title')}
+      text={t(`staff.empty.${tab}`)}
+    />
   );
 
   return <PagedList {...{ query, header, empty }} {...list} />;
+}
+
+function useHoldWhenRowsMove(rows = []) {
+  const places = rows.map(({ id, status }) => `${id} ${status},`).join('');
+  const before = useRef(places);
+  useLayoutEffect(() => {
+    if (!places.startsWith(before.current)) holdTaps(SLIDE_GUARD_MS);
+    before.current = places;
+  }, [places]);
 }

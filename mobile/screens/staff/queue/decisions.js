@@ -41,6 +41,7 @@ export function DecisionButton({ decision, ...button }) {
   return (
     <Button
       small
+      commits={!decision.ask && (decision.subject ?? true)}
       title={decision.label}
       kind={decision.danger ? 'danger' : decision.quiet ? 'secondary' : 'primary'}
       disabled={busy || !online}
