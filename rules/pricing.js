@@ -13,25 +13,24 @@ export const PAY_METHODS = ['card', 'cod', 'wallet'];
 export const earningBase = ({ total, deliveryFee }) =>
   aed(Decimal.max(0, new Decimal(total).minus(deliveryFee)));
 
-function welcomeDiscountOn(subtotal) {
-  const share = aed(subtotal.times(WELCOME_DISCOUNT.percent).div(100));
-  return Decimal.min(share, WELCOME_DISCOUNT.capAed);
-}
+const welcomeDiscountOn = (subtotal, { percent, capAed }) =>
+  Decimal.min(aed(subtotal.times(percent).div(100)), capAed);
 
 /**
  * Prices `lines` of {unitPrice, qty, campaignMultiplier}. `walletBalance` is the credit that the
  * shopper offers, so zero with the wallet switched off.
  */
 export function priceOrder({
+  terms = { tiers: TIERS, welcomeDiscount: WELCOME_DISCOUNT },
   lines,
   tier,
   firstOrder,
   walletBalance,
   deliveryFeeAed = DEFAULT_DELIVERY_FEE_AED,
 }) {
-  const { multiplier: tierMultiplier, freeDeliveryFromAed } = TIERS[tier];
+  const { multiplier: tierMultiplier, freeDeliveryFromAed } = terms.tiers[tier];
   const subtotal = sum(lines.map(lineValue));
-  const welcomeDiscount = firstOrder ? welcomeDiscountOn(subtotal) : 0;
+  const welcomeDiscount = firstOrder ? welcomeDiscountOn(subtotal, terms.welcomeDiscount) : 0;
   const deliveryFee = lines.length > 0 && subtotal.lt(freeDeliveryFromAed) ? deliveryFeeAed : 0;
   const due = subtotal.minus(welcomeDiscount).plus(deliveryFee);
   const walletUsed = Decimal.min(walletBalance, due);

@@ -2,7 +2,7 @@ import cardValidator from 'card-validator';
 import { isValidIBAN } from 'ibantools';
 import { z } from 'zod';
 import { compact, readExpiry } from '../typed.js';
-import { optional, positiveAmount, text, typed } from './fields.js';
+import { oneOf, optional, positiveAmount, text, typed } from './fields.js';
 
 export const UAE_IBAN_LENGTH = 23;
 
@@ -16,6 +16,16 @@ export function readIban(input) {
 export const iban = typed(readIban);
 
 export const maskIban = (full) => `${full.slice(0, 4)} •••• ${full.slice(-4)}`;
+
+// The UAE's own scheme, which the library does not know.
+cardValidator.creditCardType.addCard({
+  type: 'jaywan',
+  niceType: 'Jaywan',
+  patterns: [9784],
+  gaps: [4, 8, 12],
+  lengths: [16],
+  code: { name: 'CVV', size: 3 },
+});
 
 export const cardForm = z.object({
   number: typed((input) => {
@@ -35,3 +45,12 @@ export const withdrawalForm = z.object({
   amountAed: positiveAmount,
   accountHolder: optional(text(80)),
 });
+
+export const REFUND_PAYOUTS = ['wallet', 'transfer'];
+
+export const refundPayoutForm = z
+  .object({ paidBy: oneOf(REFUND_PAYOUTS), transferReference: optional(text(80)) })
+  .refine(({ paidBy, transferReference }) => paidBy === 'wallet' || transferReference, {
+    path: ['transferReference'],
+    message: 'required',
+  });

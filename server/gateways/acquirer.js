@@ -1,6 +1,30 @@
 // The contract is in docs/gateways.md.
+import { z } from 'zod';
+import { newId } from '../db/helpers.js';
 import { Outage } from '../outage.js';
 import { postTo } from './endpoint.js';
+import { isLoopback } from './loopback.js';
+
+// The app opens this address, so it must be a web page, and one that nobody on the way can change.
+const bankPage = z.url({ protocol: /^https?$/, abort: true }).refine((text) => {
+  const { protocol, hostname } = new URL(text);
+  return protocol === 'https:' || isLoopback(hostname);
+});
+
+const answer = (...statuses) => z.object({ status: z.enum(statuses) });
+const approval = answer('approved').extend({ partialCapture: z.boolean().optional() });
+
+const ANSWERS = {
+  authorise: z.union([
+    approval,
+    answer('declined'),
+    answer('challenge').extend({ challengeUrl: bankPage }),
+  ]),
+  result: z.union([approval, answer('declined', 'pending')]),
+  capture: answer('done', 'pending', 'declined'),
+  refund: answer('done', 'pending', 'declined'),
+  release: answer('done', 'pending'),
+};
 
 function parsed(text) {
   try {
@@ -11,27 +35,25 @@ function parsed(text) {
 }
 
 export function httpAcquirer({ url: base, ...settings }) {
-  // A reply must name its request: a repeated or cached answer is never taken for another's.
-  async function ask(step, body, statuses) {
+  async function ask(step, body) {
     const url = new URL(base);
     url.pathname = url.pathname.replace(/\/?$/, `/${step}`);
     const reply = parsed(await postTo('The acquirer', { url, ...settings }, body));
-    if (reply?.id !== body.id || !statuses.includes(reply.status)) {
+    const { data } = ANSWERS[step].safeParse(reply);
+    // A reply must name its request, so that a cached answer is never taken for another's.
+    if (!data || reply.id !== body.id)
       throw new Outage(`The acquirer did not confirm this ${step}.`);
-    }
-    return reply.status;
+    return data;
   }
 
   const action =
     (kind) =>
-    ({ actionId, paymentId, amountAed }) =>
-      ask(kind, { id: actionId, paymentId, amountAed }, ['done']);
+    async ({ actionId, ...payment }) =>
+      (await ask(kind, { id: actionId, ...payment })).status;
 
   return {
-    async authorise({ paymentId, amountAed, card }) {
-      const body = { id: paymentId, paymentId, amountAed, card };
-      return { approved: (await ask('authorise', body, ['approved', 'declined'])) === 'approved' };
-    },
+    authorise: (payment) => ask('authorise', { id: payment.paymentId, ...payment }),
+    result: (payment) => ask('result', { id: newId(), ...payment }),
     capture: action('capture'),
     release: action('release'),
     refund: action('refund'),

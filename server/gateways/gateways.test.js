@@ -15,20 +15,21 @@ beforeEach(() => Object.assign(bank, { requests: [], mood: () => 'fine' }));
 
 const settings = ({ url }, timeoutMs = 5_000) => ({ url, token: PEER_TOKEN, timeoutMs });
 const acquirer = httpAcquirer(settings(bank));
+const APPROVED = { status: 'approved', partialCapture: true };
 const payment = (paymentId, card = TEST_CARD) => ({ paymentId, amountAed: '80.00', card });
 
 test('a card is authorised, captured and partly refunded, or declined', async () => {
-  assert.deepEqual(await acquirer.authorise(payment('a')), { approved: true });
+  assert.deepEqual(await acquirer.authorise(payment('a')), APPROVED);
   await acquirer.capture({ actionId: 'a1', paymentId: 'a', amountAed: '80.00' });
   await acquirer.refund({ actionId: 'a2', paymentId: 'a', amountAed: '30.50' });
   assert.equal(bank.payments.get('a').charged, '49.50');
   const poor = { ...TEST_CARD, number: TEST_CARDS.declined };
-  assert.deepEqual(await acquirer.authorise(payment('b', poor)), { approved: false });
+  assert.deepEqual(await acquirer.authorise(payment('b', poor)), { status: 'declined' });
 });
 
 test('a failure that may pass is tried once more, under the same key', async () => {
   bank.mood = () => (bank.requests.length === 1 ? 'down' : 'fine');
-  assert.deepEqual(await acquirer.authorise(payment('c')), { approved: true });
+  assert.deepEqual(await acquirer.authorise(payment('c')), APPROVED);
   assert.deepEqual(
     bank.requests.map(({ key }) => key),
     ['c', 'c'],

@@ -1,6 +1,7 @@
 import { bestCampaign } from '../../rules/points.js';
 import { MAX_CART_LINES, earningBase, priceOrder } from '../../rules/pricing.js';
 import { TIERS, promotionByOrder, tierAfter } from '../../rules/tiers.js';
+import { stockOf } from '../catalogue/stock.js';
 import { anyOf, anyRow, literal } from '../db/helpers.js';
 import { param, params, prepared, preparedRow } from '../db/prepared.js';
 import { againstRule, found } from '../http/errors.js';
@@ -92,7 +93,7 @@ const cartRows = prepared((db) =>
       'titleAr',
       'imageIds',
       'priceAed',
-      'stock',
+      stockOf('products').as('stock'),
       'active',
       'categoryPath',
     ])

@@ -3,7 +3,8 @@ import { takeStock } from '../catalogue/stock.js';
 import { json, newId } from '../db/helpers.js';
 import { param, params, preparedRow } from '../db/prepared.js';
 import { againstRule, conflict, found } from '../http/errors.js';
-import { releaseUntaken, takePayment } from '../payments/payments.js';
+import { releaseUntaken } from '../payments/holds.js';
+import { takePayment } from '../payments/payments.js';
 import { postOrderPoints } from '../rewards/order-points.js';
 import { debitWallet } from '../wallet/wallet.js';
 import { quoteCart, removeFromCart } from './cart.js';
@@ -74,11 +75,12 @@ export async function placeOrder(trx, member, request) {
     tierMultiplier,
   } = quote;
   const paymentRef = payMethod === 'card' ? request.paymentRef : null;
-  if (payMethod === 'card') await takePayment(trx, { userId, paymentRef, total });
+  const id = newId();
+  if (payMethod === 'card') await takePayment(trx, { id, userId, paymentRef }, total);
 
   const order = await insertOrder(trx, {
     userId,
-    id: newId(),
+    id,
     status: 'placed',
     addressSnapshot: json(address),
     note: note ?? null,

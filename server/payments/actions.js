@@ -1,19 +1,26 @@
-// Actions need no order among themselves: a refund is queued only once the capture is confirmed,
-// and a release undoes a capture whichever of the two reaches the acquirer first.
+// Carries out the outbox. Actions need no order among themselves: a refund becomes pending only once
+// the capture is confirmed, and a release undoes a capture whichever reaches the acquirer first.
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { literal } from '../db/helpers.js';
 import { Outage } from '../outage.js';
+import { endPayments, moveActions } from './outbox.js';
+import { notifyPayer } from './payer.js';
+import { isOwed } from './refunds.js';
+import { lockPaymentRow, movePayments } from './states.js';
 
 // Longer than a call may take, so that only a crash hands an action to another process.
 const LEASE_MS = 20_000;
 const FIRST_RETRY_MS = 2_000;
 const LONGEST_RETRY_MS = 600_000;
+// About an hour, after which staff are shown an action that the acquirer still calls pending.
+const PATIENT_ATTEMPTS = 14;
 const CALLS_AT_ONCE = 4;
 const FOLLOW_UP_WAIT_MS = 1_000;
 
-/** The actions that staff are shown. */
-export const isFailing = sql`card_actions.status = 'pending' and last_error is not null`;
+/** An action that has failed and is being retried, or a refund that must be paid another way. */
+export const needsStaff = sql`((card_actions.status = 'pending' and last_error is not null) or (${isOwed}))`;
+export const isFailing = needsStaff;
 
 /** Leases the action that has waited longest, new ones first, so that failing ones delay nobody. */
 function claimAction(db, now, paymentId) {
@@ -36,40 +43,63 @@ function claimAction(db, now, paymentId) {
     .executeTakeFirst();
 }
 
+/** Resolves to nothing if the action is no longer pending. */
 const updateAction = (db, { id }, changes) =>
   db
     .updateTable('cardActions')
     .set(changes)
     .where('id', '=', id)
     .where('status', '=', 'pending')
-    .execute();
+    .returning('id')
+    .executeTakeFirst();
 
-async function confirm(trx, action) {
-  if (action.kind === 'capture') {
-    await trx
-      .updateTable('cardPayments')
-      .set({ status: 'captured' })
-      .where('id', '=', action.paymentId)
-      .where('status', '=', 'taken')
-      .execute();
-  }
-  await updateAction(trx, action, { status: 'done', lastError: null });
+/** What follows from each final answer, by the action's kind. */
+const CONSEQUENCES = {
+  capture: {
+    async done(trx, { paymentId }, now) {
+      await movePayments(trx, 'captured').where('id', '=', paymentId).execute();
+      await moveActions(trx, paymentId, 'waiting', 'pending');
+      await notifyPayer(trx, paymentId, 'order_paid', now);
+    },
+    async declined(trx, { paymentId }, now) {
+      await endPayments(trx, movePayments(trx, 'failed').where('id', '=', paymentId));
+      await notifyPayer(trx, paymentId, 'card_charge_declined', now);
+    },
+  },
+  refund: {
+    done: (trx, { paymentId, amountAed }, now) =>
+      notifyPayer(trx, paymentId, 'card_refunded', now, { amountAed }),
+    declined: (trx, { paymentId, amountAed }, now) =>
+      notifyPayer(trx, paymentId, 'card_refund_declined', now, { amountAed }),
+  },
+};
+
+const recordOutcome = ({ db, clock }, action, status) =>
+  db.transaction().execute(async (trx) => {
+    await lockPaymentRow(trx, action.paymentId);
+    if (await updateAction(trx, action, { status, lastError: null }))
+      await CONSEQUENCES[action.kind]?.[status](trx, action, clock.now());
+  });
+
+function retryLater({ db, clock }, action, lastError) {
+  const wait = Math.min(FIRST_RETRY_MS * 2 ** (action.attempts - 1), LONGEST_RETRY_MS);
+  return updateAction(db, action, { lastError, nextAttemptAt: new Date(+clock.wallTime() + wait) });
 }
 
-async function carryOut({ db, clock, gateways, log }, action) {
+async function carryOut(services, action) {
+  const { acquirer } = services.gateways;
   const { id: actionId, paymentId, amountAed, kind, attempts } = action;
+  let status;
   try {
-    if (!gateways.acquirer) throw new Outage('No acquirer is configured.');
-    await gateways.acquirer[kind]({ actionId, paymentId, amountAed });
+    if (!acquirer) throw new Outage('No acquirer is configured.');
+    status = await acquirer[kind]({ actionId, paymentId, amountAed });
   } catch (error) {
-    log?.warn({ err: error, actionId, kind, attempts }, 'card action failed');
-    const wait = Math.min(FIRST_RETRY_MS * 2 ** (attempts - 1), LONGEST_RETRY_MS);
-    return updateAction(db, action, {
-      lastError: error.message,
-      nextAttemptAt: new Date(+clock.wallTime() + wait),
-    });
+    services.log?.warn({ err: error, actionId, kind, attempts }, 'card action failed');
+    return retryLater(services, action, error.message);
   }
-  return db.transaction().execute((trx) => confirm(trx, action));
+  if (status !== 'pending') return recordOutcome(services, action, status);
+  const isOverdue = attempts >= PATIENT_ATTEMPTS;
+  return retryLater(services, action, isOverdue ? 'The acquirer still answers "pending".' : null);
 }
 
 async function workThrough(services, { paymentId, signal }) {
@@ -99,5 +129,5 @@ export async function followUpPayment(services, { paymentRef }) {
   await Promise.race([acting, sleep(FOLLOW_UP_WAIT_MS, null, { ref: false })]);
 }
 
-/** Makes a waiting action due now. */
+/** Makes a pending action due now. */
 export const hurryAction = (trx, id) => updateAction(trx, { id }, { nextAttemptAt: sql`default` });

@@ -9,7 +9,7 @@ import { useTestShop } from '../testing/shop.js';
 import { until } from '../testing/until.js';
 import { runCardActions } from './actions.js';
 import { UNUSED_ATTEMPTS_PER_HOUR } from './authorise.js';
-import { releaseAbandoned } from './payments.js';
+import { releaseAbandoned } from './holds.js';
 
 const shop = useTestShop();
 const bank = await acquirerPeer();

@@ -1,14 +1,19 @@
 import { z } from 'zod';
+import { REFUND_PAYOUTS, refundPayoutForm } from '../../rules/forms/banking.js';
 import { pageOf } from '../db/paging.js';
+import { requireSomeoneElse } from '../http/access.js';
 import { found } from '../http/errors.js';
 import { count, idParams, listOf, money, pageQuery, time } from '../http/schemas.js';
+import { lockMember } from '../rewards/members.js';
 import { contact, withContact } from '../staff/schemas.js';
-import { followUpPayment, hurryAction, isFailing } from './actions.js';
+import { followUpPayment, hurryAction, needsStaff } from './actions.js';
+import { payRefundAnotherWay } from './refunds.js';
 
 const cardAction = z.object({
   id: z.string(),
   kind: z.enum(['capture', 'release', 'refund']),
-  status: z.enum(['pending', 'done', 'dropped']),
+  status: z.enum(['waiting', 'pending', 'done', 'declined', 'deducted', 'dropped']),
+  paidBy: z.enum(REFUND_PAYOUTS).nullable().describe('How a declined refund was paid instead'),
   amountAed: money,
   attempts: count,
   lastError: z.string().nullable(),
@@ -24,11 +29,7 @@ const cardAction = z.object({
 const cardActions = (db) =>
   withContact(db, 'cardActions')
     .innerJoin('cardPayments', 'cardPayments.id', 'cardActions.paymentId')
-    .leftJoin('orders', (join) =>
-      join
-        .onRef('orders.userId', '=', 'cardActions.userId')
-        .onRef('orders.paymentRef', '=', 'cardActions.paymentId'),
-    )
+    .leftJoin('orders', 'orders.id', 'cardPayments.orderId')
     .select([
       'cardActions.paymentId as paymentRef',
       'last4',
@@ -45,18 +46,18 @@ async function readAction(db, id) {
 }
 
 export function staffCardRoutes(app, services) {
-  const { db } = services;
+  const { db, clock } = services;
 
   app.get(
     '/staff/card-actions',
     {
       schema: {
-        summary: 'Captures, releases and refunds that have failed and are still being retried',
+        summary: 'Card actions that keep failing, and declined refunds that are still owed',
         querystring: pageQuery,
         response: { 200: listOf(cardAction) },
       },
     },
-    ({ query }) => pageOf(cardActions(db).where(isFailing), query, {}, 'cardActions'),
+    ({ query }) => pageOf(cardActions(db).where(needsStaff), query, {}, 'cardActions'),
   );
 
   app.post(
@@ -82,5 +83,28 @@ export function staffCardRoutes(app, services) {
       await followUpPayment(services, hurried);
       return readAction(db, id);
     },
+  );
+
+  app.post(
+    '/staff/card-actions/:id/payout',
+    {
+      config: { logAs: 'card_refund_paid' },
+      schema: {
+        summary: 'Pays a declined refund to the wallet, or records that it was paid by transfer',
+        params: idParams,
+        body: refundPayoutForm,
+        response: { 200: cardAction },
+      },
+    },
+    (request) =>
+      request.commit(
+        async (trx) => {
+          const { id, userId } = await readAction(trx, request.params.id);
+          requireSomeoneElse(request.user, userId);
+          await payRefundAnotherWay(trx, await lockMember(trx, clock, userId), id, request.body);
+          return readAction(trx, id);
+        },
+        ({ amountAed, orderNumber, paidBy }) => ({ amountAed, orderNumber, paidBy }),
+      ),
   );
 }

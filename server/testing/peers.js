@@ -1,6 +1,7 @@
 // The other ends of docs/gateways.md, on loopback.
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import http from 'node:http';
+import https from 'node:https';
 import { json, text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { Decimal } from '../../rules/money.js';
@@ -25,9 +26,10 @@ const MOODS = {
   },
 };
 
-async function httpPeer(handle) {
+/** With `tls` ({key, cert}), it speaks HTTPS. */
+async function httpPeer(handle, tls) {
   const peer = { requests: [], mood: () => 'fine' };
-  const server = createServer(async (request, response) => {
+  const server = (tls ? https : http).createServer({ ...tls }, async (request, response) => {
     const body = await json(request).catch(() => null);
     if (!body) return response.destroy();
     if (request.headers.authorization !== `Bearer ${PEER_TOKEN}`)
@@ -38,58 +40,81 @@ async function httpPeer(handle) {
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return Object.assign(peer, {
-    url: `http://127.0.0.1:${server.address().port}/v1`,
+    url: `${tls ? 'https' : 'http'}://127.0.0.1:${server.address().port}/v1`,
     close: () => server.close().closeAllConnections(),
   });
 }
 
-export async function smsPeer() {
+export async function smsPeer({ tls } = {}) {
   const messages = new Map();
   const peer = await httpPeer((_step, message) => {
     messages.set(message.id, message);
     return {};
-  });
+  }, tls);
   const sentTo = (phone) => [...messages.values()].filter(({ to }) => to === phone);
   const codeFor = (phone) => /\d{6}/.exec(sentTo(phone).at(-1).text)[0];
   return Object.assign(peer, { sentTo, codeFor });
 }
 
-/** Each returns the reply's status. `charged` is what the card has paid, less refunds. */
+/** Each returns the reply. `charged` is what the card has paid, less refunds. */
 const STEPS = {
-  authorise(payment, { card, amountAed }) {
-    if (payment.state !== 'new' || card.number !== TEST_CARDS.approved) return 'declined';
-    Object.assign(payment, { state: 'held', amountAed });
-    return 'approved';
+  authorise(payment, { card: { number }, amountAed, paymentId }) {
+    const isGood = number !== TEST_CARDS.declined && Object.values(TEST_CARDS).includes(number);
+    if (payment.state !== 'new' || !isGood) return { status: 'declined' };
+    const isChallenged = number === TEST_CARDS.challenged;
+    Object.assign(payment, { state: isChallenged ? 'challenged' : 'held', amountAed, number });
+    const challengeUrl = `https://bank.example/3ds/${paymentId}`;
+    return isChallenged ? { status: 'challenge', challengeUrl } : { status: 'approved' };
   },
+  result: ({ state }) => ({
+    status: { challenged: 'pending', held: 'approved', captured: 'approved' }[state] ?? 'declined',
+  }),
   capture(payment, { amountAed }) {
-    if (payment.state === 'released') return 'done';
-    if (payment.state !== 'held') return 'refused';
+    if (payment.state === 'released') return { status: 'done' };
+    if (payment.number === TEST_CARDS.captureDeclined) return { status: 'declined' };
+    if (payment.state !== 'held' || new Decimal(amountAed).gt(payment.amountAed))
+      return { status: 'refused' };
     Object.assign(payment, { state: 'captured', charged: amountAed });
-    return 'done';
+    return { status: 'done' };
   },
   release(payment) {
     Object.assign(payment, { state: 'released', charged: '0.00' });
-    return 'done';
+    return { status: 'done' };
   },
   refund(payment, { amountAed }) {
+    if (payment.number === TEST_CARDS.refundDeclined) return { status: 'declined' };
     const left = new Decimal(payment.charged).minus(amountAed);
-    if (left.isNegative()) return 'refused';
+    if (left.isNegative()) return { status: 'refused' };
     payment.charged = left.toFixed(2);
-    return 'done';
+    return { status: 'done' };
   },
 };
 
-export async function acquirerPeer() {
+/**
+ * An acquirer that knows the demo's test cards. It answers "pending" while `isPending(step)`, and
+ * `answerChallenge(paymentId, passed)` is the shopper at the bank's page.
+ */
+export async function acquirerPeer({ partialCapture = true, tls } = {}) {
   const payments = new Map();
   const answers = new Map();
   const peer = await httpPeer((step, body) => {
     const { id, paymentId } = body;
     if (!payments.has(paymentId)) payments.set(paymentId, { state: 'new', charged: '0.00' });
+    if (!answers.has(id) && peer.isPending(step)) return { id, status: 'pending' };
     if (!answers.has(id)) answers.set(id, STEPS[step](payments.get(paymentId), body));
-    return { id, status: answers.get(id) };
-  });
+    const answer = answers.get(id);
+    return {
+      id,
+      ...answer,
+      ...(partialCapture && answer.status === 'approved' && { partialCapture }),
+    };
+  }, tls);
   const held = () => [...payments].filter(([, { state }]) => state === 'held').map(([id]) => id);
-  return Object.assign(peer, { payments, held });
+  function answerChallenge(paymentId, passed) {
+    const payment = payments.get(paymentId);
+    if (payment.state === 'challenged') payment.state = passed ? 'held' : 'failed';
+  }
+  return Object.assign(peer, { payments, held, answerChallenge, isPending: () => false });
 }
 
 /** `messages` holds {to, raw, text}. It refuses any address that starts with "refused". */

@@ -40,7 +40,7 @@ export async function openTestShop(overrides, prepare = migrate) {
     config: { ...demoConfig },
     demo: demoSignIns(true),
     ...overrides,
-    gateways: { ...demoGateways(), media: temporaryMediaStore(), ...overrides?.gateways },
+    gateways: { ...demoGateways(db), media: temporaryMediaStore(), ...overrides?.gateways },
   };
   const app = await buildApp(shop);
   const transport = injectInto(app);

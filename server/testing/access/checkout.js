@@ -1,11 +1,14 @@
 import { TEST_CARD } from '../../demo/driver.js';
 
 export default ({ product }) => ({
+  open: ['GET /payments/return'],
   namingARecord: {
     'POST /orders': [
       ({ checkout }, own) => [null, { ...own.checkout, addressId: checkout.addressId }],
       ({ checkout }, own) => [null, { ...own.checkout, paymentRef: checkout.paymentRef }],
     ],
+    'GET /payments/card/:id': [({ checkout }) => [checkout.paymentRef]],
+    'DELETE /payments/card/:id': [({ checkout }) => [checkout.paymentRef]],
     'PUT /addresses/:id': [({ address }) => [address.id, { ...address, street: 'Elsewhere' }]],
     'POST /addresses/:id/default': [({ address }) => [address.id]],
     'DELETE /addresses/:id': [({ address }) => [address.id]],
