@@ -29,7 +29,8 @@ export function guardRoutes(app, userOfToken) {
   app.addHook('onRoute', (route) => {
     const access = accessOf(route);
     if (access === 'public') return;
-    if (route.url.startsWith('/staff/') && route.method !== 'GET' && !route.config?.logAs) {
+    const writes = route.method !== 'GET' && !route.config?.readOnly;
+    if (route.url.startsWith('/staff/') && writes && !route.config?.logAs) {
       throw new Error(`${route.method} ${route.url} needs config.logAs for the staff log.`);
     }
     route.schema = { ...route.schema, security: [{ session: [] }] };

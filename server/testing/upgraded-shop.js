@@ -14,7 +14,9 @@ export async function openUpgradedShop(release, around = (_db, upgrade) => upgra
   const shop = await openTestShop({}, async (db) => {
     await migrate(db, lastMigration);
     const rows = await readFile(new URL(`shop-${release}.sql`, import.meta.url), 'utf8');
-    await sql.raw(`delete from settings; ${rows}`).execute(db);
+    // As in a restore, the rows go in as they are, with no trigger.
+    const load = `set local session_replication_role = replica; delete from settings; ${rows}`;
+    await db.transaction().execute((trx) => sql.raw(load).execute(trx));
     await around(db, () => migrate(db));
   });
   shop.clock.set(stoppedAt);
