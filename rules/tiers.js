@@ -29,6 +29,8 @@ export const TIERS = {
 export const TIER_NAMES = Object.keys(TIERS);
 export const STARTING_TIER = TIER_NAMES[0];
 
+export const canWithdraw = (tier) => tier === 'queen';
+
 export const tierFor = (lifetimePoints) =>
   TIER_NAMES.findLast((name) => lifetimePoints >= TIERS[name].fromPoints) ?? STARTING_TIER;
 

@@ -1,5 +1,5 @@
 // Arranges points through the real orders and staff routes.
-import { TIERS } from '../../rules/tiers.js';
+import { FIRST_TERMS } from '../../rules/terms.fixture.js';
 import { IBAN, grant, receive } from '../../server/testing/rewards.js';
 
 export { advance, askToReturn, buy, deliver, refund } from '../../server/demo/driver.js';
@@ -29,7 +29,7 @@ export const entryCard = (app, kind, points, facts) =>
 /** Buys, has it delivered and waits until its points have cleared. */
 export async function earn(shop, shopper, lines) {
   const order = await receive(shop, shopper, lines);
-  await shop.advanceDays(TIERS[order.tier].clearingDays);
+  await shop.advanceDays(FIRST_TERMS.tiers[order.tier].clearingDays);
   return order;
 }
 

@@ -2,15 +2,19 @@ import { sql } from 'kysely';
 import { awardChecks } from './awards.js';
 import { balanceChecks } from './balances.js';
 import { cardChecks } from './cards.js';
+import { milestoneChecks } from './milestones.js';
 import { orderChecks } from './orders.js';
 import { refundChecks } from './refunds.js';
 import { spendingChecks } from './spending.js';
+import { tierChecks } from './tiers.js';
 
 const CHECKS = [
   balanceChecks,
+  tierChecks,
   orderChecks,
   refundChecks,
   awardChecks,
+  milestoneChecks,
   spendingChecks,
   cardChecks,
 ].flat();

@@ -1,34 +1,55 @@
-import { BONUS_POINTS, MAX_STAFF_GRANT, ONE_OFF_BONUSES } from '../../rules/points.js';
-import { check, listed } from './check.js';
+import { BONUS_TYPES, MAX_STAFF_GRANT, ONE_OFF_BONUSES } from '../../rules/points.js';
+import { TERMS_HELD, check, listed, ofTerms, withTerms } from './check.js';
 import { ORDER_LINES } from './orders.js';
 
-const BONUS_TYPES = listed(Object.keys(BONUS_POINTS));
-const BONUS = `case type ${Object.entries(BONUS_POINTS)
-  .map(([type, points]) => `when '${type}' then ${points}`)
-  .join(' ')} end`;
+const BONUSES = listed(BONUS_TYPES);
 
-/** Entries of `types`, each with what is left of it after its reversals. */
-const awards = (types) => `(
-  select award.*, award.points + coalesce(reversed.points, 0) as standing
+/** Entries of `types`, each with what is left of it, and with what staff did not take back. */
+export const awards = (types) => `(
+  select award.*, award.points + coalesce(reversed.points, 0) as standing,
+    case when by_staff or void_reason = 'bonus_reversed' then 0 else award.points end as allowed
   from point_entries award
   left join (
-    select user_id, reverses_id as id, sum(points) as points from point_entries
-    where type = 'reversal' group by 1, 2
+    select user_id, reverses_id as id, sum(points) as points,
+      bool_or(reason = 'bonus_reversed') as by_staff
+    from point_entries where type = 'reversal' group by 1, 2
   ) reversed using (user_id, id)
   where type in (${types})) award`;
 
+/** The points of an award that is missing: none if terms that applied at that instant gave none. */
+const owedAt = (type, instant) => `(
+  select nullif(min(${ofTerms('bonuses', type)}), 0) from ${TERMS_HELD} held
+  where ${instant} between since and until)`;
+
 const amounts = check({
   record: `type || ' entry ' || id`,
-  from: `(select * from point_entries where type in (${BONUS_TYPES}, 'campaign')) awards`,
+  from: `(
+      select * from point_entries where type in (${BONUSES}) or reason = 'staff_grant'
+    ) awards ${withTerms('awards')}`,
   figures: {
-    points: ['points', `coalesce(${BONUS}, greatest(1, least(points, ${MAX_STAFF_GRANT})))`],
+    points: [
+      'points',
+      `coalesce((figures -> 'bonuses' ->> type)::bigint,
+        greatest(1, least(points, ${MAX_STAFF_GRANT})))`,
+    ],
   },
+});
+
+const datedTerms = check({
+  record: 'record',
+  from: `(
+      select user_id, 'order ' || seq as record, terms_id, created_at from orders
+      union all
+      select user_id, type || ' entry ' || id, terms_id, created_at from point_entries
+      where type <> 'order'
+    ) dated left join ${TERMS_HELD} held on held.id = terms_id`,
+  figures: { 'its terms applied': ['coalesce(created_at between since and until, false)', 'true'] },
 });
 
 const oneOffs = check({
   record: `type || ' entry ' || award.id`,
   from: `${awards(listed(ONE_OFF_BONUSES))} join users on users.id = award.user_id`,
-  figures: { 'points kept': ['standing', 'case when phone_reused then 0 else points end'] },
+  figures: { 'points kept': ['standing', 'case when phone_reused then 0 else allowed end'] },
 });
 
 // Only an order's points are reversed in part, and orders.js checks those.
@@ -38,7 +59,7 @@ const reversals = check({
   from: `(select * from point_entries where type = 'reversal') reversal
     left join point_entries original
       on (original.user_id, original.id) = (reversal.user_id, reversal.reverses_id)
-      and original.status = 'cleared' and original.type in (${BONUS_TYPES}, 'campaign', 'order')`,
+      and original.status = 'cleared' and original.type in (${BONUSES}, 'campaign', 'order')`,
   figures: {
     points: [
       'reversal.points',
@@ -56,6 +77,7 @@ const reviews = check({
   record: `'award for ' || once_key`,
   from: `(
       select reviews.user_id, 'review:' || order_id || ':' || product_id as once_key,
+        reviews.created_at as written_at,
         (select "refundedQty" < qty and delivered_at is not null
           from ${ORDER_LINES} where "productId" = product_id) as is_kept
       from reviews join orders on orders.id = order_id
@@ -64,7 +86,8 @@ const reviews = check({
   figures: {
     'points kept': [
       'standing',
-      `case when is_kept then ${BONUS_POINTS.review} when not is_kept then 0 end`,
+      `case when award.id is null then ${owedAt('review', 'written_at')}
+        when is_kept then allowed when not is_kept then 0 end`,
     ],
   },
 });
@@ -91,15 +114,17 @@ const referrals = check({
       'referral.status',
       `case when referral.user_id is null then null
         when first_delivery is null then 'joined'
-        when phone_reused or referrer_left_at < first_delivery then 'ineligible'
+        when phone_reused or referrer_suspended or referrer_left_at < first_delivery then 'ineligible'
         when referrer_left_at = first_delivery and award.id is null then 'ineligible'
-        when order_status = 'returned' then 'reversed' else 'awarded' end`,
+        when order_status = 'returned' or allowed = 0 then 'reversed' else 'awarded' end`,
     ],
     'points kept': [
       'standing',
-      `case referral.status when 'awarded' then ${BONUS_POINTS.referral} when 'reversed' then 0 end`,
+      `case when referral.status in ('awarded', 'reversed') and award.id is null
+          then ${owedAt('referral', 'first_delivery')}
+        when referral.status = 'awarded' then points when referral.status = 'reversed' then 0 end`,
     ],
   },
 });
 
-export const awardChecks = [amounts, oneOffs, reversals, reviews, referrals];
+export const awardChecks = [amounts, datedTerms, oneOffs, reversals, reviews, referrals];

@@ -1,5 +1,4 @@
-import { STARTING_TIER } from '../../rules/tiers.js';
-import { IS_EARNING, asAed, check, tierAt } from './check.js';
+import { IS_EARNING, asAed, check } from './check.js';
 
 const accounts = check({
   record: `'reward account'`,
@@ -17,37 +16,7 @@ const accounts = check({
     'cleared points': ['cleared_points', 'coalesce(cleared, 0)'],
     'pending points': ['pending_points', 'coalesce(pending, 0)'],
     'lifetime points': ['lifetime_points', 'coalesce(lifetime, 0)'],
-    tier: ['tier', tierAt('coalesce(lifetime, 0)')],
     'next clearing': ['next_clears_at', 'next_clearing'],
-  },
-});
-
-const tierHistory = check({
-  record: `'tier change ' || step`,
-  from: `(
-      select *, row_number() over (partition by user_id order by seq) as step from tier_changes
-    ) saved
-    full join (
-      select id as user_id, 1 as step, null as from_tier, '${STARTING_TIER}' as to_tier,
-        'joined' as cause, null::uuid as entry_id, 0 as lifetime, created_at as at
-      from users
-      union all
-      select user_id, 1 + row_number() over (partition by user_id order by clears_at, seq),
-        ${tierAt('lifetime - points')}, ${tierAt('lifetime')}, type, id, lifetime, clears_at
-      from (
-        select user_id, id, seq, type, points, clears_at,
-          sum(points) over (partition by user_id order by clears_at, seq) as lifetime
-        from point_entries where ${IS_EARNING}
-      ) earnings
-      where ${tierAt('lifetime - points')} <> ${tierAt('lifetime')}
-    ) replayed using (user_id, step)`,
-  figures: {
-    from: ['saved.from_tier', 'replayed.from_tier'],
-    to: ['saved.to_tier', 'replayed.to_tier'],
-    cause: ['saved.cause', 'replayed.cause'],
-    entry: ['saved.entry_id', 'replayed.entry_id'],
-    'lifetime points': ['saved.lifetime_points', 'replayed.lifetime'],
-    time: ['saved.created_at', 'replayed.at'],
   },
 });
 
@@ -72,4 +41,4 @@ const wallets = check({
   figures: { balance: ['balance_aed', asAed('total')] },
 });
 
-export const balanceChecks = [accounts, tierHistory, months, wallets];
+export const balanceChecks = [accounts, months, wallets];

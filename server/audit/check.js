@@ -1,7 +1,6 @@
-// The audit takes the programme's numbers from rules/ and none of its arithmetic, so that it is a
-// second opinion. The database does the work, and only mismatches reach this process.
+// The audit takes the programme's figures from the terms table, and none of the arithmetic in
+// rules/, so that it is a second opinion. The database does the work, and only mismatches reach this process.
 import { ENTRY_TYPES, countsTowardTier } from '../../rules/points.js';
-import { TIERS } from '../../rules/tiers.js';
 
 /** Our own constants as an SQL list. */
 export const listed = (names) => names.map((name) => `'${name}'`).join(', ');
@@ -23,17 +22,22 @@ export function check({ record, member = 'user_id', from, figures }) {
     where (${compared.map(({ differs }) => differs).join(' or ')}) and compared.differs`;
 }
 
-/** A column of the tier table, for the tier that the SQL `tier` names. */
-export const ofTier = (column, tier) =>
-  `case ${tier} ${Object.entries(TIERS)
-    .map(([name, terms]) => `when '${name}' then ${terms[column]}`)
-    .join(' ')} end`;
+/** Joins to `table`, which has a `terms_id`, the `figures` of its terms. */
+export const withTerms = (table) =>
+  `left join (select id as named_id, figures from terms) named on named_id = ${table}.terms_id`;
 
-export const tierAt = (lifetimePoints) =>
-  `case ${Object.entries(TIERS)
-    .reverse()
-    .map(([name, { fromPoints }]) => `when ${lifetimePoints} >= ${fromPoints} then '${name}'`)
-    .join(' ')} end`;
+/** The number at this path in `figures`. */
+export const ofTerms = (...path) => `(figures #>> '{${path}}')::numeric`;
+
+/** A number of the tier that the SQL `tier` names, in the terms of a row of `orders`. */
+export const ofTier = (figure, tier) =>
+  `(select figures -> 'tiers' -> ${tier} ->> '${figure}' from terms where id = orders.terms_id)::numeric`;
+
+/** All terms that ever applied, with the instants between which. A change counts on both sides. */
+export const TERMS_HELD = `(
+  select id, figures, entry_mark, starts_at as since,
+    lead(starts_at, 1, 'infinity') over (order by starts_at, entry_mark) as until
+  from terms where withdrawn_at is null)`;
 
 export const IS_EARNING = `status = 'cleared' and type in (${listed(ENTRY_TYPES.filter(countsTowardTier))})`;
 

@@ -1,6 +1,5 @@
 import { MAX_CAMPAIGN_MULTIPLIER } from '../../rules/points.js';
-import { WELCOME_DISCOUNT } from '../../rules/pricing.js';
-import { TIERS_HELD, check, ofTier } from './check.js';
+import { TIERS_HELD, check, ofTerms, ofTier, withTerms } from './check.js';
 
 export const ORDER_LINES = `jsonb_to_recordset(orders.items) as line (
   "productId" uuid, "unitPrice" numeric, qty integer, "refundedQty" integer, "campaignMultiplier" numeric)`;
@@ -24,13 +23,14 @@ const member = 'orders.user_id';
 const totals = check({
   record,
   member,
-  from: `${ORDERS_WITH_SUMS} join users on users.id = orders.user_id`,
+  from: `${ORDERS_WITH_SUMS} join users on users.id = orders.user_id ${withTerms('orders')}`,
   figures: {
     subtotal: ['subtotal', 'list_value'],
     'welcome discount': [
       'welcome_discount',
       `case when holds_welcome and not phone_reused
-        then least(round(subtotal * ${WELCOME_DISCOUNT.percent} * 0.01, 2), ${WELCOME_DISCOUNT.capAed})
+        then least(round(subtotal * ${ofTerms('welcomeDiscount', 'percent')} * 0.01, 2),
+          ${ofTerms('welcomeDiscount', 'capAed')})
         else 0.00 end`,
     ],
     'delivery fee': [

@@ -1,5 +1,5 @@
 import { MIN_WITHDRAWAL_AED, POINTS_PER_AED } from '../../rules/points.js';
-import { TIERS_HELD, asAed, check, ofTier } from './check.js';
+import { TIERS_HELD, asAed, check } from './check.js';
 
 const redemptions = check({
   record: `type || ' entry ' || id`,
@@ -12,12 +12,42 @@ const redemptions = check({
   figures: {
     points: [
       'points',
-      `case when reason = 'converted' then -abs(points - points % ${POINTS_PER_AED})
-        when type = 'withdraw' or reason in ('shortfall', 'account_closed') then points end`,
+      `case when reason in ('converted', 'order_payment') then -abs(points - points % ${POINTS_PER_AED})
+        when type = 'withdraw' or reason in ('shortfall', 'buy_back', 'account_closed') then points end`,
     ],
     'balance left': [
       'balance_after',
-      'case when points < 0 then greatest(0, balance_after) else balance_after end',
+      `case when points < 0 then greatest(0, balance_after)
+        when reason = 'buy_back' then least(0, balance_after) else balance_after end`,
+    ],
+  },
+});
+
+const buyBacks = check({
+  record: `'buy-back ' || entry.id`,
+  member: 'entry.user_id',
+  from: `(select * from point_entries where reason = 'buy_back') entry
+    left join point_entries reversal
+      on (reversal.user_id, reversal.id) = (entry.user_id, (entry.facts ->> 'reversalId')::uuid)`,
+  figures: {
+    points: ['entry.points', 'least(entry.points, -coalesce(reversal.points, 0))'],
+    'paid from the wallet': [
+      `(entry.facts ->> 'fromWalletAed')::numeric`,
+      asAed(`entry.points::numeric / ${POINTS_PER_AED}`),
+    ],
+  },
+});
+
+// Less than a dirham of what an order converts may stay in the wallet.
+const orderPayments = check({
+  record: `'payment with points ' || entry.id`,
+  member: 'entry.user_id',
+  from: `(select * from point_entries where reason = 'order_payment') entry
+    left join orders on (orders.user_id, orders.id) = (entry.user_id, entry.order_id)`,
+  figures: {
+    points: [
+      '-entry.points',
+      `least(-entry.points, ceil(coalesce(wallet_used, 0)) * ${POINTS_PER_AED})`,
     ],
   },
 });
@@ -25,7 +55,7 @@ const redemptions = check({
 const withdrawals = check({
   record: `'withdrawal ' || coalesce(key, 'unknown')`,
   from: `(
-      select withdrawals.*, id::text as key, bool_or(${ofTier('canWithdraw', 'tier')}) as allowed
+      select withdrawals.*, id::text as key, bool_or(tier = 'queen') as allowed
       from withdrawals left join ${TIERS_HELD} held
         on held.user_id = withdrawals.user_id and created_at between since and until
       group by id
@@ -59,7 +89,7 @@ const CAUSES_OF_CREDIT = `
   where request.status = 'refunded'
   union all
   select user_id, 'points', id,
-    case when reason = 'shortfall' then -(facts ->> 'fromWalletAed')::numeric
+    case when reason in ('shortfall', 'buy_back') then -(facts ->> 'fromWalletAed')::numeric
       when reason = 'account_closed' and points < 0 then 0
       else -points::numeric / ${POINTS_PER_AED} end
   from point_entries where type = 'redeem'`;
@@ -75,4 +105,4 @@ const credit = check({
   figures: { amount: [asAed('posted.amount'), asAed('caused.amount')] },
 });
 
-export const spendingChecks = [redemptions, withdrawals, credit];
+export const spendingChecks = [redemptions, buyBacks, orderPayments, withdrawals, credit];

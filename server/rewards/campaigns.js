@@ -1,6 +1,9 @@
 import { requireCategories } from '../catalogue/categories.js';
 import { literal, newId } from '../db/helpers.js';
-import { conflict, found } from '../http/errors.js';
+import { param, prepared } from '../db/prepared.js';
+import { againstRule, conflict, found } from '../http/errors.js';
+import { queueAnnouncement } from './announcements.js';
+import { campaign as campaignSchema } from './schemas.js';
 
 /** Campaigns that are running or still to come. As a range, they are read by index. */
 export const unendedCampaigns = (db, now) =>
@@ -10,21 +13,37 @@ export const unendedCampaigns = (db, now) =>
     .where('endsAt', '<', literal('infinity'))
     .whereRef('endsAt', '>', 'startsAt');
 
-export const liveCampaigns = (db, now) =>
-  unendedCampaigns(db, now).selectAll().orderBy('startsAt').orderBy('seq').execute();
+const soonestFirst = prepared((db) =>
+  unendedCampaigns(db, param('now'))
+    .select(Object.keys(campaignSchema.shape))
+    .orderBy('startsAt')
+    .orderBy('seq'),
+);
 
-async function checked(trx, campaign) {
-  const categoryIds = [...new Set(campaign.categoryIds)];
-  await requireCategories(trx, categoryIds);
-  return { nameAr: null, ...campaign, categoryIds: categoryIds.length ? categoryIds : null };
+// Every checkout during a campaign reads these.
+export const liveCampaigns = (db, now) => soonestFirst(db, { now });
+
+const refused = (field, code, message) => againstRule(code, message, [{ field, code }]);
+
+const listOrAll = (values) => (values?.length ? [...new Set(values)] : null);
+
+async function checked(trx, form, now) {
+  if (form.endsAt <= now) throw refused('endsAt', 'ends_in_past', 'The end has already passed.');
+  const categoryIds = listOrAll(form.categoryIds);
+  await requireCategories(trx, categoryIds ?? []);
+  const emptied = { nameAr: null, dailyFrom: null, dailyUntil: null };
+  return { ...emptied, ...form, categoryIds, tiers: listOrAll(form.tiers) };
 }
 
-export const createCampaign = async (trx, campaign) =>
-  trx
+export async function createCampaign(trx, clock, form) {
+  const campaign = await trx
     .insertInto('campaigns')
-    .values({ id: newId(), ...(await checked(trx, campaign)) })
+    .values({ id: newId(), ...(await checked(trx, form, clock.now())) })
     .returningAll()
     .executeTakeFirstOrThrow();
+  await queueAnnouncement(trx, 'campaign_started', campaign.id);
+  return campaign;
+}
 
 const update = (trx, { id, version }, changes) =>
   trx
@@ -59,7 +78,12 @@ export async function changeCampaign(trx, clock, id, { versionSeen, ...form }) {
       bonusMultiplier: Number(current.bonusMultiplier),
     });
   }
-  return update(trx, campaign, await checked(trx, form));
+  const now = clock.now();
+  const changes = await checked(trx, form, now);
+  // Its results are read from the orders of its period, so a start that has passed cannot move on.
+  if (campaign.startsAt <= now && changes.startsAt > campaign.startsAt)
+    throw refused('startsAt', 'campaign_started', 'This campaign has started already.');
+  return update(trx, campaign, changes);
 }
 
 export async function endCampaign(trx, clock, id) {

@@ -1,14 +1,25 @@
 import { countsTowardTier } from '../../rules/points.js';
-import { outranks, tierFor } from '../../rules/tiers.js';
+import { afterEarning, afterTermsStart } from '../../rules/standing.js';
+import { outranks } from '../../rules/tiers.js';
 import { dubaiMonth } from '../../rules/time.js';
 import { fromExcluded, insertRows, newId } from '../db/helpers.js';
 import { params, prepared } from '../db/prepared.js';
 import { notify } from '../notifications/notify.js';
 
-const ACCOUNT_TOTALS = ['tier', 'lifetimePoints', 'clearedPoints', 'pendingPoints', 'nextClearsAt'];
+const ACCOUNT_TOTALS = [
+  'tier',
+  'lifetimePoints',
+  'clearedPoints',
+  'pendingPoints',
+  'nextClearsAt',
+  'keptThresholds',
+  'termsId',
+];
 
-const totalsOf = (member) =>
-  Object.fromEntries(['userId', ...ACCOUNT_TOTALS].map((column) => [column, member[column]]));
+const totalsOf = (member) => ({
+  ...Object.fromEntries(['userId', ...ACCOUNT_TOTALS].map((column) => [column, member[column]])),
+  termsId: member.terms.id,
+});
 
 const replaceTotals = (conflict) =>
   conflict.column('userId').doUpdateSet(fromExcluded(ACCOUNT_TOTALS));
@@ -26,20 +37,37 @@ export const saveMembers = (trx, members) =>
     ? saveOne(trx, totalsOf(members[0]))
     : insertRows(trx, 'rewardAccounts', members.map(totalsOf), replaceTotals);
 
-/** Gathers all that follows from entries clearing, for one shopper or many, and saves it at once. */
+/** Gathers all that follows from entries clearing and terms starting, for one shopper or many, and saves it at once. */
 export class Journal {
   #months = new Map();
   #tierChanges = [];
   #messages = [];
 
-  /** Counts an entry as cleared at its `clearsAt`. This is the only way that a tier changes. */
+  /** Counts an entry as cleared at its `clearsAt`. */
   clear(member, entry) {
     member.clearedPoints += entry.points;
     if (!countsTowardTier(entry.type)) return;
-    member.lifetimePoints += entry.points;
     this.#addToMonth(member.userId, entry);
-    const tier = tierFor(member.lifetimePoints);
-    if (tier !== member.tier) this.#changeTier(member, tier, entry);
+    this.#move(member, afterEarning(member, entry.points), {
+      cause: entry.type,
+      entryId: entry.id,
+      createdAt: entry.clearsAt,
+    });
+  }
+
+  clearPending(member, entry) {
+    member.pendingPoints -= entry.points;
+    this.announce('points_cleared', entry, { points: entry.points });
+    this.clear(member, entry);
+  }
+
+  startTerms(member, terms) {
+    member.comingTerms = member.comingTerms.filter(({ id }) => id !== terms.id);
+    this.#move(member, afterTermsStart(member, terms), {
+      cause: 'terms',
+      termsId: terms.id,
+      createdAt: terms.startsAt,
+    });
   }
 
   /** Tells the shopper about an entry, as of the moment that it cleared. */
@@ -69,18 +97,21 @@ export class Journal {
     this.#months.set(key, { userId, month, points: points + (this.#months.get(key)?.points ?? 0) });
   }
 
-  #changeTier(member, tier, entry) {
+  /** The only way that a tier changes. */
+  #move(member, standing, cause) {
+    const { userId, tier: fromTier } = member;
+    const { tier, lifetimePoints } = Object.assign(member, standing);
+    if (tier === fromTier) return;
     this.#tierChanges.push({
-      userId: member.userId,
+      userId,
       id: newId(),
-      fromTier: member.tier,
+      fromTier,
       toTier: tier,
-      cause: entry.type,
-      entryId: entry.id,
-      lifetimePoints: member.lifetimePoints,
-      createdAt: entry.clearsAt,
+      lifetimePoints,
+      ...cause,
     });
-    this.announce(outranks(tier, member.tier) ? 'tier_rose' : 'tier_dropped', entry, { tier });
-    member.tier = tier;
+    const code = outranks(tier, fromTier) ? 'tier_rose' : 'tier_dropped';
+    const { entryId, createdAt } = cause;
+    this.#messages.push({ userId, code, facts: { tier }, entryId, createdAt });
   }
 }

@@ -1,13 +1,15 @@
 // Every function here takes a locked shopper, and keeps its totals in step with the entries.
+import { sql } from 'kysely';
 import { json, newId } from '../db/helpers.js';
 import { params, prepared } from '../db/prepared.js';
 import { Journal, saveMembers } from './journal.js';
-import { refreshNextClearing } from './members.js';
+import { refreshNextClearing } from './settling.js';
 
-const entryRow = ({ userId, now }, { facts = {}, ...entry }) => ({
+const entryRow = ({ userId, now, terms }, { facts = {}, ...entry }) => ({
   userId,
   id: newId(),
   multiplier: 1,
+  termsId: terms.id,
   ...entry,
   facts: json(facts),
   createdAt: now,
@@ -35,25 +37,29 @@ const insertOnce = (db, entry) =>
     .returningAll()
     .executeTakeFirst();
 
-/** Posts an entry that clears at once. `announceAs` is the code of a notification about it. */
+/** Posts an entry that clears at once, unless it is for no points. `announceAs` is a notification's code. */
 export async function postCleared(trx, member, { announceAs, ...fields }) {
+  if (fields.points === 0) return undefined;
   const entry = await insertOnce(
     trx,
     entryRow(member, { ...fields, status: 'cleared', clearsAt: member.now }),
   );
   if (!entry) return undefined;
   const journal = new Journal();
-  if (announceAs) journal.announce(announceAs, entry, { points: Math.abs(entry.points) });
+  const facts = { points: Math.abs(entry.points), amountAed: entry.facts.amountAed };
+  if (announceAs) journal.announce(announceAs, entry, facts);
   journal.clear(member, entry);
   await journal.save(trx, [member]);
   return entry;
 }
 
 export async function postPending(trx, member, fields) {
-  await insertEntry(trx, entryRow(member, { status: 'pending', ...fields }));
+  const entry = entryRow(member, { status: 'pending', ...fields });
+  await insertEntry(trx, entry);
   member.pendingPoints += fields.points;
   if (fields.clearsAt) await refreshNextClearing(trx, [member]);
   await saveMembers(trx, [member]);
+  return entry;
 }
 
 async function changePending(trx, member, entry, changes) {
@@ -70,10 +76,21 @@ async function changePending(trx, member, entry, changes) {
 export const scheduleClearing = (trx, member, entry, clearsAt) =>
   changePending(trx, member, entry, { clearsAt });
 
-export function voidPending(trx, member, entry, voidReason) {
+export function voidPending(trx, member, entry, voidReason, facts = entry.facts) {
   member.pendingPoints -= entry.points;
-  return changePending(trx, member, entry, { status: 'void', voidReason });
+  return changePending(trx, member, entry, {
+    status: 'void',
+    voidReason,
+    voidedAt: member.now,
+    facts: json(facts),
+  });
 }
 
 export const entriesOf = (db, userId) =>
   db.selectFrom('pointEntries').selectAll().where('userId', '=', userId);
+
+/** Selects, for each entry, what is left of its points after its reversals. */
+export const pointsLeft = sql`(point_entries.points + coalesce((
+  select sum(reversal.points) from point_entries reversal
+  where (reversal.user_id, reversal.reverses_id) = (point_entries.user_id, point_entries.id)
+), 0))::bigint`.as('pointsLeft');

@@ -1,55 +1,17 @@
-// A member is a shopper's row of reward_accounts, settled, with the `now` at which that was so.
-import { STARTING_TIER } from '../../rules/tiers.js';
+// A member is a shopper's row of reward_accounts, settled, with the `now` at which that was so, the
+// `terms` in force then, and the `comingTerms`.
+import { newStanding } from '../../rules/standing.js';
 import { anyOf, literal, newId } from '../db/helpers.js';
 import { param, prepared } from '../db/prepared.js';
 import { conflict, found } from '../http/errors.js';
-import { Journal, saveMembers } from './journal.js';
+import { saveMembers } from './journal.js';
+import { asMember, isDue, settle } from './settling.js';
+import { awaitPublishing, currentTerms, hasStarted, termsFrom, termsTimeline } from './terms.js';
 
 const MEMBERS_PER_SWEEP = 500;
 
-const isDue = ({ nextClearsAt }, now) => nextClearsAt != null && nextClearsAt <= now;
-
 export const pendingEntries = (db) =>
   db.selectFrom('pointEntries').where('status', '=', literal('pending'));
-
-export async function refreshNextClearing(trx, members) {
-  const soonest = await pendingEntries(trx)
-    .select(({ fn }) => ['userId', fn.min('clearsAt').as('clearsAt')])
-    .where('userId', '=', anyOf(members.map(({ userId }) => userId)))
-    .groupBy('userId')
-    .execute();
-  const byUser = new Map(soonest.map(({ userId, clearsAt }) => [userId, clearsAt]));
-  for (const member of members) member.nextClearsAt = byUser.get(member.userId) ?? null;
-}
-
-/** The one way to clear: writes, reads that find something due and the periodic job all end here. */
-async function settle(trx, lockedAccounts, clock) {
-  const now = clock.now();
-  const members = lockedAccounts.map((account) => ({ now, ...account }));
-  const due = new Map(
-    members.filter((member) => isDue(member, now)).map((member) => [member.userId, member]),
-  );
-  if (due.size === 0) return members;
-
-  const entries = await trx
-    .updateTable('pointEntries')
-    .set({ status: 'cleared' })
-    .where('userId', '=', anyOf([...due.keys()]))
-    .where('status', '=', literal('pending'))
-    .where('clearsAt', '<=', now)
-    .returning(['userId', 'id', 'seq', 'type', 'points', 'clearsAt'])
-    .execute();
-  const journal = new Journal();
-  for (const entry of entries.sort((a, b) => a.clearsAt - b.clearsAt || a.seq - b.seq)) {
-    const member = due.get(entry.userId);
-    member.pendingPoints -= entry.points;
-    journal.announce('points_cleared', entry, { points: entry.points });
-    journal.clear(member, entry);
-  }
-  await refreshNextClearing(trx, [...due.values()]);
-  await journal.save(trx, [...due.values()]);
-  return members;
-}
 
 const ACCOUNT_COLUMNS = [
   'userId',
@@ -60,9 +22,16 @@ const ACCOUNT_COLUMNS = [
   'nextClearsAt',
   'seenTier',
   'closed',
+  'termsId',
+  'keptThresholds',
+  'suspension',
 ];
 
-const accounts = (db) => db.selectFrom('rewardAccounts').select(ACCOUNT_COLUMNS);
+const accounts = (db) =>
+  db
+    .selectFrom('rewardAccounts')
+    .select(ACCOUNT_COLUMNS)
+    .select(termsFrom('rewardAccounts.termsId').as('timeline'));
 
 // PostgreSQL plans a list afresh each time, and a single id only once.
 const selectAccounts = prepared((db, { many, purpose }) =>
@@ -105,7 +74,11 @@ export const whileOpen = (db, userId) =>
     .forShare();
 
 export const closeMember = (trx, userId) =>
-  trx.updateTable('rewardAccounts').set({ closed: true }).where('userId', '=', userId).execute();
+  trx
+    .updateTable('rewardAccounts')
+    .set({ closed: true, suspension: null })
+    .where('userId', '=', userId)
+    .execute();
 
 /** A route's write, with the signed-in shopper locked and settled. */
 export const commitAsMember = (request, clock, work) =>
@@ -115,8 +88,8 @@ export const commitAsMember = (request, clock, work) =>
 async function readMembers({ db, clock }, userIds) {
   const rows = await accountsOf(db, userIds, 'read');
   const now = clock.now();
-  if (!rows.some((account) => isDue(account, now)))
-    return rows.map((account) => ({ now, ...account }));
+  const members = rows.map((account) => asMember(account, now));
+  if (!members.some(isDue)) return members;
   return db.transaction().execute((trx) => lockMembers(trx, clock, userIds));
 }
 
@@ -135,38 +108,55 @@ export async function withStanding(services, records) {
   }));
 }
 
-const dueAccounts = (db, clock) =>
-  accounts(db).where('nextClearsAt', '<=', clock.now()).orderBy('nextClearsAt');
+/** Each way of being due, as a condition that has its own index. */
+async function waysToBeDue({ db, clock }) {
+  const started = (await termsTimeline(db)).filter((terms) => hasStarted(terms, clock.now()));
+  const endedIds = started.slice(0, -1).map(({ id }) => id);
+  return [
+    (query) => query.where('nextClearsAt', '<=', clock.now()).orderBy('nextClearsAt'),
+    (query) => query.where('termsId', '=', anyOf(endedIds)).orderBy('termsId'),
+  ];
+}
 
 /** Settles everyone who is due. It passes over shoppers whom others hold, so processes share it. */
-export async function settleAllDue({ db, clock }, signal) {
-  const sweep = async (trx) => {
-    const locked = await dueAccounts(trx, clock)
-      .limit(MEMBERS_PER_SWEEP)
-      .forUpdate()
-      .skipLocked()
-      .execute();
-    return (await settle(trx, locked, clock)).length;
-  };
-  while (!signal?.aborted && (await db.transaction().execute(sweep)) === MEMBERS_PER_SWEEP);
+export async function settleAllDue(services, signal) {
+  for (const due of await waysToBeDue(services)) {
+    const sweep = async (trx) => {
+      const locked = await due(accounts(trx))
+        .limit(MEMBERS_PER_SWEEP)
+        .forUpdate()
+        .skipLocked()
+        .execute();
+      return (await settle(trx, locked, services.clock)).length;
+    };
+    while (
+      !signal?.aborted &&
+      (await services.db.transaction().execute(sweep)) === MEMBERS_PER_SWEEP
+    );
+  }
 }
 
 /** The same for a figure that counts everyone, so it also waits for those whom others hold. */
 export async function settleEveryone(services) {
   await settleAllDue(services);
-  const held = await dueAccounts(services.db, services.clock).execute();
-  for (const { userId } of held) await readMember(services, userId);
+  for (const due of await waysToBeDue(services)) {
+    for (const { userId } of await due(accounts(services.db)).execute())
+      await readMember(services, userId);
+  }
 }
 
 /** Every account starts as a Scout with nothing. */
 export async function enrolMember(trx, userId, now) {
+  await awaitPublishing(trx);
+  const { terms, comingTerms } = await currentTerms(trx, now);
   const member = {
+    ...newStanding(terms),
     userId,
-    tier: STARTING_TIER,
-    lifetimePoints: 0,
     clearedPoints: 0,
     pendingPoints: 0,
     nextClearsAt: null,
+    suspension: null,
+    comingTerms,
     now,
   };
   await saveMembers(trx, [member]);

@@ -1,7 +1,9 @@
-import { clearingTime } from '../../rules/tiers.js';
+import { clearingTime } from '../../rules/standing.js';
 import { literal } from '../db/helpers.js';
 import { entriesOf, postPending, scheduleClearing, voidPending } from './ledger.js';
+import { awardMilestone } from './milestones.js';
 import { reverseEntry } from './reversals.js';
+import { termsOfOrder } from './terms.js';
 
 /** An order has at most one entry that is not void, and none if it earns nothing. */
 const liveEntry = (trx, { userId, id }) =>
@@ -20,6 +22,7 @@ async function postForOrder(trx, member, order, { points, facts, ...rest }) {
     points,
     multiplier: order.tierMultiplier,
     orderId: order.id,
+    termsId: order.termsId ?? member.terms.id,
     facts: { ...orderFacts(order), ...facts },
     ...rest,
   });
@@ -28,10 +31,13 @@ async function postForOrder(trx, member, order, { points, facts, ...rest }) {
 export const postOrderPoints = (trx, member, order) =>
   postForOrder(trx, member, order, { points: order.points });
 
+/** For a delivery: dates the order's points, and posts the milestone that it reaches. */
 export async function startClearing(trx, member, order) {
+  const terms = await termsOfOrder(trx, member, order);
+  const clearsAt = clearingTime(terms, member.now, order.tier, member.tier);
   const entry = await liveEntry(trx, order);
-  const clearsAt = clearingTime(member.now, order.tier, member.tier);
   if (entry) await scheduleClearing(trx, member, entry, clearsAt);
+  await awardMilestone(trx, member, order, { terms, clearsAt });
 }
 
 export async function voidOrderPoints(trx, member, order) {
@@ -49,7 +55,12 @@ export async function reduceOrderPoints(
   const entry = await liveEntry(trx, order);
   const facts = { ...orderFacts(order), refundedQtys };
   if (entry?.status === 'pending') {
-    await voidPending(trx, member, entry, 'items_returned');
+    await voidPending(
+      trx,
+      member,
+      entry,
+      order.deliveredAt ? 'items_returned' : 'items_unsupplied',
+    );
     const { clearsAt } = entry;
     await postForOrder(trx, member, order, {
       points: pointsKept,

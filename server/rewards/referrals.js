@@ -1,4 +1,4 @@
-import { BONUS_POINTS } from '../../rules/points.js';
+import { sql } from 'kysely';
 import { anyRow, lockName, newId } from '../db/helpers.js';
 import { pageOf } from '../db/paging.js';
 import { againstRule } from '../http/errors.js';
@@ -15,8 +15,11 @@ const setReferral = (trx, userId, changes) =>
 
 const refused = (code, message) => againstRule(code, message, [{ field: 'referralCode', code }]);
 
-export const hasOrdered = (db, userId) =>
-  anyRow(db.selectFrom('orders').where('userId', '=', userId));
+/** A cancelled order is as if it had never been placed. */
+export const standingOrders = (db) =>
+  db.selectFrom('orders').where('orders.status', '<>', 'cancelled');
+
+export const hasOrdered = (db, userId) => anyRow(standingOrders(db).where('userId', '=', userId));
 
 const isReferredThrough = (trx, userId, ancestorId) =>
   anyRow(
@@ -74,7 +77,7 @@ export async function enterReferralCode(trx, clock, userId, referralCode) {
   await link(trx, member, referrerId);
 }
 
-/** Locks a shopper who has ordered, whose referrer is therefore fixed, together with that referrer. */
+/** Locks a shopper together with their referrer, who cannot change while an order stands. */
 export async function lockWithReferrer(trx, clock, userId) {
   const referrerId = (await referralOf(trx, userId))?.referrerId;
   const [member, referrer] = await lockMembers(
@@ -93,12 +96,14 @@ export async function awardReferral(trx, referrer, { userId, id: orderId }) {
   const reused = await anyRow(
     trx.selectFrom('users').where('id', '=', userId).where('phoneReused', '=', true),
   );
-  const eligible = !reused && !referrer.closed;
-  await setReferral(trx, userId, { status: eligible ? 'awarded' : 'ineligible', orderId });
+  const referrerSuspended = Boolean(referrer.suspension);
+  const eligible = !reused && !referrer.closed && !referrerSuspended;
+  const status = eligible ? 'awarded' : 'ineligible';
+  await setReferral(trx, userId, { status, orderId, referrerSuspended });
   if (!eligible) return;
   await postCleared(trx, referrer, {
     type: 'referral',
-    points: BONUS_POINTS.referral,
+    points: referrer.terms.bonuses.referral,
     onceKey: awardKey(userId),
     announceAs: 'referral_awarded',
   });
@@ -112,19 +117,26 @@ export async function reverseReferral(trx, referrer, { userId, id: orderId }) {
   await reverseAward(trx, referrer, awardKey(userId), 'friend_returned_order');
 }
 
+/** For an award that staff have taken back. */
+export const markReferralReversed = (trx, { onceKey }) =>
+  setReferral(trx, onceKey.slice(awardKey('').length), { status: 'reversed' });
+
 /** Each friend's progress, with nothing that says who they are. */
 export async function listFriends(db, referrerId, page) {
   const friends = db
     .selectFrom('referrals')
     .select(['id', 'seq', 'status', 'createdAt'])
-    .select(({ exists, selectFrom }) =>
-      exists(
-        selectFrom('orders')
-          .select('orders.id')
-          .whereRef('orders.userId', '=', 'referrals.userId')
-          .where('orders.status', '<>', 'cancelled'),
-      ).as('ordered'),
-    );
+    .select((eb) => [
+      eb
+        .exists(standingOrders(eb).select('id').whereRef('orders.userId', '=', 'referrals.userId'))
+        .as('ordered'),
+      eb
+        .selectFrom('pointEntries')
+        .select('points')
+        .whereRef('pointEntries.userId', '=', 'referrerId')
+        .where('onceKey', '=', sql`${awardKey('')} || referrals.user_id`)
+        .as('points'),
+    ]);
   const progress = (friend) => ({
     ...friend,
     status: friend.status === 'joined' && friend.ordered ? 'ordered' : friend.status,

@@ -1,6 +1,10 @@
-import { TIERS } from '../../rules/tiers.js';
+import { canWithdraw } from '../../rules/tiers.js';
 import { entriesOf, postCleared } from './ledger.js';
+import { buyBack } from './redemption.js';
 import { rejectUnpaidWithdrawals } from './withdrawals.js';
+
+// A refund buys back once, for all its reversals, after it has credited the wallet.
+const SETTLED_BY_THE_REFUND = ['items_returned', 'reviewed_item_returned', 'milestone_lost'];
 
 /**
  * Takes back `points` of a cleared entry, or all of them, whatever the balance is.
@@ -18,9 +22,10 @@ export async function reverseEntry(trx, member, entry, { points, reason, facts }
     facts: { ...facts, reversedType: entry.type },
     announceAs: 'points_reversed',
   });
-  if (reversal && (!TIERS[member.tier].canWithdraw || member.clearedPoints < 0)) {
+  if (!reversal) return undefined;
+  if (!canWithdraw(member.tier) || member.clearedPoints < 0)
     await rejectUnpaidWithdrawals(trx, member);
-  }
+  if (!SETTLED_BY_THE_REFUND.includes(reason)) await buyBack(trx, member, reversal);
   return reversal;
 }
 

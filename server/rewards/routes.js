@@ -1,26 +1,16 @@
 import { z } from 'zod';
 import { withdrawalForm } from '../../rules/forms/banking.js';
-import { oneOf } from '../../rules/forms/fields.js';
 import { conversionForm } from '../../rules/forms/rewards.js';
-import { TIER_NAMES } from '../../rules/tiers.js';
 import { pageOf } from '../db/paging.js';
 import { PUBLIC, requirePhone } from '../http/access.js';
-import {
-  count,
-  done,
-  listOf,
-  mapItems,
-  money,
-  pageQuery,
-  time,
-  wholeList,
-} from '../http/schemas.js';
+import { count, listOf, mapItems, money, pageQuery, time, wholeList } from '../http/schemas.js';
 import { liveCampaigns } from './campaigns.js';
 import { convertPoints } from './redemption.js';
 import { listFriends } from './referrals.js';
 import { campaign, withMaskedIban, withdrawal } from './schemas.js';
-import { commitAsMember, markTierSeen } from './members.js';
-import { requestWithdrawal } from './withdrawals.js';
+import { commitAsMember } from './members.js';
+import { termsRoutes } from './terms-routes.js';
+import { requestWithdrawal, withWaits } from './withdrawals.js';
 
 const conversion = z.object({
   points: count,
@@ -32,10 +22,14 @@ const conversion = z.object({
 const friend = z.object({
   id: z.string(),
   status: z.enum(['joined', 'ordered', 'awarded', 'reversed', 'ineligible']),
+  points: count.nullable().describe('The award, once it is made'),
   createdAt: time,
 });
 
-export function rewardRoutes(app, { db, clock }) {
+export function rewardRoutes(app, services) {
+  const { db, clock } = services;
+  termsRoutes(app, services);
+
   const spend = (request, work) => {
     requirePhone(request.user);
     return commitAsMember(request, clock, work);
@@ -65,7 +59,7 @@ export function rewardRoutes(app, { db, clock }) {
       const page = await pageOf(db.selectFrom('withdrawals').selectAll(), query, {
         userId: user.id,
       });
-      return mapItems(page, withMaskedIban);
+      return mapItems(await withWaits(services, page), withMaskedIban);
     },
   );
 
@@ -73,18 +67,6 @@ export function rewardRoutes(app, { db, clock }) {
     '/referrals',
     { schema: { querystring: pageQuery, response: { 200: listOf(friend) } } },
     ({ user, query }) => listFriends(db, user.id, query),
-  );
-
-  app.post(
-    '/rewards/seen',
-    {
-      schema: {
-        summary: 'Records that the welcome or a tier change was shown',
-        body: z.object({ tier: oneOf(TIER_NAMES) }),
-        response: { 200: done },
-      },
-    },
-    ({ user, body }) => markTierSeen(db, user.id, body.tier),
   );
 
   app.get(

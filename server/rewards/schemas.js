@@ -1,12 +1,38 @@
 import { z } from 'zod';
 import { maskIban } from '../../rules/forms/banking.js';
 import { oneOf, optional } from '../../rules/forms/fields.js';
-import { ENTRY_STATUSES, ENTRY_TYPES } from '../../rules/points.js';
+import { BONUS_TYPES, ENTRY_STATUSES, ENTRY_TYPES } from '../../rules/points.js';
 import { WITHDRAWAL_STATUSES } from '../../rules/statuses.js';
 import { TIER_NAMES } from '../../rules/tiers.js';
 import { count, facts, money, pageQuery, time } from '../http/schemas.js';
 
 export const tierName = z.enum(TIER_NAMES);
+
+const each = (names, field) => z.object(Object.fromEntries(names.map((name) => [name, field])));
+
+export const milestone = z.object({ orders: count, points: count });
+
+export const terms = z.object({
+  id: z.string(),
+  startsAt: time.describe('1970 for the first terms'),
+  tiers: each(
+    TIER_NAMES,
+    z.object({
+      fromPoints: count,
+      multiplier: z.number(),
+      clearingDays: count,
+      freeDeliveryFromAed: money,
+    }),
+  ),
+  bonuses: each(BONUS_TYPES, count),
+  welcomeDiscount: z.object({ percent: z.number(), capAed: money }),
+  milestones: z.array(milestone),
+  milestoneMinimumAed: money,
+});
+
+export const suspension = z
+  .object({ reason: z.string(), reasonAr: z.string().nullable(), since: time })
+  .nullable();
 
 export const pointEntry = z.object({
   id: z.string(),
@@ -21,6 +47,7 @@ export const pointEntry = z.object({
   facts,
   reversesId: z.string().nullable(),
   voidReason: z.string().nullable(),
+  termsId: z.string().describe('The terms of its order, or those in force when it was posted'),
   createdAt: time,
 });
 
@@ -33,8 +60,11 @@ export const tierChange = z.object({
   id: z.string(),
   fromTier: tierName.nullable(),
   toTier: tierName,
-  cause: z.string().describe('`joined`, or the type of the entry that crossed the threshold'),
+  cause: z
+    .string()
+    .describe('`joined`, `terms`, or the type of the entry that crossed the threshold'),
   entryId: z.string().nullable(),
+  termsId: z.string().nullable(),
   lifetimePoints: count,
   createdAt: time,
 });
@@ -47,6 +77,9 @@ export const campaign = z.object({
   startsAt: time,
   endsAt: time,
   categoryIds: z.array(z.string()).nullable(),
+  tiers: z.array(tierName).nullable().describe('Null for all'),
+  dailyFrom: z.string().nullable().describe('HH:mm in Dubai; null for all day'),
+  dailyUntil: z.string().nullable(),
   version: count.describe('Grows with each change'),
 });
 
@@ -60,6 +93,8 @@ export const withdrawal = z.object({
   status: z.enum(WITHDRAWAL_STATUSES),
   rejectionReason: z.enum(['by_staff', 'points_reversed']).nullable(),
   staffNote: z.string().nullable(),
+  payableAt: time.nullable().describe('Null once decided, and while no date can be given'),
+  waitsFor: z.enum(['return_window', 'open_return', 'suspension']).nullable(),
   createdAt: time,
   updatedAt: time,
 });

@@ -10,13 +10,15 @@ import { RETURN_STEPS, WITHDRAWAL_STATUSES, openStatuses } from '../../rules/sta
 import { probeEach } from '../db/helpers.js';
 import { pageOf } from '../db/paging.js';
 import { requireSomeoneElse } from '../http/access.js';
-import { count, idParams, listOf, pageQuery } from '../http/schemas.js';
+import { count, idParams, listOf, money, pageQuery } from '../http/schemas.js';
 import { contact, decision, queueQuery, withContact } from '../staff/schemas.js';
-import { grantPoints, reverseGrant } from './bonuses.js';
+import { campaignResults } from './campaign-results.js';
+import { grantPoints, takeBackBonus } from './grants.js';
+import { endSuspension, suspend } from './suspension.js';
 import { changeCampaign, createCampaign, endCampaign } from './campaigns.js';
-import { campaign, pointEntry, tierName, withdrawal } from './schemas.js';
-import { lockMember, withStanding } from './members.js';
-import { decideWithdrawal } from './withdrawals.js';
+import { campaign, pointEntry, suspension, tierName, withdrawal } from './schemas.js';
+import { lockMember } from './members.js';
+import { decideWithdrawal, withWaits } from './withdrawals.js';
 
 const queuedWithdrawal = withdrawal.extend({
   ...contact,
@@ -24,6 +26,12 @@ const queuedWithdrawal = withdrawal.extend({
   clearedPoints: count,
   openReturns: count,
 });
+
+const suspensionReply = z.object({ userId: z.string(), suspension });
+
+const results = z
+  .object({ orders: count, salesAed: money, extraPoints: count, extraPointsAed: money })
+  .describe('After cancellations and refunds');
 
 const openReturns = (eb) =>
   probeEach(eb, openStatuses(RETURN_STEPS), 'text', (status) =>
@@ -49,7 +57,7 @@ export function staffWithdrawalRoutes(app, services) {
     async ({ query }) => {
       const queue = withContact(services.db, 'withdrawals').select(openReturns);
       const page = await pageOf(queue, query, { status: query.status }, 'withdrawals');
-      return { ...page, items: await withStanding(services, page.items) };
+      return withWaits(services, page);
     },
   );
 
@@ -96,8 +104,26 @@ export function staffGrantRoutes(app, { clock }) {
     },
     (request) =>
       adjust(request, (trx, member) =>
-        reverseGrant(trx, member, request.params.entryId, request.body),
+        takeBackBonus(trx, member, request.params.entryId, request.body),
       ),
+  );
+
+  app.post(
+    '/staff/shoppers/:id/suspension',
+    {
+      config: { logAs: 'shopper_suspended' },
+      schema: { params: idParams, body: staffReasonForm, response: { 200: suspensionReply } },
+    },
+    (request) => adjust(request, (trx, member) => suspend(trx, member, request.body)),
+  );
+
+  app.delete(
+    '/staff/shoppers/:id/suspension',
+    {
+      config: { logAs: 'shopper_restored' },
+      schema: { params: idParams, response: { 200: suspensionReply } },
+    },
+    (request) => adjust(request, endSuspension),
   );
 }
 
@@ -113,7 +139,7 @@ export function staffCampaignRoutes(app, { db, clock }) {
   app.post(
     '/staff/campaigns',
     { config: { logAs: 'campaign_created' }, schema: { body: campaignForm, response } },
-    (request) => request.commit((trx) => createCampaign(trx, request.body)),
+    (request) => request.commit((trx) => createCampaign(trx, clock, request.body)),
   );
 
   app.put(
@@ -124,6 +150,12 @@ export function staffCampaignRoutes(app, { db, clock }) {
     },
     (request) =>
       request.commit((trx) => changeCampaign(trx, clock, request.params.id, request.body)),
+  );
+
+  app.get(
+    '/staff/campaigns/:id/results',
+    { schema: { params: idParams, response: { 200: results } } },
+    ({ params }) => campaignResults(db, params.id),
   );
 
   app.post(

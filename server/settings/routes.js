@@ -3,7 +3,8 @@ import { settingsForm } from '../../rules/forms/rewards.js';
 import { PUBLIC } from '../http/access.js';
 import { facts, money, time } from '../http/schemas.js';
 import { liveCampaigns } from '../rewards/campaigns.js';
-import { campaign } from '../rewards/schemas.js';
+import { campaign, terms } from '../rewards/schemas.js';
+import { currentTerms } from '../rewards/terms.js';
 import { changeSettings, readSettings } from './settings.js';
 
 const settings = z.object({ launchPeriodEndsAt: time.nullable(), deliveryFeeAed: money });
@@ -12,6 +13,8 @@ const shopFront = settings.extend({
   now: time,
   cardPayments: z.boolean(),
   emailSignIn: z.boolean(),
+  terms: terms.describe('In force'),
+  comingTerms: z.array(terms).describe('Scheduled, the soonest first'),
   campaigns: z.array(campaign).describe('Running or still to come'),
   demo: facts.nullable().describe("The demo's sign-ins; null in production"),
 });
@@ -24,6 +27,7 @@ export function shopRoutes(app, { db, clock, gateways, demo }) {
       now,
       cardPayments: Boolean(gateways.acquirer),
       emailSignIn: Boolean(gateways.email),
+      ...(await currentTerms(db, now)),
       campaigns: await liveCampaigns(db, now),
       demo: demo ?? null,
     };

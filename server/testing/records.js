@@ -1,4 +1,4 @@
-import { TIERS } from '../../rules/tiers.js';
+import { FIRST_TERMS } from '../../rules/terms.fixture.js';
 import { askToReturn, buy } from '../demo/driver.js';
 import { IBAN, grant, receive } from './rewards.js';
 
@@ -6,7 +6,7 @@ import { IBAN, grant, receive } from './rewards.js';
 export async function busyShopper(shop, product, photo = async () => undefined) {
   const shopper = await shop.signUp();
   const photoId = await photo(shopper);
-  const granted = await grant(shop, shopper, TIERS.queen.fromPoints);
+  const granted = await grant(shop, shopper, FIRST_TERMS.tiers.queen.fromPoints);
   const delivered = await receive(shop, shopper, [[product, 3]], { payMethod: 'cod' });
   return {
     shopper,

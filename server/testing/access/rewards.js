@@ -1,7 +1,7 @@
 import { IBAN } from '../rewards.js';
 
 export default () => ({
-  open: ['GET /campaigns', 'GET /shop'],
+  open: ['GET /campaigns', 'GET /shop', 'GET /terms/:id'],
   onTheCaller: {
     'POST /rewards/follow': [],
     'DELETE /rewards/follow': [],

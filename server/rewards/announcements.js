@@ -1,0 +1,109 @@
+// Tells many shoppers of new terms or a campaign, a batch at a time, and each of them once.
+import { isOpenTo, isRunning } from '../../rules/campaigns.js';
+import { differencesFor } from '../../rules/terms.js';
+import { notify } from '../notifications/notify.js';
+import { lockMembers } from './members.js';
+import { standingOrders } from './referrals.js';
+import { readTerms, termsTimeline } from './terms.js';
+
+const SHOPPERS_PER_BATCH = 200;
+
+export const queueAnnouncement = (trx, code, subjectId) =>
+  trx.insertInto('announcements').values({ code, subjectId }).execute();
+
+/** Drops an announcement that has reached nobody yet, and tells whether there was one. */
+export const takeBackAnnouncement = async (trx, subjectId) =>
+  Boolean(
+    await trx
+      .deleteFrom('announcements')
+      .where('subjectId', '=', subjectId)
+      .where('sentUpToUserId', 'is', null)
+      .returning('seq')
+      .executeTakeFirst(),
+  );
+
+// An audience is {isEarly}, {isOver}, or the `users` to consider with the `factsFor` each, if any.
+
+async function termsAudience(db, termsId) {
+  const terms = await readTerms(db, termsId);
+  const before = (await termsTimeline(db)).findLast(
+    (other) => (other.startsAt - terms.startsAt || other.entryMark - terms.entryMark) < 0,
+  );
+  return {
+    users: db.selectFrom('users'),
+    factsFor({ tier }, user) {
+      const differences = differencesFor(tier, before, terms, user);
+      return differences.length > 0 && { termsId, startsAt: terms.startsAt, differences };
+    },
+  };
+}
+
+async function campaignAudience(db, campaignId, now) {
+  const campaign = await db
+    .selectFrom('campaigns')
+    .selectAll()
+    .where('id', '=', campaignId)
+    .executeTakeFirstOrThrow();
+  if (campaign.endsAt <= now) return { isOver: true };
+  if (!isRunning(campaign, now)) return { isEarly: true };
+  const { name, nameAr, bonusMultiplier } = campaign;
+  const facts = { campaignId, name, nameAr, bonusMultiplier: Number(bonusMultiplier) };
+  return {
+    users: db.selectFrom('users').where('following', '=', true),
+    factsFor: ({ tier }) => isOpenTo(campaign, tier) && facts,
+  };
+}
+
+const nextUsers = (users, afterId) =>
+  users
+    .select((eb) => [
+      'id',
+      eb
+        .exists(standingOrders(eb).select('orders.id').whereRef('userId', '=', 'users.id'))
+        .as('hasOrdered'),
+    ])
+    .$if(Boolean(afterId), (query) => query.where('id', '>', afterId))
+    .orderBy('id')
+    .limit(SHOPPERS_PER_BATCH)
+    .execute();
+
+/** Sends an announcement to its next batch, and tells whether another is left. */
+async function sendBatch(trx, clock, seq) {
+  const announcement = await trx
+    .selectFrom('announcements')
+    .selectAll()
+    .where('seq', '=', seq)
+    .forUpdate()
+    .skipLocked()
+    .executeTakeFirst();
+  if (!announcement) return false;
+  const { code, subjectId, sentUpToUserId } = announcement;
+  const audienceOf = code === 'campaign_started' ? campaignAudience : termsAudience;
+  const audience = await audienceOf(trx, subjectId, clock.now());
+  if (audience.isEarly) return false;
+
+  const users = audience.isOver ? [] : await nextUsers(audience.users, sentUpToUserId);
+  const userIds = users.map(({ id }) => id);
+  const messages = (await lockMembers(trx, clock, userIds)).flatMap((member, index) => {
+    const facts = !member.closed && audience.factsFor(member, users[index]);
+    return facts ? [{ userId: member.userId, code, facts, createdAt: member.now }] : [];
+  });
+  await notify(trx, messages);
+
+  const hasMore = users.length === SHOPPERS_PER_BATCH;
+  const progress = hasMore
+    ? trx.updateTable('announcements').set({ sentUpToUserId: userIds.at(-1) })
+    : trx.deleteFrom('announcements');
+  await progress.where('seq', '=', seq).execute();
+  return hasMore;
+}
+
+export async function sendAnnouncements({ db, clock }, signal) {
+  const waiting = await db.selectFrom('announcements').select('seq').orderBy('seq').execute();
+  for (const { seq } of waiting) {
+    while (
+      !signal?.aborted &&
+      (await db.transaction().execute((trx) => sendBatch(trx, clock, seq)))
+    );
+  }
+}
