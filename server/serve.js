@@ -23,7 +23,7 @@ async function openMediaFolder(folder) {
 }
 
 /** Production. `options` are the command line's, which win over the environment. */
-export async function serve(options) {
+export async function serve(options, clock = systemClock) {
   const { database, mediaDir, sms, email, acquirer, logLevel, ...settings } = readConfig(
     process.env,
   );
@@ -42,7 +42,7 @@ export async function serve(options) {
   await withDatabase(database, async (db) => {
     await prepareDatabase(db, { kind: 'production', secret: config.secret });
     await addStandardCategories(db);
-    const services = { db, clock: systemClock, gateways, config };
+    const services = { db, clock, gateways, config };
     await runShop(services, await buildApp(services), config);
   });
 }
