@@ -5,7 +5,7 @@ import { forgetExpiredSessions } from './accounts/sessions.js';
 import { sweepMedia } from './media/pictures.js';
 import { pruneNotifications } from './notifications/prune.js';
 import { runCardActions } from './payments/actions.js';
-import { releaseAbandoned } from './payments/payments.js';
+import { releaseAbandoned } from './payments/holds.js';
 import { settleAllDue } from './rewards/members.js';
 
 const FIRST_RUN_MS = 1_000;

@@ -8,7 +8,7 @@ import { assertBooksAgree } from '../testing/books.js';
 import { openUpgradedShop } from '../testing/upgraded-shop.js';
 
 // What a migration replaces on purpose, as table or table.column. The tests below read each anew.
-const REPLACED = [];
+const REPLACED = ['card_payments.ordered'];
 
 const rowsOf = async (db, query) => (await query.execute(db)).rows;
 
