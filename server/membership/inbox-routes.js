@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { whole } from '../../rules/forms/fields.js';
-import { literal } from '../db/helpers.js';
 import { firstRows, pageOf } from '../db/paging.js';
 import { count, done, facts, listOf, pageQuery, time } from '../http/schemas.js';
+import { markRead, unread } from '../notifications/notify.js';
 import { readMember } from '../rewards/members.js';
 
 const MAX_UNREAD_COUNTED = 100;
@@ -18,12 +18,11 @@ const notification = z.object({
   createdAt: time,
 });
 
-const unread = (query) => query.where('isRead', '=', literal(false));
-
 export function inboxRoutes(app, services) {
   const { db } = services;
   const inbox = listOf(notification).extend({
     unread: count.describe(`At most ${MAX_UNREAD_COUNTED}`),
+    termsId: z.string().describe('The terms in force, so that an open app learns of new ones'),
   });
 
   app.get(
@@ -32,22 +31,21 @@ export function inboxRoutes(app, services) {
     async ({ user, query }) => {
       const own = { userId: user.id };
       const all = db.selectFrom('notifications');
-      await readMember(services, user.id);
+      const { terms } = await readMember(services, user.id);
       const [page, waiting] = await Promise.all([
         pageOf(all.selectAll(), query, own),
         firstRows(unread(all).select('seq'), { limit: MAX_UNREAD_COUNTED }, own).execute(),
       ]);
-      return { ...page, unread: waiting.length };
+      return { ...page, unread: waiting.length, termsId: terms.id };
     },
   );
 
   app.post(
     '/notifications/read',
     { schema: { body: z.object({ upToSeq: whole() }), response: { 200: done } } },
-    ({ user, body }) =>
-      unread(db.updateTable('notifications').set({ isRead: true }))
-        .where('userId', '=', user.id)
-        .where('seq', '<=', body.upToSeq)
-        .executeTakeFirst(),
+    (request) =>
+      request.commit((trx) =>
+        markRead(trx, request.user.id).where('seq', '<=', request.body.upToSeq).executeTakeFirst(),
+      ),
   );
 }

@@ -105,18 +105,22 @@ test('a grant is capped, needs a reason, and is reversed once, with unpaid withd
   for (const body of [{ points: 5_001, reason: 'Goodwill' }, { points: 100 }])
     await assert.rejects(shop.staff.post(grants, body), { status: 400 });
   const entry = await grant(shop, shopper, 19_700);
+  await shopper.post('/rewards/seen', { tier: 'queen' });
   await shopper.post('/withdrawals', { iban: IBAN, amountAed: '50' });
   const reverse = ({ id }) => shop.staff.post(`${grants}/${id}/reverse`, { reason: 'A slip' });
   await reverse(entry);
   await assert.rejects(reverse(entry), { status: 409, code: 'already_reversed' });
-  const [signup] = (await shopper.get('/points?type=signup')).items;
-  await assert.rejects(reverse(signup), { status: 422, code: 'not_a_grant' });
+  const [spending] = (await shopper.get('/points?type=withdraw')).items;
+  await assert.rejects(reverse(spending), { status: 422, code: 'not_a_grant' });
   const [{ rejectionReason }] = (await shopper.get('/withdrawals')).items;
-  const { tier, clearedPoints } = await shopper.get('/rewards');
+  const { tier, clearedPoints, news } = await shopper.get('/rewards');
   assert.deepEqual([rejectionReason, tier, clearedPoints], ['points_reversed', 'guard', 20_300]);
+  assert.deepEqual(news.stoppedWithdrawals, [{ amountAed: '50.00', points: 5_000 }]);
+  assert.equal((await shopper.get(`/points/${spending.id}`)).withdrawal.status, 'rejected');
+  assert.equal((await shopper.get('/rewards/outlook')).hasWithdrawals, true);
 });
 
-test('the news of a drop names its reversal, even after a rise part of the way back', async () => {
+test('a drop names its reversal, even after a rise part of the way back', async () => {
   const shopper = await shop.signUp({ afterLaunch: true });
   await shopper.post('/rewards/seen', { tier: 'queen' });
   assert.equal((await shopper.get('/rewards')).news, null);
@@ -128,6 +132,35 @@ test('the news of a drop names its reversal, even after a rise part of the way b
   await grant(shop, shopper, 4_700);
   const { tier, news } = await shopper.get('/rewards');
   assert.deepEqual([tier, news.kind, news.change.cause], ['guard', 'drop', 'reversal']);
+});
+
+test('the clearing schedule names every tier that pending points reach', async () => {
+  const scout = await shop.signUp({ afterLaunch: true });
+  await receive(shop, scout, [[await shop.addProduct('5000')]]);
+  shop.clock.advanceDays(1);
+  await receive(shop, scout, [[await shop.addProduct('20000')]]);
+  const { clearing, promotions } = await scout.get('/rewards/outlook');
+  assert.deepEqual(promotions, [
+    { tier: 'guard', at: clearing[0].clearsAt },
+    { tier: 'queen', at: clearing[1].clearsAt },
+  ]);
+});
+
+test('the ledger is filtered by effect, and wallet rows name their order', async () => {
+  const scout = await shop.signUp({ afterLaunch: true });
+  await scout.post('/wallet/convert', { points: 100 });
+  const order = await buy(scout, [[await shop.addProduct('200')]], { useWallet: true });
+  const points = async (query) =>
+    (await scout.get(`/points?status=cleared&${query}`)).items.map((entry) => entry.points);
+  assert.deepEqual(await points(''), [-100, 200, 100]);
+  assert.deepEqual(await points('effect=added'), [200, 100]);
+  assert.deepEqual(await points('effect=deducted'), [-100]);
+  assert.deepEqual(await points('effect=tier'), [200, 100]);
+  const { items } = await scout.get('/wallet');
+  assert.deepEqual(
+    items.map(({ orderNumber }) => orderNumber),
+    [order.number, null],
+  );
 });
 
 test('the books agree after all of these', () => assertBooksAgree(shop.db));

@@ -1,15 +1,20 @@
 import { found } from '../http/errors.js';
-import { readOrder } from '../orders/records.js';
-import { orderView } from '../orders/views.js';
+import { orderReply } from '../orders/replies.js';
+import { readOrder } from '../orders/store.js';
 import { entriesOf } from '../rewards/ledger.js';
 import { readMember } from '../rewards/members.js';
+import { readTerms } from '../rewards/terms.js';
 
-/** An entry with the order behind it and the entries that it corrects or is corrected by. */
+const withdrawalOf = (db, id) =>
+  db.selectFrom('withdrawals').select('status').where('id', '=', id).executeTakeFirst();
+
+/** An entry with its terms, what caused it, and the entries that it corrects or is corrected by. */
 export async function describeEntry(services, userId, entryId) {
   await readMember(services, userId);
   const entries = entriesOf(services.db, userId);
   const entry = found(await entries.where('id', '=', entryId).executeTakeFirst(), 'entry');
   const { orderId, reversesId } = entry;
+  const { withdrawalId } = entry.facts;
   const family = orderId
     ? entries.where('orderId', '=', orderId)
     : entries.where(reversesId ? 'id' : 'reversesId', '=', reversesId ?? entryId);
@@ -19,6 +24,8 @@ export async function describeEntry(services, userId, entryId) {
   return {
     ...entry,
     related,
-    order: orderId && orderView(await readOrder(services.db, orderId, userId)),
+    terms: await readTerms(services.db, entry.termsId),
+    withdrawal: withdrawalId ? await withdrawalOf(services.db, withdrawalId) : null,
+    order: orderId && orderReply(await readOrder(services.db, orderId, userId)),
   };
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { pageOf } from '../db/paging.js';
-import { listOf, money, pageQuery, time } from '../http/schemas.js';
+import { count, listOf, money, pageQuery, time } from '../http/schemas.js';
 import { walletBalance } from './wallet.js';
 
 const walletTransaction = z.object({
@@ -9,6 +9,7 @@ const walletTransaction = z.object({
   amountAed: money,
   reason: z.enum(['points', 'refund', 'order']),
   refId: z.string().describe('The points entry for `points`, else the order'),
+  orderNumber: count.nullable(),
   createdAt: time,
 });
 
@@ -22,7 +23,12 @@ export function walletRoutes(app, { db }) {
       },
     },
     async ({ user, query }) => {
-      const history = db.selectFrom('walletTransactions').selectAll();
+      const history = db
+        .selectFrom('walletTransactions')
+        .selectAll()
+        .select(({ selectFrom }) =>
+          selectFrom('orders').select('seq').whereRef('orders.id', '=', 'refId').as('orderNumber'),
+        );
       const page = await pageOf(history, query, { userId: user.id });
       return { balanceAed: await walletBalance(db, user.id), ...page };
     },

@@ -1,2 +1,0 @@
--- For pruning by age.
-create index on notifications (created_at);
