@@ -95,7 +95,10 @@ const settleSchema = {
 
 /** A write that does not go through `request.commit` gives its reason as `config.keyless`. */
 export const takesKey = ({ method, config }) =>
-  !['GET', 'HEAD'].includes(method) && !config?.keyless && config?.access !== 'public';
+  !['GET', 'HEAD'].includes(method) &&
+  !config?.keyless &&
+  !config?.readOnly &&
+  config?.access !== 'public';
 
 /** Adds the route that settles a key, for each write that `app` gains from here on. */
 export function settleRoute(app, services) {

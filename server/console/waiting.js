@@ -1,6 +1,6 @@
 import { WAITING_STATUSES } from '../../rules/statuses.js';
 import { firstRows } from '../db/paging.js';
-import { isFailing } from '../payments/actions.js';
+import { needsStaff } from '../payments/actions.js';
 
 /** A count stops here, so that a long queue costs no more than a short one. */
 export const MAX_COUNTED = 100;
@@ -18,8 +18,9 @@ const QUEUES = {
   withdrawals: byStatus('withdrawals', WAITING_STATUSES.withdrawals),
   tickets: byStatus('tickets', WAITING_STATUSES.tickets),
   applications: byStatus('sellerApplications', WAITING_STATUSES.applications),
+  reviews: byStatus('reviews', ['reported']),
   cards: {
-    failing: (db) => firstRows(db.selectFrom('cardActions').where(isFailing), COUNTED),
+    failing: (db) => firstRows(db.selectFrom('cardActions').where(needsStaff), COUNTED),
   },
 };
 

@@ -49,6 +49,7 @@ test('what waits is counted by queue and status, and leaves the count once it is
     withdrawals: { requested: 1, approved: 0 },
     tickets: { open: 1 },
     applications: { new: 1, reviewing: 0 },
+    reviews: { reported: 0 },
     cards: { failing: 1 },
   });
   await shop.staff.post(`/staff/card-actions/${action.id}/retry`);
