@@ -1,6 +1,6 @@
 import { usePaged, useRead, useWrite } from './hooks';
 
-const ticketUrl = (id) => `/tickets/${encodeURIComponent(id)}`;
+export const ticketUrl = (id) => `/tickets/${encodeURIComponent(id)}`;
 
 export const useTickets = () => usePaged('/tickets');
 
@@ -8,9 +8,8 @@ export const useTicket = (id) => useRead(ticketUrl(id));
 
 export const useOpenTicket = () => useWrite((data) => ({ url: '/tickets', data }));
 
-export const useSendMessage = (id) =>
-  useWrite((data) => ({ url: `${ticketUrl(id)}/messages`, data }));
-
 export const useApplications = () => useRead('/seller-applications');
 
 export const useApply = () => useWrite((data) => ({ url: '/seller-applications', data }));
+
+export const usePages = () => useRead('/pages');

@@ -12,6 +12,7 @@ import { Gradient } from './Card';
 import { Column, Row } from './layout';
 import { OfflineBanner } from './OfflineBanner';
 import { Text } from './Text';
+import { ToastHost } from './toast';
 import { WriteNotices } from './WriteNotices';
 
 /**
@@ -57,27 +58,30 @@ export function Screen({
           <WriteNotices style={styles.notices} />
         </Column>
       </Ground>
-      {scroll ? (
-        <ScrollView
-          ref={scrollRef}
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          refreshControl={refreshable ? refreshControl : undefined}
-          contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : homeBar }}
-        >
-          {heroBlock}
-          <Column wide={wide} style={[styles.body, !gradient && styles.underPlainHeader]}>
-            {children}
-          </Column>
-        </ScrollView>
-      ) : (
-        <>
-          {heroBlock}
-          <Column wide={wide} style={{ flex: 1, marginBottom: footer ? 0 : homeBar }}>
-            {children}
-          </Column>
-        </>
-      )}
+      <View style={styles.grow}>
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshable ? refreshControl : undefined}
+            contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : homeBar }}
+          >
+            {heroBlock}
+            <Column wide={wide} style={[styles.body, !gradient && styles.underPlainHeader]}>
+              {children}
+            </Column>
+          </ScrollView>
+        ) : (
+          <>
+            {heroBlock}
+            <Column wide={wide} style={{ flex: 1, marginBottom: footer ? 0 : homeBar }}>
+              {children}
+            </Column>
+          </>
+        )}
+        <ToastsInView />
+      </View>
       {Boolean(footer) && (
         <View style={[styles.footerGround, { paddingBottom: isTab ? space.gap : homeBar }]}>
           <Column wide={wide} style={styles.footer}>
@@ -94,6 +98,10 @@ export function StatusBarInView({ light }) {
   return useOnScreen() ? <StatusBar style={light ? 'light' : 'auto'} /> : null;
 }
 
+function ToastsInView() {
+  return useOnScreen() ? <ToastHost /> : null;
+}
+
 function Header({ title, heading, actions, back, glass }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -108,7 +116,7 @@ function Header({ title, heading, actions, back, glass }) {
           onPress={() => navigation.goBack()}
         />
       )}
-      <View style={styles.title}>
+      <View style={styles.grow}>
         {heading ??
           (Boolean(title) && (
             <Text
@@ -134,7 +142,7 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.page,
     paddingVertical: space.gap,
   },
-  title: { flex: 1 },
+  grow: { flex: 1 },
   notices: { paddingHorizontal: space.page, paddingBottom: space.gap },
   heroGround: { borderBottomLeftRadius: radius.sheet, borderBottomRightRadius: radius.sheet },
   hero: { gap: space.gap, paddingHorizontal: space.page, paddingBottom: space.lg },

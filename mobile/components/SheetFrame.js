@@ -29,8 +29,8 @@ export function SheetFrame({ label, covered, onClose, children }) {
           onPress={onClose}
           style={StyleSheet.absoluteFill}
         />
+        <ToastHost inline />
         <Column style={[styles.panel, { paddingBottom: bottom }]}>{children}</Column>
-        <ToastHost />
       </KeyboardAvoidingView>
     </Layer>
   );

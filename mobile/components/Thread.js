@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 import { isBlank } from '../../rules/forms/fields.js';
 import { messageForm } from '../../rules/forms/support.js';
+import { useWrite } from '../api/hooks';
 import { inputAlign } from '../device/direction';
 import { usePhotos } from '../hooks/usePhotos';
 import { serverNow } from '../stores/clock';
@@ -29,9 +30,11 @@ export function Thread({ messages, asStaff = false }) {
         return (
           <Stack key={id} role="listitem" gap={space.xs} align={own ? 'flex-end' : 'flex-start'}>
             {photoId && <PrivatePicture id={photoId} size={160} />}
-            <Stack style={[styles.bubble, own ? styles.own : styles.other]}>
-              <Text color={own ? 'onPrimary' : 'text'}>{isolateLines(text)}</Text>
-            </Stack>
+            {Boolean(text) && (
+              <Stack style={[styles.bubble, own ? styles.own : styles.other]}>
+                <Text color={own ? 'onPrimary' : 'text'}>{isolateLines(text)}</Text>
+              </Stack>
+            )}
             <Text variant="caption" color="quiet">
               {t(fromStaff ? 'support.team' : shopper) + t('common.separator') + when}
             </Text>
@@ -43,22 +46,28 @@ export function Thread({ messages, asStaff = false }) {
 }
 
 /**
- * Writes the next message, in a screen's footer. If `onSend` fails, the draft stays. Once the
- * ticket is `closed` its children show instead, beside any draft that the closing interrupted.
+ * Writes the next message of the ticket at `ticketUrl`, in a screen's footer. What is typed is kept
+ * until it is sent. Once the ticket is `closed` its children show instead, beside any such draft.
  */
-export function Composer({ onSend, closed, children }) {
+export function Composer({ ticketUrl, closed, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
   const { language, direction } = useLanguage();
+  const url = `${ticketUrl}/messages`;
+  const send = useWrite((data) => ({ url, data }));
   const form = useForm({
     schema: messageForm,
     initialValues: { text: '', photoId: '' },
     clears: true,
-    onSubmit: (message) => onSend(message),
+    guard: false,
+    draft: url,
+    onSubmit: (message) => send.mutateAsync(message),
   });
   const photos = usePhotos(form, 'photoId');
-  const problem = photos.blocksForm ? t('support.photos.unsent') : form.errorOf('text');
+  const problem = photos.blocksForm
+    ? t('support.photos.unsent')
+    : (form.errorOf('text') ?? form.errorOf('photoId'));
   if (closed && !form.dirty) return children;
   return (
     <>
@@ -88,7 +97,7 @@ export function Composer({ onSend, closed, children }) {
           commits
           icon="send"
           label={t('support.send')}
-          disabled={closed || form.busy || isBlank(form.values.text)}
+          disabled={closed || form.busy || (isBlank(form.values.text) && !form.values.photoId)}
           onPress={form.submit}
           style={styles.send}
         />

@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { newestHost } from '../hooks/newestHost';
 import { radius, shadow, size, space, themedStyles } from '../theme';
@@ -10,67 +9,77 @@ import { Row } from './layout';
 import { Text } from './Text';
 
 const SHOWN_FOR_MS = 4000;
+const SHOWN_AT_ONCE = 3;
+const NONE = [];
 
-const useToast = create(() => ({ message: null }));
+const useToasts = create(() => ({ queue: NONE }));
+const deadlines = new WeakMap();
 const useIsNewest = newestHost();
-const dismiss = () => useToast.setState({ message: null });
+
+const change = (update) => useToasts.setState(({ queue }) => ({ queue: update(queue) }));
+const dismiss = (message) => change((queue) => queue.filter((other) => other !== message));
 
 /** A passing confirmation, with an optional {icon, action, onPress}. Errors belong in a Notice. */
 export function toast(text, options) {
-  useToast.setState({ message: { text, ...options } });
+  change((queue) => [...queue.filter((other) => other.text !== text), { text, ...options }]);
   AccessibilityInfo.announceForAccessibility(text);
 }
 
-/** Each sheet has a host of its own, since a modal covers everything outside it. */
-export function ToastHost() {
+/**
+ * Shows the toasts at the foot of its parent, or `inline`. The newest host does, and the screen in
+ * view and each sheet have their own, so a toast covers no header, main button or tab.
+ */
+export function ToastHost({ inline }) {
   const styles = useStyles();
   const isNewest = useIsNewest();
-  const message = useToast((state) => isNewest && state.message);
-  const { top } = useSafeAreaInsets();
-
-  useEffect(() => {
-    if (!message) return;
-    const timer = setTimeout(dismiss, SHOWN_FOR_MS);
-    return () => clearTimeout(timer);
-  }, [message]);
-
+  const queue = useToasts((state) => (isNewest ? state.queue : NONE));
   return (
-    <View role="status" style={[styles.host, { top: top + size.target + space.lg }]}>
-      {message && (
-        <Row style={styles.toast}>
-          <Icon name={message.icon ?? 'checkmark-circle'} color="page" />
-          <Text color="page" style={styles.text}>
-            {message.text}
-          </Text>
-          {Boolean(message.action) && (
-            <Tappable
-              style={styles.action}
-              onPress={() => {
-                dismiss();
-                message.onPress();
-              }}
-            >
-              <Text bold color="tint">
-                {message.action}
-              </Text>
-            </Tappable>
-          )}
-        </Row>
-      )}
+    <View role="status" style={[styles.host, !inline && styles.floating]}>
+      {queue.slice(0, SHOWN_AT_ONCE).map((message) => (
+        <Toast key={message.text} message={message} />
+      ))}
     </View>
   );
 }
 
+function Toast({ message }) {
+  const styles = useStyles();
+
+  useEffect(() => {
+    // A change of screen moves the toast to another host, where its time runs on.
+    if (!deadlines.has(message)) deadlines.set(message, Date.now() + SHOWN_FOR_MS);
+    const timer = setTimeout(() => dismiss(message), deadlines.get(message) - Date.now());
+    return () => clearTimeout(timer);
+  }, [message]);
+
+  function act() {
+    dismiss(message);
+    message.onPress();
+  }
+
+  return (
+    <Row style={styles.toast}>
+      <Icon name={message.icon ?? 'checkmark-circle'} color="page" />
+      <Text color="page" style={styles.text}>
+        {message.text}
+      </Text>
+      {Boolean(message.action) && (
+        <Tappable style={styles.action} onPress={act}>
+          <Text bold color="tint">
+            {message.action}
+          </Text>
+        </Tappable>
+      )}
+    </Row>
+  );
+}
+
 const useStyles = themedStyles((colors) => ({
-  host: {
-    position: 'absolute',
-    start: space.page,
-    end: space.page,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
+  host: { alignItems: 'center', paddingHorizontal: space.page, pointerEvents: 'box-none' },
+  floating: { position: 'absolute', start: 0, end: 0, bottom: space.page },
   toast: {
     maxWidth: '100%',
+    marginBottom: space.sm,
     paddingHorizontal: space.page,
     borderRadius: radius.lg,
     backgroundColor: colors.text,

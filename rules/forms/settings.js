@@ -21,3 +21,8 @@ export const settingsForm = z.object({
   returnInstructionsEn: optional(text(1000)),
   returnInstructionsAr: optional(text(1000)),
 });
+
+// Both languages at this length fit one request.
+const pageText = text(20_000);
+
+export const pageForm = z.object({ textEn: pageText, textAr: pageText });

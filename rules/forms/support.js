@@ -14,9 +14,16 @@ export const TICKET_TOPICS = [
 const MAX_MESSAGE_LENGTH = 2000;
 const MAX_SELLER_CATEGORIES = 30;
 
-export const messageForm = z.object({ text: text(MAX_MESSAGE_LENGTH), photoId: optional(id) });
+export const messageForm = z
+  .object({ text: optional(text(MAX_MESSAGE_LENGTH)), photoId: optional(id) })
+  // `when` runs the check beside other fields' problems, so that a form shows them all at once.
+  .refine((message) => message?.text || message?.photoId, {
+    path: ['text'],
+    error: 'required',
+    when: () => true,
+  });
 
-export const ticketForm = messageForm.extend({
+export const ticketForm = messageForm.safeExtend({
   topic: oneOf(TICKET_TOPICS),
   orderId: optional(id),
 });

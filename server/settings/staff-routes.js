@@ -6,15 +6,18 @@ import { changeSettings, readSettings } from './settings.js';
 
 const words = z.string().nullable();
 
-const settings = z.object({
-  launchPeriodEndsAt: time.nullable(),
-  deliveryFeeAed: money,
-  maxOpenCashOrders: count,
+export const company = z.object({
   legalName: words,
   legalNameAr: words,
   legalAddress: words,
   legalAddressAr: words,
   trn: words.describe('The tax registration number. Without one, invoices show no VAT'),
+});
+
+const settings = company.extend({
+  launchPeriodEndsAt: time.nullable(),
+  deliveryFeeAed: money,
+  maxOpenCashOrders: count,
   returnInstructionsEn: words,
   returnInstructionsAr: words,
 });

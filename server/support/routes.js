@@ -25,7 +25,8 @@ const ticket = z.object({
   orderNumber: count.nullable(),
   topic: z.enum(TICKET_TOPICS),
   status: z.enum(TICKET_STATUSES),
-  preview: z.string().describe('The start of the latest message'),
+  preview: z.string().describe('The start of the latest message; empty for a photo alone'),
+  lastMessageAt: time.describe('Lists are in this order'),
   createdAt: time,
   updatedAt: time,
 });
@@ -48,6 +49,13 @@ const listTickets = (db, within, page) => pageOf(allTickets(db), page, within, '
 export function ticketRoutes(app, { db, clock }) {
   const response = { 200: thread };
 
+  const change = (apply) => async (request) => {
+    const { id } = await commitAsMember(request, clock, (trx, member) =>
+      apply(trx, member, request),
+    );
+    return readTicket(db, id);
+  };
+
   app.get(
     '/tickets',
     { schema: { querystring: pageQuery, response: { 200: listOf(ticket) } } },
@@ -63,8 +71,7 @@ export function ticketRoutes(app, { db, clock }) {
         response,
       },
     },
-    (request) =>
-      commitAsMember(request, clock, (trx, member) => openTicket(trx, member, request.body)),
+    change((trx, member, { body }) => openTicket(trx, member, body)),
   );
 
   app.get('/tickets/:id', { schema: { params: idParams, response } }, ({ user, params }) =>
@@ -74,25 +81,18 @@ export function ticketRoutes(app, { db, clock }) {
   app.post(
     '/tickets/:id/messages',
     { schema: { params: idParams, body: messageForm, response } },
-    (request) =>
-      commitAsMember(request, clock, (trx, member) =>
-        writeToStaff(trx, member, request.params.id, request.body),
-      ),
+    change((trx, member, { params, body }) => writeToStaff(trx, member, params.id, body)),
   );
 }
 
 export function staffTicketRoutes(app, { db, clock }) {
   const response = { 200: thread.extend(contact) };
 
-  // The log and the stored reply outlive the shopper's account, so neither holds the thread.
   const change = (apply) => async (request) => {
     const { user, params, body } = request;
     await request.commit(
-      async (trx) => {
-        const { number, status } = await apply(trx, clock, user, params.id, body);
-        return { ticketNumber: number, status };
-      },
-      (summary) => summary,
+      (trx) => apply(trx, clock, user, params.id, body),
+      ({ ticketNumber, status }) => ({ ticketNumber, status }),
     );
     return readTicket(db, params.id);
   };

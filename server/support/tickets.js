@@ -1,4 +1,5 @@
-// Every change to a ticket is made under its shopper's lock.
+// Every change to a ticket is made under its shopper's lock. It returns {id, ticketNumber, status},
+// so that neither a stored reply nor the staff log holds the thread.
 import { sql } from 'kysely';
 import { TICKET_STEPS } from '../../rules/statuses.js';
 import { literal, newId, whereGiven } from '../db/helpers.js';
@@ -17,7 +18,16 @@ const PREVIEW_LENGTH = 140;
 export const allTickets = (db) =>
   withContact(db, 'tickets')
     .leftJoin('orders', 'orders.id', 'tickets.orderId')
-    .select('orders.seq as orderNumber');
+    .select('orders.seq as orderNumber')
+    .select(
+      db
+        .selectFrom('ticketMessages')
+        .select('ticketMessages.createdAt')
+        .whereRef('ticketId', '=', 'tickets.id')
+        .orderBy('ticketMessages.seq', 'desc')
+        .limit(1)
+        .as('lastMessageAt'),
+    );
 
 /** A ticket with its thread, oldest message first. With `userId`, someone else's is missing. */
 export async function readTicket(db, id, userId) {
@@ -32,12 +42,17 @@ export async function readTicket(db, id, userId) {
   return { ...ticket, messages };
 }
 
-async function updateTicket(trx, id, changes) {
-  await trx.updateTable('tickets').set(changes).where('id', '=', id).execute();
-  return readTicket(trx, id);
-}
+const updateTicket = (trx, id, changes) =>
+  trx
+    .updateTable('tickets')
+    .set(changes)
+    .where('id', '=', id)
+    .returning(['id', 'number as ticketNumber', 'status'])
+    .executeTakeFirst();
 
-async function addMessage(trx, { userId, now }, ticket, { text, photoId }, staff) {
+async function addMessage(trx, { userId, now }, ticket, message, staff) {
+  const { photoId } = message;
+  const text = message.text ?? '';
   const fromStaff = Boolean(staff);
   if (ticket.status === 'closed') throw conflict('ticket_closed', 'This ticket is closed.');
   if (ticket.messages.length >= MAX_MESSAGES)
@@ -84,7 +99,7 @@ async function handleTicket(trx, clock, staff, id, change) {
   requireSomeoneElse(staff, userId);
   const member = await lockMember(trx, clock, userId);
   const ticket = await change(member, await readTicket(trx, id));
-  const facts = { ticketId: id, ticketNumber: ticket.number };
+  const facts = { ticketId: id, ticketNumber: ticket.ticketNumber };
   await notify(trx, [{ userId, code: `ticket_${ticket.status}`, facts, createdAt: member.now }]);
   return ticket;
 }

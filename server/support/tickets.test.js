@@ -145,3 +145,35 @@ test('a deleted account leaves no word of its tickets', async () => {
     assert.doesNotMatch(JSON.stringify(rows), /Villa Secret/, table);
   }
 });
+
+test('a photo alone is a message, and an empty message is not', async () => {
+  const shopper = await shop.signUp();
+  const photoId = await photoOf(shopper);
+  const ticket = await ask(shopper, { text: undefined, photoId });
+  assert.deepEqual([ticket.preview, ticket.messages[0].photoId], ['', photoId]);
+  await assert.rejects(ask(shopper, { text: '' }), { code: 'required' });
+});
+
+test('closing an older ticket keeps the days of the list in order', async () => {
+  const shopper = await shop.signUp();
+  const older = await ask(shopper);
+  shop.clock.advanceDays(1);
+  const newer = await ask(shopper);
+  shop.clock.advanceDays(1);
+  await advance(shop.staff, 'tickets', older, 'closed');
+  assert.deepEqual(
+    (await shopper.get('/tickets')).items.map(({ lastMessageAt }) => lastMessageAt),
+    [newer.createdAt, older.createdAt],
+  );
+});
+
+test("a message's stored reply holds none of the thread, and its repeat still gets all of it", async () => {
+  const shopper = await shop.signUp();
+  const { id, userId } = await ask(shopper, { text: 'Long story' }, 'first');
+  const send = () => shopper.post(`/tickets/${id}/messages`, { text: 'Longer story' }, 'second');
+  assert.deepEqual(await send(), await send());
+  const keys = shop.db.selectFrom('idempotencyKeys').select('reply').where('userId', '=', userId);
+  const replies = await keys.execute();
+  assert.equal(replies.length, 2);
+  assert.doesNotMatch(JSON.stringify(replies), /story/);
+});

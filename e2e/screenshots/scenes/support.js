@@ -1,4 +1,6 @@
-import { doing, scene, sheet, staffScene, tab, type, withId } from '../steps.js';
+import { doing, scene, see, sheet, staffScene, tab, type, withId } from '../steps.js';
+
+const cutOffWrites = ({ page }) => page.route(/\/(tickets|settle)$/, (call) => call.abort());
 
 export default [
   scene('tickets', 'Tickets', 'customer'),
@@ -22,6 +24,25 @@ export default [
     ),
   ),
   scene('seller-status', 'Seller', 'customer'),
+  scene('page', 'Page', 'guard', { params: () => ({ slug: 'delete-account' }) }),
+  staffScene('pages', 'Staff', tab('pages')),
+  staffScene('page-edit', 'Staff', { ...tab('pages'), ...sheet('common.edit') }),
+  staffScene('settings-company', 'Staff', {
+    ...tab('settings'),
+    ...sheet('staff.settings.company.change'),
+  }),
+  scene(
+    'write-unknown',
+    'NewTicket',
+    'guard',
+    doing(
+      cutOffWrites,
+      (app) => app.radio('support.topics.other').click(),
+      type('support.message', 'Hello'),
+      'support.send',
+      see('common.writes.unknown'),
+    ),
+  ),
   staffScene('tickets', 'Staff', tab('tickets')),
   staffScene('applications', 'Staff', tab('applications')),
   staffScene('settings', 'Staff', tab('settings')),

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { RoundButton, Row, Screen, Sheet, Stack, Text } from '../../components';
+import { Button, RoundButton, Row, Screen, Sheet, Stack, Text } from '../../components';
 import { space } from '../../theme';
 import { useWide } from './frame/layout';
 import { staffScreen } from './frame/staffScreen';
@@ -21,9 +21,21 @@ export default staffScreen(function Console({ navigation, route }) {
 
   function openTab(chosen) {
     setMenuOpen(false);
-    navigation.setParams({ tab: chosen });
+    // A step of its own, so that Back returns to the tab before.
+    if (chosen !== tab) navigation.push('Staff', { tab: chosen });
   }
-  const tabs = <TabList sections={SECTIONS} current={tab} counts={counts} onChoose={openTab} />;
+
+  function leave() {
+    setMenuOpen(false);
+    navigation.popToTop();
+  }
+
+  const tabs = (
+    <>
+      <TabList sections={SECTIONS} current={tab} counts={counts} onChoose={openTab} />
+      <Button small kind="plain" title={t('staff.toShop')} onPress={leave} />
+    </>
+  );
 
   return (
     <Screen

@@ -15,6 +15,7 @@ export default function NewTicketScreen({ navigation, route }) {
   const form = useForm({
     schema: ticketForm,
     initialValues: { topic: orderId && 'order', orderId, text: '', photoId: '' },
+    draft: '/tickets',
     async onSubmit(ticket) {
       const { id } = await open.mutateAsync(ticket);
       navigation.replace('Ticket', { id });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useSendMessage, useTicket } from '../../api/support';
+import { ticketUrl, useTicket } from '../../api/support';
 import { Button, Card, ListRow, Notice, Screen, Text } from '../../components';
 import { LoadingScreen } from '../../components/frames';
 import { RecordStatus } from '../../components/RecordStatus';
@@ -11,7 +11,6 @@ import { useNewestMessage } from './useNewestMessage';
 export default function TicketScreen({ route }) {
   const { t } = useTranslation();
   const query = useTicket(route.params.id);
-  const send = useSendMessage(route.params.id);
   const ticket = query.data;
   const scroller = useNewestMessage(ticket);
 
@@ -24,7 +23,7 @@ export default function TicketScreen({ route }) {
       scrollRef={scroller}
       title={t('support.number', { number })}
       footer={
-        <Composer key={id} onSend={send.mutateAsync} closed={status === 'closed'}>
+        <Composer key={id} ticketUrl={ticketUrl(id)} closed={status === 'closed'}>
           <Button
             kind="secondary"
             title={t('support.new')}

@@ -18,7 +18,7 @@ export default function TicketsScreen() {
     >
       <PagedList
         query={useTickets()}
-        byDay="updatedAt"
+        byDay="lastMessageAt"
         renderItem={(ticket) => <TicketCard {...ticket} />}
         empty={
           <EmptyState
@@ -42,7 +42,7 @@ function TicketCard({ id, number, orderNumber, topic, status, preview }) {
         </Text>
         <RecordStatus kind="ticket" status={status} />
       </Row>
-      <Text numberOfLines={2}>{isolateLines(preview)}</Text>
+      <Text numberOfLines={2}>{preview ? isolateLines(preview) : t('support.photos.one')}</Text>
       <Text variant="caption" color="quiet">
         {t('support.number', { number })}
         {orderNumber && t('common.separator') + t('orders.number', { number: orderNumber })}

@@ -3,4 +3,5 @@ export default [
   { name: 'NewTicket', path: 'support/new' },
   { name: 'Ticket', path: 'support/tickets/:id' },
   { name: 'Seller', path: 'sell' },
+  { name: 'Page', path: 'pages/:slug', guest: true },
 ];

@@ -11,3 +11,15 @@ alter table settings
 -- The default dates the keys that exist, and those that the last version adds during an upgrade.
 alter table idempotency_keys add created_at timestamptz not null default current_timestamp;
 create index on idempotency_keys (created_at);
+
+-- A ticket's stored reply held its whole thread, which a repeated request now reads afresh.
+update idempotency_keys set reply = reply - 'messages' where reply -> 'messages' is not null;
+
+-- A null text stands for the standard one in server/pages/standard/.
+create table pages (
+  slug text primary key,
+  text_en text,
+  text_ar text,
+  updated_at timestamptz
+);
+insert into pages (slug) values ('terms'), ('privacy'), ('contact'), ('delete-account');

@@ -1,6 +1,7 @@
 const message = { topic: 'other', text: 'Hello' };
 
 export default ({ product }) => ({
+  open: ['GET /pages', 'GET /pages/:slug'],
   namingARecord: {
     'GET /tickets/:id': [({ ticket }) => [ticket.id]],
     'POST /tickets': [

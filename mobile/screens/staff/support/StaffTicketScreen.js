@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { TICKET_STEPS } from '../../../../rules/statuses.js';
-import { useWrite } from '../../../api/hooks';
 import { LIVE, staffUrl, useRecord } from '../../../api/staff';
 import { Notice, QueryState, Screen } from '../../../components';
 import { Composer, Thread } from '../../../components/Thread';
@@ -15,7 +14,6 @@ export default staffScreen(function Ticket({ route }) {
   const { t } = useTranslation();
   const { id } = route.params;
   const query = useRecord('tickets', id, LIVE);
-  const answer = useWrite((data) => ({ url: `${staffUrl('tickets', id)}/messages`, data }));
   const { number, status } = query.data ?? {};
   const subject = number ? t('staff.tickets.number', { number }) : t('staff.title');
   return (
@@ -26,7 +24,7 @@ export default staffScreen(function Ticket({ route }) {
       title={subject}
       footer={
         status && (
-          <Composer closed={status === 'closed'} onSend={answer.mutateAsync}>
+          <Composer key={id} ticketUrl={staffUrl('tickets', id)} closed={status === 'closed'}>
             <Notice tone="neutral" icon="lock-closed" text={t('staff.tickets.closed')} />
           </Composer>
         )

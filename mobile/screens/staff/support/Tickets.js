@@ -15,10 +15,13 @@ export function Tickets() {
       renderItem={(ticket) => (
         <QueueCard
           title={t('staff.tickets.number', { number: ticket.number })}
-          detail={formatDateTime(ticket.updatedAt)}
+          detail={formatDateTime(ticket.lastMessageAt)}
           facts={[
             shopperOf(t, ticket),
-            { title: t(`support.topics.${ticket.topic}`), detail: isolate(ticket.preview) },
+            {
+              title: t(`support.topics.${ticket.topic}`),
+              detail: isolate(ticket.preview || t('support.photos.one')),
+            },
           ]}
           status={ticket.status}
           onPress={() => openScreen('StaffTicket', { id: ticket.id })}

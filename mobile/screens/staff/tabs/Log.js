@@ -7,7 +7,8 @@ import { Queue } from '../queue/Queue';
 /** What an entry's sentence leaves out: the shopper, any note, and the settings or fields changed. */
 function particulars(t, { action, subject, detail }) {
   const note = localised(detail, 'reason') || detail.note;
-  const { deliveryFeeAed: fee, launchPeriodEndsAt: end } = detail;
+  const { deliveryFeeAed: fee, launchPeriodEndsAt: end, ...others } = detail;
+  const otherSettings = action === 'settings_changed' ? Object.keys(others) : [];
   const fields = action === 'product_changed' ? Object.keys(detail) : [];
   const fieldName = (name) => {
     if (name === 'referencePrices') return t('staff.references.title');
@@ -22,6 +23,7 @@ function particulars(t, { action, subject, detail }) {
     fee && t('staff.log.fee', { fee }),
     end && t('staff.log.launch', { end }),
     end === null && t('staff.settings.launch.none'),
+    ...otherSettings.map((name) => t(`staff.settings.fields.${name}`)),
     ...fields.filter((name) => name !== 'stockSeen').map(fieldName),
   ].filter(Boolean);
 }
@@ -34,6 +36,7 @@ function Entry({ entry }) {
     ...subject,
     name: localised(subject, 'name'),
     status: detail.status && t(`staff.statuses.${detail.status}`),
+    page: detail.page && t(`support.pages.titles.${detail.page}`),
     kind: detail.kind && t(`staff.cards.kinds.${detail.kind}`),
   };
   const more = particulars(t, entry);

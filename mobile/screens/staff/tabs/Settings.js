@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { settingsForm } from '../../../../rules/forms/rewards.js';
+import { z } from 'zod';
+import { instant } from '../../../../rules/forms/fields.js';
+import { settingsForm } from '../../../../rules/forms/settings.js';
 import { clockForm } from '../../../../rules/forms/staff.js';
-import { BONUS_POINTS } from '../../../../rules/points.js';
 import { DAY_MS, dubaiTime } from '../../../../rules/time.js';
 import { useRead } from '../../../api/hooks';
 import { useShop } from '../../../api/session';
@@ -9,19 +10,47 @@ import { QueryState, Row, Text } from '../../../components';
 import { DateField, TextField } from '../../../components/forms';
 import { serverNow, useNow } from '../../../stores/clock';
 import { space } from '../../../theme';
-import { formatAed, formatDateTime } from '../../../utils/format';
+import {
+  formatAed,
+  formatDateTime,
+  formatNumber,
+  isolateLines,
+  localised,
+} from '../../../utils/format';
 import { Panel, Split, TabPage } from '../frame/layout';
 import { decisionButtons } from '../queue/decisions';
 
 const patch = (data) => ({ method: 'patch', url: '/staff/settings', data });
 
-function Setting({ name, value, values, decisions }) {
+const ARABIC = { dir: 'rtl', optional: true };
+
+/** The fields that are edited together, each with the props of its TextField. */
+const GROUPS = {
+  fee: { deliveryFeeAed: { kind: 'amount' } },
+  cash: { maxOpenCashOrders: { kind: 'number' } },
+  company: {
+    legalName: {},
+    legalNameAr: ARABIC,
+    legalAddress: {},
+    legalAddressAr: ARABIC,
+    trn: { kind: 'number', optional: true },
+  },
+  returns: {
+    returnInstructionsEn: { multiline: true },
+    returnInstructionsAr: { ...ARABIC, multiline: true },
+  },
+};
+
+function Setting({ name, value, detail, values, decisions }) {
   const { t } = useTranslation();
   return (
     <Panel title={t(`staff.settings.${name}.title`)}>
-      <Text variant="large" bold color="link">
-        {value}
-      </Text>
+      {Boolean(value || !detail) && (
+        <Text variant="large" bold color={value ? 'link' : 'quiet'}>
+          {value || t('staff.settings.unset')}
+        </Text>
+      )}
+      {Boolean(detail) && <Text>{isolateLines(detail)}</Text>}
       <Text color="quiet">{t(`staff.settings.${name}.text`, values)}</Text>
       <Row wrap gap={space.sm}>
         {decisionButtons(decisions, { style: { flexShrink: 1 } })}
@@ -30,31 +59,41 @@ function Setting({ name, value, values, decisions }) {
   );
 }
 
-function DeliveryFee({ deliveryFeeAed }) {
+function TypedSetting({ name, settings, ...shown }) {
   const { t } = useTranslation();
+  const fields = Object.entries(GROUPS[name]);
   const change = {
-    label: t('staff.settings.fee.change'),
+    label: t(`staff.settings.${name}.change`),
     quiet: true,
     ask: {
       action: t('common.save'),
       schema: settingsForm,
-      initialValues: { deliveryFeeAed },
-      fields: (form) => (
-        <TextField
-          form={form}
-          name="deliveryFeeAed"
-          kind="amount"
-          label={t('staff.settings.fee.label')}
-        />
-      ),
+      initialValues: Object.fromEntries(fields.map(([key]) => [key, String(settings[key] ?? '')])),
+      editing: settings,
+      fields: (form) =>
+        fields.map(([key, props]) => (
+          <TextField
+            key={key}
+            {...props}
+            form={form}
+            name={key}
+            label={t(`staff.settings.fields.${key}`)}
+          />
+        )),
     },
     request: patch,
   };
-  return <Setting name="fee" value={formatAed(deliveryFeeAed)} decisions={[change]} />;
+  return <Setting name={name} decisions={[change]} {...shown} />;
 }
 
-function LaunchPeriod({ launchPeriodEndsAt: end }) {
+// Ending the period is a decision of its own, so a slip in the date must not do it.
+const launchForm = z.object({
+  launchPeriodEndsAt: instant.refine((end) => end > serverNow(), 'launch_end_past'),
+});
+
+function LaunchPeriod({ settings }) {
   const { t } = useTranslation();
+  const end = settings.launchPeriodEndsAt;
   const now = useNow();
   const running = end && now < new Date(end);
   const change = {
@@ -62,8 +101,9 @@ function LaunchPeriod({ launchPeriodEndsAt: end }) {
     quiet: true,
     ask: {
       action: t('common.save'),
-      schema: settingsForm,
+      schema: launchForm,
       initialValues: { launchPeriodEndsAt: end ? dubaiTime(end) : '' },
+      editing: settings,
       fields: (form) => (
         <DateField
           form={form}
@@ -86,7 +126,6 @@ function LaunchPeriod({ launchPeriodEndsAt: end }) {
     <Setting
       name="launch"
       value={running ? t('staff.settings.launch.until', { end }) : t('staff.settings.launch.none')}
-      values={{ points: BONUS_POINTS.signup }}
       decisions={running ? [change, stop] : [change]}
     />
   );
@@ -114,6 +153,7 @@ function DemoClock() {
 }
 
 export function Settings() {
+  const { t } = useTranslation();
   const isDemo = Boolean(useShop().data?.demo);
   return (
     <TabPage>
@@ -121,10 +161,37 @@ export function Settings() {
         {(settings) => (
           <Split>
             <>
-              <DeliveryFee {...settings} />
+              <TypedSetting
+                name="fee"
+                settings={settings}
+                value={formatAed(settings.deliveryFeeAed)}
+              />
+              <LaunchPeriod settings={settings} />
+              <TypedSetting
+                name="cash"
+                settings={settings}
+                value={formatNumber(settings.maxOpenCashOrders)}
+              />
+            </>
+            <>
+              <TypedSetting
+                name="company"
+                settings={settings}
+                value={localised(settings, 'legalName')}
+                detail={[
+                  localised(settings, 'legalAddress'),
+                  settings.trn && t('support.pages.trn', settings),
+                ]
+                  .filter(Boolean)
+                  .join('\n')}
+              />
+              <TypedSetting
+                name="returns"
+                settings={settings}
+                detail={localised(settings, 'returnInstructions')}
+              />
               {isDemo && <DemoClock />}
             </>
-            <LaunchPeriod {...settings} />
           </Split>
         )}
       </QueryState>

@@ -34,6 +34,7 @@ export function ApplicationForm({ categories, previous }) {
   const form = useForm({
     schema: applicationForm,
     initialValues: previous ? applicationForm.parse(previous) : BLANK,
+    draft: '/seller-applications',
     onSubmit: (application) => apply.mutateAsync(application),
   });
   const { name, fields } = STEPS[index];
@@ -66,6 +67,7 @@ export function ApplicationForm({ categories, previous }) {
             <Button
               style={{ flexGrow: 3, flexShrink: 1 }}
               title={t(isLast ? 'support.seller.send' : 'common.continue')}
+              commits={isLast}
               busy={form.busy || apply.isSuccess}
               disabled={isLast && !online}
               onPress={advance}

@@ -10,6 +10,7 @@ import {
   Pill,
   Row,
   Screen,
+  SectionTitle,
   Track,
 } from '../../../components';
 import { statusTone } from '../../../components/RecordStatus';
@@ -25,7 +26,8 @@ const PROGRESS = {
   declined: ['done', 'failed'],
 };
 
-export function ApplicationStatus({ application, categories, onApplyAgain }) {
+/** The latest application, and under it those `accepted` before, which still stand. */
+export function ApplicationStatus({ application, accepted, categories, onApplyAgain }) {
   const { t } = useTranslation();
   const { company, licenceNo, contact, status, staffNote, createdAt, updatedAt } = application;
   const isDecided = !(status in APPLICATION_STEPS);
@@ -59,6 +61,18 @@ export function ApplicationStatus({ application, categories, onApplyAgain }) {
             ))}
         </Row>
       </Card>
+      {accepted.length > 0 && <SectionTitle title={t('support.seller.earlier')} />}
+      {accepted.map((one) => (
+        <Card key={one.id} edge="good">
+          <ListRow
+            icon="storefront-outline"
+            title={isolate(one.company)}
+            detail={ltr(one.licenceNo)}
+            tag={<Pill tone="good" label={named('accepted')} />}
+          />
+          {one.staffNote && <StaffNote note={one.staffNote} />}
+        </Card>
+      ))}
       {isDecided && (
         <Button kind="secondary" title={t('support.seller.again')} onPress={onApplyAgain} />
       )}

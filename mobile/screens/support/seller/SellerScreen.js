@@ -15,7 +15,7 @@ export default function SellerScreen() {
   if (!applications.data || !categories.data) {
     return <LoadingScreen title={t('support.seller.title')} query={[applications, categories]} />;
   }
-  const [latest] = applications.data.items;
+  const [latest, ...earlier] = applications.data.items;
   const roots = childrenOf(categories.data);
   if (!latest || latest.id === followedId) {
     const previous = latest?.status === 'declined' ? latest : null;
@@ -24,6 +24,7 @@ export default function SellerScreen() {
   return (
     <ApplicationStatus
       application={latest}
+      accepted={earlier.filter(({ status }) => status === 'accepted')}
       categories={categories.data}
       onApplyAgain={() => setFollowedId(latest.id)}
     />
