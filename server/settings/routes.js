@@ -1,15 +1,15 @@
 import { z } from 'zod';
-import { settingsForm } from '../../rules/forms/rewards.js';
 import { PUBLIC } from '../http/access.js';
 import { facts, money, time } from '../http/schemas.js';
 import { liveCampaigns } from '../rewards/campaigns.js';
 import { campaign, terms } from '../rewards/schemas.js';
 import { currentTerms } from '../rewards/terms.js';
-import { changeSettings, readSettings } from './settings.js';
+import { readSettings } from './settings.js';
+import { staffSettingsRoutes } from './staff-routes.js';
 
-const settings = z.object({ launchPeriodEndsAt: time.nullable(), deliveryFeeAed: money });
-
-const shopFront = settings.extend({
+const shopFront = z.object({
+  launchPeriodEndsAt: time.nullable(),
+  deliveryFeeAed: money,
   now: time,
   cardPayments: z.boolean(),
   emailSignIn: z.boolean(),
@@ -19,7 +19,8 @@ const shopFront = settings.extend({
   demo: facts.nullable().describe("The demo's sign-ins; null in production"),
 });
 
-export function shopRoutes(app, { db, clock, gateways, demo }) {
+export function shopRoutes(app, services) {
+  const { db, clock, gateways, demo } = services;
   app.get('/shop', { config: PUBLIC, schema: { response: { 200: shopFront } } }, async () => {
     const now = clock.now();
     return {
@@ -33,14 +34,5 @@ export function shopRoutes(app, { db, clock, gateways, demo }) {
     };
   });
 
-  app.get('/staff/settings', { schema: { response: { 200: settings } } }, () => readSettings(db));
-
-  app.patch(
-    '/staff/settings',
-    {
-      config: { logAs: 'settings_changed' },
-      schema: { body: settingsForm, response: { 200: settings } },
-    },
-    (request) => request.commit((trx) => changeSettings(trx, request.body)),
-  );
+  staffSettingsRoutes(app, services);
 }
