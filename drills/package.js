@@ -1,7 +1,7 @@
 // Installs the package outside the checkout: from its tarball, or with --git from the last commit.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { mkdtempSync, readFileSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
@@ -20,11 +20,31 @@ function pack(folder) {
   return join(folder, printed.trim().split('\n').at(-1));
 }
 
+const readJson = (...path) => JSON.parse(readFileSync(join(...path)));
+
+/** What was installed at a version that the lockfile does not have. */
+function untestedPackages(installed) {
+  const nameOf = (path) => path.split('node_modules/').at(-1);
+  const { packages } = readJson(checkout, 'package-lock.json');
+  const tested = Object.entries(packages).map(
+    ([path, { version }]) => `${nameOf(path)}@${version}`,
+  );
+  // sharp is not bundled, since its binaries are the platform's. It picks its own few helpers.
+  const helpers = Object.keys(packages['node_modules/sharp'].dependencies);
+  return readdirSync(installed, { recursive: true })
+    .filter((file) => /node_modules\/(?:@[^/]+\/)?[^/]+\/package\.json$/.test(file))
+    .map((file) => readJson(installed, file))
+    .filter(({ name }) => !helpers.includes(name))
+    .map(({ name, version }) => `${name}@${version}`)
+    .filter((release) => !tested.includes(release));
+}
+
 test(`from ${fromGit ? 'a git URL' : 'the tarball'}, the demo serves the app and takes an order`, async (t) => {
   const cwd = mkdtempSync(join(tmpdir(), 'cashback-package-'));
   t.after(() => rmSync(cwd, { recursive: true, force: true, maxRetries: 3 }));
   const source = fromGit ? `git+${pathToFileURL(checkout)}` : pack(cwd);
-  npm(cwd, 'install', '--global', '--install-links', '--no-audit', '--prefix', cwd, source);
+  const strictly = ['--install-links', '--no-audit', '--engine-strict'];
+  npm(cwd, 'install', '--global', ...strictly, '--prefix', cwd, source);
 
   const installed = join(cwd, 'lib/node_modules/cashback-online-marketplace');
   const strays = readdirSync(installed, { recursive: true }).filter(
@@ -33,6 +53,7 @@ test(`from ${fromGit ? 'a git URL' : 'the tarball'}, the demo serves the app and
       /\.test\.js$|^(?:server\/testing|mobile|drills|e2e|\.env|\.data)/.test(file),
   );
   assert.deepEqual(strays, []);
+  assert.deepEqual(untestedPackages(installed), []);
 
   const options = { cwd, command: [join(cwd, 'bin/cashback')] };
   const demo = await startServer(['demo'], options);

@@ -6,6 +6,7 @@ import { sweepMedia } from './media/pictures.js';
 import { pruneNotifications } from './notifications/prune.js';
 import { runCardActions } from './payments/actions.js';
 import { releaseAbandoned } from './payments/holds.js';
+import { sendAnnouncements } from './rewards/announcements.js';
 import { settleAllDue } from './rewards/members.js';
 
 const FIRST_RUN_MS = 1_000;
@@ -14,6 +15,7 @@ const FIRST_RUN_MS = 1_000;
 export const JOBS = [
   { run: settleAllDue, everyMs: 5_000 },
   { run: runCardActions, everyMs: 2_000 },
+  { run: sendAnnouncements, everyMs: 2_000 },
   { run: releaseAbandoned, everyMs: MINUTE_MS },
   { run: sweepMedia, everyMs: MINUTE_MS },
   { run: forgetOldCodes, everyMs: MINUTE_MS },

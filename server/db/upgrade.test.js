@@ -8,7 +8,13 @@ import { assertBooksAgree } from '../testing/books.js';
 import { openUpgradedShop } from '../testing/upgraded-shop.js';
 
 // What a migration replaces on purpose, as table or table.column. The tests below read each anew.
-const REPLACED = ['card_payments.ordered'];
+const REPLACED = [
+  'card_payments.ordered',
+  'products.rating_total',
+  'products.review_count',
+  'products.avg_rating',
+  'product_words',
+];
 
 const rowsOf = async (db, query) => (await query.execute(db)).rows;
 
@@ -92,6 +98,8 @@ describe('a 1.1.0 shop', () => {
     }
     const [kettle] = (await shop.guest.get('/products?q=غلاية')).items;
     assert.deepEqual([kettle.stock, kettle.priceAed], [985, '120.00']);
+    // One shopper gave it 5 and then 2, and now counts once.
+    assert.deepEqual([kettle.avgRating, kettle.reviewCount], [2, 1]);
   });
 
   test('finishes its open card actions, orders, returns and withdrawals', async () => {
