@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { HOUR_MS, MINUTE_MS } from '../rules/time.js';
 import { forgetOldCodes } from './accounts/codes.js';
 import { forgetExpiredSessions } from './accounts/sessions.js';
+import { pruneIdempotencyKeys } from './http/idempotency.js';
 import { sweepMedia } from './media/pictures.js';
 import { pruneNotifications } from './notifications/prune.js';
 import { runCardActions } from './payments/actions.js';
@@ -21,6 +22,7 @@ export const JOBS = [
   { run: forgetOldCodes, everyMs: MINUTE_MS },
   { run: forgetExpiredSessions, everyMs: 10 * MINUTE_MS },
   { run: pruneNotifications, everyMs: HOUR_MS },
+  { run: pruneIdempotencyKeys, everyMs: MINUTE_MS },
 ];
 
 /** Starts the jobs, and returns a function that stops them once their current runs end. */

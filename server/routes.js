@@ -11,6 +11,7 @@ import { orderRoutes, reviewRoutes } from './orders/routes.js';
 import { staffOrderRoutes, staffReturnRoutes } from './orders/staff-routes.js';
 import { membershipRoutes } from './membership/routes.js';
 import { staffShopperRoutes } from './reports/staff-routes.js';
+import { pageRoutes } from './pages/routes.js';
 import { paymentRoutes } from './payments/routes.js';
 import { staffCardRoutes } from './payments/staff-routes.js';
 import { rewardRoutes } from './rewards/routes.js';
@@ -21,13 +22,14 @@ import {
 } from './rewards/staff-routes.js';
 import { sellerRoutes, staffSellerRoutes } from './sellers/routes.js';
 import { shopRoutes } from './settings/routes.js';
-import { consoleRoutes } from './staff/routes.js';
+import { consoleRoutes } from './console/routes.js';
 import { staffTicketRoutes, ticketRoutes } from './support/routes.js';
 import { walletRoutes } from './wallet/routes.js';
 
 export const routes = [
   healthRoutes,
   shopRoutes,
+  pageRoutes,
   signInRoutes,
   profileRoutes,
   addressRoutes,
