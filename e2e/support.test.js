@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
-import { buy } from '../server/demo/driver.js';
+import { advance, buy } from '../server/demo/driver.js';
 import { browserTest, inBothLanguages } from './harness/index.js';
 import { attachPhoto, seePrivatePhoto } from './harness/photos.js';
-import { addProduct } from './harness/store.js';
+import { addCategory, addProduct } from './harness/store.js';
 
 inBothLanguages('a ticket is opened from an order, answered and closed', async ({ shop, open }) => {
   const shopper = await shop.newShopper();
@@ -30,7 +30,7 @@ inBothLanguages('a ticket is opened from an order, answered and closed', async (
   await app.field('support.message').fill('Thank you!');
   await app.page.route('**/messages', (route) => route.abort(), { times: 1 });
   await app.button('support.send').click();
-  await app.see('errors.network');
+  await app.see('errors.write_not_done');
   assert.equal(await app.field('support.message').inputValue(), 'Thank you!');
   await app.button('support.send').click();
   await app.see('support.waiting');
@@ -54,6 +54,42 @@ browserTest('a draft outlives the closing of its ticket', async ({ shop, open })
   await app.button('support.send').click();
   await app.button('support.new').waitFor();
   assert.equal(await app.field('support.message').inputValue(), 'One more thing');
+});
+
+browserTest(
+  'a typed message waits in its own ticket, and a photo can go alone',
+  async ({ shop, open }) => {
+    const shopper = await shop.newShopper();
+    const ask = (text) => shopper.post('/tickets', { topic: 'other', text });
+    const [first, second] = [await ask('First'), await ask('Second')];
+    const app = await open({ as: shopper, path: `support/tickets/${first.id}` });
+    await app.field('support.message').fill('Half a thought');
+    await app.go(`support/tickets/${second.id}`);
+    await attachPhoto(app);
+    await app.button('support.send').click();
+    await seePrivatePhoto(app);
+    assert.equal((await shopper.get(`/tickets/${second.id}`)).messages.at(-1).text, '');
+    await app.go(`support/tickets/${first.id}`);
+    await app.seeText('Half a thought');
+  },
+);
+
+browserTest('an accepted application stays in view under a newer one', async ({ shop, open }) => {
+  const shopper = await shop.newShopper();
+  const categories = [(await addCategory(shop)).id];
+  const apply = (company) =>
+    shopper.post('/seller-applications', {
+      company,
+      licenceNo: 'CN123',
+      categories,
+      contact: '0501234567',
+    });
+  await advance(shop.staff, 'seller-applications', await apply('Saqr Trading'), 'accepted');
+  await apply('Falaj Foods');
+  const app = await open({ as: shopper, path: 'sell' });
+  await app.seeText('Falaj Foods');
+  await app.seeText('Saqr Trading');
+  await app.screenshot('seller-accepted-earlier');
 });
 
 inBothLanguages('a seller applies, is declined, and corrects it', async ({ shop, open }) => {

@@ -39,7 +39,7 @@ export function useEdits(formik, { initialValues, record, draft }) {
       if (!edited.includes(name) && !isSame(values[name], initialValues[name]))
         setFieldValue(name, initialValues[name]);
     }
-  }, [JSON.stringify(record)]);
+  }, [JSON.stringify(record), JSON.stringify(seen.current)]);
 
   useEffect(() => {
     if (!draft) return;
