@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { dropDraft, saveDraft, useDrafts } from '../../stores/drafts';
 
 const isSame = (one, other) => JSON.stringify(one ?? null) === JSON.stringify(other ?? null);
@@ -22,6 +22,7 @@ const withoutUploads = (value) =>
 export function useEdits(formik, { initialValues, record, draft }) {
   const opened = useRef(initialValues);
   const seen = useRef(record);
+  const [conflict, setConflict] = useState(null);
   const { values, setFieldValue, resetForm } = formik;
   const edited = editedFields(opened.current, values);
 
@@ -39,7 +40,7 @@ export function useEdits(formik, { initialValues, record, draft }) {
       if (!edited.includes(name) && !isSame(values[name], initialValues[name]))
         setFieldValue(name, initialValues[name]);
     }
-  }, [JSON.stringify(record), JSON.stringify(seen.current)]);
+  }, [JSON.stringify(record), conflict]);
 
   useEffect(() => {
     if (!draft) return;
@@ -74,11 +75,15 @@ export function useEdits(formik, { initialValues, record, draft }) {
       ...Object.fromEntries(edited.map((name) => [name, data[name]])),
       seen: pick(seen.current, edited),
     }),
-    /** Takes `fields` as the record's values that the user has now seen. */
-    see(fields) {
-      seen.current = { ...seen.current, ...fields };
+    /** The user is being shown the values that an edit_conflict names, and may now replace them. */
+    seeConflict(error) {
+      for (const { field, current } of error.details)
+        seen.current = { ...seen.current, [field]: current };
+      setConflict(error);
     },
-    restart(next) {
+    /** Starts again from `next`. `saved` are the record's new values, until it is read again. */
+    restart(next, saved) {
+      seen.current = { ...seen.current, ...saved };
       opened.current = next;
       resetForm({ values: next });
     },

@@ -41,17 +41,14 @@ export function useForm({
       sending.current = true;
       setRefusal(null);
       const changes = editing && edits.changesIn(data);
-      function finish() {
-        edits.see(changes);
-        edits.restart(clears ? initialValues : values);
-      }
+      const finish = () => edits.restart(clears ? initialValues : values, changes);
       try {
         await onSubmit(changes || data, values);
         finish();
       } catch (error) {
         if (error.isDone) return finish();
         if (!error.code) console.error(error);
-        if (error.code === 'edit_conflict') edits.see(currentValues(error));
+        if (error.code === 'edit_conflict') edits.seeConflict(error);
         setRefusal({ error, values });
       } finally {
         sending.current = false;
@@ -125,9 +122,6 @@ export function useForm({
     leave,
   };
 }
-
-const currentValues = ({ details }) =>
-  Object.fromEntries(details.map(({ field, current }) => [field, current]));
 
 const CODE_ERRORS = { wrong_code: 'code', code_expired: 'code' };
 
