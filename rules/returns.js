@@ -1,4 +1,4 @@
-import { Decimal, aed, lineValue, sum } from './money.js';
+import { Decimal, aed, isPositive, lineValue, sum } from './money.js';
 import { aedToPoints, orderPoints, pointsToAed } from './points.js';
 import { earningBase } from './pricing.js';
 import { daysAfter } from './time.js';
@@ -89,7 +89,24 @@ export function remainderOf(order, requests) {
   };
 }
 
-/** What the card is charged, or the driver collects. */
+/** The delivery fee that none of an order's `requests` gives back yet. */
+export const refundableDeliveryFee = (order, requests) =>
+  requests.some(({ status, deliveryFeeAed }) => status !== 'rejected' && isPositive(deliveryFeeAed))
+    ? '0.00'
+    : order.deliveryFee;
+
+/** The units of each item that no request has claimed, rejected ones aside. */
+export function unclaimedQtys(order, requests) {
+  const claimed = requests
+    .filter(({ status }) => status !== 'rejected')
+    .flatMap(({ items }) => items);
+  return qtysByItem(order, claimed).map((qty, index) => order.items[index].qty - qty);
+}
+
+/** An order's price, however it is paid: its total and the wallet credit used. */
+export const orderValue = ({ total, walletUsed }) => aed(sum([total, walletUsed]));
+
+/** The cash that the driver collects. */
 export const amountToCollect = ({ total, uncollectedAed = 0 }) =>
   aed(new Decimal(total).minus(uncollectedAed));
 

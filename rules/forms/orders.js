@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { MAX_CART_LINES, MAX_QTY, PAY_METHODS } from '../pricing.js';
+import { CANCEL_REASONS } from '../statuses.js';
+import { plain } from '../typed.js';
 import { iban } from './banking.js';
 import { amount, id, oneOf, optional, photoIds, text, whole } from './fields.js';
 
@@ -28,6 +30,45 @@ export const returnForm = z.object({
   iban: optional(iban),
 });
 
+/** Where the shopper has chosen that a cash refund goes. Each choice has its own form. */
+export const CASH_RETURN_FORMS = {
+  wallet: returnForm.omit({ iban: true }),
+  bank: returnForm.extend({ iban }),
+};
+
+const note = text(500);
+
+/** Units that staff take off an order, or take back. The delivery fee can also go back alone. */
+export const staffRefundForm = z
+  .object({
+    items: unitsForm.default([]),
+    reason: note,
+    withDeliveryFee: z.boolean().default(false),
+    iban: optional(iban),
+  })
+  .refine(({ items, withDeliveryFee }) => items.length > 0 || withDeliveryFee, {
+    path: ['items'],
+    message: 'required',
+  });
+
+export const shippingForm = z.object({
+  courier: optional(text(60)),
+  trackingNumber: optional(text(60).transform(plain)),
+});
+
+export const cancellationForm = z.object({ reason: oneOf(CANCEL_REASONS), note: optional(note) });
+
+const transferReference = text(100);
+
+export const refundForm = z.object({
+  unfit: unitsForm.default([]).describe('Units not to sell again'),
+  withDeliveryFee: z.boolean().default(false),
+  transferReference: optional(transferReference),
+});
+
+/** The console records no transfer without its reference. */
+export const transferForm = refundForm.extend({ transferReference });
+
 /** The amounts of the estimate that staff saw. The server refunds nothing if its own differ. */
 export const refundSeenForm = z.object({
   refundAed: amount,
@@ -42,3 +83,7 @@ export const reviewForm = z.object({
   text: optional(text(2000)),
   photoIds,
 });
+
+export const REPORT_REASONS = ['abuse', 'personal', 'spam', 'other'];
+
+export const reviewReportForm = z.object({ reviewId: id, reason: oneOf(REPORT_REASONS) });

@@ -1,5 +1,6 @@
 import { POINTS_PER_AED } from '../../rules/points.js';
-import { asAed, check } from './check.js';
+import { asAed, check, listed } from './check.js';
+import { invoiceChecks } from './invoices.js';
 import { BASE, ORDER_LINES, pointsOn } from './orders.js';
 
 const REQUEST_LINES = `jsonb_to_recordset(request.items) as back ("productId" uuid, qty integer)`;
@@ -11,10 +12,13 @@ const shareOf = (amount, refunded) =>
 const moved = (amount) =>
   `${shareOf(amount, 'value_so_far')} - ${shareOf(amount, 'value_so_far - value')}`;
 
-/** What the request itself posted: the rows between the order's last refund and its own marks. */
-const ownEntries = (reason) => `from point_entries entry
-  where (entry.user_id, entry.order_id, entry.reason) = (refund.user_id, refund.order_id, '${reason}')
+/** What the request itself posted: the rows between the shopper's last refund and its own mark. */
+const ownEntries = (...reasons) => `from point_entries entry
+  where entry.user_id = refund.user_id and entry.reason in (${listed(reasons)})
     and entry.seq between entry_mark_before and refund.entry_mark`;
+
+const FEE_TO_PAYMENT = 'least(delivery_fee_aed, total)';
+const TO_PAYMENT = `${moved(BASE)} + ${FEE_TO_PAYMENT}`;
 
 const REFUNDS = `(
   select request.*, subtotal, welcome_discount, delivery_fee, total, tier_multiplier, pay_method,
@@ -22,12 +26,13 @@ const REFUNDS = `(
     (select sum("unitPrice" * qty * "campaignMultiplier") from ${ORDER_LINES})
       - sum(weighted) over so_far as weighted_kept,
     sum(value) over so_far as value_so_far,
-    lag(entry_mark, 1, 0::bigint) over so_far as entry_mark_before
+    lag(entry_mark, 1, 0::bigint) over (partition by request.user_id order by entry_mark)
+      as entry_mark_before
   from return_requests request
   join orders on orders.id = request.order_id
   cross join lateral (
-    select sum("unitPrice" * back.qty) as value,
-      sum("unitPrice" * back.qty * "campaignMultiplier") as weighted
+    select coalesce(sum("unitPrice" * back.qty), 0) as value,
+      coalesce(sum("unitPrice" * back.qty * "campaignMultiplier"), 0) as weighted
     from ${REQUEST_LINES} join ${ORDER_LINES} using ("productId")) returned
   where request.status = 'refunded'
   window so_far as (partition by order_id order by entry_mark)) refund`;
@@ -67,12 +72,28 @@ const figures = check({
     cross join lateral (
       select -coalesce(sum(points), 0) as points ${ownEntries('reviewed_item_returned')}) reviews
     cross join lateral (
-      select greatest(0, bought_back.points - points_after.amount) / ${POINTS_PER_AED} as owed,
+      select -coalesce(sum(points), 0) as points
+      ${ownEntries('items_returned', 'reviewed_item_returned', 'milestone_lost')}) reversed
+    cross join lateral (
+      select least(greatest(0, bought_back.points - points_after.amount), points_reversed)
+          / ${POINTS_PER_AED} as owed,
         wallet_after.amount + from_wallet as wallet,
-        case when pay_method = 'card' or to_bank then ${moved(BASE)} else 0 end as payable) before`,
+        case when pay_method = 'card' or to_bank then ${TO_PAYMENT} else 0 end as payable) before`,
   figures: {
-    'share to the payment': ['to_payment_aed', moved(BASE)],
-    'share to the wallet': ['to_wallet_aed', moved(`subtotal - welcome_discount - ${BASE}`)],
+    'share to the payment': ['to_payment_aed', TO_PAYMENT],
+    'share to the wallet': [
+      'to_wallet_aed',
+      `${moved(`subtotal - welcome_discount - ${BASE}`)} + delivery_fee_aed - ${FEE_TO_PAYMENT}`,
+    ],
+    'delivery fee': [
+      'delivery_fee_aed',
+      'case when delivery_fee_aed > 0 then delivery_fee else 0 end',
+    ],
+    uncollected: ['uncollected', `kind = 'unsupplied' and pay_method = 'cod'`],
+    'points reversed': [
+      'points_reversed',
+      'case when points_reversed is not null then reversed.points end',
+    ],
     'points lost': [
       'points_lost',
       `${pointsOn('weighted_kept + weighted')} - ${pointsOn('weighted_kept')} + reviews.points`,
@@ -117,4 +138,23 @@ const boughtBack = check({
   figures: { points: ['points', `round(coalesce(aed, 0) * ${POINTS_PER_AED})`] },
 });
 
-export const refundChecks = [figures, units, boughtBack];
+const cash = check({
+  record: `'order ' || seq`,
+  from: `orders left join (
+      select order_id as id, sum(to_payment_aed) as taken_off from return_requests
+      where uncollected group by 1
+    ) refunds using (id)`,
+  figures: { 'cash not collected': ['uncollected_aed', asAed('taken_off')] },
+});
+
+/** The wallet credit that refunds and cancellations call for, as rows of (user_id, order_id, amount). */
+export const WALLET_REFUNDS = `
+  select user_id, id as order_id, wallet_used as amount from orders
+  where wallet_used > 0 and status = 'cancelled'
+  union all
+  select request.user_id, order_id, to_wallet_aed
+    + case when pay_method = 'card' or to_bank or uncollected then 0 else to_payment_aed end
+  from return_requests request join orders on orders.id = order_id
+  where request.status = 'refunded' and orders.status <> 'cancelled'`;
+
+export const refundChecks = [figures, units, boughtBack, cash, ...invoiceChecks];

@@ -36,17 +36,20 @@ test('sign up, buy, clear, convert, spend the credit, review and return', async 
 
   await shopper.post('/reviews', { orderId: order.id, productId: kettle.id, rating: 4 });
   const items = [{ productId: kettle.id, qty: 1 }];
-  const { destination, ...estimate } = await shopper.post(`/orders/${order.id}/returns/estimate`, {
+  const { openReturns, ...estimate } = await shopper.post(`/orders/${order.id}/returns/estimate`, {
     items,
   });
-  assert.equal(destination, 'card');
+  assert.equal(openReturns, 0);
   assert.deepEqual(estimate, {
+    destination: 'card',
     refundAed: '200.00',
+    deliveryFeeAed: '0.00',
     toPaymentAed: '200.00',
     toWalletAed: '0.00',
     shortfallAed: '3.00',
     payoutAed: '197.00',
     pointsLost: 350,
+    milestonesLost: [],
   });
   const refunded = await refund(shop.staff, await askToReturn(shopper, order, [[kettle]]));
   assert.deepEqual({ ...refunded, ...estimate }, refunded);

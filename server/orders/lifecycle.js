@@ -1,63 +1,95 @@
 // Every change to an order is made under its shopper's lock.
-import { orderSteps } from '../../rules/statuses.js';
+import { remainderOf } from '../../rules/returns.js';
+import { cancelReasons, orderSteps, shopperMayCancel } from '../../rules/statuses.js';
 import { restock } from '../catalogue/stock.js';
-import { requireSomeoneElse } from '../http/access.js';
-import { conflict, requireStep } from '../http/errors.js';
-import { cancelPayment, capturePayment, readPayment } from '../payments/payments.js';
+import { nextSeqOf } from '../db/helpers.js';
+import { againstRule, requireStep } from '../http/errors.js';
+import { issueCreditNote, issueInvoice } from '../invoices/invoices.js';
+import {
+  cancelPayment,
+  capturePayment,
+  requireCaptured,
+  withCardStates,
+} from '../payments/payments.js';
 import { startClearing, voidOrderPoints } from '../rewards/order-points.js';
-import { awardReferral, lockWithReferrer } from '../rewards/referrals.js';
+import { awardReferral } from '../rewards/referrals.js';
 import { creditWallet } from '../wallet/wallet.js';
-import { notifyAboutOrder, readOrder, statusChange, updateOrder } from './store.js';
+import { noteCashParcel } from './cash.js';
+import {
+  lockForStaff,
+  notifyAboutOrder,
+  readOrder,
+  returnsOf,
+  statusChange,
+  updateOrder,
+} from './store.js';
 
+const readRemainder = async (trx, order) => remainderOf(order, await returnsOf(trx, order.id));
+
+const invoice = async (trx, order, { now }) =>
+  issueInvoice(trx, order, await readRemainder(trx, order), now);
+
+/** What each status does besides, given what staff entered. Each returns its changes to the order. */
 const EFFECTS = {
-  async paid(trx, order) {
+  async paid(trx, order, { member }) {
     if (order.paymentRef) await capturePayment(trx, order);
+    await invoice(trx, order, member);
   },
 
-  async shipped(trx, order) {
-    if (order.paymentRef && (await readPayment(trx, order)).status !== 'captured') {
-      throw conflict('capture_pending', 'The bank has not confirmed the payment yet.');
-    }
+  async shipped(trx, order, { member }, { courier, trackingNumber }) {
+    if (order.paymentRef) await requireCaptured(trx, order);
+    if (order.payMethod === 'cod') await invoice(trx, order, member);
+    return { courier, trackingNumber };
   },
 
   async delivered(trx, order, { member, referrer }) {
     await startClearing(trx, member, order);
     await awardReferral(trx, referrer, order);
-    return { deliveredAt: member.now };
+    await noteCashParcel(trx, order, { refused: false });
+    return { deliveredAt: member.now, deliveredMark: nextSeqOf('point_entries') };
   },
 
-  async cancelled(trx, order, { member }) {
+  async cancelled(trx, order, { member }, { reason, note }) {
+    const reasons = cancelReasons(order.status);
+    const cancelReason = reason ?? reasons[0];
+    if (!reasons.includes(cancelReason))
+      throw againstRule('cancel_reason_invalid', `Give one of: ${reasons.join(', ')}.`);
+    const remainder = await readRemainder(trx, order);
     await voidOrderPoints(trx, member, order);
-    await creditWallet(trx, member, order.walletUsed, { reason: 'refund', refId: order.id });
+    await creditWallet(trx, member, remainder.toWalletAed, { reason: 'refund', refId: order.id });
     if (order.paymentRef) await cancelPayment(trx, order);
-    await restock(trx, order.items);
+    if (cancelReason === 'refused') await noteCashParcel(trx, order, { refused: true });
+    await issueCreditNote(trx, order, remainder, member.now);
+    await restock(trx, remainder.items);
+    return { cancelReason, staffNote: note };
   },
 };
 
-async function moveOrder(trx, order, status, locked, steps) {
-  requireStep(steps, order.status, status);
+async function moveOrder(trx, order, locked, { status, ...details }) {
   const { now } = locked.member;
-  await notifyAboutOrder(trx, order, `order_${status}`, now);
-  const changes = await EFFECTS[status](trx, order, locked);
+  // The shopper hears that a card order is paid once the bank has confirmed it.
+  const awaitsBank = status === 'paid' && order.paymentRef;
+  if (!awaitsBank) await notifyAboutOrder(trx, order, `order_${status}`, now);
+  const changes = await EFFECTS[status](trx, order, locked, details);
   return updateOrder(trx, order, { ...changes, ...statusChange(order, status, now) });
 }
 
-const SHOPPER_STEPS = { placed: ['cancelled'] };
-
 export async function cancelOwnOrder(trx, member, orderId) {
-  return moveOrder(
-    trx,
-    await readOrder(trx, orderId, member.userId),
-    'cancelled',
-    { member },
-    SHOPPER_STEPS,
-  );
+  const [order] = await withCardStates(trx, [await readOrder(trx, orderId, member.userId)]);
+  const steps = shopperMayCancel(order) ? orderSteps(order.payMethod) : {};
+  requireStep(steps, order.status, 'cancelled');
+  return moveOrder(trx, order, { member }, { status: 'cancelled', reason: 'shopper' });
 }
 
-export async function advanceOrder(trx, clock, staff, orderId, status) {
-  const { userId } = await readOrder(trx, orderId);
-  requireSomeoneElse(staff, userId);
-  const locked = await lockWithReferrer(trx, clock, userId);
-  const order = await readOrder(trx, orderId);
-  return moveOrder(trx, order, status, locked, orderSteps(order.payMethod));
+export async function advanceOrder(trx, clock, staff, orderId, change) {
+  const { locked, order } = await lockForStaff(trx, clock, staff, orderId);
+  requireStep(orderSteps(order.payMethod), order.status, change.status);
+  return moveOrder(trx, order, locked, change);
+}
+
+/** Adds or corrects the courier and tracking number of an order that is on its way. */
+export async function changeTracking(trx, clock, staff, orderId, { courier, trackingNumber }) {
+  const { order } = await lockForStaff(trx, clock, staff, orderId);
+  requireStep({ shipped: ['shipped'] }, order.status, 'shipped');
+  return updateOrder(trx, order, { status: order.status, courier, trackingNumber });
 }

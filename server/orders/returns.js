@@ -1,50 +1,43 @@
-import { aed, sum } from '../../rules/money.js';
-import { RETURN_WINDOW_DAYS, returnDeadline } from '../../rules/returns.js';
-import { RETURN_STEPS } from '../../rules/statuses.js';
-import { json, newId, nextSeqOf, rehearse } from '../db/helpers.js';
-import { requireSomeoneElse } from '../http/access.js';
-import { againstRule, conflict, found, requireStep } from '../http/errors.js';
-import { attachPhotos } from '../media/photos.js';
-import { lockWithReferrer } from '../rewards/referrals.js';
-import { notifyAboutOrder, readOrder, returnsOf } from './store.js';
+// The three ways in which a return request starts.
+import { isPositive } from '../../rules/money.js';
 import {
-  namesOtherProduct,
+  RETURN_WINDOW_DAYS,
   qtysByItem,
-  refundDestination,
-  refundRequest,
-  restockReturn,
-} from './refunds.js';
+  refundTotal,
+  refundableDeliveryFee,
+  returnDeadline,
+  unclaimedQtys,
+} from '../../rules/returns.js';
+import { UNSHIPPED_STATUSES } from '../../rules/statuses.js';
+import { json, newId } from '../db/helpers.js';
+import { againstRule, conflict } from '../http/errors.js';
+import { attachPhotos } from '../media/photos.js';
+import { refundRequest } from './refunds.js';
+import { lockForStaff, notifyAboutOrder, readOrder, returnsOf } from './store.js';
 
-export const withRefundTotal = (figures) => ({
-  ...figures,
-  refundAed: figures.toPaymentAed && aed(sum([figures.toPaymentAed, figures.toWalletAed])),
-});
+/** Whether `lines` name only `record.items`, and no more of each than `limits` allow. */
+export const fitsWithin = (record, lines, limits) =>
+  lines.every((line) => record.items.some(({ productId }) => productId === line.productId)) &&
+  qtysByItem(record, lines).every((qty, index) => qty <= limits[index]);
 
-/** The units of each item that no live request has claimed. */
-export function returnableQtys(order, requests) {
-  const claimed = requests
-    .filter(({ status }) => status !== 'rejected')
-    .flatMap(({ items }) => items);
-  return qtysByItem(order, claimed).map((qty, index) => order.items[index].qty - qty);
+export function claimDeliveryFee(order, requests) {
+  const fee = refundableDeliveryFee(order, requests);
+  if (!isPositive(fee))
+    throw againstRule('no_delivery_fee', 'This order has no delivery fee left to give back.');
+  return fee;
 }
 
-async function draftRequest(trx, { now }, order, { items: asked, iban }) {
-  if (!order.deliveredAt)
-    throw againstRule('not_delivered', 'Only a delivered order can be returned.');
-  if (now >= returnDeadline(order.deliveredAt)) {
-    throw againstRule(
-      'return_window_closed',
-      `Returns close ${RETURN_WINDOW_DAYS} days after delivery.`,
-    );
-  }
-  const returnable = returnableQtys(order, await returnsOf(trx, order.id));
-  const qtys = qtysByItem(order, asked);
-  if (namesOtherProduct(order, asked) || qtys.some((qty, index) => qty > returnable[index])) {
+/** A request that is not stored yet, for units and a fee that no other request has claimed. */
+async function draftRequest(trx, order, form) {
+  const { items: lines, iban, withDeliveryFee } = form;
+  const requests = await returnsOf(trx, order.id);
+  if (!fitsWithin(order, lines, unclaimedQtys(order, requests))) {
     throw againstRule(
       'not_returnable',
       'These units are not in the order, or are in another return.',
     );
   }
+  const qtys = qtysByItem(order, lines);
   const items = order.items
     .map(({ productId, titleEn, titleAr, imageId }, index) => ({
       productId,
@@ -54,103 +47,86 @@ async function draftRequest(trx, { now }, order, { items: asked, iban }) {
       qty: qtys[index],
     }))
     .filter(({ qty }) => qty > 0);
-  return { items, iban: order.payMethod === 'cod' ? iban : null };
+  const isCash = order.payMethod === 'cod';
+  const toBank = Boolean(isCash && order.deliveredAt && (iban || form.toBank));
+  return {
+    items,
+    deliveryFeeAed: withDeliveryFee ? claimDeliveryFee(order, requests) : '0.00',
+    iban: toBank ? iban : null,
+    toBank,
+    uncollected: isCash && !order.deliveredAt,
+  };
 }
 
-export async function requestReturn(trx, member, orderId, form) {
-  const { userId } = member;
-  const { items, iban } = await draftRequest(
-    trx,
-    member,
-    await readOrder(trx, orderId, userId),
-    form,
-  );
-  const { reason, photoIds } = form;
-  await attachPhotos(trx, userId, photoIds);
-  return trx
+const insertRequest = (trx, { userId, now }, order, { items, ...fields }) =>
+  trx
     .insertInto('returnRequests')
     .values({
       userId,
       id: newId(),
-      orderId,
-      status: 'requested',
+      orderId: order.id,
       items: json(items),
-      reason,
-      photoIds,
-      iban,
-      toBank: Boolean(iban),
-      createdAt: member.now,
+      photoIds: [],
+      createdAt: now,
+      ...fields,
     })
     .returningAll()
     .executeTakeFirstOrThrow();
+
+function requireDelivered(order) {
+  if (!order.deliveredAt)
+    throw againstRule('not_delivered', 'Only a delivered order can be returned.');
 }
 
-const asEstimate = (figures, order, request) => ({
-  ...withRefundTotal(figures),
-  destination: refundDestination(order, request),
-});
-
-/** What refunding the request that `findRequest` gives would move now: the real refund, undone. */
-const estimate = ({ db, clock }, userId, orderId, findRequest) =>
-  rehearse(db, async (trx) => {
-    const locked = await lockWithReferrer(trx, clock, userId);
-    const order = await readOrder(trx, orderId, userId);
-    const request = await findRequest(trx, locked.member, order);
-    if (!request) return null;
-    return asEstimate(await refundRequest(trx, locked, order, request), order, request);
-  });
-
-export const estimateNewReturn = (services, userId, orderId, form) =>
-  estimate(services, userId, orderId, (trx, member, order) =>
-    draftRequest(trx, member, order, form),
-  );
-
-const readReturn = async (db, id) =>
-  found(
-    await db.selectFrom('returnRequests').selectAll().where('id', '=', id).executeTakeFirst(),
-    'return',
-  );
-
-/** Null once the request is refunded or rejected. */
-export const estimateOpenReturn = (services, { id, userId, orderId }) =>
-  estimate(services, userId, orderId, async (trx) => {
-    const request = await readReturn(trx, id);
-    return request.status in RETURN_STEPS && request;
-  });
-
-/** Staff make a bank transfer from the estimate, so the books must record that same amount. */
-function requireAsSeen(figures, expected) {
-  if (Object.entries(expected).some(([name, amount]) => figures[name] !== amount)) {
-    const message = `The refund has changed: ${figures.payoutAed} AED is now due to the card or bank.`;
-    throw conflict('refund_changed', message, figures);
+export function draftOwnReturn(trx, { now }, order, form) {
+  requireDelivered(order);
+  if (now >= returnDeadline(order.deliveredAt)) {
+    throw againstRule(
+      'return_window_closed',
+      `Returns close ${RETURN_WINDOW_DAYS} days after delivery.`,
+    );
   }
+  return draftRequest(trx, order, form);
 }
 
-export async function decideReturn(trx, clock, staff, id, { status, note, unfit, expected }) {
-  const { userId, orderId } = await readReturn(trx, id);
-  requireSomeoneElse(staff, userId);
-  const locked = await lockWithReferrer(trx, clock, userId);
-  const { now } = locked.member;
-  const request = await readReturn(trx, id);
-  requireStep(RETURN_STEPS, request.status, status);
-  const order = await readOrder(trx, orderId);
-  await notifyAboutOrder(trx, order, `return_${status}`, now);
+export async function requestReturn(trx, member, orderId, form) {
+  const { reason, photoIds } = form;
+  const order = await readOrder(trx, orderId, member.userId);
+  const draft = await draftOwnReturn(trx, member, order, form);
+  await attachPhotos(trx, member.userId, photoIds);
+  return insertRequest(trx, member, order, { ...draft, status: 'requested', reason, photoIds });
+}
 
-  const changes = { status, staffNote: note };
-  if (status === 'refunded') {
-    const figures = await refundRequest(trx, locked, order, request);
-    if (expected) requireAsSeen(asEstimate(figures, order, request), expected);
-    Object.assign(changes, figures, {
-      refundedAt: now,
-      entryMark: nextSeqOf('point_entries'),
-      walletMark: nextSeqOf('wallet_transactions'),
-    });
-    await restockReturn(trx, request, unfit);
-  }
-  return trx
-    .updateTable('returnRequests')
-    .set(changes)
-    .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
+async function insertStaffRequest(trx, member, order, kind, form) {
+  const draft = await draftRequest(trx, order, form);
+  const fields = { ...draft, kind, status: 'approved', reason: form.reason };
+  return insertRequest(trx, member, order, fields);
+}
+
+/** A return that staff start, at any time after delivery. It needs no approval. */
+export async function startReturn(trx, clock, staff, orderId, form) {
+  const { locked, order } = await lockForStaff(trx, clock, staff, orderId);
+  const { member } = locked;
+  if (member.closed) throw conflict('account_closed', 'This account has been deleted.');
+  requireDelivered(order);
+  const request = await insertStaffRequest(trx, member, order, 'staff', form);
+  await notifyAboutOrder(trx, order, 'return_started', member.now);
+  return request;
+}
+
+/** Takes units off an order that has not shipped. They were not on the shelf, so none is restocked. */
+export async function takeUnitsOff(trx, clock, staff, orderId, form) {
+  const { locked, order } = await lockForStaff(trx, clock, staff, orderId);
+  const { status } = order;
+  if (!UNSHIPPED_STATUSES.includes(status))
+    throw conflict('status_changed', `It is ${status} now, and keeps its units.`, { status });
+  if (form.items.length === 0)
+    throw againstRule('no_units_chosen', 'Choose the units that cannot be supplied.');
+  const request = await insertStaffRequest(trx, locked.member, order, 'unsupplied', form);
+  if (unclaimedQtys(order, await returnsOf(trx, orderId)).every((qty) => qty === 0))
+    throw againstRule('nothing_left', 'Nothing would be left to ship: cancel the order instead.');
+  const refunded = await refundRequest(trx, locked, order, request);
+  const facts = { amountAed: refundTotal(refunded) };
+  await notifyAboutOrder(trx, order, 'order_reduced', locked.member.now, facts);
+  return refunded;
 }

@@ -40,7 +40,10 @@ test('the estimate is the refund, and cash goes to the wallet or to an IBAN', as
       shop.staff,
       await askToReturn(shopper, order, [[product]], { iban }),
     );
-    assert.deepEqual({ ...refunded, ...estimate }, { ...refunded, destination, payoutAed });
+    assert.deepEqual(
+      { ...refunded, ...estimate },
+      { ...refunded, destination, payoutAed, openReturns: 0 },
+    );
     assert.equal((await shopper.get('/wallet')).balanceAed, '75.00');
   }
   assert.equal((await shopper.get(`/orders/${order.id}`)).status, 'returned');
@@ -64,26 +67,43 @@ test('units that are not fit to sell stay out of stock', async () => {
   assert.equal((await shop.guest.get(`/products/${product.id}`)).stock, 2);
 });
 
-test('a review is of a delivered, kept product, once, and outlives its award', async () => {
+test('an estimate counts the returns that are open, those of other orders too', async () => {
   const shopper = await shop.signUp();
-  const [liked, unseen] = [await shop.addProduct('100'), await shop.addProduct('100')];
-  const order = await buy(shopper, [[liked, 2], [unseen]]);
-  const review = ({ id }, rating = 4) =>
-    shopper.post('/reviews', { orderId: order.id, productId: id, rating, text: 'Good' });
-  const sendBack = async (...lines) => refund(shop.staff, await askToReturn(shopper, order, lines));
-  const cleared = async () => (await shopper.get('/rewards')).clearedPoints;
-  await assert.rejects(review(liked), { status: 422, code: 'not_reviewable' });
-  await deliver(shop.staff, order);
-  await assert.rejects(review(liked, 6), { status: 400 });
-  await review(liked);
-  await assert.rejects(review(liked), { status: 409, code: 'already_reviewed' });
-  await sendBack([liked], [unseen]);
-  await assert.rejects(review(unseen), { status: 422, code: 'not_reviewable' });
-  assert.equal(await cleared(), 5_350);
-  await sendBack([liked]);
-  assert.equal(await cleared(), 5_300);
-  const { avgRating, reviewCount } = await shop.guest.get(`/products/${liked.id}`);
-  assert.deepEqual([avgRating, reviewCount], [4, 1]);
+  const product = await shop.addProduct('700');
+  const orders = [
+    await receive(shop, shopper, [[product]]),
+    await receive(shop, shopper, [[product, 2]]),
+  ];
+  await shopper.post('/reviews', { orderId: orders[1].id, productId: product.id, rating: 5 });
+  shop.clock.advanceDays(7);
+  await shopper.post('/wallet/convert', { points: 6_300 });
+  await buy(shopper, [[product]], { ...COD, useWallet: true });
+  const open = [];
+  for (const order of orders) open.push(await askToReturn(shopper, order, [[product]]));
+
+  const { openReturns, ...estimate } = await shopper.post(
+    `/orders/${orders[1].id}/returns/estimate`,
+    { items: [{ productId: product.id, qty: 1 }] },
+  );
+  assert.deepEqual([openReturns, estimate.pointsLost, estimate.payoutAed], [2, 1_100, '690.00']);
+  const last = await askToReturn(shopper, orders[1], [[product]]);
+  for (const request of open) await refund(shop.staff, request);
+  const refunded = await refund(shop.staff, last);
+  assert.deepEqual({ ...refunded, ...estimate }, refunded);
+});
+
+test('a refund keeps the note of its approval', async () => {
+  const shopper = await shop.signUp();
+  const product = await shop.addProduct('100');
+  const order = await receive(shop, shopper, [[product]], COD);
+  const { id } = await askToReturn(shopper, order, [[product]], { iban: IBAN });
+  const decide = (decision) => shop.staff.post(`/staff/returns/${id}/status`, decision);
+  await shop.staff.patch('/staff/settings', { returnInstructionsEn: 'Our driver collects it.' });
+  await decide({ status: 'approved', note: 'Keep the box' });
+  const { returnInstructionsEn } = await shopper.get(`/orders/${order.id}`);
+  assert.equal(returnInstructionsEn, 'Our driver collects it.');
+  const refunded = await decide({ status: 'refunded', transferReference: 'FT-77' });
+  assert.deepEqual([refunded.staffNote, refunded.transferReference], ['Keep the box', 'FT-77']);
 });
 
 test('the books agree after all of these', () => assertBooksAgree(shop.db));

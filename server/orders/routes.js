@@ -1,24 +1,26 @@
 import { z } from 'zod';
-import { returnForm, reviewForm } from '../../rules/forms/orders.js';
+import { returnForm } from '../../rules/forms/orders.js';
 import { pageOf } from '../db/paging.js';
-import { PUBLIC } from '../http/access.js';
-import { idParams, listOf, mapItems, pageQuery, wholeList } from '../http/schemas.js';
-import { followUpPayment } from '../payments/actions.js';
+import { found } from '../http/errors.js';
+import { count, idParams, listOf, pageQuery } from '../http/schemas.js';
+import { readInvoice } from '../invoices/invoices.js';
+import { invoice } from '../invoices/schemas.js';
 import { commitAsMember } from '../rewards/members.js';
+import { estimateNewReturn } from './estimates.js';
 import { cancelOwnOrder } from './lifecycle.js';
-import { readOrder } from './store.js';
-import { estimateNewReturn, requestReturn } from './returns.js';
-import { listReviews, reviewsDue, writeReview } from './reviews.js';
 import {
-  namedProduct,
-  order,
-  orderDetail,
-  ownReview,
-  publicReview,
-  refundEstimate,
-  returnRequest,
-} from './schemas.js';
-import { describeOrder, orderReply, ownReturnReply } from './replies.js';
+  afterOrderChange,
+  afterReturnChange,
+  describeOrder,
+  orderPage,
+  orderReply,
+  ownReturnReply,
+} from './replies.js';
+import { requestReturn } from './returns.js';
+import { order, orderDetail, refundEstimate, returnRequest } from './schemas.js';
+import { readOrder } from './store.js';
+
+export { reviewRoutes } from './reviews/routes.js';
 
 export function orderRoutes(app, services) {
   const { db, clock } = services;
@@ -27,16 +29,29 @@ export function orderRoutes(app, services) {
     '/orders',
     { schema: { querystring: pageQuery, response: { 200: listOf(order) } } },
     async ({ user, query }) =>
-      mapItems(
-        await pageOf(db.selectFrom('orders').selectAll(), query, { userId: user.id }),
-        orderReply,
-      ),
+      orderPage(db, await pageOf(db.selectFrom('orders').selectAll(), query, { userId: user.id })),
   );
 
   app.get(
     '/orders/:id',
     { schema: { params: idParams, response: { 200: orderDetail } } },
     async ({ user, params }) => describeOrder(services, await readOrder(db, params.id, user.id)),
+  );
+
+  async function showInvoice(orderId, userId) {
+    const { seq } = await readOrder(db, orderId, userId);
+    return { ...found(await readInvoice(db, orderId), 'invoice'), orderNumber: seq };
+  }
+  const invoiceSchema = {
+    summary: 'The invoice and its credit notes. 404 until the order is paid or shipped',
+    params: idParams,
+    response: { 200: invoice },
+  };
+  app.get('/orders/:id/invoice', { schema: invoiceSchema }, ({ user, params }) =>
+    showInvoice(params.id, user.id),
+  );
+  app.get('/staff/orders/:id/invoice', { schema: invoiceSchema }, ({ params }) =>
+    showInvoice(params.id),
   );
 
   app.post(
@@ -46,19 +61,21 @@ export function orderRoutes(app, services) {
       const cancelled = await commitAsMember(request, clock, (trx, member) =>
         cancelOwnOrder(trx, member, request.params.id).then(orderReply),
       );
-      await followUpPayment(services, cancelled);
-      return cancelled;
+      return afterOrderChange(services, cancelled);
     },
   );
 
   app.post(
     '/orders/:id/returns/estimate',
     {
+      config: { keyless: 'It changes nothing.' },
       schema: {
-        summary: 'What this return would move if it were refunded now',
+        summary: 'What this return would move, once the returns already open are refunded',
         params: idParams,
-        body: returnForm.pick({ items: true, iban: true }),
-        response: { 200: refundEstimate },
+        body: returnForm.pick({ items: true, iban: true }).extend({
+          toBank: z.boolean().optional().describe('For cash to a bank, before the IBAN is known'),
+        }),
+        response: { 200: refundEstimate.extend({ openReturns: count }) },
       },
     },
     ({ user, params, body }) => estimateNewReturn(services, user.id, params.id, body),
@@ -67,35 +84,12 @@ export function orderRoutes(app, services) {
   app.post(
     '/orders/:id/returns',
     { schema: { params: idParams, body: returnForm, response: { 200: returnRequest } } },
-    (request) =>
-      commitAsMember(request, clock, (trx, member) =>
-        requestReturn(trx, member, request.params.id, request.body).then(ownReturnReply),
-      ),
-  );
-}
-
-export function reviewRoutes(app, { db, clock }) {
-  app.post('/reviews', { schema: { body: reviewForm, response: { 200: ownReview } } }, (request) =>
-    commitAsMember(request, clock, (trx, member) => writeReview(trx, member, request.body)),
-  );
-
-  app.get(
-    '/reviews/due',
-    {
-      schema: {
-        summary: 'Products of recent orders that the shopper can review',
-        response: { 200: listOf(namedProduct.extend({ orderId: z.string() })) },
-      },
+    async (request) => {
+      const { params, body } = request;
+      const made = await commitAsMember(request, clock, (trx, member) =>
+        requestReturn(trx, member, params.id, body).then(ownReturnReply),
+      );
+      return afterReturnChange(services, made);
     },
-    async ({ user }) => wholeList(await reviewsDue(db, user.id)),
-  );
-
-  app.get(
-    '/products/:id/reviews',
-    {
-      config: PUBLIC,
-      schema: { params: idParams, querystring: pageQuery, response: { 200: listOf(publicReview) } },
-    },
-    ({ params, query }) => listReviews(db, params.id, query),
   );
 }

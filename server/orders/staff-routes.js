@@ -1,145 +1,112 @@
+import { Readable } from 'node:stream';
 import { z } from 'zod';
 import { oneOf, optional, text } from '../../rules/forms/fields.js';
-import { refundSeenForm, unitsForm } from '../../rules/forms/orders.js';
-import { ORDER_STATUSES, RETURN_STATUSES } from '../../rules/statuses.js';
-import { compact, readPhone } from '../../rules/typed.js';
-import { whereGiven } from '../db/helpers.js';
+import { cancellationForm, shippingForm } from '../../rules/forms/orders.js';
+import { ORDER_STATUSES } from '../../rules/statuses.js';
+import { compact } from '../../rules/typed.js';
+import { sendCsv } from '../csv.js';
+import { anyOf } from '../db/helpers.js';
 import { pageOf } from '../db/paging.js';
-import { found, malformed } from '../http/errors.js';
-import { count, idParams, listOf, mapItems } from '../http/schemas.js';
-import { followUpPayment } from '../payments/actions.js';
-import { contact, decision, queueQuery, withContact } from '../staff/schemas.js';
-import { advanceOrder } from './lifecycle.js';
-import { readOrder } from './store.js';
-import { decideReturn, estimateOpenReturn } from './returns.js';
-import { order, orderDetail, refundEstimate, returnRequest } from './schemas.js';
-import { describeOrder, orderReply, returnReply } from './replies.js';
+import { againstRule, found } from '../http/errors.js';
+import { idParams, listOf } from '../http/schemas.js';
+import { contact, queueQuery, withContact } from '../staff/schemas.js';
+import { shoppersMatching } from '../staff/shopper-match.js';
+import { advanceOrder, changeTracking } from './lifecycle.js';
+import { packingList, withSkus } from './packing.js';
+import { afterOrderChange, describeOrder, orderPage, orderReply } from './replies.js';
+import { order, orderDetail } from './schemas.js';
 
-function orderSearch(db, typed) {
-  if (!typed) return {};
-  const { value: phone } = readPhone(typed);
-  const owner = db.selectFrom('users').select('id').where('phone', '=', phone);
-  if (phone) return { userId: owner };
-  const number = /^#?(\d{1,15})$/.exec(compact(typed))?.[1];
-  if (!number)
-    throw malformed('order_search_invalid', 'Search by an order number or a phone number.');
-  return { number };
+export { staffReturnRoutes } from './staff-return-routes.js';
+
+const MAX_SHOPPERS_SEARCHED = 500;
+
+/** `q` is an order's number, or else whatever finds a shopper: a name, a phone or its last digits. */
+async function findOrders(db, orders, { q, status, ...page }) {
+  const pageWithin = (query) => pageOf(query, page, { status }, 'orders');
+  if (!q) return pageWithin(orders);
+  const number = /^#?(\d{1,15})$/.exec(compact(q))?.[1];
+  const numbered = number && (await pageWithin(orders.where('orders.seq', '=', number)));
+  if (numbered?.items.length) return numbered;
+
+  const shoppers = await shoppersMatching(db, q)
+    .select('id')
+    .limit(MAX_SHOPPERS_SEARCHED + 1)
+    .execute();
+  if (shoppers.length > MAX_SHOPPERS_SEARCHED)
+    throw againstRule('order_search_too_wide', 'Too many shoppers match. Type more of the name.');
+  // Gathered first, or the planner may walk all orders by number in the hope of early matches.
+  const theirs = db
+    .selectFrom('orders')
+    .select(({ fn }) => fn.agg('array_agg', ['seq']).as('numbers'))
+    .where('userId', '=', anyOf(shoppers.map(({ id }) => id)));
+  const { numbers } = await theirs.executeTakeFirstOrThrow();
+  return pageWithin(orders.where('orders.seq', '=', anyOf(numbers ?? [])));
 }
 
 export function staffOrderRoutes(app, services) {
-  const orders = withContact(services.db, 'orders');
+  const { db, clock } = services;
+  const orders = withContact(db, 'orders');
 
   app.get(
     '/staff/orders',
     {
       schema: {
-        querystring: queueQuery(ORDER_STATUSES).extend({ q: optional(text(40)) }),
+        querystring: queueQuery(ORDER_STATUSES).extend({ q: optional(text(80)) }),
         response: { 200: listOf(order.extend(contact)) },
       },
     },
-    async ({ query }) => {
-      const { userId, number } = orderSearch(services.db, query.q);
-      const numbered = whereGiven(orders, { 'orders.seq': number });
-      const page = await pageOf(numbered, query, { userId, status: query.status }, 'orders');
-      return mapItems(page, orderReply);
-    },
+    async ({ query }) => orderPage(db, await findOrders(db, orders, query)),
+  );
+
+  app.get(
+    '/staff/orders/packing-list',
+    { schema: { summary: 'The orders that can ship now, as CSV with a row for each line' } },
+    (_request, reply) => sendCsv(reply, 'orders-to-pack', Readable.from(packingList(db, orders))),
   );
 
   app.get(
     '/staff/orders/:id',
     { schema: { params: idParams, response: { 200: orderDetail.extend(contact) } } },
-    async ({ params }) =>
-      describeOrder(
-        services,
-        found(await orders.where('orders.id', '=', params.id).executeTakeFirst(), 'order'),
-      ),
+    async ({ params }) => {
+      const stored = await orders.where('orders.id', '=', params.id).executeTakeFirst();
+      const [withSku] = await withSkus(db, [found(stored, 'order')]);
+      return describeOrder(services, withSku);
+    },
   );
+
+  const changing = (change) => async (request) => {
+    const { user, params, body } = request;
+    const changed = await request.commit(
+      (trx) => change(trx, clock, user, params.id, body).then(orderReply),
+      ({ status, number }) => ({ status, orderNumber: number }),
+    );
+    return afterOrderChange(services, changed);
+  };
 
   app.post(
     '/staff/orders/:id/status',
     {
       config: { logAs: 'order_status' },
       schema: {
+        summary: 'Shipping takes a courier and a tracking number; cancelling, a reason and a note',
         params: idParams,
-        body: z.object({ status: oneOf(ORDER_STATUSES) }),
+        body: z.object({
+          status: oneOf(ORDER_STATUSES),
+          ...shippingForm.shape,
+          ...cancellationForm.partial().shape,
+        }),
         response: { 200: order },
       },
     },
-    async (request) => {
-      const moved = await request.commit(
-        (trx) =>
-          advanceOrder(
-            trx,
-            services.clock,
-            request.user,
-            request.params.id,
-            request.body.status,
-          ).then(orderReply),
-        ({ status, number }) => ({ status, orderNumber: number }),
-      );
-      await followUpPayment(services, moved);
-      return moved;
-    },
-  );
-}
-
-const queuedReturn = returnRequest.extend({ ...contact, orderNumber: count });
-
-export function staffReturnRoutes(app, services) {
-  const returns = withContact(services.db, 'returnRequests')
-    .innerJoin('orders', 'orders.id', 'returnRequests.orderId')
-    .select('orders.seq as orderNumber');
-
-  app.get(
-    '/staff/returns',
-    {
-      schema: { querystring: queueQuery(RETURN_STATUSES), response: { 200: listOf(queuedReturn) } },
-    },
-    async ({ query }) =>
-      mapItems(
-        await pageOf(returns, query, { status: query.status }, 'returnRequests'),
-        returnReply,
-      ),
-  );
-
-  app.get(
-    '/staff/returns/:id',
-    {
-      schema: {
-        params: idParams,
-        response: { 200: queuedReturn.extend({ estimate: refundEstimate.nullable() }) },
-      },
-    },
-    async ({ params }) => {
-      const request = found(
-        await returns.where('returnRequests.id', '=', params.id).executeTakeFirst(),
-        'return',
-      );
-      return { ...returnReply(request), estimate: await estimateOpenReturn(services, request) };
-    },
+    changing(advanceOrder),
   );
 
   app.post(
-    '/staff/returns/:id/status',
+    '/staff/orders/:id/tracking',
     {
-      config: { logAs: 'return_status' },
-      schema: {
-        params: idParams,
-        body: decision(RETURN_STATUSES).extend({
-          unfit: unitsForm.default([]).describe('Units not to sell again'),
-          expected: optional(refundSeenForm).describe('409 with the new figures if these differ'),
-        }),
-        response: { 200: returnRequest },
-      },
+      config: { logAs: 'order_tracking' },
+      schema: { params: idParams, body: shippingForm, response: { 200: order } },
     },
-    async (request) => {
-      const decided = await request.commit((trx) =>
-        decideReturn(trx, services.clock, request.user, request.params.id, request.body).then(
-          returnReply,
-        ),
-      );
-      await followUpPayment(services, await readOrder(services.db, decided.orderId));
-      return decided;
-    },
+    changing(changeTracking),
   );
 }

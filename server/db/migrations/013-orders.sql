@@ -4,7 +4,7 @@ alter table orders
   add column cancel_reason text
     check (cancel_reason in ('shopper', 'unavailable', 'unpaid', 'refused', 'undeliverable', 'other')),
   add column staff_note text,
-  -- The part of the total that is never collected, as its units were taken off before payment.
+  -- The cash that the driver does not collect, as its units were taken off the order.
   add column uncollected_aed numeric(14, 2) not null default 0,
   -- False for the orders that were placed before the shop issued invoices.
   add column invoiceable boolean not null default false;
@@ -15,13 +15,14 @@ alter table return_requests
   add column kind text not null default 'shopper' check (kind in ('shopper', 'staff', 'unsupplied')),
   -- The delivery fee that goes back with it. to_payment_aed and to_wallet_aed include it.
   add column delivery_fee_aed numeric(14, 2) not null default 0 check (delivery_fee_aed >= 0),
-  -- Nothing had been paid yet, so to_payment_aed lowered what is collected and was not paid out.
+  -- No cash had been paid yet, so to_payment_aed lowered what is collected and was not paid out.
   add column uncollected boolean not null default false,
   add column transfer_reference text,
   add column milestones_lost jsonb not null default '[]',
-  -- Earlier refunds bought back the whole of a negative balance, not only their own points.
-  add column shortfall_unlimited boolean not null default false;
-update return_requests set shortfall_unlimited = true where status = 'refunded';
+  -- The cleared points that the refund reversed, which limit its shortfall. Earlier refunds had no limit.
+  add column points_reversed bigint;
+update return_requests set staff_note = null
+where staff_note is not null and user_id in (select id from users where deleted_at is not null);
 create unique index one_delivery_refund on return_requests (order_id)
   where delivery_fee_aed > 0 and status <> 'rejected';
 create index on return_requests (refunded_at) where status = 'refunded';
@@ -32,7 +33,9 @@ create table invoices (
   order_id uuid primary key references orders,
   seq bigint generated always as identity unique,
   legal_name text,
+  legal_name_ar text,
   legal_address text,
+  legal_address_ar text,
   trn text,
   items jsonb not null,
   subtotal numeric(14, 2) not null,

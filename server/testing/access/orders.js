@@ -5,6 +5,7 @@ export default ({ product }) => {
     open: ['GET /products/:id/reviews'],
     namingARecord: {
       'GET /orders/:id': [({ placed }) => [placed.id]],
+      'GET /orders/:id/invoice': [({ delivered }) => [delivered.id]],
       'POST /orders/:id/cancel': [({ placed }) => [placed.id]],
       'POST /orders/:id/returns/estimate': [({ delivered }) => [delivered.id, units]],
       'POST /orders/:id/returns': [
@@ -22,6 +23,10 @@ export default ({ product }) => {
     onTheCaller: {
       'GET /orders': [],
       'GET /reviews/due': [],
+      // A review is public, so anyone may name one: reviews.test.js tries these on real ones.
+      'POST /review-reports': [null, { reviewId: product.id, reason: 'spam' }],
+      'POST /blocked-authors': [null, { reviewId: product.id }],
+      'DELETE /products/:productId/blocked-authors': [product.id],
     },
   };
 };

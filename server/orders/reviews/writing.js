@@ -1,19 +1,20 @@
-import { addRating } from '../catalogue/ratings.js';
-import { newId, probeEach, whereGiven } from '../db/helpers.js';
-import { firstRows, pageOf } from '../db/paging.js';
-import { againstRule, conflict } from '../http/errors.js';
-import { mapItems } from '../http/schemas.js';
-import { attachPhotos } from '../media/photos.js';
-import { awardReview } from '../rewards/bonuses.js';
-import { readOrder } from './store.js';
+import { newId, probeEach, whereGiven } from '../../db/helpers.js';
+import { firstRows } from '../../db/paging.js';
+import { againstRule, conflict } from '../../http/errors.js';
+import { attachPhotos } from '../../media/photos.js';
+import { awardReview } from '../../rewards/bonuses.js';
+import { requireNotSuspended } from '../../rewards/suspension.js';
+import { readOrder } from '../store.js';
+import { recountReviews } from './rating.js';
 
 const RECENT_ORDERS = 50;
 
 const isKept = (order, item) => order.status === 'delivered' && item.refundedQty < item.qty;
 
 export async function writeReview(trx, member, form) {
+  requireNotSuspended(member);
   const { userId, now } = member;
-  const { orderId, productId, rating, photoIds } = form;
+  const { orderId, productId, photoIds } = form;
   const order = await readOrder(trx, orderId, userId);
   const item = order.items.find((line) => line.productId === productId);
   if (!item || !isKept(order, item)) {
@@ -21,15 +22,15 @@ export async function writeReview(trx, member, form) {
   }
   const review = await trx
     .insertInto('reviews')
-    .values({ ...form, userId, id: newId(), createdAt: now })
-    .onConflict((conflict) => conflict.doNothing())
+    .values({ ...form, userId, id: newId(), counted: false, createdAt: now })
+    .onConflict((duplicate) => duplicate.doNothing())
     .returningAll()
     .executeTakeFirst();
   if (!review) throw conflict('already_reviewed', 'This product has a review from this order.');
   await attachPhotos(trx, userId, photoIds, { isPublic: true });
   await awardReview(trx, member, orderId, item);
-  await addRating(trx, productId, rating);
-  return review;
+  await recountReviews(trx, review);
+  return { ...review, points: member.terms.bonuses.review };
 }
 
 /** The items of one shopper's `orders` that can be reviewed, each with its `orderId`. */
@@ -54,14 +55,4 @@ export async function reviewsDue(db, userId) {
     .select(['id', 'status', 'items'])
     .execute();
   return unreviewedItems(db, userId, orders);
-}
-
-export async function listReviews(db, productId, page) {
-  const reviews = db
-    .selectFrom('reviews')
-    .innerJoin('users', 'users.id', 'reviews.userId')
-    .selectAll('reviews')
-    .select('users.name');
-  const signed = (review) => ({ ...review, author: review.name?.split(/\s/)[0] ?? null });
-  return mapItems(await pageOf(reviews, page, { productId }, 'reviews'), signed);
 }
