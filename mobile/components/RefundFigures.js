@@ -10,23 +10,37 @@ import { FigureRow } from './rows';
 /** An estimate or a refunded return: the refund, where it ends up, and what it costs in points. */
 export function RefundFigures({ figures }) {
   const { t } = useTranslation();
-  const { refundAed, shortfallAed, payoutAed, pointsLost } = figures;
-  const payee = figures.destination ?? (figures.iban ? 'bank' : 'card');
+  const { refundAed, deliveryFeeAed, shortfallAed, pointsLost, milestonesLost } = figures;
+  const { destination, cardRefund } = figures;
+  const outside = destination === 'uncollected' ? figures.toPaymentAed : figures.payoutAed;
   // Negative when a shortfall also takes credit that the wallet held before.
-  const wallet = new Decimal(refundAed).minus(shortfallAed).minus(payoutAed);
+  const wallet = new Decimal(refundAed).minus(shortfallAed).minus(outside);
+  const payee = cardRefund?.neverCharged ? 'neverCharged' : (cardRefund?.paidBy ?? destination);
+  const basis = isPositive(deliveryFeeAed) ? 'basisWithFee' : 'basis';
   const row = (name, value, look) => (
     <FigureRow label={t(`orders.refund.${name}`)} value={value} {...look} />
   );
   return (
     <Stack gap={space.sm}>
-      {row('total', formatAed(refundAed), { detail: t('orders.refund.basis') })}
+      {row('total', formatAed(refundAed), {
+        detail: t(`orders.refund.${basis}`, { fee: deliveryFeeAed }),
+      })}
       {isPositive(shortfallAed) &&
         row('shortfall', formatAed(`-${shortfallAed}`), { color: 'bad' })}
       <Divider />
-      {isPositive(payoutAed) && row(payee, formatAed(payoutAed), { strong: true })}
+      {isPositive(outside) && row(payee, formatAed(outside), { strong: true })}
       {!wallet.isZero() &&
         row(wallet.gt(0) ? 'toWallet' : 'fromWallet', formatAed(wallet), { strong: true })}
-      {row('pointsLost', formatPoints(pointsLost), { color: 'points' })}
+      {pointsLost > 0 && row('pointsLost', formatPoints(pointsLost), { color: 'points' })}
+      {milestonesLost.map(({ orders, points }) => (
+        <FigureRow
+          key={orders}
+          label={t('orders.refund.milestone', { orders })}
+          detail={t('orders.refund.milestoneWhy')}
+          value={formatPoints(points)}
+          color="points"
+        />
+      ))}
       {isPositive(shortfallAed) && (
         <Notice
           tone="points"

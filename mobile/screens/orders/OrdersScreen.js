@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { orderValue } from '../../../rules/returns.js';
 import { countUnits } from '../../api/cart';
 import { useOrders } from '../../api/orders';
 import { Card, EmptyState, PagedList, Picture, Row, Screen, Stack, Text } from '../../components';
-import { RecordStatus, statusTone } from '../../components/RecordStatus';
+import { RecordStatus, shownOrderStatus, statusTone } from '../../components/RecordStatus';
 import { openScreen } from '../../navigation/open';
 import { space } from '../../theme';
 import { formatAed, isolate, localised } from '../../utils/format';
@@ -29,8 +30,10 @@ export default function OrdersScreen() {
   );
 }
 
-function OrderCard({ order: { id, number, status, items, total } }) {
+function OrderCard({ order }) {
   const { t } = useTranslation();
+  const { id, number, items } = order;
+  const status = shownOrderStatus(order);
   const count = countUnits({ items });
   return (
     <Card
@@ -51,9 +54,11 @@ function OrderCard({ order: { id, number, status, items, total } }) {
           </Text>
           <Row justify="space-between" gap={space.xs} wrap>
             <Text variant="caption" color="quiet">
-              {t('common.items', { count })}
+              {t('common.items', { count }) +
+                t('common.separator') +
+                t(`checkout.methods.${order.payMethod}`)}
             </Text>
-            <Text bold>{formatAed(total)}</Text>
+            <Text bold>{formatAed(orderValue(order))}</Text>
           </Row>
         </Stack>
       </Row>

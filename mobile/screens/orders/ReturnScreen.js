@@ -1,47 +1,56 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { readIban } from '../../../rules/forms/banking.js';
-import { returnForm } from '../../../rules/forms/orders.js';
+import { CASH_RETURN_FORMS, returnForm } from '../../../rules/forms/orders.js';
 import { useOrder, useRequestReturn, useReturnEstimate } from '../../api/orders';
-import { Card, EmptyState, QueryState, Screen, Text, toast } from '../../components';
+import { Card, EmptyState, QueryState, Screen, Stack, Text, toast } from '../../components';
 import { Field, TextField, useForm } from '../../components/forms';
 import { FormScreen, LoadingScreen } from '../../components/frames';
 import { PhotoField } from '../../components/PhotoField';
+import { RadioCard } from '../../components/RadioCard';
 import { RefundFigures } from '../../components/RefundFigures';
 import { serverNow } from '../../stores/clock';
 import { space } from '../../theme';
 import { canReturn } from './order/Actions';
-import { UnitsLine } from './UnitsLine';
+import { UnitsField } from './UnitsField';
 
 export default function ReturnScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { orderId } = route.params;
-  const query = useOrder(orderId);
+  const send = useRequestReturn(orderId);
+  // Read again meanwhile, the order could show the request before the reply to it arrives.
+  const isSent = send.isPending || send.isSuccess;
+  const query = useOrder(orderId, { enabled: !isSent });
+  const order = query.data;
   const title = t('orders.returns.action');
-  if (!query.data) return <LoadingScreen title={title} query={query} />;
-  if (!canReturn(query.data, serverNow())) {
-    return (
-      <Screen title={title}>
-        <EmptyState
-          icon="arrow-undo-outline"
-          title={t('orders.returns.none')}
-          text={t('orders.returns.noneText')}
-        />
-      </Screen>
-    );
-  }
+  const showOrder = () => navigation.popTo('Order', { id: orderId });
+  if (!order) return <LoadingScreen title={title} query={query} />;
+  if (isSent || canReturn(order, serverNow()))
+    return <ReturnForm {...{ order, send, isSent }} onSent={showOrder} />;
+
+  const state = order.returnUntil && order.returns.length > 0 ? 'allClaimed' : 'none';
   return (
-    <ReturnForm order={query.data} onSent={() => navigation.popTo('Order', { id: orderId })} />
+    <Screen title={title}>
+      <EmptyState
+        icon="arrow-undo-outline"
+        title={t(`orders.returns.${state}`)}
+        text={t(`orders.returns.${state}Text`)}
+        action={t('orders.returns.seeOrder')}
+        onPress={showOrder}
+      />
+    </Screen>
   );
 }
 
-function ReturnForm({ order, onSent }) {
+function ReturnForm({ order, send, isSent, onSent }) {
   const { t } = useTranslation();
-  const send = useRequestReturn(order.id);
-  const lines = order.items.filter(({ returnableQty }) => returnableQty > 0);
+  const [refundTo, setRefundTo] = useState(null);
+  const returnable = order.items
+    .map((item) => ({ ...item, qty: item.returnableQty }))
+    .filter(({ qty }) => qty > 0);
   const form = useForm({
-    schema: returnForm,
+    schema: CASH_RETURN_FORMS[refundTo] ?? returnForm,
     initialValues: {
-      items: lines.length === 1 ? [{ productId: lines[0].productId, qty: 1 }] : [],
+      items: returnable.length === 1 ? [{ productId: returnable[0].productId, qty: 1 }] : [],
       reason: '',
       photoIds: [],
       iban: '',
@@ -52,8 +61,11 @@ function ReturnForm({ order, onSent }) {
       onSent();
     },
   });
-  const { items, iban } = form.values;
-  const estimate = useReturnEstimate(order.id, items, readIban(iban).value);
+  const { items } = form.values;
+  const isCash = order.payMethod === 'cod';
+  const missing = items.length === 0 ? 'estimateEmpty' : isCash && !refundTo && 'chooseRefundTo';
+  const toBank = refundTo === 'bank';
+  const estimate = useReturnEstimate(order.id, { items, toBank }, !missing && !isSent);
 
   return (
     <FormScreen
@@ -62,56 +74,54 @@ function ReturnForm({ order, onSent }) {
       action={t('orders.returns.send')}
       disabled={items.length > 0 && (!estimate.data || estimate.isPlaceholderData)}
     >
-      <Units form={form} lines={lines} />
+      <UnitsField form={form} name="items" items={returnable} label={t('orders.returns.which')} />
+      {isCash && <RefundChoice chosen={refundTo} onChange={setRefundTo} />}
+      {toBank && <TextField form={form} name="iban" kind="code" label={t('orders.returns.iban')} />}
       <Field label={t('orders.returns.estimate')}>
-        {items.length === 0 ? (
-          <Text color="quiet">{t('orders.returns.estimateEmpty')}</Text>
+        {missing ? (
+          <Text color="quiet">{t(`orders.returns.${missing}`)}</Text>
         ) : (
-          <QueryState query={estimate}>
-            {(figures) => (
-              <Card aria-live="polite" style={estimate.isPlaceholderData && { opacity: 0.5 }}>
-                <RefundFigures figures={figures} />
-                <Text variant="caption" color="quiet">
-                  {t('orders.returns.estimateNote')}
-                </Text>
-              </Card>
-            )}
-          </QueryState>
+          <Estimate query={estimate} />
         )}
       </Field>
-      {order.payMethod === 'cod' && (
-        <TextField
-          form={form}
-          name="iban"
-          kind="code"
-          optional
-          label={t('orders.returns.iban')}
-          hint={t('orders.returns.ibanHint')}
-        />
-      )}
       <TextField form={form} name="reason" label={t('orders.returns.reason')} multiline />
       <PhotoField form={form} name="photoIds" hint={t('support.photos.private')} />
     </FormScreen>
   );
 }
 
-function Units({ form, lines }) {
+function RefundChoice({ chosen, onChange }) {
+  const { t } = useTranslation();
+  const label = t('orders.returns.refundTo');
+  return (
+    <Field label={label}>
+      <Stack role="radiogroup" aria-label={label} gap={space.sm}>
+        {Object.keys(CASH_RETURN_FORMS).map((choice) => (
+          <RadioCard key={choice} selected={choice === chosen} onPress={() => onChange(choice)}>
+            <Text bold>{t(`orders.returns.choices.${choice}`)}</Text>
+            <Text variant="caption" color="quiet">
+              {t(`orders.returns.choices.${choice}Text`)}
+            </Text>
+          </RadioCard>
+        ))}
+      </Stack>
+    </Field>
+  );
+}
+
+function Estimate({ query }) {
   const { t } = useTranslation();
   return (
-    <Field
-      label={t('orders.returns.which')}
-      error={form.errorOf('items') && t('orders.returns.chooseUnits')}
-    >
-      <Card padding={space.gap}>
-        {lines.map((item) => (
-          <UnitsLine
-            key={item.productId}
-            {...{ form, item }}
-            name="items"
-            max={item.returnableQty}
-          />
-        ))}
-      </Card>
-    </Field>
+    <QueryState query={query}>
+      {(figures) => (
+        <Card aria-live="polite" style={query.isPlaceholderData && { opacity: 0.5 }}>
+          <RefundFigures figures={figures} />
+          <Text variant="caption" color="quiet">
+            {figures.openReturns > 0 && `${t('orders.returns.afterOpen')} `}
+            {t('orders.returns.estimateNote')}
+          </Text>
+        </Card>
+      )}
+    </QueryState>
   );
 }

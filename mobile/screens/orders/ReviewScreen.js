@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { reviewForm } from '../../../rules/forms/orders.js';
-import { BONUS_POINTS } from '../../../rules/points.js';
 import { useOrder, useWriteReview } from '../../api/orders';
 import { Card, Divider, EmptyState, Notice, Screen, Stack, Text, toast } from '../../components';
 import { TextField, useForm } from '../../components/forms';
@@ -8,39 +7,44 @@ import { FormScreen, LoadingScreen } from '../../components/frames';
 import { OrderLine } from '../../components/OrderLine';
 import { PhotoField } from '../../components/PhotoField';
 import { Stars } from '../../components/Stars';
-
-const points = BONUS_POINTS.review;
+import { useReviewReward } from './useReviewReward';
 
 export default function ReviewScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { orderId, productId } = route.params;
+  const send = useWriteReview();
   const query = useOrder(orderId);
   const title = t('orders.review.action');
   if (!query.data) return <LoadingScreen title={title} query={query} />;
-  const item = query.data.items.find((line) => line.productId === productId && line.canReview);
-  if (!item) {
-    return (
-      <Screen title={title}>
-        <EmptyState
-          icon="star-outline"
-          title={t('orders.review.closed')}
-          text={t('orders.review.closedText')}
-        />
-      </Screen>
-    );
-  }
-  return <ReviewForm orderId={orderId} item={item} onSent={() => navigation.goBack()} />;
+  const item = query.data.items.find((line) => line.productId === productId);
+  // The order may show the review before the reply to it arrives.
+  if (item?.canReview || send.isPending || send.isSuccess)
+    return <ReviewForm {...{ orderId, item, send }} onSent={() => navigation.goBack()} />;
+
+  const isWritten = query.data.status === 'delivered' && item?.refundedQty < item?.qty;
+  const state = isWritten ? 'written' : 'closed';
+  return (
+    <Screen title={title}>
+      <EmptyState
+        icon="star-outline"
+        title={t(`orders.review.${state}`)}
+        text={t(`orders.review.${state}Text`)}
+      />
+    </Screen>
+  );
 }
 
-function ReviewForm({ orderId, item: { qty, unitPrice, ...product }, onSent }) {
+function ReviewForm({ orderId, item: { qty, unitPrice, ...product }, send, onSent }) {
   const { t } = useTranslation();
-  const send = useWriteReview();
+  const { points } = useReviewReward();
   const form = useForm({
     schema: reviewForm,
     initialValues: { orderId, productId: product.productId, rating: 0, text: '', photoIds: [] },
     async onSubmit(review) {
-      await send.mutateAsync(review);
-      toast(t('orders.review.sent', { points }), { icon: 'sparkles' });
+      const written = await send.mutateAsync(review);
+      if (written.points > 0)
+        toast(t('orders.review.sent', { points: written.points }), { icon: 'sparkles' });
+      else toast(t('orders.review.thanks'));
       onSent();
     },
   });
@@ -69,7 +73,7 @@ function ReviewForm({ orderId, item: { qty, unitPrice, ...product }, onSent }) {
       </Card>
       <TextField form={form} name="text" label={t('orders.review.text')} optional multiline />
       <PhotoField form={form} name="photoIds" hint={t('orders.review.public')} />
-      <Notice tone="points" text={t('orders.review.reward', { points })} />
+      {points > 0 && <Notice tone="points" text={t('orders.review.reward', { points })} />}
     </FormScreen>
   );
 }

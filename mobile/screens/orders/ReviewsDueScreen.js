@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { BONUS_POINTS } from '../../../rules/points.js';
 import { useReviewsDue } from '../../api/orders';
 import { Card, EmptyState, Icon, PagedList, Pill, Screen } from '../../components';
 import { OrderLine } from '../../components/OrderLine';
 import { openScreen } from '../../navigation/open';
 import { space } from '../../theme';
-
-const points = BONUS_POINTS.review;
+import { useReviewReward } from './useReviewReward';
 
 export default function ReviewsDueScreen() {
   const { t } = useTranslation();
+  const { points, invitation } = useReviewReward();
   return (
     <Screen title={t('orders.review.due')} scroll={false}>
       <PagedList
@@ -18,7 +17,7 @@ export default function ReviewsDueScreen() {
         renderItem={({ orderId, productId, ...item }) => (
           <Card padding={space.gap} onPress={() => openScreen('Review', { orderId, productId })}>
             <OrderLine item={item} end={<Icon name="chevron-forward" size={18} color="quiet" />}>
-              <Pill tone="points" icon="sparkles" label={t('orders.review.earn', { points })} />
+              {points > 0 && <Pill tone="points" icon="sparkles" label={invitation} />}
             </OrderLine>
           </Card>
         )}
@@ -26,7 +25,7 @@ export default function ReviewsDueScreen() {
           <EmptyState
             icon="star-outline"
             title={t('orders.review.noneDue')}
-            text={t('orders.review.noneDueText', { points })}
+            text={t('orders.review.noneDueText')}
             action={t('orders.title')}
             onPress={() => openScreen('Orders')}
           />

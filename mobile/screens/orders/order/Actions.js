@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { isPositive } from '../../../../rules/money.js';
+import { shopperMayCancel } from '../../../../rules/statuses.js';
 import { useOnline } from '../../../api/connection';
 import { useCancelOrder } from '../../../api/orders';
 import { Button, Card, ErrorNotice, ListRow, confirm } from '../../../components';
 import { openScreen } from '../../../navigation/open';
 import { useNow } from '../../../stores/clock';
 import { space } from '../../../theme';
+import { ltr } from '../../../utils/format';
 
 /** Whether any unit can still go back. A saved copy of an order can outlive its window. */
 export const canReturn = ({ returnUntil, items }, now) =>
@@ -16,7 +18,8 @@ export function Actions({ order }) {
   const online = useOnline();
   const now = useNow();
   const cancel = useCancelOrder(order.id);
-  const { id: orderId, points } = order;
+  const orderId = order.id;
+  const points = order.pointEntries.find(({ status }) => status === 'pending')?.points;
 
   async function askToCancel() {
     const sentences = [
@@ -46,6 +49,16 @@ export function Actions({ order }) {
             onPress={() => openScreen('Return', { orderId })}
           />
         )}
+        {order.invoice && (
+          <ListRow
+            icon="document-text-outline"
+            title={t(order.invoice.trn ? 'orders.invoice.tax' : 'orders.invoice.plain')}
+            detail={[order.invoice, ...order.invoice.creditNotes]
+              .map(({ number }) => ltr(number))
+              .join(t('common.separator'))}
+            onPress={() => openScreen('Invoice', { id: orderId })}
+          />
+        )}
         <ListRow
           icon="chatbubbles-outline"
           title={t('orders.help')}
@@ -53,7 +66,7 @@ export function Actions({ order }) {
         />
       </Card>
       {order.status !== 'cancelled' && <ErrorNotice error={cancel.error} />}
-      {order.status === 'placed' && (
+      {shopperMayCancel(order) && (
         <Button
           kind="danger"
           title={t('orders.cancel.action')}

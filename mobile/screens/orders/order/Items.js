@@ -1,28 +1,28 @@
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
-import { BONUS_POINTS } from '../../../../rules/points.js';
-import { Button, Card, Divider, Pill } from '../../../components';
+import { Button, Card, Divider } from '../../../components';
 import { OrderLine } from '../../../components/OrderLine';
 import { openScreen } from '../../../navigation/open';
+import { useReviewReward } from '../useReviewReward';
+import { RefundedUnits } from './RefundedUnits';
 
 export function Items({ order }) {
-  const { t } = useTranslation();
+  const reward = useReviewReward();
   return (
     <Card>
       {order.items.map((item, index) => {
-        const { productId, refundedQty, canReview } = item;
+        const { productId, canReview } = item;
         return (
           <Fragment key={productId}>
             {index > 0 && <Divider />}
             <OrderLine item={item} onPress={() => openScreen('Product', { id: productId })}>
-              {refundedQty > 0 && <Pill label={t('orders.refundedQty', { qty: refundedQty })} />}
+              <RefundedUnits {...{ order, item }} />
             </OrderLine>
             {canReview && (
               <Button
                 small
                 kind="secondary"
                 icon="star-outline"
-                title={t('orders.review.earn', { points: BONUS_POINTS.review })}
+                title={reward.invitation}
                 onPress={() => openScreen('Review', { orderId: order.id, productId })}
               />
             )}

@@ -5,12 +5,14 @@ import { Card, Screen, SectionTitle, Stack, Text } from '../../../components';
 import { AddressLines } from '../../../components/AddressLines';
 import { LoadingScreen } from '../../../components/frames';
 import { OrderTimeline } from '../../../components/OrderTimeline';
+import { shownOrderStatus } from '../../../components/RecordStatus';
 import { OrderPoints } from '../../../components/rewards/OrderPoints';
 import { space, useLargeText } from '../../../theme';
 import { Actions } from './Actions';
 import { Items } from './Items';
 import { Payment } from './Payment';
 import { ReturnCard } from './ReturnCard';
+import { StatusNotices } from './StatusNotices';
 
 export default function OrderScreen({ route }) {
   const { t } = useTranslation();
@@ -38,18 +40,19 @@ export default function OrderScreen({ route }) {
       hero={
         <Stack gap={space.xs}>
           <Text variant="title" color="onPrimary">
-            {t(`orders.headline.${order.status}`)}
+            {t(`orders.headline.${shownOrderStatus(order)}`)}
           </Text>
           <Text color="onPrimaryQuiet">{t('orders.placedOn', { at: order.createdAt })}</Text>
         </Stack>
       }
     >
+      <StatusNotices order={order} />
       <Card style={!vertical && { paddingHorizontal: space.xs }}>
         <OrderTimeline order={order} vertical={vertical} />
       </Card>
       {order.returns.length > 0 && <SectionTitle title={t('orders.returns.title')} />}
       {[...order.returns].reverse().map((request) => (
-        <ReturnCard key={request.id} request={request} />
+        <ReturnCard key={request.id} {...{ order, request }} />
       ))}
       <SectionTitle title={t('orders.items')} />
       <Items order={order} />

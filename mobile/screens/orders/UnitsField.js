@@ -1,11 +1,25 @@
 import { useTranslation } from 'react-i18next';
-import { Row, Stepper, Text } from '../../components';
+import { Card, Row, Stepper, Text } from '../../components';
+import { Field } from '../../components/forms';
 import { OrderLine } from '../../components/OrderLine';
 import { space } from '../../theme';
 import { localised } from '../../utils/format';
 
-/** Chooses up to `max` units of an item, into a form's list `name` of {productId, qty}. */
-export function UnitsLine({ form, name, item: { qty, unitPrice, ...product }, max }) {
+/** Chooses up to `qty` units of each of `items`, into a form's list `name` of {productId, qty}. */
+export function UnitsField({ form, name, items, ...field }) {
+  const { t } = useTranslation();
+  return (
+    <Field error={form.errorOf(name) && t('orders.returns.chooseUnits')} {...field}>
+      <Card padding={space.gap}>
+        {items.map((item) => (
+          <UnitsLine key={item.productId} {...{ form, name, item }} />
+        ))}
+      </Card>
+    </Field>
+  );
+}
+
+function UnitsLine({ form, name, item: { qty: max, unitPrice, ...product } }) {
   const { t } = useTranslation();
   const { productId } = product;
   const lines = form.values[name];
