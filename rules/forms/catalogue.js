@@ -1,9 +1,21 @@
 import { z } from 'zod';
-import { amount, day, flag, id, oneOf, optional, positiveAmount, text, whole } from './fields.js';
+import {
+  amount,
+  day,
+  flag,
+  id,
+  isBlank,
+  oneOf,
+  optional,
+  positiveAmount,
+  text,
+  whole,
+} from './fields.js';
 
 export const PRODUCT_SORTS = ['relevance', 'newest', 'price_asc', 'price_desc', 'rating'];
 export const MAX_PRODUCT_PICTURES = 10;
 export const MAX_REFERENCE_PRICES = 10;
+const MAX_TITLE_LENGTH = 500;
 const MAX_STOCK = 1_000_000;
 export const MAX_SEARCH_LENGTH = 200;
 export const MAX_PHOTO_MB = 10;
@@ -26,6 +38,30 @@ export const productFilterForm = z.object({
   sort: optional(oneOf(PRODUCT_SORTS)),
 });
 
+const MAX_SYNONYMS = 30;
+
+/** A list, or text with commas between its items. */
+const wordList = (fewest) =>
+  z.preprocess(
+    (input) =>
+      typeof input === 'string' ? input.split(/[,،;\n]/).filter((item) => !isBlank(item)) : input,
+    z
+      .array(line(40).refine((item) => /[\p{L}\p{N}]/u.test(item), 'invalid'))
+      .min(fewest, 'required')
+      .max(MAX_SYNONYMS, 'too_many'),
+  );
+
+export const synonymsForm = z
+  .object({ words: wordList(1), alsoFinds: wordList(0).default([]) })
+  .refine(({ words, alsoFinds }) => words.length + alsoFinds.length > 1, {
+    path: ['words'],
+    error: 'synonyms_too_few',
+  });
+
+export const synonymsChangeForm = z
+  .object({ words: wordList(1), alsoFinds: wordList(0) })
+  .partial();
+
 export const categoryForm = z.object({
   nameEn: line(80),
   nameAr: optional(line(80)),
@@ -46,8 +82,8 @@ export const referencePriceForm = z.object({
 export const productForm = z.object({
   categoryId: id,
   sku: optional(line(64)),
-  titleEn: line(200),
-  titleAr: optional(line(200)),
+  titleEn: line(MAX_TITLE_LENGTH),
+  titleAr: optional(line(MAX_TITLE_LENGTH)),
   descEn: optional(paragraphs(5000)),
   descAr: optional(paragraphs(5000)),
   brand: optional(line(80)),
@@ -60,11 +96,7 @@ export const productForm = z.object({
   referencePrices: z.array(referencePriceForm).max(MAX_REFERENCE_PRICES, 'too_many').optional(),
 });
 
-/** `stockSeen` is the stock that the form showed, so that sales since then are not undone. */
-export const productChangeForm = productForm
-  .partial()
-  .extend({ stockSeen: whole().optional() })
-  .refine(({ stock, stockSeen }) => stock === undefined || stockSeen !== undefined, {
-    path: ['stockSeen'],
-    error: 'required',
-  });
+/** `stockSeen` is the stock that the sender saw. If it has moved since, the change is a clash. */
+export const productChangeForm = productForm.partial().extend({ stockSeen: whole().optional() });
+
+export const pictureName = line(255);

@@ -1,15 +1,12 @@
-import { sql } from 'kysely';
-import { anyOf, lockName, newId } from '../db/helpers.js';
+import { anyOf, newId } from '../db/helpers.js';
 import { againstRule, conflict, found } from '../http/errors.js';
+import { requireFreshEdit } from '../http/stale-edits.js';
 import { publishPictures } from '../media/photos.js';
-import { learnWords } from './typos.js';
-import { indexWords, nameKey } from './words.js';
+import { lockCatalogue } from './locks.js';
+import { nameKey } from './search/words.js';
 
 const MAX_DEPTH = 5;
 const COLUMNS = ['id', 'parentId', 'path', 'nameEn', 'nameAr', 'imageId', 'sort'];
-
-/** Writers of the catalogue take turns, so that checks on names and SKUs hold. Orders never wait. */
-export const lockCatalogue = (trx) => lockName(trx, 'catalogue');
 
 export const listCategories = (db) =>
   db.selectFrom('categories').select(COLUMNS).orderBy('sort').orderBy('id').execute();
@@ -37,13 +34,10 @@ async function saveCategory(trx, staffId, category, categories) {
     throw conflict('category_name_taken', 'A category beside this one has that name.');
   }
   await publishPictures(trx, staffId, category.imageId ? [category.imageId] : []);
-  const words = indexWords(category.nameEn, category.nameAr);
-  await learnWords(trx, words);
-  const row = { ...category, words: sql`array_to_tsvector(${words}::text[])` };
   return trx
     .insertInto('categories')
-    .values(row)
-    .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
+    .values(category)
+    .onConflict((clash) => clash.column('id').doUpdateSet(category))
     .returning(COLUMNS)
     .executeTakeFirstOrThrow();
 }
@@ -61,9 +55,17 @@ export async function createCategory(trx, staffId, { parentId = null, ...form })
   return saveCategory(trx, staffId, category, categories);
 }
 
-export async function changeCategory(trx, staffId, id, changes) {
+export async function changeCategory(trx, staffId, id, body) {
   await lockCatalogue(trx);
   const categories = await listCategories(trx);
-  const category = categories.find((candidate) => candidate.id === id);
-  return saveCategory(trx, staffId, { ...found(category, 'category'), ...changes }, categories);
+  const category = found(
+    categories.find((candidate) => candidate.id === id),
+    'category',
+  );
+  return saveCategory(
+    trx,
+    staffId,
+    { ...category, ...requireFreshEdit(category, body) },
+    categories,
+  );
 }

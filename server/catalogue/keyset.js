@@ -20,7 +20,6 @@ export function orderOf(key, direction, bound = (value) => sql`${value}::numeric
   const way = sql.raw(direction);
   return {
     key: key ?? sql`0`,
-    columns: key ? sql`${key}, p.seq` : sql`p.seq`,
     by: key ? sql`${key} ${way}, p.seq ${way}` : sql`p.seq ${way}`,
     after: ([value, seq]) =>
       key ? sql`(${key}, p.seq) ${beyond} (${bound(value)}, ${seq})` : sql`p.seq ${beyond} ${seq}`,
@@ -28,12 +27,5 @@ export function orderOf(key, direction, bound = (value) => sql`${value}::numeric
 }
 
 export const NEWEST = orderOf(null, 'desc');
-
-/** The same order, by the index of all products. Only for lists that leave few of them out. */
-export const NEWEST_OF_ALL = {
-  key: sql`0`,
-  by: sql`-p.seq`,
-  after: ([, seq]) => sql`-p.seq > -${seq}::bigint`,
-};
 
 export const keysetPage = (rows) => asPage(rows, ({ key, seq }) => `${key}_${seq}`);

@@ -1,11 +1,13 @@
 import { sql } from 'kysely';
-import { params, prepared } from '../db/prepared.js';
+import { opaqueParam } from '../db/helpers.js';
+import { param, params, prepared } from '../db/prepared.js';
 import { NEWEST, allOf, keysetPage, orderOf, pageLimit } from './keyset.js';
-import { bestMatches, firstMatches } from './matches.js';
-import { searching } from './search.js';
-import { categoryWord, nameKey, wordsOf } from './words.js';
-
-export const ON_SALE = sql`p.active`;
+import { brandLexeme, categoryLexeme } from './search/lexemes.js';
+import { countMiss } from './search/misses.js';
+import { search } from './search/search.js';
+import { RELEVANCE, matching, relevanceQueries } from './search/terms.js';
+import { nameKey } from './search/words.js';
+import { stockOf } from './stock.js';
 
 const ORDERS = {
   newest: NEWEST,
@@ -18,7 +20,7 @@ const ORDERS = {
 const card = (today) => sql`(select row_to_json(card)::text from (select
   p.id, p.category_id as "categoryId", p.category_path as "categoryPath", p.seller_id as "sellerId",
   p.title_en as "titleEn", p.title_ar as "titleAr", p.brand, p.price_aed::text as "priceAed",
-  p.stock, p.image_ids as "imageIds", p.active, p.featured,
+  ${stockOf('p')} as stock, p.image_ids as "imageIds", p.active, p.featured,
   p.avg_rating::float8 as "avgRating", p.review_count as "reviewCount",
   p.saving_prices[width_bucket(${today}::date, p.saving_ends) + 1] as "referencePriceAed",
   coalesce(p.saving_percents[width_bucket(${today}::date, p.saving_ends) + 1], 0) as "savingsPercent"
@@ -34,14 +36,15 @@ const priceRange = ({ minPrice, maxPrice }) =>
 
 const isByPrice = ({ sort }) => sort?.startsWith('price');
 
-// A prepared plan takes any range for a narrow one, and would sort it whole. Coalesce hides it.
+// The planner takes any range of parameters for a narrow one, and would read and sort all of it by
+// the price index. Inside coalesce it is only a filter, so the index of the list's order is used.
 const inPriceRange = (filters) =>
   isByPrice(filters) ? priceRange(filters) : sql`coalesce(${priceRange(filters)}, false)`;
 
 const otherConditions = ({ brand, brandKey, inStock, featured }) => [
-  ON_SALE,
+  sql`p.active`,
   brand && sql`p.brand_key = ${brandKey}`,
-  inStock && sql`p.stock > 0`,
+  inStock && sql`${stockOf('p')} > 0`,
   featured && sql`p.featured`,
 ];
 
@@ -75,37 +78,58 @@ const browsePage = prepared((_db, { names, sort }) => {
     from (${page}) p order by ${order.by}`;
 });
 
-function browse(db, { sort, cursor: [lastKey, lastSeq] = [], ...filters }, today) {
-  const isGiven = ([, value]) => value != null && value !== false;
-  const values = Object.fromEntries(
-    Object.entries({ today, lastKey, lastSeq, ...filters }).filter(isGiven),
-  );
-  return browsePage(db, values, { names: Object.keys(values), sort: sort ?? 'newest' });
-}
+/** Parsed once for the statement, and planned the same whatever its words. */
+const tsquery = (name) => opaqueParam(param(name), 'text::tsquery');
 
-/** A category and a brand are among a product's words, so they narrow a search as words do. */
-export const searchOf = ({ q, categoryId, brand }) => ({
-  text: q,
-  scope: ON_SALE,
-  alsoWords: [...(categoryId ? [categoryWord(categoryId)] : []), ...wordsOf(brand ?? '')],
+const RELEVANCE_SCORE = sql.join(
+  Object.entries(RELEVANCE).map(([part, worth]) => {
+    const holds = part === 'inStock' ? sql`${stockOf('p')} > 0` : sql`p.words @@ ${tsquery(part)}`;
+    return sql`(${holds})::int * ${sql.lit(worth * 10_000)}`;
+  }),
+  sql` + `,
+);
+
+const searchPage = prepared((_db, { names, sort }) => {
+  const { today, lastKey, lastSeq, ...filters } = params(names);
+  const order = ORDERS[sort] ?? orderOf(sql`p.relevance`, 'desc');
+  const relevance = ORDERS[sort] ? sql`0` : sql`${RELEVANCE_SCORE} + p.brevity`;
+  // Each offset fences its query, so that matches come from the index of words and are scored once.
+  return sql`
+    select ${card(today)} as card, ${order.key} as key, p.seq from (
+      select * from (
+        select p.*, ${relevance} as relevance
+        from (select * from products where words @@ ${tsquery('match')} offset 0) p
+        where ${allOf([...otherConditions(filters), priceRange(filters)])} offset 0
+      ) p where ${allOf([lastSeq && order.after([lastKey, lastSeq])])} order by ${order.by} ${pageLimit}
+    ) p order by ${order.by}`;
 });
 
-function search(db, filters, today) {
-  const order = ORDERS[filters.sort];
-  const list = {
-    select: sql`${card(today)} as card`,
-    conditions: otherConditions(filters),
-    priceRange: inPriceRange(filters),
-    cursor: filters.cursor,
-  };
-  return searching(db, searchOf(filters), ({ all, grades }) =>
-    order ? firstMatches(db, all, { order, ...list }) : bestMatches(db, grades, list),
+/** A category and a brand are in the index too, so they narrow a search as words do. */
+export const scopeLexemes = ({ categoryId, brand }) =>
+  [categoryId && categoryLexeme(categoryId), brand && brandLexeme(brand)].filter(Boolean);
+
+async function findProducts(db, { q, sort, cursor: [lastKey, lastSeq] = [], ...filters }, today) {
+  const brandKey = filters.brand && nameKey(filters.brand);
+  const given = Object.entries({ today, lastKey, lastSeq, brandKey, ...filters }).filter(
+    ([, value]) => value != null && value !== false,
   );
+  const values = Object.fromEntries(given);
+  const variant = { names: Object.keys(values), sort: sort ?? 'relevance' };
+  if (!q) return { rows: await browsePage(db, values, variant) };
+
+  const found = await search(db, q, (reading) => {
+    const match = matching(reading.terms, scopeLexemes(filters));
+    const ranking = ORDERS[sort] ? {} : relevanceQueries(reading);
+    return searchPage(db, { match, ...ranking, ...values }, variant);
+  });
+  if (found.isMiss && !lastSeq) await countMiss(db, q, today);
+  return found;
 }
 
 /** A page of products on sale, as the text of its JSON. */
 export async function listProducts(db, query, today) {
-  const filters = { brandKey: query.brand && nameKey(query.brand), ...query };
-  const { items, nextCursor } = keysetPage(await (filters.q ? search : browse)(db, filters, today));
-  return `{"items":[${items.map((row) => row.card).join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+  const { rows, changed, dropped } = await findProducts(db, query, today);
+  const { items, nextCursor } = keysetPage(rows);
+  const rest = JSON.stringify({ nextCursor, changedWords: changed, droppedWords: dropped });
+  return `{"items":[${items.map((row) => row.card).join()}],${rest.slice(1)}`;
 }

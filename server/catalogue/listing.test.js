@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { useTestShop } from '../testing/shop.js';
-import { addRating } from './ratings.js';
 import { productCard } from './schemas.js';
 
 const shop = useTestShop();
@@ -45,7 +44,12 @@ test('every mix of filters and sorts pages through the right products, once each
       featured: n % 3 === 0,
     });
     const rating = n % 6;
-    if (rating) await addRating(shop.db, product.id, rating);
+    if (rating)
+      await shop.db
+        .updateTable('products')
+        .set({ ratingTotal: rating, reviewCount: 1 })
+        .where('id', '=', product.id)
+        .execute();
     products.push({ ...product, n, rating });
   }
 

@@ -9,7 +9,7 @@ import { listCategories } from './categories.js';
 import { cursorField } from './keyset.js';
 import { listProducts } from './listing.js';
 import { readProduct } from './products.js';
-import { category, product, productCard } from './schemas.js';
+import { category, product, productList } from './schemas.js';
 
 export function catalogueRoutes(app, { db, clock }) {
   const today = () => dubaiDay(clock.now());
@@ -26,7 +26,7 @@ export function catalogueRoutes(app, { db, clock }) {
       config: PUBLIC,
       schema: {
         querystring: productFilterForm.extend({ cursor: cursorField }),
-        response: { 200: listOf(productCard) },
+        response: { 200: productList },
       },
     },
     async ({ query }, reply) => {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { count, money } from '../http/schemas.js';
+import { count, listOf, money } from '../http/schemas.js';
 
 const maybeText = z.string().nullable();
 
@@ -30,6 +30,14 @@ export const productCard = z.object({
   reviewCount: count,
   referencePriceAed: money.nullable().describe('The lowest reference price that is still fresh'),
   savingsPercent: count.describe('0 when no saving is claimed'),
+});
+
+export const productList = listOf(productCard).extend({
+  changedWords: z
+    .array(z.object({ from: z.string(), to: z.string() }))
+    .optional()
+    .describe('Words of `q` that were also read in another spelling'),
+  droppedWords: z.array(z.string()).optional().describe('Words of `q` that a result may lack'),
 });
 
 const referencePrice = z.object({

@@ -9,28 +9,35 @@ import {
 import { oneOf, optional } from '../../rules/forms/fields.js';
 import { dubaiDay } from '../../rules/time.js';
 import { idParams, listOf } from '../http/schemas.js';
+import { withSeen } from '../http/stale-edits.js';
 import { changeCategory, createCategory } from './categories.js';
 import { cursorField } from './keyset.js';
-import { changeProduct, createProduct, listForStaff, readProduct } from './products.js';
+import { namedPictureRoutes } from './named-pictures.js';
+import { changeProduct, createProduct, readProduct } from './products.js';
 import { category, staffProduct } from './schemas.js';
+import { forgetDictionary } from './search/dictionary.js';
+import { staffSearchRoutes } from './search/routes.js';
+import { listForStaff } from './staff-listing.js';
 
-export function staffCategoryRoutes(app) {
+export function staffCategoryRoutes(app, { db }) {
   const response = { 200: category };
+  // Search finds products by the names of their categories.
+  const commit = (request, work) => request.commit(work).finally(() => forgetDictionary(db));
 
   app.post(
     '/staff/categories',
     { config: { logAs: 'category_created' }, schema: { body: categoryForm, response } },
-    (request) => request.commit((trx) => createCategory(trx, request.user.id, request.body)),
+    (request) => commit(request, (trx) => createCategory(trx, request.user.id, request.body)),
   );
 
   app.patch(
     '/staff/categories/:id',
     {
       config: { logAs: 'category_changed' },
-      schema: { params: idParams, body: categoryChangeForm, response },
+      schema: { params: idParams, body: withSeen(categoryChangeForm), response },
     },
     (request) =>
-      request.commit((trx) =>
+      commit(request, (trx) =>
         changeCategory(trx, request.user.id, request.params.id, request.body),
       ),
   );
@@ -42,7 +49,11 @@ const productSearch = z.object({
   cursor: cursorField,
 });
 
+const loggedChanges = ({ seen, ...changes }) => ({ stockSeen: seen?.stock, ...changes });
+
 export function staffProductRoutes(app, { db, clock }) {
+  staffSearchRoutes(app, { db });
+  namedPictureRoutes(app, { db });
   const today = () => dubaiDay(clock.now());
   const response = { 200: staffProduct };
 
@@ -67,11 +78,12 @@ export function staffProductRoutes(app, { db, clock }) {
     '/staff/products/:id',
     {
       config: { logAs: 'product_changed' },
-      schema: { params: idParams, body: productChangeForm, response },
+      schema: { params: idParams, body: withSeen(productChangeForm), response },
     },
     (request) =>
-      request.commit((trx) =>
-        changeProduct(trx, request.user.id, request.params.id, request.body, today()),
+      request.commit(
+        (trx) => changeProduct(trx, request.user.id, request.params.id, request.body, today()),
+        () => loggedChanges(request.body),
       ),
   );
 }

@@ -1,5 +1,6 @@
 import { anyRow } from '../db/helpers.js';
-import { createCategory, lockCatalogue } from './categories.js';
+import { createCategory } from './categories.js';
+import { lockCatalogue } from './locks.js';
 
 const TREE = [
   [

@@ -64,7 +64,13 @@ test('what is not a whole photo of a sane size is refused', async () => {
     ['', 422, 'not_an_image'],
     ['<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>', 422, 'not_an_image'],
     [jpeg.subarray(0, jpeg.length / 2), 422, 'not_an_image'],
-    [await picture(7200, 7200).png().toBuffer(), 422, 'photo_too_many_pixels'],
+    [await picture(5000, 3600).png().toBuffer(), 422, 'photo_too_many_pixels'],
+    [
+      await picture(5000, 3600).jpeg({ progressive: true }).toBuffer(),
+      422,
+      'photo_too_many_pixels',
+    ],
+    [await picture(20_000, 8).png().toBuffer(), 422, 'photo_too_many_pixels'],
     [Buffer.concat([jpeg], 10 * 1024 * 1024 + 1), 413, 'too_large'],
   ];
   for (const [bytes, status, code] of cases) {
@@ -104,6 +110,31 @@ test('a product or a category makes its picture public', async () => {
     await use(id);
     assert.match((await view(id)).headers['cache-control'], /^public.*immutable/);
   }
+});
+
+test('a picture finds its product by the SKU in its name, and replaces its namesake', async () => {
+  for (const sku of ['KT-1', 'KT-1-RED', '1234', 'AB/9']) await shop.addProduct('5', { sku });
+  const productFor = (name) =>
+    shop.staff.get(`/staff/products/for-picture?fileName=${encodeURIComponent(name)}`);
+  const names = {
+    'kt-1.JPG': 'KT-1',
+    'KT-1 (2).png': 'KT-1',
+    'side_KT-1-RED_2.jpg': 'KT-1-RED',
+    '1234-3.jpg': '1234',
+    'AB_9.webp': 'AB/9',
+  };
+  for (const [name, sku] of Object.entries(names)) assert.equal((await productFor(name)).sku, sku);
+  for (const name of ['IMG_1234.jpg', 'KT-10.jpg'])
+    await assert.rejects(productFor(name), { code: 'picture_unmatched' });
+
+  const { id } = await productFor('KT-1.jpg');
+  const sent = [];
+  for (const fileName of ['KT-1.jpg', 'KT-1-2.jpg', 'KT-1.jpg']) {
+    sent.push(await uploadPhoto(shop, shop.staff));
+    await shop.staff.post(`/staff/products/${id}/pictures`, { fileName, imageId: sent.at(-1) });
+  }
+  assert.deepEqual((await shop.guest.get(`/products/${id}`)).imageIds, [sent[2], sent[1]]);
+  assert.deepEqual(await statuses(sent[2], shop.guest), [200]);
 });
 
 test('a deleted account’s photos go at once, and their files with the next sweep', async () => {

@@ -32,6 +32,14 @@ export const publishPictures = (trx, staffId, pictureIds) =>
     userId: null,
   });
 
+/** Publishes a picture under its file's name, and gives the id of its namesake among `otherIds`. */
+export async function publishNamedPicture(trx, staffId, id, fileName, otherIds) {
+  await publishPictures(trx, staffId, [id]);
+  await trx.updateTable('media').set({ fileName }).where('id', '=', id).execute();
+  const others = trx.selectFrom('media').select('id').where('id', '=', anyOf(otherIds));
+  return (await others.where('fileName', '=', fileName).executeTakeFirst())?.id;
+}
+
 /** Withdraws or restores the photos of a review. */
 export const setPhotosPublic = (trx, photoIds, isPublic) =>
   trx.updateTable('media').set({ isPublic }).where('id', '=', anyOf(photoIds)).execute();

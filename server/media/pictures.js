@@ -1,12 +1,13 @@
-import { Semaphore } from 'async-mutex';
+import { Mutex } from 'async-mutex';
 import { DAY_MS } from '../../rules/time.js';
 import { anyOf, newId } from '../db/helpers.js';
-import { againstRule, tooOften } from '../http/errors.js';
-import { lockMember } from '../rewards/members.js';
+import { againstRule, conflict, tooOften } from '../http/errors.js';
 
 const SIDES = { full: 1600, thumb: 400 };
 export const SIZES = Object.keys(SIDES);
-const MAX_MEGAPIXELS = 50;
+const MAX_SIDE = 16_384;
+// An ordinary JPEG, as cameras write it, is shrunk while it is read. Others are held whole first.
+const MAX_MEGAPIXELS = { streamed: 51, whole: 17 };
 export const MAX_DAILY_UPLOADS = 50;
 const SWEEP_BATCH = 500;
 
@@ -15,14 +16,15 @@ const LOADERS = ['Jpeg', 'Png', 'Webp', 'Nsgif', 'Heif'].map(
   (format) => `VipsForeignLoad${format}Buffer`,
 );
 
-// A decoded photo can take hundreds of megabytes.
-const decoders = new Semaphore(2);
+// One photo at a time, as one can take over a hundred megabytes to decode.
+const decoder = new Mutex();
 
 export const fileName = (id, size) => `${size}-${id}`;
 
 async function loadSharp() {
   const { default: sharp } = await import('sharp');
   sharp.cache(false);
+  sharp.concurrency(1);
   sharp.block({ operation: ['VipsForeignLoad'] });
   sharp.unblock({ operation: LOADERS });
   return sharp;
@@ -32,24 +34,35 @@ async function loadSharp() {
 // read fails if the loaders are blocked again meanwhile.
 let loadedSharp;
 
+function requireAffordable({ format, width, height, isProgressive, depth }) {
+  const isStreamed = format === 'jpeg' && !isProgressive;
+  const share = depth === 'uchar' && format !== 'heif' ? 1 : 0.75;
+  const limit = Math.ceil(MAX_MEGAPIXELS[isStreamed ? 'streamed' : 'whole'] * share);
+  if (width * height > limit * 1e6 || Math.max(width, height) > MAX_SIDE) {
+    const message = `A photo of this kind has at most ${limit} megapixels, and ${MAX_SIDE} pixels a side.`;
+    throw againstRule('photo_too_many_pixels', message, { limit });
+  }
+}
+
+const refuseUnreadable = () => {
+  throw againstRule('not_an_image', 'Send a whole JPEG, PNG, WebP, GIF or AVIF picture.');
+};
+
 /** Upright, in each size, and with none of the original's metadata. */
 export async function reencode(bytes) {
   const sharp = await (loadedSharp ??= loadSharp());
+  if (bytes.length === 0) refuseUnreadable();
+  requireAffordable(
+    await sharp(bytes, { limitInputPixels: false }).metadata().catch(refuseUnreadable),
+  );
   const fitted = (input, side) =>
-    sharp(input, { autoOrient: true, limitInputPixels: MAX_MEGAPIXELS * 1e6, failOn: 'error' })
+    sharp(input, { autoOrient: true, failOn: 'error' })
       .resize(side, side, { fit: 'inside', withoutEnlargement: true })
       .webp({ effort: 2 })
-      .toBuffer();
-  try {
-    const full = await fitted(bytes, SIDES.full);
-    return { full, thumb: await fitted(full, SIDES.thumb) };
-  } catch (error) {
-    throw /pixel limit/.test(error.message)
-      ? againstRule('photo_too_many_pixels', `A photo has at most ${MAX_MEGAPIXELS} megapixels.`, {
-          limit: MAX_MEGAPIXELS,
-        })
-      : againstRule('not_an_image', 'Send a whole JPEG, PNG, WebP, GIF or AVIF picture.');
-  }
+      .toBuffer()
+      .catch(refuseUnreadable);
+  const full = await fitted(bytes, SIDES.full);
+  return { full, thumb: await fitted(full, SIDES.thumb) };
 }
 
 async function requireAllowance(db, user, now) {
@@ -69,9 +82,21 @@ async function requireAllowance(db, user, now) {
  * Stores a picture and returns {id, url}. It is private to `user` until something takes it up; with
  * no user, any staff member may put it in the catalogue.
  */
-export async function storePicture(services, bytes, user) {
+export async function storePicture(services, receiveFile, user) {
   await requireAllowance(services.db, user, services.clock.wallTime());
-  return storeEncoded(services, await decoders.runExclusive(() => reencode(bytes)), user);
+  const file = await receiveFile();
+  return storeEncoded(
+    services,
+    await decoder.runExclusive(async () => reencode(await file.take())),
+    user,
+  );
+}
+
+/** Uploads are counted one at a time, and none slips in behind the account's deletion. */
+async function lockOpenAccount(trx, user) {
+  const account = trx.selectFrom('rewardAccounts').select('closed').where('userId', '=', user.id);
+  const { closed } = await account.forNoKeyUpdate().executeTakeFirstOrThrow();
+  if (closed) throw conflict('account_closed', 'This account has been deleted.');
 }
 
 /** As `storePicture`, for the `files` that `reencode` made. */
@@ -80,7 +105,7 @@ export async function storeEncoded({ db, clock, gateways }, files, user) {
   const id = newId();
   // The row comes first, so that the sweep finds whatever a crash leaves.
   await db.transaction().execute(async (trx) => {
-    if (user) await lockMember(trx, clock, user.id);
+    if (user) await lockOpenAccount(trx, user);
     await requireAllowance(trx, user, createdAt);
     await trx.insertInto('media').values({ id, userId: user?.id, createdAt }).execute();
   });

@@ -32,9 +32,11 @@ export function mediaRoutes(app, services) {
   withUploads(app, (uploads) =>
     uploads.post(
       '/media',
-      { schema: uploadSchema('Stores a photo', z.object({ id: z.string(), url: z.string() })) },
-      async (request) =>
-        storePicture(services, await uploadedFile(request, MAX_PHOTO_MB), request.user),
+      {
+        config: { keyless: 'An upload that nothing takes up is removed' },
+        schema: uploadSchema('Stores a photo', z.object({ id: z.string(), url: z.string() })),
+      },
+      (request) => storePicture(services, () => uploadedFile(request, MAX_PHOTO_MB), request.user),
     ),
   );
 

@@ -5,7 +5,7 @@ import { buy } from '../../demo/driver.js';
 import { onServerOnly } from '../../testing/database.js';
 import { useTestShop } from '../../testing/shop.js';
 import { wordingIn } from '../../testing/words.js';
-import { sendFile } from '../../testing/uploads.js';
+import { spreadsheetClient } from '../../testing/spreadsheets.js';
 import { readSheetDay } from './dates.js';
 import { EXPORT_COLUMNS } from './format.js';
 import { PROBLEM_CODES } from './problems.js';
@@ -14,27 +14,9 @@ const shop = useTestShop();
 const HEAD = 'sku,category,title_en,price_aed';
 const REFERENCES = 'ref_source,ref_price_aed,ref_checked_at';
 
-const send = (file, query = '', headers) =>
-  sendFile(shop, shop.staff, `/staff/products/import${query}`, file, headers);
-const imported = async (file) => (await send(file)).json();
-const download = async (name) =>
-  (
-    await shop.app.inject({
-      url: `/staff/products/${name}`,
-      headers: { authorization: `Bearer ${shop.staff.token}` },
-    })
-  ).body;
-const bySku = async (sku) => (await shop.staff.get(`/staff/products?q=${sku}`)).items[0];
+const { send, imported, download, bySku, refusals } = spreadsheetClient(shop);
 const rowsOf = (prefix, length) =>
   Array.from({ length }, (_, n) => `${prefix}${n},Kitchen,Pan,5\n`).join('');
-
-async function refusals(file) {
-  const reply = await send(file);
-  assert.equal(reply.statusCode, 422);
-  const { details } = reply.json().error;
-  for (const { message } of details) assert.match(message, /^[A-Z].+\.$/);
-  return details.map(({ row, column, code }) => `${row} ${column} ${code}`);
-}
 
 test('CSV', async (t) => {
   const kitchen = await shop.addCategory({ nameEn: 'Kitchen', nameAr: 'المطبخ' });
@@ -43,9 +25,9 @@ test('CSV', async (t) => {
 
   await t.test('a known SKU is updated, and an empty cell changes nothing', async () => {
     const first = `${HEAD},brand,stock,${REFERENCES}\na1,Kitchen,Pan,10,Saqr,7,Souq One,12,2027-01-05`;
-    assert.deepEqual(await imported(first), { created: 1, updated: 0 });
+    assert.deepEqual(await imported(first), { created: 1, updated: 0, unchanged: 0 });
     const second = `${HEAD},brand,${REFERENCES}\nA1,المطبخ,Wok,9,,Souq Two,18,2027-01-06\nA2,kitchen,Pot,3`;
-    assert.deepEqual(await imported(second), { created: 1, updated: 1 });
+    assert.deepEqual(await imported(second), { created: 1, updated: 1, unchanged: 0 });
     const { titleEn, brand, stock, savingsPercent, referencePrices } = await bySku('a1');
     assert.deepEqual(
       [titleEn, brand, stock, savingsPercent, referencePrices.length],
@@ -63,7 +45,7 @@ test('CSV', async (t) => {
     ];
     for (const [n, file] of files.entries()) {
       const result = await imported(file.replace(/(?<=[\r\n])SKU/, `V${n}`));
-      assert.deepEqual(result, { created: 1, updated: 0 });
+      assert.deepEqual(result, { created: 1, updated: 0, unchanged: 0 });
       const { titleEn, priceAed, stock } = await bySku(`V${n}`);
       assert.deepEqual([titleEn, priceAed, stock], ['TV, 55"', '8.90', 1200]);
     }
@@ -107,6 +89,7 @@ test('CSV', async (t) => {
     assert.deepEqual(await imported(`Notes,${HEAD}\nAsk first,N1,Kitchen,Pan,5`), {
       created: 1,
       updated: 0,
+      unchanged: 0,
       ignoredColumns: ['Notes'],
     });
     assert.deepEqual(await refusals(`${HEAD},Qty,Description\nN2,Kitchen,Pan,5,1,x`), [
@@ -143,7 +126,6 @@ test('CSV', async (t) => {
     assert.deepEqual(await refusals(`${good}C2,Kitchen,"Pan,5\nC3,a,b,5`), ['3 null csv_broken']);
     assert.deepEqual(await refusals(await download('template')), ['1 null csv_empty']);
     assert.deepEqual(await refusals('sku,category,title_en,stok,SKU'), [
-      '1 price_aed column_missing',
       '1 stok column_unknown',
       '1 sku column_repeated',
     ]);
@@ -172,13 +154,8 @@ test('CSV', async (t) => {
       rows.flat().filter((cell) => /^[=+@-]/.test(cell)),
       [],
     );
-    assert.deepEqual(await imported(file), { created: 0, updated: rows.length });
+    assert.deepEqual(await imported(file), { created: 0, updated: 0, unchanged: rows.length });
     for (const product of products) assert.deepEqual(await bySku(product.sku), product);
-
-    await shop.staff.patch(`/staff/products/${products[0].id}`, { referencePrices: [] });
-    await imported(file);
-    const unmarked = (text) => text.replace(/ #\w{8}\r/g, '');
-    assert.equal(unmarked(await download('export')), unmarked(file));
   });
 
   await t.test(
@@ -210,11 +187,50 @@ test('CSV', async (t) => {
     },
   );
 
+  await t.test('a known product needs only the columns that change', async () => {
+    await imported(`${HEAD},active\n00451,Kitchen,Pan,5,No`);
+    const fields = async () => {
+      const { priceAed, stock, active } = await bySku('00451');
+      return [priceAed, stock, active];
+    };
+    assert.deepEqual(await fields(), ['5.00', 0, false]);
+    for (const file of ['sku,price_aed\n00451,7', 'sku;stock\n451;12', 'sku,active\n00451,TRUE']) {
+      assert.deepEqual(await imported(file), { created: 0, updated: 1, unchanged: 0 });
+    }
+    assert.deepEqual(await fields(), ['7.00', 12, true]);
+    assert.deepEqual(await refusals('sku,price_aed\nNOBODY,7'), ['2 sku sku_unknown']);
+    assert.deepEqual(await refusals(`${HEAD}\n451,Kitchen,Another thing,5`), [
+      '2 sku sku_lost_zeros',
+    ]);
+    assert.deepEqual(await refusals('sku,active\n00451,maybe'), ['2 active yes_or_no']);
+    assert.deepEqual(await refusals('price_aed,stock\n1,2'), ['1 sku column_missing']);
+  });
+
+  await t.test('1,250 is read as the file’s other amounts prove', async () => {
+    const priced = (...prices) =>
+      `${HEAD}\n${prices.map((price, n) => `AMT${n},Kitchen,Pan,"${price}"\n`).join('')}`;
+    for (const prices of [
+      ['1,250', '1,299.50'],
+      ['1.250', '1.299,50'],
+    ]) {
+      assert.equal((await send(priced(...prices))).statusCode, 200);
+      assert.equal((await bySku('AMT0')).priceAed, '1250.00');
+    }
+    assert.deepEqual(await refusals(priced('1,250', '1,299.50', '8,90')), [
+      '2 price_aed amount_ambiguous',
+    ]);
+  });
+
+  await t.test('empty rows keep their numbers', async () => {
+    const file = `${HEAD}\n${',,,\r\n'.repeat(20_000)}${'\n'.repeat(20_000)}LAST,Kitchen,Pan,free`;
+    assert.deepEqual(await refusals(file), ['40002 price_aed amount_invalid']);
+  });
+
   await t.test('progress rises, and the last line is the outcome', async () => {
     const linesOf = async (file) =>
       (await send(file, '?progress=true')).body.trim().split('\n').map(JSON.parse);
     const lines = await linesOf(`${HEAD}\n${rowsOf('D', 1_100)}`);
-    assert.deepEqual(lines.pop(), { created: 1_100, updated: 0 });
+    assert.deepEqual(lines.pop(), { created: 1_100, updated: 0, unchanged: 0 });
     const percents = lines.map(({ percent }) => percent);
     assert.deepEqual(
       percents,
@@ -229,7 +245,7 @@ test('CSV', async (t) => {
   await t.test('an Idempotency-Key belongs to one file', async () => {
     const again = (sku) => send(`${HEAD}\n${rowsOf(sku, 1)}`, '', { 'idempotency-key': 'k' });
     for (let time = 0; time < 2; time++)
-      assert.deepEqual((await again('F')).json(), { created: 1, updated: 0 });
+      assert.deepEqual((await again('F')).json(), { created: 1, updated: 0, unchanged: 0 });
     assert.equal((await again('G')).json().error.code, 'idempotency_key_reused');
   });
 

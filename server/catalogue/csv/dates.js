@@ -1,4 +1,4 @@
-import { instant, typed } from '../../../rules/forms/fields.js';
+import { instant } from '../../../rules/forms/fields.js';
 import { dubaiDay } from '../../../rules/time.js';
 import { plain } from '../../../rules/typed.js';
 
@@ -7,6 +7,9 @@ const MONTHS =
     ' ',
   );
 const TIME_OF_DAY = /[ T,]+\d{1,2}:\d\d(?::\d\d(?:\.\d+)?)?\s*(?:[ap]m|[صم])?$/i;
+
+export const monthNamed = (name) =>
+  name.length > 2 && MONTHS.findIndex((month) => month.startsWith(name)) + 1;
 
 const iso = (year, month, day) => ({
   value: `${year.padStart(4, '20')}-${String(month).padStart(2, '0')}-${day.padStart(2, '0')}`,
@@ -26,7 +29,6 @@ export function readSheetDay(cell, fileOrder) {
     .toLowerCase()
     .split(/[\s/.,-]+/);
   if (parts.length !== 3) return { problem: 'date_invalid' };
-  const monthNamed = (name) => name.length > 2 && MONTHS.findIndex((m) => m.startsWith(name)) + 1;
   const [first, second, third] = parts;
   if (/^\d{4}$/.test(first)) return iso(first, monthNamed(second) || second, third);
   if (monthNamed(first)) return iso(third, monthNamed(first), second);
@@ -41,16 +43,21 @@ export function readSheetDay(cell, fileOrder) {
   return { ...iso(third, month, day), order };
 }
 
-const orderOfDay = typed((line) => ({ value: readSheetDay(line).order }));
+/** The numbers in a date or time, in order of size. A month's name is its number, and 2027 is 27. */
+export const numbersIn = (text) =>
+  (
+    plain(text)
+      .toLowerCase()
+      .match(/\d+|[a-z]{3,}/g) ?? []
+  )
+    .map((part) => (/\d/.test(part) ? part % 100 : monthNamed(part)))
+    .sort((a, b) => a - b);
 
-/** The order of day and month that the dates of these rows prove, unless they disagree. */
-export async function provenOrder(rows) {
-  const orders = new Set();
-  for await (const { cells } of rows) {
-    for (const line of cells.ref_checked_at?.split(/[\r\n]+/) ?? []) {
-      const { data: order } = orderOfDay.safeParse(line);
-      if (order) orders.add(order);
-    }
-  }
-  return orders.size === 1 ? [...orders][0] : undefined;
+/** The `order` in which `cell` is `day`, an exported date that a spreadsheet has written its own way. */
+export function orderShowing(cell, day) {
+  const [first, second, year] = plain(cell).replace(TIME_OF_DAY, '').split(/[/.-]/).map(Number);
+  const [fullYear, month, date] = day.split('-').map(Number);
+  if (year % 100 !== fullYear % 100) return undefined;
+  if (first === date && second === month) return 'day first';
+  return first === month && second === date ? 'month first' : undefined;
 }

@@ -1,56 +1,34 @@
-import { stringify } from 'csv-stringify/sync';
+import { randomBytes } from 'node:crypto';
 import { sql } from 'kysely';
+import { csvHeader, csvRows } from '../../csv.js';
 import { listCategories } from '../categories.js';
-import { selectProducts } from '../records.js';
-import {
-  COLUMNS,
-  EXPORT_COLUMNS,
-  PRODUCT_COLUMNS,
-  REFERENCE_COLUMNS,
-  categoryLabels,
-  neutralise,
-} from './format.js';
-import { stockSeenWriter } from './stock.js';
+import { selectProducts } from '../store.js';
+import { COLUMNS, EXPORT_COLUMNS, categoryLabels, cellsOf } from './format.js';
+import { writeRowSeen } from './seen.js';
+import { writeStockSeen } from './stock.js';
 
 const BATCH_ROWS = 500;
 
-const csv = (rows, options) =>
-  stringify(rows, {
-    record_delimiter: 'windows',
-    // Also what a spreadsheet in another locale would split a cell at.
-    quoted_match: /[;\t\r\n]/,
-    cast: { string: neutralise },
-    ...options,
-  });
-
-// Without a byte order mark, Excel would not read Arabic.
-const headerRow = (columns) => csv([columns], { bom: true });
-
-export const TEMPLATE = headerRow(COLUMNS);
-
-const cellsOf = (product) => [
-  ...Object.values(PRODUCT_COLUMNS).map((field) => product[field]),
-  ...Object.values(REFERENCE_COLUMNS).map((field) =>
-    product.referencePrices.map((reference) => reference[field]).join('\n'),
-  ),
-];
+export const TEMPLATE = csvHeader(COLUMNS);
 
 /** Every product as CSV text, a batch at a time. A slow reader holds no connection. */
 export async function* exportProducts(db) {
-  yield headerRow(EXPORT_COLUMNS);
-  const stockSeen = stockSeenWriter();
+  yield csvHeader(EXPORT_COLUMNS);
+  // Tells this export from every other.
+  const mark = randomBytes(4).toString('hex');
   for (let lastSeq = 0; ;) {
     const { rows } = await sql`
       ${selectProducts()} where -p.seq < ${-lastSeq}
       order by -p.seq desc limit ${sql.lit(BATCH_ROWS)}`.execute(db);
     if (rows.length === 0) return;
     // Read after the products, so that a category added meanwhile is known.
-    const { labelOf } = categoryLabels(await listCategories(db));
-    yield csv(
-      rows.map((row) => [
-        ...cellsOf({ ...row, category: labelOf(row.categoryId) }),
-        stockSeen(row.stock),
-      ]),
+    const labels = categoryLabels(await listCategories(db));
+    yield csvRows(
+      rows.map((product) => {
+        const cells = cellsOf(product, labels);
+        const seen = [writeStockSeen(product, mark), writeRowSeen(product, cells, mark)];
+        return [...COLUMNS.map((column) => cells[column]), ...seen];
+      }),
     );
     lastSeq = rows.at(-1).seq;
   }

@@ -1,10 +1,10 @@
 // What the import and the export agree on.
-import { nameKey } from '../words.js';
+import { nameKey } from '../search/words.js';
 
 /** The columns that stand for a field of a product, and of each of its reference prices. */
 export const PRODUCT_COLUMNS = {
   sku: 'sku',
-  category: 'category',
+  category: 'categoryId',
   title_en: 'titleEn',
   title_ar: 'titleAr',
   desc_en: 'descEn',
@@ -18,42 +18,46 @@ export const REFERENCE_COLUMNS = {
   ref_price_aed: 'priceAed',
   ref_checked_at: 'checkedAt',
 };
-export const COLUMNS = Object.keys({ ...PRODUCT_COLUMNS, ...REFERENCE_COLUMNS });
-/** What an export adds to the template's columns. */
-export const EXPORT_ONLY_COLUMNS = { stock_seen: 'stockSeen' };
-export const EXPORT_COLUMNS = [...COLUMNS, ...Object.keys(EXPORT_ONLY_COLUMNS)];
-export const REQUIRED_COLUMNS = ['sku', 'category', 'title_en', 'price_aed'];
+export const COLUMNS = [...Object.keys({ ...PRODUCT_COLUMNS, ...REFERENCE_COLUMNS }), 'active'];
+/** An export also notes what it saw, which tells an edited cell from one that has gone stale. */
+export const EXPORT_COLUMNS = [...COLUMNS, 'stock_seen', 'row_seen'];
+export const NEW_PRODUCT_COLUMNS = ['category', 'title_en', 'price_aed'];
 
-// Text that has apostrophes before such a sign gains one too, so that `restore` is exact.
-const FORMULA = /^'*[=+\-@＝＋－＠]/;
-
-/** A leading apostrophe makes a spreadsheet read a cell as text. */
-export const neutralise = (text) => (FORMULA.test(text) ? `'${text}` : text);
-export const restore = (cell) => (cell[0] === "'" && FORMULA.test(cell) ? cell.slice(1) : cell);
+/** A product as the text of each of COLUMNS. Each reference price is a line in each of its cells. */
+export function cellsOf(product, { labelOf }) {
+  const cells = {};
+  for (const [column, field] of Object.entries(PRODUCT_COLUMNS)) {
+    cells[column] = String(product[field] ?? '');
+  }
+  for (const [column, field] of Object.entries(REFERENCE_COLUMNS)) {
+    cells[column] = product.referencePrices.map((reference) => reference[field]).join('\n');
+  }
+  return { ...cells, category: labelOf(product.categoryId), active: product.active ? 'yes' : 'no' };
+}
 
 const labelKey = (label) => label.split('>').map(nameKey).join('>');
 
 /** A category goes by its name or, where two share one, by its path: "Kids > Shoes", "> Shoes". */
 export function categoryLabels(categories) {
   const byId = new Map(categories.map((category) => [category.id, category]));
-  const pathOf = ({ path }, name) =>
+  const trailOf = ({ path }, name) =>
     (path.length === 1 ? '> ' : '') +
     path.map((id) => byId.get(id)[name] ?? byId.get(id).nameEn).join(' > ');
 
   const byLabel = new Map();
   for (const category of categories) {
-    const paths = [pathOf(category, 'nameEn'), pathOf(category, 'nameAr')];
+    const paths = [trailOf(category, 'nameEn'), trailOf(category, 'nameAr')];
     const labels = [category.nameEn, category.nameAr, ...paths].filter(Boolean);
     for (const key of new Set(labels.map(labelKey))) {
       byLabel.set(key, [...(byLabel.get(key) ?? []), category]);
     }
   }
   const named = (label) => byLabel.get(labelKey(label)) ?? [];
-  return {
-    named,
-    labelOf(id) {
-      const category = byId.get(id);
-      return named(category.nameEn).length === 1 ? category.nameEn : pathOf(category, 'nameEn');
-    },
-  };
+  const labels = new Map(
+    categories.map((category) => [
+      category.id,
+      named(category.nameEn).length === 1 ? category.nameEn : trailOf(category, 'nameEn'),
+    ]),
+  );
+  return { named, labelOf: (id) => labels.get(id), pathOf: (id) => byId.get(id).path };
 }

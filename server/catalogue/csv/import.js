@@ -1,111 +1,137 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
+// An import is one transaction, and still holds up no order: see ../stock.js.
+import { createHash } from 'node:crypto';
 import { sql } from 'kysely';
-import { anyOf, insertRows } from '../../db/helpers.js';
-import { listCategories, lockCatalogue } from '../categories.js';
-import { skuKey } from '../records.js';
-import { isChange, readEdits, saveEdits } from './edits.js';
+import { conflict } from '../../http/errors.js';
+import { listCategories } from '../categories.js';
+import { lockForBulkWrite } from '../locks.js';
+import { saveProducts, skuKey } from '../store.js';
+import { readEdit } from './edits.js';
 import { categoryLabels } from './format.js';
+import { withProducts } from './matching.js';
 import { MAX_PROBLEMS, requireNone } from './problems.js';
-import { rowReader } from './rows.js';
+import { cellReader } from './rows.js';
 import { openSheet } from './sheet.js';
+import { survey } from './survey.js';
 
-const BATCH_ROWS = 500;
-/** The percents that each step starts and ends at. */
-const STEPS = { checking: [0, 25], comparing: [25, 35], saving: [35, 99] };
+// Other requests wait while a batch is worked out, so it is kept short.
+const BATCH_ROWS = 100;
+const MAX_SHOWN_ROWS = 50;
 const ANALYSE_FROM_ROWS = 1_000;
+const NEEDS_SURVEY = ['date_ambiguous', 'amount_ambiguous', 'amount_decimals'];
 
-/** Checks every row and keeps it in a temporary table, so that memory holds one batch at a time. */
-async function stage(trx, sheet, readRow, report) {
-  await sql`
-    create temporary table import_rows (row integer primary key, sku_key text collate "C", form jsonb)
-    on commit drop`.execute(trx);
-  const problems = [];
-  let total = 0;
+async function* batchesOf(rows) {
   const batch = [];
-  const flush = () => insertRows(trx, 'importRows', batch.splice(0));
+  for await (const row of rows) if (batch.push(row) === BATCH_ROWS) yield batch.splice(0);
+  if (batch.length > 0) yield batch;
+}
 
-  for await (const { row, cells, strays, share } of sheet.rows()) {
-    const read = strays ? { problems: [{ code: 'csv_extra_cells' }] } : await readRow(cells);
-    problems.push(...read.problems.map((problem) => ({ row, ...problem })));
-    batch.push({ row, skuKey: cells.sku && skuKey(cells.sku), form: read.form });
+/** The rows' edits, a batch at a time, until one has a problem. It then finds the others and throws. */
+async function* editsOf(db, sheet, today, onProgress) {
+  const labels = categoryLabels(await listCategories(db));
+  let readCells = cellReader(labels, today);
+  let findings;
+  // Only a file with a row that needs it pays for this second pass.
+  async function surveyed() {
+    if (!findings) readCells = cellReader(labels, today, (findings = await survey(sheet.rows())));
+    return findings;
+  }
+
+  const problems = [];
+  const skus = new Set();
+  for await (const rows of batchesOf(sheet.rows())) {
+    const edits = [];
+    for (const row of await withProducts(db, rows, surveyed)) {
+      let edit = readEdit(row, readCells, labels);
+      if (!findings && edit.problems.some(({ code }) => NEEDS_SURVEY.includes(code))) {
+        await surveyed();
+        edit = readEdit(row, readCells, labels);
+      }
+      const own = [row.before?.sku ?? row.cells.sku, edit.product?.sku].filter(Boolean).map(skuKey);
+      if (own.some((sku) => skus.has(sku)))
+        edit.problems.push({
+          column: 'sku',
+          code: 'sku_repeated',
+          value: row.cells.sku.slice(0, 80),
+        });
+      own.forEach((sku) => skus.add(sku));
+      problems.push(...edit.problems.map((problem) => ({ row: row.row, ...problem })));
+      edits.push({ row: row.row, isNew: !row.before, ...edit });
+    }
     if (problems.length >= MAX_PROBLEMS) break;
-    if (++total % BATCH_ROWS === 0) await flush().then(() => report(share));
+    if (problems.length === 0) yield edits;
+    onProgress(Math.floor(99 * rows.at(-1).share));
   }
-  await flush();
-  const { rows: repeats } = await sql`
-    select row, 'sku' as column, 'sku_repeated' as code, left(sku_key, 80) as value
-    from (select row, sku_key, min(row) over (partition by sku_key) as first from import_rows) seen
-    where row > first and sku_key is not null order by row limit ${MAX_PROBLEMS}`.execute(trx);
-  requireNone(total ? [...problems, ...repeats] : [{ row: 1, code: 'csv_empty' }]);
-  return total;
+  requireNone(skus.size + problems.length > 0 ? problems : [{ row: 1, code: 'csv_empty' }]);
 }
 
-/** The staged rows that meet `condition`, a batch at a time. */
-async function* batches(trx, condition = sql`true`) {
-  for (let lastRow = 0; ;) {
-    const { rows } = await sql`
-      select * from (select * from import_rows where row > ${lastRow} order by row offset 0) staged
-      where ${condition} limit ${sql.lit(BATCH_ROWS)}`.execute(trx);
-    if (rows.length === 0) return;
-    yield rows;
-    lastRow = rows.at(-1).row;
-  }
-}
-
-/** Drops the rows that change nothing, so that their products are not locked and keep selling. */
-async function dropUnchanged(trx, paths, report) {
-  let known = 0;
-  for await (const rows of batches(
-    trx,
-    sql`(select true from products where sku_key = staged.sku_key)`,
-  )) {
-    const same = (await readEdits(trx, rows, paths)).filter((edit) => !isChange(edit));
-    await trx
-      .deleteFrom('importRows')
-      .where('row', '=', anyOf(same.map(({ row }) => row)))
-      .execute();
-    await report((known += rows.length));
-  }
-  return known;
-}
-
-/** Creates or updates a product for each row of a CSV file, or refuses the whole file. */
-export async function importProducts(trx, bytes, today, onProgress) {
-  function report(step, share) {
-    const [from, to] = STEPS[step];
-    // The embedded database never yields to the event loop by itself.
-    return letOthersRun(onProgress(Math.floor(from + share * (to - from))));
-  }
+/** Counts the file's edits, and gives those that change something to `take`, a batch at a time. */
+async function readFile(db, bytes, today, onProgress, take) {
   const sheet = await openSheet(bytes);
-  await lockCatalogue(trx);
-  const categories = await listCategories(trx);
-  const readRow = rowReader(sheet, categoryLabels(categories), today);
-  const total = await stage(trx, sheet, readRow, (share) => report('checking', share));
-
-  const paths = new Map(categories.map(({ id, path }) => [id, path]));
-  const updated = await dropUnchanged(trx, paths, (done) => report('comparing', done / total));
-
-  // In the order of their ids, as a checkout locks them.
-  await sql`
-    select count(*) from (
-      select from products where sku_key in (select sku_key from import_rows)
-      order by id for no key update
-    ) locked`.execute(trx);
-  let saved = 0;
-  for await (const rows of batches(trx)) {
-    await saveEdits(trx, await readEdits(trx, rows, paths));
-    await report('saving', (saved += rows.length) / total);
-  }
-  // Prepared statements would otherwise keep the plans that suited a smaller catalogue.
-  if (total - updated >= ANALYSE_FROM_ROWS) {
-    await sql`analyze products, product_details, product_words, search_words, search_spellings, categories`.execute(
-      trx,
-    );
+  const counts = { created: 0, updated: 0, unchanged: 0 };
+  const plan = createHash('sha256');
+  for await (const edits of editsOf(db, sheet, today, onProgress)) {
+    for (const { row, isNew, changes } of edits) {
+      counts[isNew ? 'created' : changes.length > 0 ? 'updated' : 'unchanged']++;
+      // Every sale moves stock, which is no reason to ask staff again.
+      const lasting = changes.filter(({ column }) => column !== 'stock');
+      if (lasting.length > 0) plan.update(JSON.stringify([row, lasting]));
+    }
+    await take(edits.filter(({ changes }) => changes.length > 0));
   }
   const { ignoredColumns } = sheet;
   return {
-    created: total - updated,
-    updated,
-    ...(ignoredColumns.length > 0 && { ignoredColumns }),
+    outcome: { ...counts, ...(ignoredColumns.length > 0 && { ignoredColumns }) },
+    plan: plan.digest('hex'),
   };
+}
+
+const shortened = (text) => (text?.length > 120 ? `${text.slice(0, 120).toWellFormed()}…` : text);
+
+/** What the import would do, with the first rows that it adds and changes. It writes nothing. */
+export async function previewImport(db, bytes, today, onProgress) {
+  const [added, changed, byColumn] = [[], [], {}];
+  let onSaleWithoutPicture = 0;
+  const { outcome, plan } = await readFile(db, bytes, today, onProgress, (edits) => {
+    for (const { row, isNew, product, changes } of edits) {
+      const columns = changes.map(({ column }) => column);
+      if (!isNew) for (const column of columns) byColumn[column] = (byColumn[column] ?? 0) + 1;
+      if (columns.includes('active') && product.active && product.imageIds.length === 0)
+        onSaleWithoutPicture++;
+      const shown = isNew ? added : changed;
+      if (shown.length >= MAX_SHOWN_ROWS) continue;
+      const { sku, titleEn, titleAr, priceAed } = product;
+      const cells = changes.map(({ column, from, to }) => ({
+        column,
+        from: shortened(from),
+        to: shortened(to),
+      }));
+      shown.push({ row, sku, titleEn, titleAr, priceAed, cells });
+    }
+  });
+  const changedColumns = Object.entries(byColumn).map(([column, rows]) => ({ column, rows }));
+  return { ...outcome, plan, added, changed, changedColumns, onSaleWithoutPicture };
+}
+
+/** Applies the whole file or none of it. With the `plan` of a preview, only if it still does just that. */
+export async function importProducts(trx, bytes, today, onProgress, plan) {
+  await lockForBulkWrite(trx);
+  const save = (edits) =>
+    saveProducts(
+      trx,
+      edits.map(({ product }) => product),
+    );
+  const done = await readFile(trx, bytes, today, onProgress, save);
+  if (plan && plan !== done.plan) {
+    throw conflict(
+      'import_changed',
+      'Nothing was imported: products have changed since the preview.',
+    );
+  }
+  // Prepared statements would otherwise keep the plans that suited a smaller catalogue.
+  if (done.outcome.created >= ANALYSE_FROM_ROWS) {
+    await sql`analyze products, product_details, units_sold, search_spellings, categories`.execute(
+      trx,
+    );
+  }
+  return done.outcome;
 }

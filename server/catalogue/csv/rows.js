@@ -1,73 +1,82 @@
+// Reads cells as the product form reads its fields, and as spreadsheets write them besides.
+import { z } from 'zod';
 import { productForm, referencePriceForm } from '../../../rules/forms/catalogue.js';
-import { fieldProblems, isBlank, typed } from '../../../rules/forms/fields.js';
-import { provenOrder, readSheetDay } from './dates.js';
-import { EXPORT_ONLY_COLUMNS, PRODUCT_COLUMNS, REFERENCE_COLUMNS } from './format.js';
-import { readStockSeen } from './stock.js';
+import { fieldProblems, typed } from '../../../rules/forms/fields.js';
+import { plain } from '../../../rules/typed.js';
+import { readSheetDay } from './dates.js';
+import { PRODUCT_COLUMNS, REFERENCE_COLUMNS } from './format.js';
 
-const SCIENTIFIC = /^\d[.,]\d+E\+\d+$/i;
+const ROW_COLUMNS = { ...PRODUCT_COLUMNS, active: 'active' };
+const SCIENTIFIC = /^\d(?:[.,]\d+)?E\+\d+$/i;
+const THOUSANDS = { ',': /(?<=\d),(?=\d{3}(?!\d))/g, '.': /(?<=\d)\.(?=\d{3}(?!\d))/g };
 
-const ROW_COLUMNS = { ...PRODUCT_COLUMNS, ...EXPORT_ONLY_COLUMNS };
+// Excel's plain CSV writes a question mark for each letter that its code page lacks.
+const LOST_WORD = /(?<![^\s(-])\?{2,}/;
+export const hasLostLetters = (cell) => LOST_WORD.test(cell) && !/\p{Script=Arabic}/u.test(cell);
 
-const linesOf = (cell) => cell?.split('\n') ?? [];
+const yesOrNo = z.stringbool({
+  truthy: ['yes', 'y', 'true', '1', 'نعم'],
+  falsy: ['no', 'n', 'false', '0', 'لا'],
+  error: 'yes_or_no',
+});
 
-function readerInOrder(labels, today, dateOrder) {
-  const rowForm = productForm.omit({ categoryId: true }).extend({
+/**
+ * Returns a reader of cells by column, which gives {form, problems}. `dateOrder` and
+ * `thousandsMark` are the file's, where they are known.
+ */
+export function cellReader(labels, today, { dateOrder, thousandsMark } = {}) {
+  const ungrouped = (cell) =>
+    THOUSANDS[thousandsMark] ? plain(cell).replace(THOUSANDS[thousandsMark], '') : cell;
+  const priceAed = z.preprocess(ungrouped, productForm.shape.priceAed);
+  const fields = {
+    ...productForm.shape,
     sku: productForm.shape.sku
-      .refine((sku) => !isBlank(sku), 'required')
-      .refine((sku) => !SCIENTIFIC.test(sku), 'sku_rounded')
-      .nonoptional('required'),
-    stock: productForm.shape.stock.optional(),
-    stockSeen: typed(readStockSeen).optional(),
-    category: typed((label) => {
+      .refine(Boolean, 'required')
+      .refine((sku) => !SCIENTIFIC.test(sku), 'sku_rounded'),
+    categoryId: typed((label) => {
       const [category, another] = labels.named(label);
       if (!category) return { problem: 'category_unknown' };
-      return another ? { problem: 'category_ambiguous' } : { value: category };
+      return another ? { problem: 'category_ambiguous' } : { value: category.id };
     }),
-  });
-  const referenceForm = referencePriceForm.extend({
+    priceAed,
+    active: z.preprocess(plain, yesOrNo),
+  };
+  const referenceFields = {
+    ...referencePriceForm.shape,
+    priceAed,
     checkedAt: typed((line) => readSheetDay(line, dateOrder))
       .pipe(referencePriceForm.shape.checkedAt)
       .refine((day) => day <= today, 'checked_in_future'),
-  });
+  };
 
   return (cells) => {
     const problems = [];
-    function read(form, columns, cellOf) {
-      const filled = Object.keys(columns).filter((column) => cellOf(column) !== undefined);
-      const { data, error } = form.safeParse(
-        Object.fromEntries(filled.map((column) => [columns[column], cellOf(column)])),
-      );
-      for (const { field, ...problem } of fieldProblems(error?.issues ?? [])) {
-        const column = Object.keys(columns).find((name) => columns[name] === field);
-        problems.push({ ...problem, column, value: cellOf(column)?.slice(0, 80) });
+    function read(schemas, columns, textOf) {
+      const values = {};
+      for (const [column, field] of Object.entries(columns)) {
+        const text = textOf(column);
+        if (text === undefined) continue;
+        const { data, error } = schemas[field].safeParse(text);
+        values[field] = data;
+        const [{ code, limit } = {}] = fieldProblems(error?.issues ?? []);
+        if (code) problems.push({ column, code, limit, value: text.slice(0, 80) || undefined });
       }
-      return data;
+      return values;
     }
 
-    const textOf = (column) => cells[column]?.replace(/\r\n?/g, '\n');
-    const { category, ...form } = read(rowForm, ROW_COLUMNS, textOf) ?? {};
-    // Each reference price is one line in each of its three cells.
+    const form = read(fields, ROW_COLUMNS, (column) => cells[column]);
+    const columns = Object.keys(REFERENCE_COLUMNS);
+    if (columns.every((column) => cells[column] === undefined)) return { form, problems };
     const lines = Object.fromEntries(
-      Object.keys(REFERENCE_COLUMNS).map((column) => [column, linesOf(textOf(column))]),
+      columns.map((column) => [column, cells[column] ? cells[column].split('\n') : []]),
     );
-    const length = Math.max(...Object.values(lines).map((cell) => cell.length));
-    const referencePrices = [];
+    const length = Math.max(...columns.map((column) => lines[column].length));
+    form.referencePrices = [];
     for (let at = 0; at < length && (at === 0 || problems.length === 0); at++) {
-      referencePrices.push(read(referenceForm, REFERENCE_COLUMNS, (column) => lines[column][at]));
+      form.referencePrices.push(
+        read(referenceFields, REFERENCE_COLUMNS, (column) => lines[column][at] ?? ''),
+      );
     }
-    return { form: { ...form, categoryId: category?.id, referencePrices }, problems };
-  };
-}
-
-/** Returns a reader of one row's cells, which gives {form, problems}. It checks as the editor does. */
-export function rowReader(sheet, labels, today) {
-  const alone = readerInOrder(labels, today);
-  let asTheOthers;
-  return async (cells) => {
-    const read = alone(cells);
-    if (!read.problems.some(({ code }) => code === 'date_ambiguous')) return read;
-    // Only a file with such a date pays for a second pass.
-    asTheOthers ??= readerInOrder(labels, today, await provenOrder(sheet.rows()));
-    return asTheOthers(cells);
+    return { form, problems };
   };
 }
