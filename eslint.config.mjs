@@ -6,13 +6,41 @@ import globals from 'globals';
 
 const forbid = (target, from, message) => ({ target, from, message });
 
+// From the bottom up, so that no two areas can depend on each other.
+const SERVER_AREAS = [
+  'db',
+  'http',
+  'gateways',
+  'staff',
+  'notifications',
+  'wallet',
+  'media',
+  'catalogue',
+  'rewards',
+  'settings',
+  'pages',
+  'payments',
+  'orders',
+  'support',
+  'sellers',
+  'accounts',
+  'membership',
+  'reports',
+  'console',
+  'audit',
+];
+
 const importDirections = [
   forbid('./rules', ['./server', './mobile'], 'Rules import nothing from either side.'),
   forbid('./server', './mobile', 'The server shares code with the app only through rules/.'),
   forbid('./mobile', './server', 'The app shares code with the server only through rules/.'),
-  forbid('./server/wallet', ['./server/rewards', './server/orders'], 'orders → rewards → wallet.'),
-  forbid('./server/rewards', './server/orders', 'orders → rewards → wallet.'),
-  forbid('./server/catalogue', './server/orders', 'orders → catalogue.'),
+  ...SERVER_AREAS.slice(0, -1).map((area, at) =>
+    forbid(
+      `./server/${area}/**/!(*.test).js`,
+      SERVER_AREAS.slice(at + 1).map((above) => `./server/${above}`),
+      'An area imports only those before it in SERVER_AREAS.',
+    ),
+  ),
   forbid(
     './server/!(demo|testing)/**/!(*.test).js',
     './server/demo',
