@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { HOUR_MS, MINUTE_MS } from '../rules/time.js';
 import { forgetOldCodes } from './accounts/codes.js';
 import { forgetExpiredSessions } from './accounts/sessions.js';
+import { forgetOldMisses } from './catalogue/search/misses.js';
 import { pruneIdempotencyKeys } from './http/idempotency.js';
 import { sweepMedia } from './media/pictures.js';
 import { pruneNotifications } from './notifications/prune.js';
@@ -21,6 +22,7 @@ export const JOBS = [
   { run: sweepMedia, everyMs: MINUTE_MS },
   { run: forgetOldCodes, everyMs: MINUTE_MS },
   { run: forgetExpiredSessions, everyMs: 10 * MINUTE_MS },
+  { run: forgetOldMisses, everyMs: 10 * MINUTE_MS },
   { run: pruneNotifications, everyMs: HOUR_MS },
   { run: pruneIdempotencyKeys, everyMs: MINUTE_MS },
 ];

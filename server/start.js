@@ -1,5 +1,6 @@
 // The steps that `serve` and `demo` share.
 import closeWithGrace from 'close-with-grace';
+import { rebuildSearchIndex } from './catalogue/search/rebuild.js';
 import { requireDurableCommits, requireUnicode } from './db/checks.js';
 import { openDatabase } from './db/connection.js';
 import { claimDatabase } from './db/installation.js';
@@ -27,6 +28,7 @@ export async function prepareDatabase(db, { kind, secret }) {
   await requireUnicode(db);
   await claimDatabase(db, kind, secret);
   await migrate(db);
+  await rebuildSearchIndex(db);
 }
 
 function listenProblem({ code, message }, { host, port }) {

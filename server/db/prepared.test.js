@@ -39,14 +39,14 @@ test('lookups made together share a statement, and none is answered from an earl
   const [first, second] = [await shop.addProduct('1'), await shop.addProduct('2')];
   const lookUp = preparedLookup(
     (_db, anyId) =>
-      sql`select id, stock, count(*) over () as together from products where id = ${anyId}`,
+      sql`select id, title_en, count(*) over () as together from products where id = ${anyId}`,
   );
   const ids = [second.id, crypto.randomUUID(), first.id];
   assert.deepEqual(await Promise.all(ids.map((id) => lookUp(shop.db, id))), [
-    { id: second.id, stock: 1_000, together: 2 },
+    { id: second.id, titleEn: 'Kettle', together: 2 },
     undefined,
-    { id: first.id, stock: 1_000, together: 2 },
+    { id: first.id, titleEn: 'Kettle', together: 2 },
   ]);
-  await shop.db.updateTable('products').set({ stock: 5 }).execute();
-  assert.deepEqual(await lookUp(shop.db, first.id), { id: first.id, stock: 5, together: 1 });
+  await shop.db.updateTable('products').set({ titleEn: 'Urn' }).execute();
+  assert.deepEqual(await lookUp(shop.db, first.id), { id: first.id, titleEn: 'Urn', together: 1 });
 });

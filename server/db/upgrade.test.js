@@ -14,6 +14,12 @@ const REPLACED = [
   'products.review_count',
   'products.avg_rating',
   'product_words',
+  'products.stock',
+  'products.words',
+  'categories.words',
+  'search_words',
+  'search_spellings',
+  'stock_imports',
 ];
 
 const rowsOf = async (db, query) => (await query.execute(db)).rows;

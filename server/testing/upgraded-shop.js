@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { sql } from 'kysely';
+import { rebuildSearchIndex } from '../catalogue/search/rebuild.js';
 import { migrate } from '../db/migrate.js';
 import { openTestShop } from './shop.js';
 
@@ -18,6 +19,7 @@ export async function openUpgradedShop(release, around = (_db, upgrade) => upgra
     const load = `set local session_replication_role = replica; delete from settings; ${rows}`;
     await db.transaction().execute((trx) => sql.raw(load).execute(trx));
     await around(db, () => migrate(db));
+    await rebuildSearchIndex(db);
   });
   shop.clock.set(stoppedAt);
   return shop;
