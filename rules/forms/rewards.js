@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { MAX_CAMPAIGN_MULTIPLIER, MAX_STAFF_GRANT } from '../points.js';
 import { TIER_NAMES } from '../tiers.js';
 import { plain, readAmount } from '../typed.js';
-import { amount, id, instant, oneOf, optional, text, typed, whole } from './fields.js';
+import { id, instant, oneOf, optional, text, typed, whole } from './fields.js';
 
 export const conversionForm = z.object({ points: whole() });
 
@@ -26,6 +26,10 @@ const timeOfDay = typed((input) => {
 
 const failsAt = (field, error) => ({ path: [field], error });
 
+/** Two fields that are given, emptied or left out together. */
+const needs = (field, partner) => (form) =>
+  form[partner] ? form[field] : form[partner] === undefined || form[field] !== undefined;
+
 export const campaignForm = z
   .object({
     name: text(80),
@@ -39,11 +43,8 @@ export const campaignForm = z
     dailyUntil: optional(timeOfDay),
   })
   .refine(({ startsAt, endsAt }) => startsAt < endsAt, failsAt('endsAt', 'ends_before_start'))
-  .refine(({ dailyFrom, dailyUntil }) => dailyFrom || !dailyUntil, failsAt('dailyFrom', 'required'))
-  .refine(
-    ({ dailyFrom, dailyUntil }) => dailyUntil || !dailyFrom,
-    failsAt('dailyUntil', 'required'),
-  )
+  .refine(needs('dailyFrom', 'dailyUntil'), failsAt('dailyFrom', 'required'))
+  .refine(needs('dailyUntil', 'dailyFrom'), failsAt('dailyUntil', 'required'))
   .refine(
     ({ dailyFrom, dailyUntil }) => !dailyFrom || dailyFrom !== dailyUntil,
     failsAt('dailyUntil', 'daily_hours_empty'),
@@ -51,8 +52,3 @@ export const campaignForm = z
 
 /** `versionSeen` is the version that the form showed, so that a colleague's change is not undone. */
 export const campaignChangeForm = campaignForm.safeExtend({ versionSeen: optional(whole()) });
-
-export const settingsForm = z.object({
-  launchPeriodEndsAt: optional(instant),
-  deliveryFeeAed: amount.optional(),
-});

@@ -57,5 +57,5 @@ export const audit = (db, report) =>
     .setAccessMode('read only')
     .execute((trx) => checkBooks(trx, report));
 
-export const describeMismatch = ({ record, member, figure, stored, expected }) =>
-  `Shopper ${member}, ${record}, ${figure}: stored ${stored ?? 'nothing'}, should be ${expected ?? 'nothing'}`;
+export const describeMismatch = ({ record, shopper, figure, stored, expected }) =>
+  `Shopper ${shopper}, ${record}, ${figure}: stored ${stored ?? 'nothing'}, should be ${expected ?? 'nothing'}`;

@@ -7,7 +7,7 @@ export const listed = (names) => names.map((name) => `'${name}'`).join(', ');
 
 /**
  * A query for the rows of `from` whose `figures`, {name: [stored, right]}, differ.
- * `record` and `shopper` say which row it is. All are SQL.
+ * `record` and `member` say which row it is. All are SQL.
  */
 export function check({ record, member = 'user_id', from, figures }) {
   const compared = Object.entries(figures).map(([name, [stored, right]]) => ({

@@ -25,12 +25,14 @@ const entries = check({
   record: `'milestone entry ' || milestone.id`,
   member: 'milestone.user_id',
   from: `${MILESTONES} milestone ${withTerms('milestone')}
+    join users on users.id = milestone.user_id
     left join orders on (orders.user_id, orders.id) = (milestone.user_id, milestone.order_id)
     left join point_entries own on (own.user_id, own.order_id, own.type) = (orders.user_id, orders.id, 'order')
       and own.status <> 'void'`,
   figures: {
     points: ['milestone.points', pointsIn('figures', 'number')],
     'tier of its order': ['orders.tier', `'${STARTING_TIER}'`],
+    'number was used before': ['phone_reused', 'false'],
     time: ['milestone.created_at', 'orders.delivered_at'],
     'clearing time': ['milestone.clears_at', 'coalesce(own.clears_at, milestone.clears_at)'],
   },
@@ -54,7 +56,8 @@ const missing = check({
       select *, row_number() over (partition by user_id order by delivered_at) as place,
         count(*) over (partition by user_id, delivered_at) as at_that_instant
       from ${COUNTED} counted
-      where user_id not in (select user_id from return_requests where status = 'refunded')
+      where not exists (select from return_requests where user_id = counted.user_id and status = 'refunded')
+        and not exists (select from users where id = counted.user_id and phone_reused)
     ) placed
     join ${TERMS_HELD} terms on delivered_at > since and delivered_at < until
       and tier = '${STARTING_TIER}' and at_that_instant = 1

@@ -91,7 +91,7 @@ const clearing = check({
     join orders on orders.id = entry.order_id
     left join ${TIERS_HELD} held
       on held.user_id = orders.user_id and delivered_at between since and until
-    where entry.type = 'order'
+    where entry.type = 'order' and void_reason is distinct from 'items_unsupplied'
     group by entry.user_id, entry.id) entries`,
   figures: {
     'clearing time': ['clears_at', 'case when clears_at = any(due) then clears_at else due[1] end'],

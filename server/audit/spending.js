@@ -1,5 +1,6 @@
 import { MIN_WITHDRAWAL_AED, POINTS_PER_AED } from '../../rules/points.js';
 import { TIERS_HELD, asAed, check } from './check.js';
+import { WALLET_REFUNDS } from './refunds.js';
 
 const redemptions = check({
   record: `type || ' entry ' || id`,
@@ -80,13 +81,7 @@ const CAUSES_OF_CREDIT = `
   select user_id, 'order' as reason, id as ref_id, -wallet_used as amount from orders
   where wallet_used > 0
   union all
-  select user_id, 'refund', id, wallet_used from orders
-  where wallet_used > 0 and status = 'cancelled'
-  union all
-  select request.user_id, 'refund', order_id,
-    to_wallet_aed + case when pay_method = 'card' or to_bank then 0 else to_payment_aed end
-  from return_requests request join orders on orders.id = order_id
-  where request.status = 'refunded'
+  select user_id, 'refund', order_id, amount from (${WALLET_REFUNDS}) refunds
   union all
   select user_id, 'points', id,
     case when reason in ('shortfall', 'buy_back') then -(facts ->> 'fromWalletAed')::numeric

@@ -1,15 +1,11 @@
 import { ONE_OFF_BONUSES } from '../../rules/points.js';
 import { postCleared } from './ledger.js';
+import { isPhoneReused } from './members.js';
 import { reverseAward } from './reversals.js';
 
 /** Grants one-off bonuses, each at most once, and none to a number that has had its set. */
 export async function awardOnce(trx, member, types) {
-  const { phoneReused } = await trx
-    .selectFrom('users')
-    .select('phoneReused')
-    .where('id', '=', member.userId)
-    .executeTakeFirstOrThrow();
-  if (phoneReused) return;
+  if (await isPhoneReused(trx, member.userId)) return;
   for (const type of types) {
     await postCleared(trx, member, { type, points: member.terms.bonuses[type], onceKey: type });
   }

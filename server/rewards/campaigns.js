@@ -31,8 +31,7 @@ async function checked(trx, form, now) {
   if (form.endsAt <= now) throw refused('endsAt', 'ends_in_past', 'The end has already passed.');
   const categoryIds = listOrAll(form.categoryIds);
   await requireCategories(trx, categoryIds ?? []);
-  const emptied = { nameAr: null, dailyFrom: null, dailyUntil: null };
-  return { ...emptied, ...form, categoryIds, tiers: listOrAll(form.tiers) };
+  return { nameAr: null, ...form, categoryIds, tiers: form.tiers && listOrAll(form.tiers) };
 }
 
 export async function createCampaign(trx, clock, form) {

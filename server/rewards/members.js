@@ -1,7 +1,7 @@
 // A member is a shopper's row of reward_accounts, settled, with the `now` at which that was so, the
 // `terms` in force then, and the `comingTerms`.
 import { newStanding } from '../../rules/standing.js';
-import { anyOf, literal, newId } from '../db/helpers.js';
+import { anyOf, anyRow, literal, newId } from '../db/helpers.js';
 import { param, prepared } from '../db/prepared.js';
 import { conflict, found } from '../http/errors.js';
 import { saveMembers } from './journal.js';
@@ -144,6 +144,10 @@ export async function settleEveryone(services) {
       await readMember(services, userId);
   }
 }
+
+/** Whether the account's number belonged to an earlier account, which had the welcome gifts. */
+export const isPhoneReused = (db, userId) =>
+  anyRow(db.selectFrom('users').where('id', '=', userId).where('phoneReused', '=', true));
 
 /** Every account starts as a Scout with nothing. */
 export async function enrolMember(trx, userId, now) {

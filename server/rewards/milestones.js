@@ -11,6 +11,7 @@ import { anyOf, literal } from '../db/helpers.js';
 import { pageOf } from '../db/paging.js';
 import { notify } from '../notifications/notify.js';
 import { entriesOf, pointsLeft, postPending, voidPending } from './ledger.js';
+import { isPhoneReused } from './members.js';
 
 const ordersWithTerms = (db) =>
   db
@@ -66,9 +67,13 @@ export async function heldMilestones(db, userId) {
     .sort((a, b) => a.orders - b.orders);
 }
 
-/** Where a Scout stands on the milestones. Null for other tiers, and under terms that have none. */
-export async function milestoneProgress(db, { userId, tier, terms }) {
-  if (tier !== STARTING_TIER || terms.milestones.length === 0) return null;
+const mayEarn = async (db, { userId, terms }, tier) =>
+  tier === STARTING_TIER && terms.milestones.length > 0 && !(await isPhoneReused(db, userId));
+
+/** Where a Scout stands on the milestones. Null for a shopper who can earn none. */
+export async function milestoneProgress(db, member) {
+  const { userId, tier, terms } = member;
+  if (!(await mayEarn(db, member, tier))) return null;
   const open = await ordersWithTerms(db)
     .where('userId', '=', userId)
     .where('status', 'in', OPEN_ORDER_STATUSES)
@@ -86,8 +91,7 @@ const tell = (trx, { userId, now }, code, { orders, points }, entryId) =>
 
 /** For an order being delivered. Its own `terms` say whether it counts, and those in force what it earns. */
 export async function awardMilestone(trx, member, order, { terms, clearsAt }) {
-  const mayReach = order.tier === STARTING_TIER && member.terms.milestones.length > 0;
-  if (!mayReach || !countsForMilestones(terms, order)) return;
+  if (!(await mayEarn(trx, member, order.tier)) || !countsForMilestones(terms, order)) return;
   const milestone = milestoneReached(member.terms, {
     order,
     countedOrders: 1 + (await countOrders(trx, member.userId, { exceptIds: [order.id] })),

@@ -21,6 +21,18 @@ async function lockAllMembers(trx) {
 
 const refusedStart = (code, message) => againstRule(code, message, [{ field: 'startsAt', code }]);
 
+/** The figures of `before` with `changes` laid over them, or a refusal if they break a rule. */
+export function checkedTerms(before, changes) {
+  const figures = mergeTerms(before, changes);
+  const problems = termsProblems(figures);
+  if (problems.length > 0) {
+    const causes = problems.map(({ field, code }) => `${field}: ${code.replaceAll('_', ' ')}`);
+    throw againstRule(problems[0].code, `Check ${causes.join('; ')}.`, problems);
+  }
+  figures.milestones = figures.milestones.toSorted((a, b) => a.orders - b.orders);
+  return figures;
+}
+
 /** Publishes `changes`, laid over the terms that they will follow. */
 export async function publishTerms(trx, clock, staff, { startsAt: asked, basedOnId, ...changes }) {
   await lockAllMembers(trx);
@@ -34,13 +46,7 @@ export async function publishTerms(trx, clock, staff, { startsAt: asked, basedOn
   if (basedOnId && basedOnId !== before.id)
     throw conflict('terms_changed', 'Other terms were published after this draft was opened.');
 
-  const figures = mergeTerms(before, changes);
-  const problems = termsProblems(figures);
-  if (problems.length > 0) {
-    const causes = problems.map(({ field, code }) => `${field}: ${code.replaceAll('_', ' ')}`);
-    throw againstRule(problems[0].code, `Check ${causes.join('; ')}.`, problems);
-  }
-  figures.milestones = figures.milestones.toSorted((a, b) => a.orders - b.orders);
+  const figures = checkedTerms(before, changes);
 
   const id = newId();
   await trx

@@ -5,7 +5,7 @@ import { againstRule } from '../http/errors.js';
 import { mapItems } from '../http/schemas.js';
 import { postCleared } from './ledger.js';
 import { reverseAward } from './reversals.js';
-import { lockMember, lockMembers } from './members.js';
+import { isPhoneReused, lockMember, lockMembers } from './members.js';
 
 const referralOf = (db, userId) =>
   db.selectFrom('referrals').selectAll().where('userId', '=', userId).executeTakeFirst();
@@ -93,9 +93,7 @@ const awardKey = (friendId) => `referral:${friendId}`;
 /** Called for each delivery; only the friend's first one counts. */
 export async function awardReferral(trx, referrer, { userId, id: orderId }) {
   if (!referrer || (await referralOf(trx, userId)).status !== 'joined') return;
-  const reused = await anyRow(
-    trx.selectFrom('users').where('id', '=', userId).where('phoneReused', '=', true),
-  );
+  const reused = await isPhoneReused(trx, userId);
   const referrerSuspended = Boolean(referrer.suspension);
   const eligible = !reused && !referrer.closed && !referrerSuspended;
   const status = eligible ? 'awarded' : 'ineligible';

@@ -21,3 +21,12 @@ export async function grant(shop, shopper, points) {
 
 export const receive = async (shop, shopper, lines, terms) =>
   deliver(shop.staff, await buy(shopper, lines, terms));
+
+export const takeBack = (shop, shopper, entry) =>
+  shop.staff.post(`/staff/shoppers/${shopper.user.id}/grants/${entry.id}/reverse`, {
+    reason: 'A mistake',
+  });
+
+/** The shopper's notifications whose code starts with `prefix`, the newest first. */
+export const inboxOf = async (shopper, prefix) =>
+  (await shopper.get('/notifications')).items.filter(({ code }) => code.startsWith(prefix));
