@@ -1,30 +1,55 @@
+// A shopper as staff see one. The ledger and receipts are membership's own routes.
 import { z } from 'zod';
 import { optional, text } from '../../rules/forms/fields.js';
 import { user } from '../accounts/schemas.js';
 import { describeUser } from '../accounts/users.js';
-import { count, idParams, listOf, money, pageQuery } from '../http/schemas.js';
-import { tierName } from '../rewards/schemas.js';
-import { withStanding } from '../rewards/members.js';
-import { walletBalance } from '../wallet/wallet.js';
-import { describeProgramme } from './programme.js';
-import { balances } from '../membership/schemas.js';
-import { shoppersMatching } from '../staff/shopper-match.js';
 import { pageOf } from '../db/paging.js';
+import { count, idParams, listOf, money, pageQuery, time } from '../http/schemas.js';
+import { balances } from '../membership/schemas.js';
+import { readCashStanding } from '../orders/cash.js';
+import { readMember, withStanding } from '../rewards/members.js';
+import { suspension } from '../rewards/schemas.js';
+import { shoppersMatching } from '../staff/shopper-match.js';
+import { walletBalance } from '../wallet/wallet.js';
+import { reportRoutes } from './routes.js';
 
-const listedShopper = user
-  .pick({ id: true, phone: true, email: true, name: true, createdAt: true })
-  .extend(balances);
+const contact = user.pick({ id: true, phone: true, email: true, name: true });
 
-const programme = z.object({
-  tiers: z.array(z.object({ tier: tierName, members: count })),
-  pendingPoints: count,
-  pendingAed: money,
-  clearedPoints: count,
-  clearedAed: money,
-  walletsAed: money,
+const listedShopper = contact.extend({ ...balances, suspension, createdAt: time });
+
+const shopperInFull = user.extend({
+  balanceAed: money,
+  suspension,
+  closed: z.boolean(),
+  cash: z.object({ allowed: z.boolean(), refusedParcels: count, openOrders: count }),
+  friends: count.describe("How many joined with this shopper's code"),
 });
 
+const friend = contact.extend({
+  status: z.enum(['joined', 'awarded', 'reversed', 'ineligible']),
+  createdAt: time,
+});
+
+async function describeShopper(services, userId) {
+  const { db } = services;
+  const member = await readMember(services, userId);
+  const { friends } = await db
+    .selectFrom('referrals')
+    .select(({ fn }) => fn.countAll().as('friends'))
+    .where('referrerId', '=', userId)
+    .executeTakeFirstOrThrow();
+  return {
+    ...(await describeUser(services, userId)),
+    suspension: member.suspension,
+    closed: member.closed,
+    balanceAed: await walletBalance(db, userId),
+    cash: await readCashStanding(db, userId),
+    friends,
+  };
+}
+
 export function staffShopperRoutes(app, services) {
+  const { db } = services;
   const querystring = pageQuery.extend({
     q: optional(text(254)).describe(
       'A phone or its last digits, an email address, a referral code, or the start of any words of a name',
@@ -35,7 +60,7 @@ export function staffShopperRoutes(app, services) {
     '/staff/shoppers',
     { schema: { querystring, response: { 200: listOf(listedShopper) } } },
     async ({ query }) => {
-      const shoppers = shoppersMatching(services.db, query.q).selectAll().select('id as userId');
+      const shoppers = shoppersMatching(db, query.q).selectAll().select('id as userId');
       const page = await pageOf(shoppers, query);
       return { ...page, items: await withStanding(services, page.items) };
     },
@@ -43,21 +68,22 @@ export function staffShopperRoutes(app, services) {
 
   app.get(
     '/staff/shoppers/:id',
-    { schema: { params: idParams, response: { 200: user.extend({ balanceAed: money }) } } },
-    async ({ params }) => ({
-      ...(await describeUser(services, params.id)),
-      balanceAed: await walletBalance(services.db, params.id),
-    }),
+    { schema: { params: idParams, response: { 200: shopperInFull } } },
+    ({ params }) => describeShopper(services, params.id),
   );
 
   app.get(
-    '/staff/programme',
-    {
-      schema: {
-        summary: 'Members per tier, and what the shop owes them',
-        response: { 200: programme },
-      },
+    '/staff/shoppers/:id/referrals',
+    { schema: { params: idParams, querystring: pageQuery, response: { 200: listOf(friend) } } },
+    ({ params, query }) => {
+      const friends = db
+        .selectFrom('referrals')
+        .innerJoin('users', 'users.id', 'referrals.userId')
+        .select(['users.id', 'name', 'phone', 'email', 'status'])
+        .select(['referrals.seq', 'referrals.createdAt']);
+      return pageOf(friends, query, { referrerId: params.id }, 'referrals');
     },
-    () => describeProgramme(services),
   );
+
+  reportRoutes(app, services);
 }

@@ -30,3 +30,7 @@ create index on users using gin (array_to_tsvector(array_remove(string_to_array(
 create index on users (reverse(phone) text_pattern_ops);
 
 create index on withdrawals (updated_at) where status = 'paid';
+
+-- Orders from before the shop issued invoices enter a statement by their timeline.
+create index on orders ((timeline -> 1 ->> 'at')) where not invoiceable;
+create index on orders ((timeline -> -1 ->> 'at')) where not invoiceable and status = 'cancelled';

@@ -1,0 +1,101 @@
+import { z } from 'zod';
+import { TIER_NAMES } from '../../rules/tiers.js';
+import { count, money, time } from '../http/schemas.js';
+import { tierName } from '../rewards/schemas.js';
+import { POINT_MOVEMENTS, WALLET_MOVEMENTS } from './statement.js';
+import { WATCH_REASONS } from './watch-list.js';
+
+const byTier = z.object(Object.fromEntries(TIER_NAMES.map((tier) => [tier, count])));
+
+export const programme = z.object({
+  tiers: z.array(z.object({ tier: tierName, members: count })),
+  pendingPoints: count,
+  pendingAed: money,
+  clearedPoints: count,
+  clearedAed: money,
+  walletsAed: money,
+});
+
+export const trends = z.object({
+  months: z.array(
+    z.object({
+      month: z.string(),
+      members: byTier.describe("At the month's end"),
+      promotions: count.describe('Not counting those by the sign-up bonus'),
+      newScouts: z
+        .object({ ordered: count, orderedAgain: count })
+        .describe('Scouts whose first order was in the month, and those who have ordered since'),
+      liabilityAed: money.describe("Pending points, cleared points and credit at the month's end"),
+    }),
+  ),
+});
+
+const withVat = z.object({ totalAed: money.describe('With VAT'), vatAed: money });
+
+export const statement = z.object({
+  from: time,
+  to: time,
+  ended: z.boolean().describe('Once true, no figure changes'),
+  points: z.object({
+    opening: count,
+    movements: z.array(z.object({ kind: z.enum(POINT_MOVEMENTS), points: count })),
+    closing: count,
+  }),
+  pendingPoints: z.object({ opening: count, closing: count }),
+  wallet: z.object({
+    openingAed: money,
+    movements: z.array(z.object({ kind: z.enum(WALLET_MOVEMENTS), amountAed: money })),
+    closingAed: money,
+  }),
+  sales: withVat.extend({ count, welcomeDiscountAed: money, deliveryFeeAed: money }),
+  refunds: withVat.extend({ count }),
+  net: withVat,
+  payouts: z.object({ count, totalAed: money }).describe('Withdrawals paid'),
+});
+
+export const finding = z.object({
+  id: z.string(),
+  reasons: z.array(z.object({ reason: z.enum(WATCH_REASONS), count })),
+  stakeAed: money,
+  accountCount: count,
+  accounts: z
+    .array(
+      z.object({
+        id: z.string(),
+        name: z.string().nullable(),
+        phone: z.string().nullable(),
+        email: z.string().nullable(),
+        suspended: z.boolean(),
+      }),
+    )
+    .describe('The first few that have not been deleted'),
+});
+
+const cost = z.object({ amountAed: money, percentOfSales: z.number().nullable() });
+
+const outcome = z.object({
+  members: byTier,
+  thresholds: byTier,
+  lifetimePoints: count,
+  pendingPoints: count,
+  welcomeDiscountAed: money,
+  salesAed: money.describe('The goods that were kept, at list price'),
+  costs: z.array(cost.extend({ kind: z.string() })),
+  total: cost,
+  ordersToGuard: z
+    .object({ members: count, median: count.nullable() })
+    .describe('The members who ordered as a Scout and then rose, and how many orders that took'),
+  spread: z
+    .array(z.object({ fromPoints: count, members: count }))
+    .describe('Members by lifetime points'),
+});
+
+export const replayed = z.object({
+  actual: outcome,
+  draft: outcome,
+  understatedBonuses: z
+    .array(z.string())
+    .describe('Bonuses that were 0 for a time, in which the draft counts none of them'),
+});
+
+export const replayProgress = z.object({ percent: count });
