@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict';
 import sharp from 'sharp';
-import { buy, deliver, refund } from '../server/demo/driver.js';
+import { advance, buy, deliver, refund } from '../server/demo/driver.js';
 import { browserTest, inBothLanguages } from './harness/index.js';
+import { SHOES } from './harness/orders.js';
 import { attachPhoto, pickPhoto, seePrivatePhoto } from './harness/photos.js';
 import { addProduct } from './harness/store.js';
-
-const SHOES = { titleEn: 'Rimal running shoes', titleAr: 'حذاء رمال للجري' };
 
 async function deliveredOrder(shop, lines, terms) {
   const shopper = await shop.newShopper();
@@ -109,16 +108,34 @@ browserTest('cash goes back to the wallet, or to an IBAN as typed', async ({ sho
   const lines = [[await addProduct(shop, '200.00')]];
   const { shopper, order } = await deliveredOrder(shop, lines, { payMethod: 'cod' });
   const app = await open({ as: shopper, path: `orders/${order.id}/return` });
-  await app.see('orders.returns.ibanHint');
+  await app.see('orders.returns.chooseRefundTo');
+  await app.text('orders.returns.choices.walletText').click();
   await seeFigure(app, 'toWallet', app.format.formatAed('150.00'));
   await app.field('orders.returns.reason').fill('Too small');
+  await app.text('orders.returns.choices.bankText').click();
   await app.field('orders.returns.iban').fill('ae07 0331 2345 6789 0123 457');
+  await seeFigure(app, 'bank', app.format.formatAed('150.00'));
   await app.button('orders.returns.send').click();
   await app.see('errors.iban_checksum');
   await app.field('orders.returns.iban').fill('ae07 0331 2345 6789 0123 ٤٥٦');
-  await seeFigure(app, 'bank', app.format.formatAed('150.00'));
   await app.button('orders.returns.send').click();
   await app.see('orders.returns.toIban', { iban: 'AE07 •••• 3456' });
+
+  await app.go(`orders/${order.id}/return`);
+  await app.see('orders.returns.allClaimed');
+  const [request] = (await shopper.get(`/orders/${order.id}`)).returns;
+  await advance(shop.staff, 'returns', request, 'rejected');
+  await app.go(`orders/${order.id}`);
+  await app.see('orders.returns.statuses.rejected');
+  assert.equal(await app.page.getByText('AE07').count(), 0);
+});
+
+browserTest('an order paid by wallet lists at its price', async ({ shop, open }) => {
+  const shopper = await shop.newShopper();
+  await shopper.post('/wallet/convert', { points: 5_000 });
+  await buy(shopper, [[await addProduct(shop, '60.00')]], { payMethod: 'wallet' });
+  const app = await open({ as: shopper, path: 'orders' });
+  await app.seeText(app.format.formatAed('45.00'));
 });
 
 browserTest('returns close with their window', async ({ shop, open }) => {

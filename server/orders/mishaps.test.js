@@ -2,21 +2,15 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { parse } from 'csv-parse/sync';
 import { advance, askToReturn, buy, deliver, refund } from '../demo/driver.js';
+import { TEST_CARDS } from '../demo/stand-ins.js';
 import { assertBooksAgree } from '../testing/books.js';
+import { buyWithCard, startReturn, takeOff } from '../testing/orders.js';
 import { receive } from '../testing/rewards.js';
 import { useTestShop } from '../testing/shop.js';
 
 const shop = useTestShop();
 const COD = { payMethod: 'cod' };
 
-const units = (lines) => lines.map(([{ id }, qty = 1]) => ({ productId: id, qty }));
-const staffRefund = (path) => (order, lines, more) =>
-  shop.staff.post(`/staff/orders/${order.id}/${path}`, {
-    items: units(lines),
-    reason: 'Our mistake',
-    ...more,
-  });
-const [takeOff, startReturn] = [staffRefund('unsupplied'), staffRefund('returns')];
 const move = (order, status, details) =>
   shop.staff.post(`/staff/orders/${order.id}/status`, { status, ...details });
 const stockOf = async ({ id }) => (await shop.staff.get(`/staff/products/${id}`)).stock;
@@ -35,7 +29,7 @@ test('a missing unit comes off a cash order, which then collects and earns less'
   const order = await buy(shopper, [[mouse, 2], [lamp]], { ...COD, useWallet: true });
   assert.deepEqual([order.total, order.points], ['270.00', 405]);
 
-  const taken = await takeOff(order, [[mouse]]);
+  const taken = await takeOff(shop.staff, order, [[mouse]]);
   assert.deepEqual(
     [taken.destination, taken.toPaymentAed, taken.toWalletAed, taken.payoutAed],
     ['uncollected', '67.50', '7.50', '0.00'],
@@ -51,10 +45,10 @@ test('a missing unit comes off a cash order, which then collects and earns less'
     ],
   );
 
-  await assert.rejects(takeOff(order, [[mouse, 2]]), { code: 'not_returnable' });
-  await assert.rejects(takeOff(order, [[mouse], [lamp]]), { code: 'nothing_left' });
+  await assert.rejects(takeOff(shop.staff, order, [[mouse, 2]]), { code: 'not_returnable' });
+  await assert.rejects(takeOff(shop.staff, order, [[mouse], [lamp]]), { code: 'nothing_left' });
   await deliver(shop.staff, order);
-  await assert.rejects(takeOff(order, [[mouse]]), { code: 'status_changed' });
+  await assert.rejects(takeOff(shop.staff, order, [[mouse]]), { code: 'status_changed' });
   await refund(shop.staff, await askToReturn(shopper, order, [[mouse], [lamp]]));
   assert.equal(await balanceOf(shopper), '232.50');
   assert.equal((await shopper.get(`/orders/${order.id}`)).status, 'returned');
@@ -67,7 +61,7 @@ for (const steps of [[], ['paid']]) {
     await shopper.post('/wallet/convert', { points: 4_000 });
     const order = await buy(shopper, [[mouse, 4]], { useWallet: true });
     await advance(shop.staff, 'orders', order, ...steps);
-    await takeOff(order, [[mouse]]);
+    await takeOff(shop.staff, order, [[mouse]]);
     const cancelled = await move(order, 'cancelled', { reason: 'unavailable', note: 'Sorry' });
     assert.deepEqual([cancelled.cancelReason, cancelled.staffNote], ['unavailable', 'Sorry']);
     assert.equal(cancelled.cardRefund?.amountAed, steps[0] && '195.00');
@@ -81,7 +75,7 @@ test('a fault is refunded after the return window, with the delivery fee, once',
   const mouse = { id: order.items[0].productId };
   assert.equal(order.total, '61.75');
   shop.clock.advanceDays(40);
-  const request = await startReturn(order, [[mouse]]);
+  const request = await startReturn(shop.staff, order, [[mouse]]);
   const { estimate, estimateWithFee } = await shop.staff.get(`/staff/returns/${request.id}`);
   assert.deepEqual([estimate.refundAed, estimateWithFee.refundAed], ['51.75', '61.75']);
   const refunded = await shop.staff.post(`/staff/returns/${request.id}/status`, {
@@ -89,7 +83,7 @@ test('a fault is refunded after the return window, with the delivery fee, once',
     withDeliveryFee: true,
   });
   assert.deepEqual([refunded.payoutAed, refunded.cardState], ['61.75', 'done']);
-  await assert.rejects(startReturn(order, [], { withDeliveryFee: true }), {
+  await assert.rejects(startReturn(shop.staff, order, [], { withDeliveryFee: true }), {
     code: 'no_delivery_fee',
   });
 });
@@ -99,11 +93,57 @@ test('the delivery fee can go back alone, to whatever paid it', async () => {
   await shopper.post('/wallet/convert', { points: 3_400 });
   const order = await receive(shop, shopper, [[await shop.addProduct('40')]], { useWallet: true });
   assert.equal(order.total, '6.00');
-  await assert.rejects(startReturn(order, []), { status: 400 });
-  const request = await startReturn(order, [], { withDeliveryFee: true });
+  await assert.rejects(startReturn(shop.staff, order, []), { status: 400 });
+  const request = await startReturn(shop.staff, order, [], { withDeliveryFee: true });
   const refunded = await advance(shop.staff, 'returns', request, 'refunded');
   assert.deepEqual([refunded.payoutAed, await balanceOf(shopper)], ['6.00', '4.00']);
   assert.equal((await shopper.get(`/orders/${order.id}`)).status, 'delivered');
+});
+
+test('a shopper cancels a confirmed order only if its charge was declined', async () => {
+  const shopper = await shop.signUp();
+  const lines = [[await shop.addProduct('100')]];
+  const cancel = ({ id }) => shopper.post(`/orders/${id}/cancel`);
+  const charged = await move(await buy(shopper, lines), 'paid');
+  const declined = await move(
+    await buyWithCard(shopper, lines, TEST_CARDS.captureDeclined),
+    'paid',
+  );
+  const listed = (await shopper.get('/orders')).items;
+  assert.deepEqual([charged.cardState, declined.cardState], ['done', 'declined']);
+  assert.deepEqual([listed[1].cardState, listed[0].cardState], ['done', 'declined']);
+  await assert.rejects(cancel(charged), { status: 409, code: 'status_changed' });
+  assert.equal((await cancel(declined)).cardRefund, null);
+  const { totalAed, creditNotes } = await shopper.get(`/orders/${declined.id}/invoice`);
+  assert.equal(creditNotes[0].totalAed, totalAed);
+});
+
+test('a refund that the bank declines is never announced as made', async () => {
+  const shopper = await shop.signUp();
+  const lines = [[await shop.addProduct('100')]];
+  const order = await buyWithCard(shopper, lines, TEST_CARDS.refundDeclined);
+  await deliver(shop.staff, order);
+  const { cardState } = await refund(shop.staff, await askToReturn(shopper, order, lines));
+  assert.equal(cardState, 'declined');
+  const codes = (await shopper.get('/notifications')).items.map(({ code }) => code);
+  assert.deepEqual(
+    codes.filter((code) => code.includes('refund')),
+    ['card_refund_declined', 'return_refund_sent'],
+  );
+});
+
+test('a return that a restore has lost gets the same id when it is made again', async () => {
+  const shopper = await shop.signUp();
+  const mouse = await shop.addProduct('100');
+  const order = await receive(shop, shopper, [[mouse, 3]]);
+  async function startAndLose(qty) {
+    const { id } = await startReturn(shop.staff, order, [[mouse, qty]]);
+    await shop.db.deleteFrom('returnRequests').where('id', '=', id).execute();
+    return id;
+  }
+  const first = await startAndLose(1);
+  assert.equal(await startAndLose(1), first);
+  assert.notEqual(await startAndLose(2), first);
 });
 
 test('the shopper sees the courier and the tracking number, which staff can correct', async () => {

@@ -1,4 +1,5 @@
 // The three ways in which a return request starts.
+import { v5 as idFromName } from 'uuid';
 import { isPositive } from '../../rules/money.js';
 import {
   RETURN_WINDOW_DAYS,
@@ -9,7 +10,7 @@ import {
   unclaimedQtys,
 } from '../../rules/returns.js';
 import { UNSHIPPED_STATUSES } from '../../rules/statuses.js';
-import { json, newId } from '../db/helpers.js';
+import { json } from '../db/helpers.js';
 import { againstRule, conflict } from '../http/errors.js';
 import { attachPhotos } from '../media/photos.js';
 import { refundRequest } from './refunds.js';
@@ -49,9 +50,12 @@ async function draftRequest(trx, order, form) {
     .filter(({ qty }) => qty > 0);
   const isCash = order.payMethod === 'cod';
   const toBank = Boolean(isCash && order.deliveredAt && (iban || form.toBank));
+  const deliveryFeeAed = withDeliveryFee ? claimDeliveryFee(order, requests) : '0.00';
   return {
+    // A card refund is known by this id, so the same request made again after a restore pays once.
+    id: idFromName(`${requests.length} ${qtys} ${deliveryFeeAed}`, order.id),
     items,
-    deliveryFeeAed: withDeliveryFee ? claimDeliveryFee(order, requests) : '0.00',
+    deliveryFeeAed,
     iban: toBank ? iban : null,
     toBank,
     uncollected: isCash && !order.deliveredAt,
@@ -63,7 +67,6 @@ const insertRequest = (trx, { userId, now }, order, { items, ...fields }) =>
     .insertInto('returnRequests')
     .values({
       userId,
-      id: newId(),
       orderId: order.id,
       items: json(items),
       photoIds: [],

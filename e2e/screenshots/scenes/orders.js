@@ -1,3 +1,4 @@
+import { brokenOrder, declinedOrder, reportedReview, shippedOrder } from '../../harness/orders.js';
 import { advance } from '../../harness/rewards.js';
 import { newRecords } from '../../harness/staff.js';
 import { doing, press, scene, sheet, staffScene, tab, type, withId } from '../steps.js';
@@ -6,6 +7,8 @@ async function approvedReturn(shop) {
   const { request } = await newRecords(shop);
   return { request: await advance(shop.staff, 'returns', request, 'approved') };
 }
+
+const ofOrder = (arrange) => ({ arrange, ...withId(({ order }) => order) });
 
 export default [
   scene('orders', 'Orders', 'guard'),
@@ -44,13 +47,26 @@ export default [
   ),
   scene('return-cash', 'Return', 'customer', {
     params: ({ busy }) => ({ orderId: busy.delivered.id }),
-    ...doing(type('orders.returns.iban', 'AE07 0331'), 'orders.returns.send'),
+    ...doing(
+      (app) => app.text('orders.returns.choices.bankText').click(),
+      type('orders.returns.iban', 'AE07 0331'),
+      'orders.returns.send',
+    ),
   }),
   scene('review', 'Review', 'guard', {
     async params({ guard }) {
       const [{ orderId, productId }] = (await guard.get('/reviews/due')).items;
       return { orderId, productId };
     },
+  }),
+  scene('order-shipped', 'Order', 'shopper', ofOrder(shippedOrder)),
+  scene('order-declined', 'Order', 'shopper', ofOrder(declinedOrder)),
+  scene('order-refund-declined', 'Order', 'shopper', ofOrder(brokenOrder)),
+  scene('invoice', 'Invoice', 'shopper', ofOrder(brokenOrder)),
+  scene('review-report', 'Product', 'guard', {
+    arrange: reportedReview,
+    ...withId(({ product }) => product),
+    ...sheet('orders.report.title'),
   }),
   scene('reviews-due', 'ReviewsDue', 'guard'),
   scene('reviews-due-empty', 'ReviewsDue', 'newcomer'),
@@ -66,6 +82,16 @@ export default [
     'StaffReturn',
     withId((cast) => cast.busy.request),
   ),
+  staffScene('order-broken', 'StaffOrder', ofOrder(brokenOrder)),
+  staffScene('order-cancel', 'StaffOrder', {
+    ...ofOrder(shippedOrder),
+    ...sheet('staff.steps.cancelled'),
+  }),
+  staffScene('order-start-return', 'StaffOrder', {
+    ...withId((cast) => cast.busy.delivered),
+    ...sheet('staff.orders.startReturn.action'),
+  }),
+  staffScene('reviews', 'Staff', { arrange: reportedReview, ...tab('reviews') }),
   staffScene('refund', 'StaffReturn', {
     arrange: approvedReturn,
     ...withId(({ request }) => request),
