@@ -27,7 +27,7 @@ async function readReview({ shop, open }, before) {
   const { product, review } = await writtenReview(shop);
   const reader = await shop.newShopper();
   await before?.(reader, review);
-  const app = await open({ as: reader, path: `product/${product.id}` });
+  const app = await open({ as: reader, path: `products/${product.id}` });
   const listed = async () => (await reader.get(`/products/${product.id}/reviews`)).items.length;
   return { app, review, listed };
 }

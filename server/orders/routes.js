@@ -20,8 +20,6 @@ import { requestReturn } from './returns.js';
 import { order, orderDetail, refundEstimate, returnRequest } from './schemas.js';
 import { readOrder } from './store.js';
 
-export { reviewRoutes } from './reviews/routes.js';
-
 export function orderRoutes(app, services) {
   const { db, clock } = services;
 

@@ -16,8 +16,6 @@ import { packingList, withSkus } from './packing.js';
 import { afterOrderChange, describeOrder, orderPage, orderReply } from './replies.js';
 import { order, orderDetail } from './schemas.js';
 
-export { staffReturnRoutes } from './staff-return-routes.js';
-
 const MAX_SHOPPERS_SEARCHED = 500;
 
 /** `q` is an order's number, or else whatever finds a shopper: a name, a phone or its last digits. */
