@@ -20,6 +20,7 @@ const SERVER_AREAS = [
   'settings',
   'pages',
   'payments',
+  'invoices',
   'orders',
   'support',
   'sellers',
