@@ -12,6 +12,7 @@ import { orderRoutes } from './orders/routes.js';
 import { staffReturnRoutes } from './orders/staff-return-routes.js';
 import { staffOrderRoutes } from './orders/staff-routes.js';
 import { membershipRoutes } from './membership/routes.js';
+import { reportRoutes } from './reports/routes.js';
 import { staffShopperRoutes } from './reports/staff-routes.js';
 import { pageRoutes } from './pages/routes.js';
 import { paymentRoutes } from './payments/routes.js';
@@ -58,6 +59,7 @@ export const routes = [
   staffWithdrawalRoutes,
   staffCampaignRoutes,
   staffShopperRoutes,
+  reportRoutes,
   staffGrantRoutes,
   consoleRoutes,
 ];

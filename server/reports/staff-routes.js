@@ -11,7 +11,6 @@ import { readMember, withStanding } from '../rewards/members.js';
 import { suspension } from '../rewards/schemas.js';
 import { shoppersMatching } from '../staff/shopper-match.js';
 import { walletBalance } from '../wallet/wallet.js';
-import { reportRoutes } from './routes.js';
 
 const contact = user.pick({ id: true, phone: true, email: true, name: true });
 
@@ -84,6 +83,4 @@ export function staffShopperRoutes(app, services) {
       return pageOf(friends, query, { referrerId: params.id }, 'referrals');
     },
   );
-
-  reportRoutes(app, services);
 }
