@@ -1,13 +1,19 @@
 import { Decimal, aed, isPositive, lineValue, sum } from './money.js';
 import { orderPoints } from './points.js';
 import { TIERS } from './tiers.js';
+import { MINUTE_MS } from './time.js';
 
 export const WELCOME_DISCOUNT = { percent: 25, capAed: '100.00' };
 export const DEFAULT_DELIVERY_FEE_AED = '10.00';
 export const COD_LIMIT_AED = '2000.00';
 export const MAX_QTY = 10;
 export const MAX_CART_LINES = 50;
+/** How long a card's approval waits for an order to take it. */
+export const UNTAKEN_HOLD_MS = 15 * MINUTE_MS;
 export const PAY_METHODS = ['card', 'cod', 'wallet'];
+
+/** A cart's line that is short of stock counts in no total. */
+export const canBeBought = ({ qty, stock }) => qty <= stock;
 
 /** The part of a total that earns points: what is paid, less delivery. */
 export const earningBase = ({ total, deliveryFee }) =>
@@ -46,9 +52,13 @@ export function priceOrder({
   };
 }
 
-/** The code of the rule that stops a method from paying `total` (after wallet credit), or null. */
-export function payMethodObstacle(payMethod, total) {
+/**
+ * The code of the rule that stops a method from paying `total` (after wallet credit), or null.
+ * `cashObstacle` is the shopper's own, as the cart gives it.
+ */
+export function payMethodObstacle(payMethod, total, cashObstacle = null) {
   if (payMethod === 'wallet') return isPositive(total) ? 'wallet_too_low' : null;
   if (!isPositive(total)) return 'wallet_covers_order';
-  return payMethod === 'cod' && new Decimal(total).gt(COD_LIMIT_AED) ? 'cod_limit' : null;
+  if (payMethod !== 'cod') return null;
+  return new Decimal(total).gt(COD_LIMIT_AED) ? 'cod_limit' : cashObstacle;
 }

@@ -7,7 +7,8 @@ export const useAddresses = () => useRead('/addresses', { select: itemsOf });
 /** The saved address joins the list at once, so that Checkout never offers the one before it. */
 export const useSaveAddress = (id) =>
   useWrite(
-    (data) => (id ? { method: 'put', url: `/addresses/${id}`, data } : { url: '/addresses', data }),
+    (data) =>
+      id ? { method: 'patch', url: `/addresses/${id}`, data } : { url: '/addresses', data },
     {
       onSuccess: (saved) =>
         queryClient.setQueryData(

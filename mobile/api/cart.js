@@ -1,45 +1,41 @@
-import { choose, useCartChoices } from '../stores/cart';
+import { useMutationState } from '@tanstack/react-query';
+import { useSignedIn } from '../stores/session';
 import { queryClient } from './cache';
-import { api } from './client';
-import { useRead } from './hooks';
+import { useRead, useWrite } from './hooks';
 
-const WITH_CREDIT = { useWallet: true };
+const CART = { queryKey: ['/cart', {}] };
+// Writes of one scope are sent one at a time, so none overtakes another.
+const IN_TURN = { scope: { id: 'cart' } };
+const QTY_CHANGES = { mutationKey: ['cart', 'qty'] };
 
-export const useCart = (options) => useRead('/cart', options);
+export const useCart = (options) => useRead('/cart', { enabled: useSignedIn(), ...options });
 
 export const countUnits = ({ items }) => items.reduce((units, { qty }) => units + qty, 0);
 
-/** The cart as it is priced with wallet credit. */
-export const useCartWithCredit = (options) => useRead('/cart', { params: WITH_CREDIT, ...options });
+export const useSetCartQty = () =>
+  useWrite(
+    ({ productId, qty }) => ({ method: 'put', url: `/cart/items/${productId}`, data: { qty } }),
+    {
+      ...IN_TURN,
+      ...QTY_CHANGES,
+      repeatable: true,
+      refresh: false,
+      async onSuccess(cart) {
+        // A read that began before this write would bring the old quantity back.
+        await queryClient.cancelQueries(CART);
+        queryClient.setQueryData(CART.queryKey, cart);
+      },
+      onError: () => void queryClient.invalidateQueries(CART),
+    },
+  );
 
-export const useCartBusy = () => useCartChoices(({ wanted }) => Object.keys(wanted).length > 0);
+/** The {productId, qty} that the server has not confirmed yet, oldest first. */
+export const usePendingQtys = () =>
+  useMutationState({
+    filters: { ...QTY_CHANGES, status: 'pending' },
+    select: ({ state }) => state.variables,
+  });
 
-const wantedNow = () => useCartChoices.getState().wanted;
-
-async function sendQty(productId) {
-  const qty = wantedNow()[productId];
-  if (qty === undefined) return;
-  try {
-    const cart = await api.put(`/cart/items/${productId}`, { qty });
-    // A read that began before this write would bring the old quantity back.
-    await queryClient.cancelQueries({ queryKey: ['/cart'] });
-    queryClient.setQueryData(['/cart', {}], cart);
-    await queryClient.invalidateQueries({ queryKey: ['/cart', WITH_CREDIT] });
-  } catch (error) {
-    queryClient.invalidateQueries({ queryKey: ['/cart'] });
-    throw error;
-  } finally {
-    const { [productId]: latest, ...others } = wantedNow();
-    if (latest === qty) choose({ wanted: others });
-  }
-}
-
-let lastWrite = Promise.resolve();
-
-/** Shows `qty` at once. Writes go one at a time, each with the latest tap, so none overtakes. */
-export function setCartQty(productId, qty) {
-  choose({ wanted: { ...wantedNow(), [productId]: qty } });
-  const write = lastWrite.then(() => sendQty(productId));
-  lastWrite = write.catch(() => {});
-  return write;
-}
+/** The server adds to what it holds, which another device may have changed. */
+export const useAddItems = () =>
+  useWrite((items) => ({ url: '/cart/items', data: { items } }), IN_TURN);

@@ -1,17 +1,27 @@
 import { useTranslation } from 'react-i18next';
 import { isPositive } from '../../rules/money.js';
+import { aedToPoints } from '../../rules/points.js';
 import { space } from '../theme';
 import { formatAed } from '../utils/format';
 import { Divider, Stack } from './layout';
 import { FigureRow } from './rows';
 
+function creditLabel({ walletUsed, pointsUsed }) {
+  if (!pointsUsed) return 'walletUsed';
+  return aedToPoints(walletUsed) > pointsUsed ? 'walletAndPointsUsed' : 'pointsUsed';
+}
+
 /** How the total of a cart or an order comes about. It brings no card of its own. */
 export function PriceBreakdown({ figures }) {
   const { t } = useTranslation();
-  const { subtotal, welcomeDiscount, deliveryFee, walletUsed, total } = figures;
+  const { subtotal, welcomeDiscount, deliveryFee, walletUsed, pointsUsed, total } = figures;
   const deduction = (name, amount) =>
     isPositive(amount) && (
-      <FigureRow label={t(`checkout.price.${name}`)} value={formatAed(`-${amount}`)} color="good" />
+      <FigureRow
+        label={t(`checkout.price.${name}`, { points: pointsUsed })}
+        value={formatAed(`-${amount}`)}
+        color="good"
+      />
     );
   return (
     <Stack gap={space.sm}>
@@ -23,7 +33,7 @@ export function PriceBreakdown({ figures }) {
           ? { value: formatAed(deliveryFee) }
           : { value: t('checkout.price.free'), color: 'good' })}
       />
-      {deduction('walletUsed', walletUsed)}
+      {deduction(creditLabel(figures), walletUsed)}
       <Divider />
       <FigureRow strong label={t('checkout.price.total')} value={formatAed(total)} />
     </Stack>

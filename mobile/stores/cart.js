@@ -2,16 +2,13 @@ import { create } from 'zustand';
 import { useSession } from './session';
 
 const EMPTY = {
-  /** Quantities by product id that the server has not confirmed yet. */
-  wanted: {},
   useWallet: false,
+  usePoints: false,
   addressId: null,
   payMethod: null,
   note: '',
-  /** A card approval that no order has taken yet: {paymentRef, amountAed, last4}. */
+  /** A card approval that no order has taken yet: {paymentRef, amountAed, last4, askedAt}. */
   hold: null,
-  /** A request for an approval that has had no answer: {subject, key}. */
-  cardAttempt: null,
 };
 
 /** What the shopper has chosen on the way to an order. The cart itself is on the server. */

@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import { EMIRATES } from '../../rules/choices.js';
-import { addressForm } from '../../rules/forms/account.js';
+import { addressForm } from '../../rules/forms/address.js';
 import { done, idParams, listOf, wholeList } from '../http/schemas.js';
+import { withSeen } from '../http/stale-edits.js';
 import { commitAsMember } from '../rewards/members.js';
 import {
   addAddress,
+  editAddress,
   listAddresses,
   makeDefault,
   removeAddress,
@@ -42,6 +44,11 @@ export function addressRoutes(app, { db, clock }) {
     '/addresses/:id',
     { schema: { params: idParams, body: addressForm, response } },
     changing(replaceAddress),
+  );
+  app.patch(
+    '/addresses/:id',
+    { schema: { params: idParams, body: withSeen(addressForm.partial()), response } },
+    changing(editAddress),
   );
   app.post(
     '/addresses/:id/default',

@@ -1,5 +1,6 @@
 import { newId } from '../db/helpers.js';
 import { againstRule, found } from '../http/errors.js';
+import { requireFreshEdit } from '../http/stale-edits.js';
 
 const MAX_ADDRESSES = 20;
 
@@ -42,15 +43,18 @@ export async function addAddress(trx, userId, { isDefault, ...fields }) {
   return isDefault ? makeDefault(trx, userId, address.id) : address;
 }
 
-export async function replaceAddress(trx, userId, id, { isDefault, ...fields }) {
-  const address = await update(trx, userId, id, {
-    recipient: null,
-    lat: null,
-    lng: null,
-    ...fields,
-  });
+export async function editAddress(trx, userId, id, edit) {
+  const current = found(
+    (await listAddresses(trx, userId)).find((one) => one.id === id),
+    'address',
+  );
+  const { isDefault, ...fields } = requireFreshEdit(current, edit);
+  const address = Object.keys(fields).length > 0 ? await update(trx, userId, id, fields) : current;
   return isDefault ? makeDefault(trx, userId, id) : address;
 }
+
+export const replaceAddress = (trx, userId, id, fields) =>
+  editAddress(trx, userId, id, { recipient: null, lat: null, lng: null, ...fields });
 
 export async function removeAddress(trx, userId, id) {
   const removed = await trx

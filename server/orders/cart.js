@@ -1,24 +1,30 @@
-import { bestCampaign } from '../../rules/points.js';
-import { MAX_CART_LINES, earningBase, priceOrder } from '../../rules/pricing.js';
-import { TIERS, promotionByOrder, tierAfter } from '../../rules/tiers.js';
+import { MAX_CART_LINES, MAX_QTY } from '../../rules/pricing.js';
 import { stockOf } from '../catalogue/stock.js';
-import { anyOf, anyRow, literal } from '../db/helpers.js';
-import { param, params, prepared, preparedRow } from '../db/prepared.js';
-import { againstRule, found } from '../http/errors.js';
-import { liveCampaigns, unendedCampaigns } from '../rewards/campaigns.js';
+import { anyOf, anyRow, fromExcluded, insertRows, literal } from '../db/helpers.js';
+import { params, preparedRow } from '../db/prepared.js';
+import { againstRule, conflict, found } from '../http/errors.js';
 import { whileOpen } from '../rewards/members.js';
 
-const deleteLines = prepared((db) =>
-  db
-    .deleteFrom('cartItems')
-    .where('userId', '=', param('userId'))
-    .where('productId', '=', anyOf(param('productIds'))),
-);
+const linesOf = (db, userId) => db.deleteFrom('cartItems').where('userId', '=', userId);
 
-export const removeFromCart = (db, userId, productIds) => deleteLines(db, { userId, productIds });
+export const emptyCart = (db, userId) => linesOf(db, userId).execute();
 
-export const emptyCart = (db, userId) =>
-  db.deleteFrom('cartItems').where('userId', '=', userId).execute();
+export const removeFromCart = (db, userId, productIds) =>
+  linesOf(db, userId).where('productId', '=', anyOf(productIds)).execute();
+
+/** How many of each product can be bought, by its id. */
+export async function stockOnSale(db, productIds) {
+  const products = await db
+    .selectFrom('products')
+    .select(['id', stockOf('products').as('stock')])
+    .where('id', '=', anyOf(productIds))
+    .where('active', '=', true)
+    .execute();
+  return new Map(products.map(({ id, stock }) => [id, stock]));
+}
+
+const cartFull = () =>
+  againstRule('cart_full', `A cart holds at most ${MAX_CART_LINES} different products.`);
 
 /** Saves the line if the cart has room, and tells whether it had. No row for a product not on sale. */
 const saveLine = preparedRow((db) => {
@@ -55,11 +61,49 @@ export async function setCartQty(db, userId, productId, qty) {
   if (qty === 0) {
     await removeFromCart(db, userId, [productId]);
   } else if (!found(await saveLine(db, { userId, productId, qty }), 'product').hasRoom) {
-    throw againstRule('cart_full', `A cart holds at most ${MAX_CART_LINES} different products.`);
+    throw cartFull();
   }
 }
 
-const usedWelcome = (db, userId) =>
+function refuseAddition(results) {
+  const inStock = results.filter(({ stock }) => stock > 0);
+  if (inStock.length === 0) throw conflict('sold_out', 'This has sold out.');
+  if (inStock.some(({ inCart }) => inCart === 0)) throw cartFull();
+  throw conflict('cart_has_all', 'The cart already holds as many as can be ordered.');
+}
+
+/** Adds `wishes` of {productId, qty} to a locked shopper's cart, as far as stock and limits allow. */
+export async function addToCart(trx, userId, wishes) {
+  const stocks = await stockOnSale(
+    trx,
+    wishes.map(({ productId }) => productId),
+  );
+  const lines = await trx
+    .selectFrom('cartItems')
+    .selectAll()
+    .where('userId', '=', userId)
+    .execute();
+  const qtys = new Map(lines.map(({ productId, qty }) => [productId, qty]));
+  const grown = new Map();
+  const results = wishes.map(({ productId, qty }) => {
+    const stock = stocks.get(productId) ?? 0;
+    const before = qtys.get(productId) ?? 0;
+    const hasRoom = before > 0 || qtys.size < MAX_CART_LINES;
+    const inCart = hasRoom ? Math.max(before, Math.min(before + qty, stock, MAX_QTY)) : 0;
+    if (inCart > before) {
+      qtys.set(productId, inCart);
+      grown.set(productId, { userId, productId, qty: inCart });
+    }
+    return { productId, qty, added: inCart - before, inCart, stock };
+  });
+  if (grown.size === 0) refuseAddition(results);
+  await insertRows(trx, 'cartItems', [...grown.values()], (line) =>
+    line.columns(['userId', 'productId']).doUpdateSet(fromExcluded(['qty'])),
+  );
+  return results;
+}
+
+export const usedWelcome = (db, userId) =>
   db
     .selectFrom('users')
     .where('id', '=', userId)
@@ -78,79 +122,3 @@ const usedWelcome = (db, userId) =>
 
 /** True once an uncancelled order holds the welcome discount, or the number has had it before. */
 export const isWelcomeUsed = (db, userId) => anyRow(usedWelcome(db, userId));
-
-/** A row for each line, with what else prices the cart. An empty cart has one row, and no product. */
-const cartRows = prepared((db) =>
-  db
-    .selectFrom('wallets')
-    .leftJoin('cartItems', 'cartItems.userId', 'wallets.userId')
-    .leftJoin('products', 'products.id', 'cartItems.productId')
-    .select([
-      'wallets.userId',
-      'productId',
-      'qty',
-      'titleEn',
-      'titleAr',
-      'imageIds',
-      'priceAed',
-      stockOf('products').as('stock'),
-      'active',
-      'categoryPath',
-    ])
-    .select(({ exists, selectFrom }) => [
-      'balanceAed',
-      selectFrom('settings').select('deliveryFeeAed').as('deliveryFeeAed'),
-      exists(usedWelcome(db, param('userId')).select('id')).as('welcomeUsed'),
-      exists(unendedCampaigns(db, param('now')).select('id')).as('hasCampaigns'),
-    ])
-    .where('wallets.userId', '=', param('userId'))
-    .orderBy('cartItems.seq'),
-);
-
-function cartLine(row, campaigns, now) {
-  const { userId, productId, qty, titleEn, titleAr } = row;
-  const campaign = bestCampaign(campaigns, row.categoryPath, now);
-  return {
-    userId,
-    productId,
-    qty,
-    titleEn,
-    titleAr,
-    unitPrice: row.priceAed,
-    title: titleEn,
-    imageId: row.imageIds[0] ?? null,
-    stock: row.active ? row.stock : 0,
-    campaignMultiplier: Number(campaign?.bonusMultiplier ?? 1),
-    campaignName: campaign?.name ?? null,
-    campaignNameAr: campaign?.nameAr ?? null,
-  };
-}
-
-/** The cart as it would be ordered now. The order is made from this, so the two cannot differ. */
-export async function quoteCart(db, member, useWallet) {
-  const { userId, tier, now } = member;
-  const rows = await cartRows(db, { userId, now });
-  const [{ balanceAed: walletBalanceAed, deliveryFeeAed, welcomeUsed, hasCampaigns }] = rows;
-  const campaigns = hasCampaigns ? await liveCampaigns(db, now) : [];
-  const items = rows.filter((row) => row.productId).map((row) => cartLine(row, campaigns, now));
-  const terms = {
-    lines: items,
-    firstOrder: !welcomeUsed,
-    walletBalance: useWallet ? walletBalanceAed : 0,
-    deliveryFeeAed: deliveryFeeAed ?? undefined,
-  };
-  const price = priceOrder({ tier, ...terms });
-  const nextTier = tierAfter(tier);
-  return {
-    items,
-    ...price,
-    firstOrder: terms.firstOrder,
-    walletBalanceAed,
-    tier,
-    tierMultiplier: TIERS[tier].multiplier,
-    earningBase: earningBase(price),
-    nextTier,
-    nextTierPoints: nextTier && priceOrder({ tier: nextTier, ...terms }).points,
-    promotesTo: promotionByOrder(member, price.points),
-  };
-}

@@ -1,64 +1,54 @@
 import { z } from 'zod';
-import { flag, id, whole } from '../../rules/forms/fields.js';
-import { checkoutTermsForm, orderForm } from '../../rules/forms/orders.js';
-import { MAX_QTY } from '../../rules/pricing.js';
-import { requirePhone } from '../http/access.js';
+import { checkoutForm, orderForm } from '../../rules/forms/checkout.js';
+import { id } from '../../rules/forms/fields.js';
+import { requirePhone, requireSomeoneElse } from '../http/access.js';
+import { done, idParams } from '../http/schemas.js';
 import { followUpPayment } from '../payments/actions.js';
-import { commitAsMember, readMember } from '../rewards/members.js';
-import { quoteCart, setCartQty } from './cart.js';
+import { replacePayment, withCardStates } from '../payments/payments.js';
+import { commitAsMember, lockMember, readMember } from '../rewards/members.js';
+import { describeCart } from './cart-quote.js';
+import { cart, cartRoutes } from './cart-routes.js';
+import { turnCashOn } from './cash.js';
 import { confirmQuote, placeOrder, tidyAfterRefusal } from './checkout.js';
-import { cart, order } from './schemas.js';
-import { orderView } from './views.js';
+import { orderReply } from './replies.js';
+import { order } from './schemas.js';
+import { readOrder, updateOrder } from './store.js';
 
-const cartQuery = z.object({ useWallet: flag.default(false) });
+const REFUSALS_TO_TIDY = ['out_of_stock', 'total_changed'];
 
 export function checkoutRoutes(app, services) {
   const { db, clock } = services;
-
-  const showCart = async ({ user, query }) =>
-    quoteCart(db, await readMember(services, user.id), query.useWallet);
+  cartRoutes(app, services);
 
   const checkingOut = (work) => async (request) => {
     requirePhone(request.user);
     try {
       return await work(request);
     } catch (refusal) {
-      await tidyAfterRefusal(db, request.user.id, request.body, refusal);
-      await followUpPayment(services, request.body);
+      if (REFUSALS_TO_TIDY.includes(refusal.code)) {
+        const payment = { userId: request.user.id, paymentRef: request.body.paymentRef };
+        await request.transaction((trx) => tidyAfterRefusal(trx, payment, refusal.details));
+        await followUpPayment(services, payment);
+      }
       throw refusal;
     }
   };
 
-  app.get('/cart', { schema: { querystring: cartQuery, response: { 200: cart } } }, showCart);
-
-  app.put(
-    '/cart/items/:productId',
-    {
-      schema: {
-        params: z.object({ productId: id }),
-        querystring: cartQuery,
-        body: z.object({ qty: whole(0, MAX_QTY) }),
-        response: { 200: cart },
-      },
-    },
-    async (request) => {
-      await setCartQty(db, request.user.id, request.params.productId, request.body.qty);
-      return showCart(request);
-    },
-  );
-
   app.post(
     '/cart/check',
     {
+      config: { keyless: 'It only checks, and removing a short line twice changes nothing' },
       schema: {
         summary: 'Checks stock and figures as an order would, before a card is authorised',
-        body: checkoutTermsForm,
+        body: checkoutForm,
         response: { 200: cart },
       },
     },
-    checkingOut(async ({ user, body }) =>
-      confirmQuote(db, await readMember(services, user.id), body),
-    ),
+    checkingOut(async ({ user, body }) => {
+      const member = await readMember(services, user.id);
+      await confirmQuote(db, member, body);
+      return describeCart(db, member, body);
+    }),
   );
 
   app.post(
@@ -66,8 +56,48 @@ export function checkoutRoutes(app, services) {
     { schema: { body: orderForm, response: { 200: order } } },
     checkingOut((request) =>
       commitAsMember(request, clock, (trx, member) =>
-        placeOrder(trx, member, request.body).then(orderView),
+        placeOrder(trx, member, request.body).then(orderReply),
       ),
     ),
+  );
+
+  app.post(
+    '/orders/:id/payment',
+    {
+      schema: {
+        summary: 'Pays again, after a declined capture or a lapsed hold',
+        params: idParams,
+        body: z.object({ paymentRef: id }),
+        response: { 200: order },
+      },
+    },
+    async (request) => {
+      const { paymentRef } = request.body;
+      const repaid = await commitAsMember(request, clock, async (trx, { userId }) => {
+        const unpaid = await readOrder(trx, request.params.id, userId);
+        await replacePayment(trx, unpaid, paymentRef);
+        return orderReply(await updateOrder(trx, unpaid, { paymentRef }));
+      });
+      await followUpPayment(services, repaid);
+      return (await withCardStates(db, [repaid]))[0];
+    },
+  );
+
+  app.post(
+    '/staff/shoppers/:id/cash',
+    {
+      config: { logAs: 'shopper_cash_turned_on' },
+      schema: {
+        summary: 'Turns cash on delivery on again, after refused parcels',
+        params: idParams,
+        response: { 200: done },
+      },
+    },
+    (request) =>
+      request.commit(async (trx) => {
+        requireSomeoneElse(request.user, request.params.id);
+        const { userId } = await lockMember(trx, clock, request.params.id);
+        await turnCashOn(trx, userId);
+      }),
   );
 }

@@ -20,7 +20,6 @@ const FOLLOW_UP_WAIT_MS = 1_000;
 
 /** An action that has failed and is being retried, or a refund that must be paid another way. */
 export const needsStaff = sql`((card_actions.status = 'pending' and last_error is not null) or (${isOwed}))`;
-export const isFailing = needsStaff;
 
 /** Leases the action that has waited longest, new ones first, so that failing ones delay nobody. */
 function claimAction(db, now, paymentId) {

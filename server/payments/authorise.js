@@ -2,9 +2,10 @@ import { sql } from 'kysely';
 import { HOUR_MS, dubaiMonth } from '../../rules/time.js';
 import { newId } from '../db/helpers.js';
 import { param, params, preparedRow } from '../db/prepared.js';
-import { requireSameRequest } from '../http/commit.js';
+import { requireSameRequest } from '../http/idempotency.js';
 import { againstRule, declined, found, tooOften, unavailable } from '../http/errors.js';
 import { lockMember } from '../rewards/members.js';
+import { requireNotSuspended } from '../rewards/suspension.js';
 import { releaseUntaken } from './holds.js';
 import { unusablePayment } from './payments.js';
 import { movePayments } from './states.js';
@@ -98,7 +99,7 @@ function requireAcquirer({ acquirer }) {
 }
 
 /** Resolves to an attempt that is approved or has a `challengeUrl`. */
-export async function authoriseCard(services, userId, payment, key) {
+export async function authoriseCard(services, request, payment, key) {
   const { db, clock } = services;
   const { amountAed, card, shopper } = payment;
   const acquirer = requireAcquirer(services.gateways);
@@ -108,9 +109,11 @@ export async function authoriseCard(services, userId, payment, key) {
     ]);
   }
   const details = { amountAed, last4: card.number.slice(-4) };
-  const attempt = await db
-    .transaction()
-    .execute(async (trx) => recordAttempt(trx, await lockMember(trx, clock, userId), details, key));
+  const attempt = await request.transaction(async (trx) => {
+    const member = await lockMember(trx, clock, request.user.id);
+    requireNotSuspended(member);
+    return recordAttempt(trx, member, details, key);
+  });
   if (attempt.status !== 'attempted') return attempt;
 
   const answer = await acquirer

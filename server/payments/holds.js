@@ -1,12 +1,12 @@
 // Holds that end without being charged.
 import { sql } from 'kysely';
-import { MINUTE_MS, daysAfter } from '../../rules/time.js';
+import { UNTAKEN_HOLD_MS } from '../../rules/pricing.js';
+import { daysAfter } from '../../rules/time.js';
 import { endPayments } from './outbox.js';
 import { notifyPayer } from './payer.js';
 import { movePayments, statusIn } from './states.js';
 
 export const HOLD_DAYS = 7;
-const UNTAKEN_FOR_MS = 15 * MINUTE_MS;
 
 // A request that never succeeded has not used up its Idempotency-Key.
 const releaseOfUntaken = (trx) =>
@@ -40,7 +40,7 @@ const hasNoCapture = sql`not exists (
 export const releaseAbandoned = ({ db, clock }) =>
   db.transaction().execute(async (trx) => {
     const now = clock.now();
-    const abandonedBefore = new Date(now - UNTAKEN_FOR_MS);
+    const abandonedBefore = new Date(now - UNTAKEN_HOLD_MS);
     await endPayments(trx, releaseOfUntaken(trx).where('createdAt', '<=', abandonedBefore));
     for (const { id } of await lapsedHolds(trx, now).where(hasNoCapture).execute()) {
       const lapse = movePayments(trx, 'failed').where('id', '=', id).where(hasNoCapture);

@@ -2,14 +2,12 @@
 import { sql } from 'kysely';
 import { Decimal, aed, isPositive } from '../../rules/money.js';
 import { daysAfter } from '../../rules/time.js';
-import { anyOf, newId } from '../db/helpers.js';
+import { anyOf } from '../db/helpers.js';
 import { param, params, preparedRow } from '../db/prepared.js';
 import { againstRule, conflict } from '../http/errors.js';
 import { HOLD_DAYS } from './holds.js';
 import { actionOn, endPayments, queueActions } from './outbox.js';
 import { lockPaymentRow, movePayments } from './states.js';
-
-export { releaseAbandoned } from './holds.js';
 
 export const unusablePayment = () =>
   againstRule('payment_unusable', 'This payment is used, expired or for another amount.');
@@ -96,7 +94,7 @@ function firstStatusOfRefund({ cardState, partialCapture, dueAed }, amountAed) {
 }
 
 /** Gives part of a payment back, at any time before or after its capture, once for `causeId`. */
-export async function refundPayment(trx, order, amountAed, causeId = newId()) {
+export async function refundPayment(trx, order, amountAed, causeId) {
   if (!isPositive(amountAed)) return;
   const payment = await lockPayment(trx, order);
   const status = firstStatusOfRefund(payment, amountAed);
@@ -114,7 +112,8 @@ export async function cancelPayment(trx, order) {
 
 /** Puts a new approval in the place of an open order's failed payment. */
 export async function replacePayment(trx, order, paymentRef) {
-  const { cardState, dueAed } = await lockPayment(trx, order);
+  if (paymentRef === order.paymentRef) return;
+  const { cardState, dueAed } = order.paymentRef ? await lockPayment(trx, order) : {};
   if (cardState !== 'declined' || order.status === 'cancelled')
     throw conflict('payment_not_needed', 'This order does not need another payment.');
   const repaid = { ...order, paymentRef };

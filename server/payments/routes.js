@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { cardForm } from '../../rules/forms/banking.js';
 import { oneOf, positiveAmount } from '../../rules/forms/fields.js';
 import { PUBLIC, requirePhone } from '../http/access.js';
-import { idempotencyKeyOf } from '../http/commit.js';
+import { idempotencyKeyOf } from '../http/idempotency.js';
 import { done, idParams } from '../http/schemas.js';
 import { followUpPayment } from './actions.js';
 import { authoriseCard, checkAttempt, readAttempt } from './authorise.js';
@@ -29,6 +29,7 @@ export function paymentRoutes(app, services) {
   app.post(
     '/payments/card',
     {
+      config: { keyless: 'The attempt holds the key, so that nothing of the card is stored' },
       schema: {
         body: cardForm.extend({
           amountAed: positiveAmount,
@@ -46,7 +47,7 @@ export function paymentRoutes(app, services) {
       const shopper = { phone: user.phone, language: user.locale, ip };
       const returnUrl = `${protocol}://${host}${RETURN_PATHS[returnTo]}`;
       const payment = { amountAed, card, shopper, returnUrl };
-      const { id, challengeUrl } = await authoriseCard(services, user.id, payment, key);
+      const { id, challengeUrl } = await authoriseCard(services, request, payment, key);
       reply.code(challengeUrl ? 202 : 200);
       return { paymentRef: id, challengeUrl };
     },

@@ -1,8 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { bestCampaign } from '../../../rules/campaigns.js';
 import { lineValue } from '../../../rules/money.js';
-import { bestCampaign, listPricePoints, pointsToAed } from '../../../rules/points.js';
-import { TIERS, promotionByOrder } from '../../../rules/tiers.js';
-import { useKnownStanding } from '../../api/rewards';
+import { pointsAtListPrice, pointsToAed } from '../../../rules/points.js';
+import { canBeBought } from '../../../rules/pricing.js';
+import { promotionByOrder } from '../../../rules/standing.js';
+import { tierAfter } from '../../../rules/tiers.js';
+import { useKnownStanding, useShownTier } from '../../api/rewards';
 import { useShop } from '../../api/session';
 import { useNow } from '../../stores/clock';
 import { radius, space, useLargeText } from '../../theme';
@@ -18,18 +21,22 @@ import { Working, leftOutText } from './Working';
 
 /** The points of a `cart` as GET /cart gives it, or of a `product` and `qty` at list price. */
 export function EarnPreview({ cart, product, qty = 1 }) {
-  if (product) return <ProductPreview product={product} qty={qty} />;
-  return cart.items.length > 0 ? <Preview quote={cart} /> : null;
+  const { data: shop } = useShop();
+  if (!shop) return null;
+  if (product) return <ProductPreview {...{ product, qty, shop }} />;
+  const items = cart.items.filter(canBeBought);
+  return items.length > 0 ? <Preview quote={{ ...cart, items }} terms={shop.terms} /> : null;
 }
 
-function ProductPreview({ product, qty }) {
+/** A guest sees what a new Scout would earn. */
+function ProductPreview({ product, qty, shop: { terms, campaigns } }) {
   const { data: standing } = useKnownStanding();
-  const { data: shop } = useShop();
+  const tier = useShownTier();
   const now = useNow();
-  if (!standing || !shop) return null;
+  if (!tier) return null;
 
-  const { tier, nextTier } = standing;
-  const campaign = bestCampaign(shop.campaigns, product.categoryPath, now);
+  const nextTier = tierAfter(tier);
+  const campaign = bestCampaign(campaigns, { categoryPath: product.categoryPath, tier, now });
   const line = {
     unitPrice: product.priceAed,
     qty,
@@ -37,7 +44,7 @@ function ProductPreview({ product, qty }) {
     campaignName: campaign?.name,
     campaignNameAr: campaign?.nameAr,
   };
-  const points = listPricePoints(line, tier);
+  const points = pointsAtListPrice(terms, tier, line);
   if (points === 0) return null;
 
   const quote = {
@@ -46,13 +53,13 @@ function ProductPreview({ product, qty }) {
     total: lineValue(line),
     deliveryFee: 0,
     tier,
-    tierMultiplier: TIERS[tier].multiplier,
+    tierMultiplier: terms.tiers[tier].multiplier,
     points,
     nextTier,
-    nextTierPoints: nextTier && listPricePoints(line, nextTier),
-    promotesTo: promotionByOrder(standing, points),
+    nextTierPoints: nextTier && pointsAtListPrice(terms, nextTier, line),
+    promotesTo: standing && promotionByOrder({ ...standing, terms }, points),
   };
-  return <Preview quote={quote} atListPrice />;
+  return <Preview quote={quote} terms={terms} atListPrice />;
 }
 
 function formula(t, { base, tierMultiplier, groups: [group], exact }, tier) {
@@ -66,7 +73,7 @@ function formula(t, { base, tierMultiplier, groups: [group], exact }, tier) {
   return exact.isInteger() ? product : t('rewards.earn.roundedDown', { product });
 }
 
-function Preview({ quote, atListPrice }) {
+function Preview({ quote, terms, atListPrice }) {
   const { t } = useTranslation();
   const largeText = useLargeText();
   const { tier, points, nextTier, nextTierPoints, promotesTo } = quote;
@@ -99,7 +106,7 @@ function Preview({ quote, atListPrice }) {
           <Text variant="caption" color="quiet">
             {t('rewards.earn.worth', {
               amount: pointsToAed(points),
-              days: TIERS[tier].clearingDays,
+              days: terms.tiers[tier].clearingDays,
             })}
           </Text>
         </Stack>

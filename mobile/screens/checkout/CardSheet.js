@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { cardForm } from '../../../rules/forms/banking.js';
 import { useOnline } from '../../api/connection';
@@ -12,11 +13,22 @@ const inFours = (digits) => digits.replace(/\d{4}(?=\d)/g, '$& ');
 const withSlash = (digits) => digits.replace(/^(0[1-9]|1[0-2])(\d{2})$/, '$1/$2');
 
 /** It stays mounted while closed, so that what was typed lasts as long as Checkout, and no longer. */
-export function CardSheet({ total, testCards, onPay, onClose }) {
+export function CardSheet({ paying: { cardTotal: total, payByCard, closeCard }, testCards }) {
   const { t } = useTranslation();
   const online = useOnline();
-  const form = useForm({ schema: cardForm, initialValues: BLANK, onSubmit: onPay, guard: false });
-  const problem = form.error ?? (form.incomplete && 'fields_to_fix');
+  const [sent, setSent] = useState(null);
+  const form = useForm({
+    schema: cardForm,
+    initialValues: BLANK,
+    guard: false,
+    onSubmit(card, typed) {
+      setSent(typed);
+      return payByCard(card);
+    },
+  });
+  // A refusal is of the card that was sent, so it goes with the first change and with the sheet.
+  const isAsSent = sent && Object.keys(BLANK).every((name) => sent[name] === form.values[name]);
+  const problem = (isAsSent && form.error) || (form.incomplete && 'fields_to_fix');
   const field = (name) => ({ form, name, label: t(`checkout.card.${name}`) });
 
   // Marks are added only while typing on at the end, so that the caret never jumps.
@@ -27,11 +39,15 @@ export function CardSheet({ total, testCards, onPay, onClose }) {
     <Sheet
       visible={Boolean(total)}
       title={t('checkout.card.title')}
-      onClose={onClose}
+      onClose={() => {
+        setSent(null);
+        closeCard();
+      }}
       footer={
         <>
           <ErrorNotice error={online ? problem : 'network'} />
           <Button
+            commits={total}
             icon="lock-closed"
             title={total && t('checkout.card.pay', { total })}
             busy={form.busy}

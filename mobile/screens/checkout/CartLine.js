@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { lineValue } from '../../../rules/money.js';
-import { MAX_QTY } from '../../../rules/pricing.js';
+import { MAX_QTY, canBeBought } from '../../../rules/pricing.js';
 import { useOnline } from '../../api/connection';
 import {
+  Button,
   Card,
   Notice,
   Picture,
@@ -22,6 +23,7 @@ export function CartLine({ line, onQty }) {
   const { t } = useTranslation();
   const online = useOnline();
   const { productId, qty, stock, unitPrice, campaignMultiplier } = line;
+  const isShort = !canBeBought(line);
   const title = localised(line, 'title');
   return (
     <Card padding={space.gap} gap={space.sm}>
@@ -45,11 +47,22 @@ export function CartLine({ line, onQty }) {
           </Stack>
         </Row>
       </Tappable>
-      {qty > stock && (
+      {isShort && (
         <Notice
           tone="bad"
           text={t(stock === 0 ? 'checkout.cart.soldOut' : 'checkout.cart.short', { stock })}
-        />
+        >
+          {stock > 0 && (
+            <Button
+              small
+              kind="light"
+              title={t('checkout.short.keep', { stock })}
+              disabled={!online}
+              onPress={() => onQty(stock)}
+              style={{ alignSelf: 'flex-start' }}
+            />
+          )}
+        </Notice>
       )}
       <Row wrap gap={space.sm}>
         <Stepper
@@ -69,7 +82,13 @@ export function CartLine({ line, onQty }) {
             style={{ boxShadow: 'none' }}
           />
         )}
-        <Text variant="large" bold align="end" style={{ flexGrow: 1 }}>
+        <Text
+          variant="large"
+          bold
+          align="end"
+          color={isShort ? 'quiet' : 'text'}
+          style={[{ flexGrow: 1 }, isShort && { textDecorationLine: 'line-through' }]}
+        >
           {formatAed(lineValue(line))}
         </Text>
       </Row>

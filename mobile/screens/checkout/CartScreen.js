@@ -1,50 +1,40 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Decimal, isPositive } from '../../../rules/money.js';
-import { TIERS } from '../../../rules/tiers.js';
-import { setCartQty, useCart, useCartBusy, useCartWithCredit } from '../../api/cart';
-import {
-  Card,
-  ErrorNotice,
-  Notice,
-  ProgressBar,
-  QueryState,
-  Screen,
-  toast,
-} from '../../components';
+import { canBeBought } from '../../../rules/pricing.js';
+import { useCart, usePendingQtys, useSetCartQty } from '../../api/cart';
+import { Card, ErrorNotice, QueryState, Screen, toast } from '../../components';
 import { PriceBreakdown } from '../../components/PriceBreakdown';
 import { EarnPreview } from '../../components/rewards/EarnPreview';
 import { openScreen } from '../../navigation/open';
 import { useCartChoices } from '../../stores/cart';
 import { CartLine } from './CartLine';
+import { MilestoneNotice, SuspensionNotice, WayToFreeDelivery } from './CartNotices';
+import { CreditSwitches } from './CreditSwitches';
 import { EmptyCart } from './EmptyCart';
+import { pricedFor } from './payment';
 import { TotalBar } from './TotalBar';
-import { WalletSwitch } from './WalletSwitch';
-
-// The priced copy with credit is read apart from the cart, so it can be of an earlier one.
-const pricesSameCart = (one, other) =>
-  ['subtotal', 'welcomeDiscount', 'deliveryFee', 'walletBalanceAed'].every(
-    (figure) => one[figure] === other[figure],
-  );
 
 export default function CartScreen() {
   const { t } = useTranslation();
-  const { wanted, useWallet } = useCartChoices();
-  const plain = useCart();
-  const withCredit = useCartWithCredit({ enabled: useWallet });
-  const busy = useCartBusy();
+  const choices = useCartChoices();
+  const query = useCart();
+  const setQty = useSetCartQty();
+  const pending = usePendingQtys();
   const [error, setError] = useState(null);
 
-  const credited = useWallet && plain.data && withCredit.data;
-  const cart = credited && (busy || pricesSameCart(credited, plain.data)) ? credited : plain.data;
-  const creditError = useWallet && cart !== credited && withCredit.error;
-  const lines = (plain.data?.items ?? [])
-    .map((line) => ({ ...line, qty: wanted[line.productId] ?? line.qty }))
-    .filter(({ qty }) => qty > 0);
+  const cart = query.data && pricedFor(query.data, choices);
+  const asTapped = (line) => ({
+    ...line,
+    ...pending.findLast(({ productId }) => productId === line.productId),
+  });
+  const lines = (cart?.items ?? []).map(asTapped).filter(({ qty }) => qty > 0);
+  const hasGoods = Boolean(cart?.items.some(canBeBought));
 
   function change(line, qty) {
     setError(null);
-    setCartQty(line.productId, qty).then(() => qty === 0 && offerUndo(line), setError);
+    setQty
+      .mutateAsync({ productId: line.productId, qty })
+      .then(() => qty === 0 && offerUndo(line), setError);
   }
 
   const offerUndo = (line) =>
@@ -66,7 +56,8 @@ export default function CartScreen() {
               <TotalBar
                 cart={cart}
                 title={t('checkout.cart.checkOut')}
-                busy={busy}
+                busy={pending.length > 0}
+                disabled={!hasGoods || Boolean(cart.suspension)}
                 onPress={() => openScreen('Checkout')}
               />
             )}
@@ -74,22 +65,17 @@ export default function CartScreen() {
         )
       }
     >
-      <QueryState query={plain}>
+      <QueryState query={query}>
         {() =>
           lines.length === 0 ? (
             <EmptyCart />
           ) : (
             <>
+              <SuspensionNotice cart={cart} />
               {lines.map((line) => (
                 <CartLine key={line.productId} line={line} onQty={(qty) => change(line, qty)} />
               ))}
-              {isPositive(cart.deliveryFee) && <WayToFreeDelivery cart={cart} />}
-              <WalletSwitch balanceAed={cart.walletBalanceAed} />
-              <ErrorNotice error={creditError} />
-              <Card>
-                <PriceBreakdown figures={cart} />
-              </Card>
-              <EarnPreview cart={cart} />
+              {hasGoods && <Figures cart={cart} />}
             </>
           )
         }
@@ -98,20 +84,16 @@ export default function CartScreen() {
   );
 }
 
-function WayToFreeDelivery({ cart: { tier, subtotal } }) {
-  const { t } = useTranslation();
-  const threshold = new Decimal(TIERS[tier].freeDeliveryFromAed);
+function Figures({ cart }) {
   return (
-    <Notice
-      icon="cube-outline"
-      title={t('checkout.delivery.away', { amount: threshold.minus(subtotal) })}
-    >
-      <ProgressBar
-        label={t('checkout.delivery.progress')}
-        value={subtotal / threshold}
-        ground="card"
-        height={6}
-      />
-    </Notice>
+    <>
+      <CreditSwitches cart={cart} />
+      <MilestoneNotice cart={cart} />
+      <WayToFreeDelivery cart={cart} />
+      <Card>
+        <PriceBreakdown figures={cart} />
+      </Card>
+      <EarnPreview cart={cart} />
+    </>
   );
 }

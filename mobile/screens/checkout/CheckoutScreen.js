@@ -1,23 +1,20 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { orderForm } from '../../../rules/forms/orders.js';
-import { BONUS_POINTS } from '../../../rules/points.js';
-import { isPositive } from '../../../rules/money.js';
+import { orderForm } from '../../../rules/forms/checkout.js';
+import { canBeBought } from '../../../rules/pricing.js';
 import { useAddresses } from '../../api/addresses';
-import { useCart, useCartWithCredit } from '../../api/cart';
-import { useOnline } from '../../api/connection';
+import { useCart } from '../../api/cart';
 import { useMe, useShop } from '../../api/session';
 import {
-  Button,
   Card,
   Divider,
   EmptyState,
   ErrorNotice,
+  Loading,
   Notice,
   QueryState,
   Screen,
   SectionTitle,
-  Text,
 } from '../../components';
 import { TextField, useForm } from '../../components/forms';
 import { OrderLine } from '../../components/OrderLine';
@@ -25,68 +22,80 @@ import { PriceBreakdown } from '../../components/PriceBreakdown';
 import { EarnPreview } from '../../components/rewards/EarnPreview';
 import { openScreen } from '../../navigation/open';
 import { choose, useCartChoices } from '../../stores/cart';
-import { isolate, localised } from '../../utils/format';
+import { useHasOpenWrite } from '../../stores/writes';
 import { AddressChoice, addAddressForOrder } from './AddressChoice';
+import { BankChallenge } from './BankChallenge';
 import { CardSheet } from './CardSheet';
+import { MilestoneNotice, SuspensionNotice } from './CartNotices';
+import { CreditSwitches } from './CreditSwitches';
 import { EmptyCart } from './EmptyCart';
 import { paymentChoices } from './payment';
 import { PayMethods } from './PayMethods';
+import { Refusal, ShortLine } from './Shortage';
 import { TotalBar } from './TotalBar';
-import { holdFor, usePlacing } from './usePlacing';
-import { WalletSwitch } from './WalletSwitch';
+import { holdFor, usePaying } from './usePaying';
 
 const noteForm = orderForm.pick({ note: true });
 
-export default function CheckoutScreen({ navigation }) {
+export default function CheckoutScreen() {
   const { t } = useTranslation();
-  const queries = [useCart(), useCartWithCredit(), useAddresses(), useShop(), useMe()];
-  const [plain, withCredit, addresses, shop, me] = queries.map(({ data }) => data);
-  // Back from the order is Home: the checkout and the cart behind it are done with.
-  const placing = usePlacing(({ id }) =>
-    navigation.reset({ routes: [{ name: 'Tabs' }, { name: 'Order', params: { id } }] }),
-  );
+  const queries = [useCart(), useAddresses(), useShop(), useMe()];
+  const [cart, addresses, shop, me] = queries.map(({ data }) => data);
+  const paying = usePaying();
+  const title = t('checkout.title');
 
-  if (placing.unanswered) return <Unanswered placing={placing} />;
-  if (queries.every(({ data }) => data) && plain.items.length > 0 && me.phoneVerified) {
-    return <OrderForm {...{ plain, withCredit, addresses, shop, placing }} />;
-  }
+  if (paying.challenge) return <BankChallenge title={title} paying={paying} />;
+  if (queries.every(({ data }) => data) && cart.items.length > 0 && me.phoneVerified)
+    return <OrderForm plainCart={cart} {...{ addresses, shop, paying }} />;
   return (
-    <Screen title={t('checkout.title')}>
-      <Refusal error={placing.refusal} />
+    <Screen title={title}>
+      <Refusal error={paying.refusal} cart={cart} />
       <QueryState query={queries}>
-        {() =>
-          plain.items.length === 0 ? (
-            <EmptyCart />
-          ) : (
-            <EmptyState
-              icon="call-outline"
-              title={t('checkout.phone.title')}
-              text={t('checkout.phone.text', { points: BONUS_POINTS.phone })}
-              action={t('checkout.phone.action')}
-              onPress={() => openScreen('VerifyPhone')}
-            />
-          )
-        }
+        {() => {
+          if (paying.busy) return <Loading />;
+          return cart.items.length === 0 ? <EmptyCart /> : <PhoneNeeded terms={shop.terms} />;
+        }}
       </QueryState>
     </Screen>
   );
 }
 
-function OrderForm({ plain, withCredit, addresses, shop, placing }) {
+function PhoneNeeded({ terms: { bonuses } }) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="call-outline"
+      title={t('checkout.phone.title')}
+      text={t(bonuses.phone > 0 ? 'checkout.phone.text' : 'checkout.phone.plain', {
+        points: bonuses.phone,
+      })}
+      action={t('checkout.phone.action')}
+      onPress={() => openScreen('VerifyPhone')}
+    />
+  );
+}
+
+function OrderForm({ plainCart, addresses, shop, paying }) {
   const { t } = useTranslation();
   const choices = useCartChoices();
   const [initialValues] = useState({ note: choices.note });
-  const { methods, chosen, cart } = paymentChoices({
-    plain,
-    withCredit,
-    useWallet: choices.useWallet,
-    takesCards: shop.cardPayments,
-    preferred: choices.payMethod,
-  });
+  const { methods, chosen, cart } = paymentChoices(plainCart, choices, shop.cardPayments);
+  const isUnsettled = useHasOpenWrite('/orders');
   const address =
     addresses.find(({ id }) => id === choices.addressId) ??
     addresses.find(({ isDefault }) => isDefault);
   const hold = holdFor(choices.hold, cart.total);
+  const goods = cart.items.filter(canBeBought);
+  const short = cart.items.filter((line) => !canBeBought(line));
+  const agreed = {
+    addressId: address?.id,
+    payMethod: chosen?.method,
+    useWallet: cart.useWallet,
+    usePoints: cart.usePoints,
+    expectedTotal: cart.total,
+    expectedPoints: cart.points,
+    quoteId: cart.quoteId,
+  };
 
   const form = useForm({
     schema: noteForm,
@@ -94,13 +103,10 @@ function OrderForm({ plain, withCredit, addresses, shop, placing }) {
     // The note waits among the choices for the shopper's return.
     guard: false,
     onSubmit: ({ note }) =>
-      placing.place({
-        addressId: address.id,
-        payMethod: chosen.method,
-        useWallet: chosen.usesCredit,
-        expectedTotal: cart.total,
-        expectedPoints: cart.points,
-        note,
+      paying.start({
+        request: { url: '/orders', data: { ...agreed, note } },
+        amountAed: cart.total,
+        byCard: agreed.payMethod === 'card',
       }),
   });
 
@@ -112,7 +118,8 @@ function OrderForm({ plain, withCredit, addresses, shop, placing }) {
   const next = address
     ? {
         title: t(chosen?.method === 'card' && !hold ? 'checkout.toCard' : 'checkout.place'),
-        disabled: !chosen,
+        commits: agreed,
+        disabled: !chosen || goods.length === 0 || isUnsettled || Boolean(cart.suspension),
         onPress: form.submit,
       }
     : { title: t('addresses.add'), onPress: addAddressForOrder };
@@ -122,16 +129,27 @@ function OrderForm({ plain, withCredit, addresses, shop, placing }) {
       title={t('checkout.title')}
       footer={
         <>
-          <Refusal error={placing.refusal} />
+          <Refusal error={paying.refusal} cart={cart} />
           <ErrorNotice error={form.incomplete && 'fields_to_fix'} />
-          <TotalBar cart={cart} busy={placing.busy} {...next} />
+          <TotalBar cart={cart} busy={paying.busy} {...next} />
         </>
       }
     >
+      <SuspensionNotice cart={cart} />
+      {short.length > 0 && (
+        <Notice tone="bad" title={t('checkout.short.leftOut')}>
+          {short.map((line) => (
+            <ShortLine key={line.productId} line={line} />
+          ))}
+        </Notice>
+      )}
       <AddressChoice addresses={addresses} chosen={address} />
       <PayMethods {...{ methods, chosen, hold }} onChange={(payMethod) => choose({ payMethod })} />
-      {isPositive(cart.walletBalanceAed) && (choices.useWallet || chosen?.method !== 'wallet') && (
-        <WalletSwitch balanceAed={cart.walletBalanceAed} />
+      {(cart.withPoints || cart.withWallet) && (
+        <CreditSwitches
+          cart={cart}
+          walletIsMethod={chosen?.method === 'wallet' && !choices.useWallet}
+        />
       )}
       <TextField
         form={form}
@@ -143,58 +161,15 @@ function OrderForm({ plain, withCredit, addresses, shop, placing }) {
       />
       <SectionTitle title={t('checkout.summary')} />
       <Card>
-        {cart.items.map((item) => (
+        {goods.map((item) => (
           <OrderLine key={item.productId} item={item} />
         ))}
         <Divider />
         <PriceBreakdown figures={cart} />
       </Card>
+      <MilestoneNotice cart={cart} />
       <EarnPreview cart={cart} />
-      <CardSheet
-        total={placing.awaitingCard?.expectedTotal}
-        testCards={shop.demo?.cards}
-        onPay={placing.payByCard}
-        onClose={placing.closeCard}
-      />
-    </Screen>
-  );
-}
-
-/** Why the order was not placed. A shortage names what it removed. */
-function Refusal({ error }) {
-  return (
-    <ErrorNotice error={error}>
-      {error?.values.items?.map((item) => (
-        <Text key={item.productId} bold numberOfLines={1}>
-          {isolate(localised(item, 'title'))}
-        </Text>
-      ))}
-    </ErrorNotice>
-  );
-}
-
-/** The cart may be empty by now, so this shows nothing of it. */
-function Unanswered({ placing }) {
-  const { t } = useTranslation();
-  const online = useOnline();
-  return (
-    <Screen
-      title={t('checkout.title')}
-      footer={
-        <Button
-          title={t('checkout.unanswered.action')}
-          busy={placing.busy}
-          disabled={!online}
-          onPress={placing.askAgain}
-        />
-      }
-    >
-      <Notice
-        role="alert"
-        icon="hourglass-outline"
-        title={t('checkout.unanswered.title')}
-        text={t('checkout.unanswered.text')}
-      />
+      <CardSheet paying={paying} testCards={shop.demo?.cards} />
     </Screen>
   );
 }

@@ -12,7 +12,8 @@ export function PayMethods({ methods, chosen, hold, onChange }) {
   function detailOf({ method, obstacle, cart }) {
     const amount = cart.walletBalanceAed;
     if (obstacle === 'wallet_too_low')
-      return t(isPositive(amount) ? 'checkout.walletShort' : 'checkout.wallet.empty', { amount });
+      return t(isPositive(amount) ? 'checkout.walletShort' : 'checkout.wallet.none', { amount });
+    if (method === 'wallet' && cart.usePoints) return t('checkout.methodDetails.points');
     if (obstacle) return errorText(obstacle);
     if (method === 'card' && hold) return t('checkout.card.held', { last4: hold.last4 });
     return t(`checkout.methodDetails.${method}`, { amount });

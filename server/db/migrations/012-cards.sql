@@ -48,6 +48,7 @@ create table cash_refusals (
   user_id uuid primary key references users,
   parcels integer not null check (parcels > 0)
 );
+create index on orders (user_id) where pay_method = 'cod' and status in ('placed', 'paid', 'shipped');
 
 alter table orders
   -- Converted to wallet credit for this order, and so a part of wallet_used.

@@ -1,9 +1,10 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EMIRATES } from '../../../../rules/choices.js';
-import { addressForm } from '../../../../rules/forms/account.js';
+import { addressForm } from '../../../../rules/forms/address.js';
 import { useAddresses, useSaveAddress } from '../../../api/addresses';
 import { useMe } from '../../../api/session';
-import { ErrorNotice, QueryState, Screen, SwitchRow } from '../../../components';
+import { ErrorNotice, QueryState, Screen, SwitchRow, confirm } from '../../../components';
 import { SelectField, TextField, useForm } from '../../../components/forms';
 import { FormScreen } from '../../../components/frames';
 import { choose } from '../../../stores/cart';
@@ -56,19 +57,35 @@ export default function AddressScreen({ navigation, route }) {
 function AddressForm({ title, address, canBeMadeDefault, onSaved }) {
   const { t } = useTranslation();
   const save = useSaveAddress(address.id);
+  const { id, userId, ...fields } = address;
+  const [pinDoubt, setPinDoubt] = useState(null);
   const form = useForm({
     schema: addressForm,
-    initialValues: address,
+    initialValues: fields,
+    editing: id && address,
+    draft: id ? `/addresses/${id}` : '/addresses',
     onSubmit: async (clean) => onSaved(await save.mutateAsync(clean)),
   });
+
+  async function submit() {
+    const question = {
+      title: t('addresses.map.ask'),
+      text: pinDoubt,
+      action: t('addresses.map.keep'),
+    };
+    const cancel = t('addresses.map.change');
+    if (!pinDoubt || (await confirm({ ...question, cancel, icon: 'location-outline' })))
+      form.submit();
+  }
+
   const field = (name) => ({ form, name, label: t(`addresses.fields.${name}`) });
   return (
-    <FormScreen title={title} form={form} action={t('addresses.save')}>
+    <FormScreen title={title} form={{ ...form, submit }} action={t('addresses.save')}>
       <SelectField
         {...field('emirate')}
         options={EMIRATES.map((value) => ({ value, label: t(`addresses.emirates.${value}`) }))}
       />
-      <DeferredPinField form={form} />
+      <DeferredPinField form={form} onDoubt={setPinDoubt} />
       <TextField {...field('area')} />
       <TextField {...field('street')} />
       <TextField {...field('building')} placeholder={t('addresses.fields.buildingPlaceholder')} />

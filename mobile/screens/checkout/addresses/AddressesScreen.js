@@ -81,6 +81,7 @@ function AddressCard({ address }) {
         {!isDefault && (
           <Button
             small
+            commits={id}
             kind="plain"
             title={t('addresses.makeDefault')}
             busy={makeDefault.isPending}
