@@ -9,7 +9,11 @@ export { DEMO_CODE, newPhone } from './api.js';
 
 /** A demo server and a browser, until `stop()`. `options` go to `cashback demo`. */
 export async function startShop(options) {
-  const [shop, browser] = await Promise.all([startDemo(options), launchBrowser()]);
+  // In turn, as a browser left open by a server that failed would keep the tests from ending.
+  const shop = await startDemo(options);
+  const browser = await launchBrowser().catch((error) =>
+    shop.stop().then(() => Promise.reject(error)),
+  );
   return {
     ...shop,
     open: (page) => openApp({ browser, origin: shop.origin }, page),

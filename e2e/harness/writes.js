@@ -50,7 +50,7 @@ export function forEveryWrite(title, run) {
 
   describe(title, () => {
     before(async () => (shop = await startShop()));
-    after(() => shop.stop());
+    after(() => shop?.stop());
     describe('side by side', { concurrency: AT_ONCE }, () =>
       entries.filter(({ alone }) => !alone).forEach(addTest),
     );
