@@ -64,7 +64,7 @@ browserTest('each main screen reads in one round, and nothing twice', async ({ s
   const start = await roundsOf(
     () => app.go('').then(() => app.tab('Home').waitFor()),
     // The overlays come with the other screens.
-    async () => (await page.waitForResponse(/shopperScreens-/)).finished(),
+    async () => (await page.waitForResponse(/\/screens-/)).finished(),
   );
   assert.deepEqual(start.later, []);
   assert.deepEqual(start.first.toSorted(), [
@@ -73,6 +73,8 @@ browserTest('each main screen reads in one round, and nothing twice', async ({ s
     '/notifications',
     '/products?featured=true',
     '/rewards',
+    '/rewards/buy-again',
+    '/rewards/way-up',
     '/shop',
   ]);
 

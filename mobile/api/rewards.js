@@ -1,7 +1,7 @@
 // A `prefix` such as /staff/shoppers/:id reads the same figures for staff.
 import { STARTING_TIER } from '../../rules/tiers.js';
 import { useSignedIn } from '../stores/session';
-import { usePaged, useRead, useWrite } from './hooks';
+import { itemsOf, usePaged, useRead, useWrite } from './hooks';
 
 /** A guest has no standing, and the query stays without data. */
 export const useStanding = (prefix = '', options) =>
@@ -12,14 +12,22 @@ export const useKnownStanding = (prefix = '') => useStanding(prefix, { refetchOn
 
 export const useOutlook = (prefix = '') => useRead(`${prefix}/rewards/outlook`);
 
-export const useTierChanges = (prefix = '') => usePaged(`${prefix}/rewards/tier-changes`);
+export const useWayUp = () => useRead('/rewards/way-up');
+
+export const useGains = () => useRead('/rewards/gains');
+
+export const useBuyAgain = () => useRead('/rewards/buy-again', { select: itemsOf });
+
+export const useTierChanges = (prefix = '') =>
+  usePaged(`${prefix}/rewards/tier-changes`, { enabled: useSignedIn() });
 
 export const useEntries = (filters, prefix = '') =>
   usePaged(`${prefix}/points`, { params: filters });
 
 export const useEntry = (id, prefix = '') => useRead(`${prefix}/points/${encodeURIComponent(id)}`);
 
-export const useMarkSeen = () => useWrite((tier) => ({ url: '/rewards/seen', data: { tier } }));
+export const useMarkSeen = () =>
+  useWrite((tier) => ({ url: '/rewards/seen', data: { tier } }), { repeatable: true });
 
 export const useFollow = () => useWrite(() => ({ url: '/rewards/follow', data: {} }));
 

@@ -1,3 +1,4 @@
+import { useRead } from './hooks';
 import { useShop } from './session';
 
 /**
@@ -5,3 +6,11 @@ import { useShop } from './session';
  * the terms that the app shows comes from here.
  */
 export const useTerms = () => useShop().data?.terms;
+
+/** The terms that an order or an entry keeps. Terms that have started never change. */
+export function useTermsById(id) {
+  const current = useTerms();
+  const isOlder = Boolean(id && current) && current.id !== id;
+  const older = useRead(`/terms/${id}`, { enabled: isOlder, staleTime: Infinity });
+  return isOlder ? older.data : current;
+}

@@ -43,20 +43,27 @@ const isReached = (step) => step.state !== 'todo';
 
 /**
  * Ringed steps, across or `vertical`, as large text always is.
- * Each is {label, detail?, icon?, state}, and its state is done, current, todo or failed.
+ * Each is {label, detail?, detailColor?, icon?, state}, and its state is done, waiting, current, todo
+ * or failed. A `mark` replaces the ring, and `afterGap` shows that steps were left out before it.
  */
 export function Track({ steps, vertical: upright }) {
   const vertical = useLargeText() || upright;
   const styles = useStyles();
-  const link = (from, to) => (
-    <View
-      style={[
-        vertical ? styles.down : styles.across,
-        from && to && (isReached(to) ? styles.reached : styles.ahead),
-      ]}
-    />
-  );
-  const words = ({ label, detail, state }, align) => (
+  const link = (from, to) =>
+    to?.afterGap && !vertical ? (
+      <Row grow gap={0} justify="space-around">
+        <View style={styles.gapDot} />
+        <View style={styles.gapDot} />
+      </Row>
+    ) : (
+      <View
+        style={[
+          vertical ? styles.down : styles.across,
+          from && to && (isReached(to) ? styles.reached : styles.ahead),
+        ]}
+      />
+    );
+  const words = ({ label, detail, detailColor, state }, align) => (
     <>
       <Text
         variant={vertical ? 'body' : 'caption'}
@@ -67,7 +74,12 @@ export function Track({ steps, vertical: upright }) {
         {label}
       </Text>
       {Boolean(detail) && (
-        <Text variant="caption" color="quiet" align={align}>
+        <Text
+          variant="caption"
+          bold={Boolean(detailColor)}
+          color={detailColor ?? 'quiet'}
+          align={align}
+        >
           {detail}
         </Text>
       )}
@@ -101,10 +113,11 @@ export function Track({ steps, vertical: upright }) {
   );
 }
 
-function Ring({ state, icon }) {
+function Ring({ state, icon, mark }) {
   const styles = useStyles();
+  if (mark) return <View style={[styles.ring, styles.unringed]}>{mark}</View>;
   const name = state === 'failed' ? STATE_ICONS.failed : (icon ?? STATE_ICONS[state]);
-  const color = { current: 'link', todo: 'quiet' }[state] ?? 'onPrimary';
+  const color = { current: 'link', waiting: 'points', todo: 'quiet' }[state] ?? 'onPrimary';
   return (
     <View style={[styles.ring, styles[state]]}>
       {name ? (
@@ -138,6 +151,9 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.primary,
     backgroundColor: colors.tint,
   },
+  waiting: { borderColor: colors.pointsFill, backgroundColor: colors.pointsTint },
+  unringed: { borderWidth: 0 },
+  gapDot: { width: 4, height: 4, borderRadius: radius.pill, backgroundColor: colors.fieldLine },
   todo: { borderColor: colors.line, backgroundColor: colors.card },
   failed: { borderColor: colors.dangerFill, backgroundColor: colors.dangerFill },
   dot: { width: 12, height: 12, borderRadius: radius.pill, backgroundColor: colors.primary },

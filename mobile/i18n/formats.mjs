@@ -88,7 +88,7 @@ export function createFormats(words) {
         : count + ENGLISH_ORDINALS[new Intl.PluralRules('en', { type: 'ordinal' }).select(count)],
 
     formatPhone: (phone) =>
-      format.ltr(phone.replace(/^(\+971)(\d{2})(\d{3})(\d{4})$/, '$1\u00A0$2\u00A0$3\u00A0$4')),
+      format.ltr(phone.replace(/^(\+971)(\d{1,2})(\d{3})(\d{4})$/, '$1\u00A0$2\u00A0$3\u00A0$4')),
 
     formatDate: inDubai({ ...DAY, year: 'numeric' }),
     formatShortDate: inDubai(DAY),

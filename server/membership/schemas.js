@@ -23,7 +23,7 @@ export const standing = z.object({
   canWithdraw: z.boolean(),
   nextClearsAt: time.nullable(),
   promotion: promotion.nullable().describe('The promotion that pending points already reach'),
-  suspension: suspension.nullable(),
+  suspension,
   news: z
     .object({
       kind: z.enum(['welcome', 'rise', 'drop']),

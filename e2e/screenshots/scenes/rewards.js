@@ -1,7 +1,8 @@
 import { IBAN } from '../../../server/testing/rewards.js';
-import { buy, newQueen } from '../../harness/rewards.js';
+import { buy, newQueen, receive } from '../../harness/rewards.js';
+import { addProduct } from '../../harness/store.js';
 import { large } from '../extremes.js';
-import { doing, scene, sheet, type } from '../steps.js';
+import { doing, scene, sheet, type, withId } from '../steps.js';
 
 async function entryOf(shopper, kind, status = 'cleared') {
   const { items } = await shopper.get(`/points?status=${status}`);
@@ -15,7 +16,29 @@ const receipt = (name, as, kind, status) =>
     params: async (cast) => ({ id: (await entryOf(cast[as], kind, status)).id }),
   });
 
-const news = (name, as) => scene(`news-${name}`, 'Home', as, { news: true, ...sheet() });
+const popup = (name, as, more) =>
+  scene(`popup-${name}`, 'Home', as, { news: true, ...sheet(), ...more });
+
+/** A Scout with so many ordinary orders delivered, and one more on its way if `placed`. */
+const scoutAfter = (delivered, { placed } = {}) => ({
+  async arrange(shop, { boosted: { imageIds } }) {
+    const shopper = await shop.newShopper({ afterLaunch: true });
+    await shopper.post('/rewards/seen', { tier: 'scout' });
+    const lines = [[await addProduct(shop, '160', { imageIds })]];
+    let order;
+    for (let count = 0; count < delivered; count++) order = await receive(shop, shopper, lines);
+    return { shopper, order: placed ? await buy(shopper, lines) : order };
+  },
+});
+
+async function suspended(shop) {
+  const shopper = await shop.newShopper({ afterLaunch: true });
+  await shop.staff.post(`/staff/shoppers/${shopper.user.id}/suspension`, {
+    reason: 'Several accounts share your address. Please write to us.',
+    reasonAr: 'عدة حسابات تستخدم عنوانك. نرجو مراسلتنا.',
+  });
+  return { shopper };
+}
 
 async function withdrawing(shop) {
   const shopper = await newQueen(shop);
@@ -37,16 +60,30 @@ async function withFriends(shop, { product }) {
 export default [
   scene('home', 'Home', 'guard'),
   scene('home-scout', 'Home', 'newcomer'),
+  scene('home-guest', 'Home'),
+  scene('home-third-order', 'Home', 'shopper', scoutAfter(3)),
   scene('rewards-guard', 'Rewards', 'guard'),
   scene('rewards-new-scout', 'Rewards', 'newcomer'),
   scene('rewards-scout', 'Rewards', 'scout'),
   scene('rewards-queen', 'Rewards', 'queen'),
   scene('rewards-below-zero', 'Rewards', 'referrer'),
-  news('welcome-scout', 'welcomedScout'),
-  news('welcome-guard', 'welcomedGuard'),
-  news('promotion', 'promoted'),
-  news('drop', 'demoted'),
+  popup('welcome-scout', 'welcomedScout'),
+  popup('welcome-guard', 'welcomedGuard'),
+  popup('promotion', 'promoted'),
+  popup('drop', 'demoted'),
+  popup('milestone', 'shopper', scoutAfter(2)),
+  scene('rewards-suspended', 'Rewards', 'shopper', { arrange: suspended }),
+  scene('way-up', 'WayUp', 'shopper', scoutAfter(4, { placed: true })),
+  scene('order-milestone', 'Order', 'shopper', {
+    ...scoutAfter(1, { placed: true }),
+    ...withId(({ order }) => order),
+  }),
+  scene('gains', 'Gains', 'guard'),
+  scene('gains-delivery', 'Gains', 'queen', { params: () => ({ part: 'freeDelivery' }) }),
+  scene('gains-empty', 'Gains', 'newcomer', { params: () => ({ part: 'savedElsewhere' }) }),
+  scene('how-rewards-work', 'HowRewardsWork', 'newcomer'),
   scene('tiers', 'Tiers', 'guard'),
+  scene('tiers-guest', 'Tiers'),
   scene('clearing', 'Clearing', 'guard'),
   scene('clearing-empty', 'Clearing', 'newcomer'),
   scene('referral', 'Referral', 'queen'),
@@ -77,6 +114,14 @@ export default [
   scene('withdraw-refused', 'Withdraw', 'shopper', {
     arrange: withdrawing,
     ...doing(type('wallet.withdraw.amount', '900'), type('wallet.withdraw.iban', 'GB29')),
+  }),
+  scene('withdraw-question', 'Withdraw', 'queen', {
+    ...sheet(
+      type('wallet.withdraw.amount', '60'),
+      type('wallet.withdraw.iban', IBAN),
+      type('wallet.withdraw.holder', 'Test Holder'),
+      'wallet.withdraw.action',
+    ),
   }),
   scene('referral-friends', 'Referral', 'shopper', { arrange: withFriends }),
   large('rewards', 'Rewards'),

@@ -7,14 +7,14 @@ import { IconTile } from '../Icon';
 import { Beside, Row, Stack } from '../layout';
 import { Pill } from '../Pill';
 import { Text } from '../Text';
-import { STATUS_LOOKS, TYPE_ICONS, entryOutlook, entryTone, entryWords } from './entries';
+import { STATUS_LOOKS, entryIcon, entryOutlook, entryTone, entryWords } from './entries';
 
 export const STRUCK = { textDecorationLine: 'line-through' };
 
 /** "Cleared" would read as "yours to spend", so points that left the balance say so. */
 export function StatusPill({ entry: { status, points } }) {
   const { t } = useTranslation();
-  if (points < 0) return <Pill icon="remove-circle" label={t('rewards.deducted')} />;
+  if (points < 0) return <Pill icon="remove-circle" label={t('rewards.statuses.deducted')} />;
   return <Pill label={t(`rewards.statuses.${status}`)} {...STATUS_LOOKS[status]} />;
 }
 
@@ -56,7 +56,7 @@ export function EntryCard({ entry, dated, onOpen }) {
   const now = useNow();
   return (
     <HistoryCard
-      icon={TYPE_ICONS[entry.type]}
+      icon={entryIcon(entry)}
       tone={entryTone(entry)}
       title={entryWords(t, entry, 'title')}
       detail={

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ENTRY_STATUSES } from '../../../rules/points.js';
 import { useEntries } from '../../api/rewards';
 import { Chips } from '../Chips';
 import { Stack } from '../layout';
@@ -10,11 +9,19 @@ import { TYPE_ICONS } from './entries';
 import { EntryCard } from './EntryCard';
 import { openReceipt } from './open';
 
+// The ledger keeps a deduction as cleared, but a shopper reads "cleared" as hers to spend.
+const STATUS_FILTERS = {
+  pending: { status: 'pending' },
+  cleared: { status: 'cleared', effect: 'added' },
+  deducted: { effect: 'deducted' },
+  void: { status: 'void' },
+};
+
 /** Every entry by day, under its filters. It is a list, so its screen must not scroll. */
 export function Ledger({ prefix, header, onOpenEntry = openReceipt }) {
   const { t } = useTranslation();
   const [filters, setFilters] = useState({});
-  const entries = useEntries(filters, prefix);
+  const entries = useEntries({ type: filters.type, ...STATUS_FILTERS[filters.status] }, prefix);
 
   const filter = (name, options) => (
     <Chips
@@ -24,7 +31,7 @@ export function Ledger({ prefix, header, onOpenEntry = openReceipt }) {
       onChange={(value) => setFilters({ ...filters, [name]: value })}
     />
   );
-  const statuses = ENTRY_STATUSES.map((value) => ({
+  const statuses = Object.keys(STATUS_FILTERS).map((value) => ({
     value,
     label: t(`rewards.statuses.${value}`),
   }));

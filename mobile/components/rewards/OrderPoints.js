@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { pointsToAed } from '../../../rules/points.js';
+import { useTermsById } from '../../api/terms';
 import { useNow } from '../../stores/clock';
 import { formatPoints } from '../../utils/format';
 import { Card } from '../Card';
@@ -10,13 +11,24 @@ import { Text } from '../Text';
 import { entryOutlook, entryWords } from './entries';
 import { EntryFigure, STRUCK, StatusPill } from './EntryCard';
 import { openReceipt } from './open';
+import { OrderProgress } from './OrderProgress';
 import { PointSteps } from './PointSteps';
 
-/** The points of an order as GET /orders/:id gives it, with their steps and any corrections. */
+/** The points of an order as GET /orders/:id gives it. Its own shopper also sees what is next. */
 export function OrderPoints({ order, prefix, onOpenEntry = openReceipt }) {
+  return (
+    <>
+      {!prefix && <OrderProgress order={order} />}
+      <Earned {...{ order, prefix, onOpenEntry }} />
+    </>
+  );
+}
+
+function Earned({ order, prefix, onOpenEntry }) {
   const { t } = useTranslation();
   const now = useNow();
   const entry = order.pointEntries.findLast(({ type }) => type === 'order');
+  const terms = useTermsById(entry?.termsId);
   if (!entry) {
     return (
       <Card>
@@ -51,7 +63,7 @@ export function OrderPoints({ order, prefix, onOpenEntry = openReceipt }) {
           </Text>
         </Beside>
       </Row>
-      <PointSteps {...{ entry, order, prefix }} />
+      <PointSteps {...{ entry, order, terms, prefix }} />
       <Divider />
       <Stack gap={0}>
         <ListRow title={t('rewards.working.title')} onPress={() => onOpenEntry(entry)} />

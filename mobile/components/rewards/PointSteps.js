@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { daysToClear } from '../../../rules/tiers.js';
+import { daysToClear } from '../../../rules/standing.js';
 import { useKnownStanding } from '../../api/rewards';
 import { formatShortDate, formatTime } from '../../utils/format';
 import { Track } from '../progress';
 
-/** The way of an order's entry: ordered, delivered, clears. */
-export function PointSteps({ entry, order, prefix }) {
+/** The way of an order's entry: ordered, delivered, clears. `terms` are the order's. */
+export function PointSteps({ entry, order, terms, prefix }) {
   const { t } = useTranslation();
   const tierNow = useKnownStanding(prefix).data?.tier ?? order.tier;
-  const days = daysToClear(order.tier, tierNow);
+  const days = terms && daysToClear(terms, order.tier, tierNow);
   const { status, clearsAt } = entry;
   const at = (instant) => `${formatShortDate(instant)}\n${formatTime(instant)}`;
   const step = (name, state, icon, detail) => ({
@@ -29,7 +29,7 @@ export function PointSteps({ entry, order, prefix }) {
     if (status === 'cleared') return step('cleared', 'done', 'checkmark', at(clearsAt));
     return clearsAt
       ? step('clears', 'current', 'time-outline', at(clearsAt))
-      : step('clears', 'todo', 'time-outline', t('rewards.steps.afterDelivery', { days }));
+      : step('clears', 'todo', 'time-outline', terms && t('rewards.steps.afterDelivery', { days }));
   }
 
   return <Track steps={[ordered, delivered, lastStep()].filter(Boolean)} />;

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { countsTowardTier, pointsToAed } from '../../../rules/points.js';
 import { useEntry } from '../../api/rewards';
 import { openScreen } from '../../navigation/open';
 import { useNow } from '../../stores/clock';
 import { space } from '../../theme';
-import { formatAed, formatDateTime, formatPoints } from '../../utils/format';
+import { formatDate, formatPoints } from '../../utils/format';
 import { Card } from '../Card';
 import { IconTile } from '../Icon';
 import { Divider, Stack } from '../layout';
@@ -13,10 +12,11 @@ import { FigureRow, ListRow, SectionTitle } from '../rows';
 import { QueryState } from '../states';
 import { Text } from '../Text';
 import { workingOfOrder } from './arithmetic';
-import { TYPE_ICONS, entryOutlook, entryTone, entryWords } from './entries';
+import { entryIcon, entryOutlook, entryTone, entryWords } from './entries';
 import { EntryCard, EntryFigure, StatusPill } from './EntryCard';
 import { openReceipt } from './open';
 import { PointSteps } from './PointSteps';
+import { EntryFacts, EntryTerms } from './ReceiptFacts';
 import { Working } from './Working';
 
 const openOrder = (id) => openScreen('Order', { id });
@@ -32,31 +32,32 @@ export function Receipt({
   const { t } = useTranslation();
   return (
     <QueryState query={useEntry(id, prefix)}>
-      {({ order, related, ...entry }) => (
+      {({ order, related, terms, ...entry }) => (
         <Stack>
           <Headline entry={entry} />
           {entry.type === 'order' && (
             <Card>
-              <PointSteps {...{ entry, order, prefix }} />
+              <PointSteps {...{ entry, order, terms, prefix }} />
             </Card>
           )}
           {(entry.type === 'order' || entry.facts.refundedQtys) && (
             <Arithmetic entry={entry} order={order} />
           )}
           <Card gap={space.sm}>
-            <Facts entry={entry} />
+            <EntryFacts {...{ entry, related }} />
             {order && (
               <>
                 <Divider />
                 <ListRow
                   icon="receipt-outline"
                   title={t('rewards.receipt.openOrder', { number: order.number })}
-                  detail={formatAed(order.total)}
+                  detail={formatDate(order.createdAt)}
                   onPress={() => onOpenOrder(order.id)}
                 />
               </>
             )}
           </Card>
+          <EntryTerms {...{ entry, order, terms }} />
           {related.length > 0 && <SectionTitle title={t('rewards.receipt.related')} />}
           {related.map((other) => (
             <EntryCard key={other.id} entry={other} dated onOpen={onOpenEntry} />
@@ -74,7 +75,7 @@ function Headline({ entry }) {
   return (
     <Card>
       <Stack align="center" gap={space.xs}>
-        <IconTile name={TYPE_ICONS[entry.type]} tone={entryTone(entry)} size={56} />
+        <IconTile name={entryIcon(entry)} tone={entryTone(entry)} size={56} />
         <Text bold align="center" role="heading" aria-level={2} style={{ marginTop: space.xs }}>
           {entryWords(t, entry, 'title')}
         </Text>
@@ -128,38 +129,6 @@ function Arithmetic({ entry, order }) {
             color="bad"
           />
         </Card>
-      )}
-    </>
-  );
-}
-
-function Facts({ entry }) {
-  const { t } = useTranslation();
-  const { type, status, points, facts } = entry;
-  const standing = !countsTowardTier(type)
-    ? 'unchanged'
-    : status === 'pending'
-      ? 'onceCleared'
-      : points < 0
-        ? 'lowered'
-        : 'counted';
-  return (
-    <>
-      <FigureRow label={t('rewards.receipt.posted')} value={formatDateTime(entry.createdAt)} />
-      {status !== 'void' && (
-        <>
-          <FigureRow
-            label={t('rewards.receipt.worth')}
-            value={formatAed(pointsToAed(Math.abs(points)))}
-          />
-          <FigureRow
-            label={t('rewards.receipt.standing.label')}
-            value={t(`rewards.receipt.standing.${standing}`)}
-          />
-        </>
-      )}
-      {facts.fromWalletAed && (
-        <FigureRow label={t('rewards.receipt.fromWallet')} value={formatAed(facts.fromWalletAed)} />
       )}
     </>
   );

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { TIERS } from '../../../rules/tiers.js';
 import { ProgressBar } from '../progress';
 
 /** Lifetime points out of the next tier's, with pending points as a paler segment. For a gradient. */
 export function TierProgress({ standing, height }) {
   const { t } = useTranslation();
-  const { nextTier, lifetimePoints, pendingPoints } = standing;
-  const goal = TIERS[nextTier].fromPoints;
+  const { nextTier, lifetimePoints, pendingPoints, pointsToNextTier } = standing;
+  const goal = lifetimePoints + pointsToNextTier;
   return (
     <ProgressBar
       label={t('rewards.progress.label', { tier: nextTier })}

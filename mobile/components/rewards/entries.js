@@ -27,9 +27,12 @@ export function entryTone({ type, status, points }) {
   return points < 0 ? 'brand' : STATUS_LOOKS[status].tone;
 }
 
+export const entryIcon = ({ type, reason }) => (reason === 'milestone' ? 'flag' : TYPE_ICONS[type]);
+
 /** An entry's `title`, or the `text` that explains it. A reason says more than a type. */
-export const entryWords = (t, { type, reason, facts }, part) =>
+export const entryWords = (t, { type, reason, facts, withdrawal }, part) =>
   t(`rewards.entries.${reason ?? type}.${part}`, {
+    context: withdrawal?.status,
     ...facts,
     product: localised(facts, 'title'),
     note: localised(facts, 'note'),

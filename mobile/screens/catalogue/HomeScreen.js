@@ -1,12 +1,13 @@
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { WELCOME_DISCOUNT } from '../../../rules/pricing.js';
-import { isWithin } from '../../../rules/time.js';
-import { useUnreadCount } from '../../api/account';
+import { isOpenTo } from '../../../rules/campaigns.js';
+import { STARTING_TIER } from '../../../rules/tiers.js';
 import { useCart } from '../../api/cart';
 import { childrenOf, useCategories, useProducts } from '../../api/catalogue';
+import { useLatestMessages } from '../../api/inbox';
+import { useShownTier } from '../../api/rewards';
 import { useShop } from '../../api/session';
+import { useTerms } from '../../api/terms';
 import {
   EmptyState,
   Notice,
@@ -16,13 +17,17 @@ import {
   SectionTitle,
 } from '../../components';
 import { CampaignCard } from '../../components/rewards/CampaignCard';
-import { TierSummary } from '../../components/rewards/TierSummary';
+import { nextTurn } from '../../components/rewards/campaignTimes';
+import { SuspensionNotice } from '../../components/rewards/SuspensionNotice';
 import { openScreen } from '../../navigation/open';
 import { useNow } from '../../stores/clock';
-import { space } from '../../theme';
-import { formatPercent } from '../../utils/format';
+import { useSignedIn } from '../../stores/session';
 import { CategoryGrid } from './CategoryGrid';
 import { Grid } from './Grid';
+import { BuyAgainShelf } from './home/BuyAgainShelf';
+import { GuestOffer } from './home/GuestOffer';
+import { Shelf } from './home/Shelf';
+import { TierSummary } from './home/TierSummary';
 import { useProductCards } from './ProductCard';
 import { SearchLink } from './SearchBox';
 
@@ -30,6 +35,7 @@ const COLUMNS = 2;
 
 export default function HomeScreen() {
   const { t } = useTranslation();
+  const signedIn = useSignedIn();
   const categories = useCategories();
   const featured = useProducts({ featured: true });
   // A shop that features nothing shows its newest products.
@@ -40,11 +46,13 @@ export default function HomeScreen() {
       gradient
       refreshable
       heading={<SearchLink />}
-      actions={<InboxBell />}
-      hero={<TierSummary />}
+      actions={signedIn && <InboxBell />}
+      hero={signedIn ? <TierSummary /> : <GuestOffer />}
     >
-      <WelcomeOffer />
+      <SuspensionNotice />
+      {signedIn && <WelcomeOffer />}
       <RunningCampaigns />
+      {signedIn && <BuyAgainShelf />}
       <QueryState query={[categories, noneFeatured ? newest : featured]}>
         {(all, products) => (
           <>
@@ -83,7 +91,7 @@ function Products({ products }) {
 
 function InboxBell() {
   const { t } = useTranslation();
-  const unread = useUnreadCount();
+  const unread = useLatestMessages().data?.unread;
   return (
     <RoundButton
       glass
@@ -95,38 +103,31 @@ function InboxBell() {
   );
 }
 
+/** For a launch Guard. A Scout has the offer as her next step. */
 function WelcomeOffer() {
   const { t } = useTranslation();
+  const tier = useShownTier() ?? STARTING_TIER;
+  const discount = useTerms()?.welcomeDiscount;
   // The tab bar keeps the cart current.
-  if (!useCart({ refetchOnMount: false }).data?.firstOrder) return null;
-  const { percent, capAed: cap } = WELCOME_DISCOUNT;
-  return (
-    <Notice icon="gift" text={t('shop.home.welcome', { percent: formatPercent(percent), cap })} />
-  );
+  const isUnused = useCart({ refetchOnMount: false }).data?.firstOrder;
+  if (tier === STARTING_TIER || !isUnused || !discount?.percent) return null;
+  return <Notice icon="gift" text={t('rewards.guest.discount', { ...discount })} />;
 }
 
+/** The campaigns that have begun for this tier, between their daily hours too. */
 function RunningCampaigns() {
   const now = useNow();
-  const campaigns = useShop().data?.campaigns ?? [];
-  const running = campaigns.filter(({ startsAt, endsAt }) => isWithin(now, startsAt, endsAt));
+  const tier = useShownTier();
+  const running = (useShop().data?.campaigns ?? []).filter(
+    (one) => new Date(one.startsAt) <= now && nextTurn(one, now) && isOpenTo(one, tier),
+  );
   if (running.length === 0) return null;
   if (running.length === 1) return <CampaignCard campaign={running[0]} />;
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.campaigns}
-    >
+    <Shelf>
       {running.map((campaign) => (
-        <CampaignCard key={campaign.id} campaign={campaign} style={styles.campaign} />
+        <CampaignCard key={campaign.id} campaign={campaign} style={{ width: 300 }} />
       ))}
-    </ScrollView>
+    </Shelf>
   );
 }
-
-const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, marginHorizontal: -space.page },
-  campaigns: { gap: space.gap, paddingHorizontal: space.page },
-  campaign: { width: 300 },
-});

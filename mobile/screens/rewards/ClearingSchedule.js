@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { TIERS } from '../../../rules/tiers.js';
 import { dubaiDay } from '../../../rules/time.js';
 import { Card, Divider, ListRow, Row, Stack, Text, TierBadge } from '../../components';
 import { useNow } from '../../stores/clock';
@@ -7,13 +6,13 @@ import { radius, space, themedStyles } from '../../theme';
 import { formatMonth, formatNumber, formatTime, formatTimeLeft } from '../../utils/format';
 
 /** Pending points by the day that they clear, the nearest `days` only if given; undelivered apart. */
-export function ClearingSchedule({ standing, outlook: { clearing, awaitingDelivery }, days }) {
+export function ClearingSchedule({ outlook: { clearing, awaitingDelivery, promotions }, days }) {
   const { t } = useTranslation();
   const now = useNow();
   const shown = clearing.slice(0, days);
   const later = clearing.slice(shown.length).reduce((sum, { points }) => sum + points, 0);
-  const { promotion } = standing;
-  const promotesOn = (clearsAt) => promotion?.at && dubaiDay(promotion.at) === dubaiDay(clearsAt);
+  const reachedOn = (clearsAt) =>
+    promotions.findLast(({ at }) => at && dubaiDay(at) === dubaiDay(clearsAt));
   return (
     <Card>
       {shown.map(({ clearsAt, points, orders }) => (
@@ -24,7 +23,7 @@ export function ClearingSchedule({ standing, outlook: { clearing, awaitingDelive
             detail={t('rewards.clearing.day', { count: orders, time: formatTime(clearsAt) })}
             tag={<Amount points={points} />}
           />
-          {Boolean(promotesOn(clearsAt)) && <Promotion tier={promotion.tier} />}
+          {reachedOn(clearsAt) && <Promotion tier={reachedOn(clearsAt).tier} />}
         </Stack>
       ))}
       {later > 0 && (
@@ -41,11 +40,7 @@ export function ClearingSchedule({ standing, outlook: { clearing, awaitingDelive
           icon="cube-outline"
           tone="neutral"
           title={t('rewards.awaitingDelivery')}
-          detail={t('rewards.clearing.awaiting', {
-            count: awaitingDelivery.orders,
-            // At most: an order placed at a higher tier keeps that tier's wait.
-            days: TIERS[standing.tier].clearingDays,
-          })}
+          detail={t('rewards.clearing.awaiting', { count: awaitingDelivery.orders })}
           tag={<Amount points={awaitingDelivery.points} />}
         />
       )}

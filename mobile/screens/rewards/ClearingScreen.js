@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { pointsToAed } from '../../../rules/points.js';
-import { TIERS } from '../../../rules/tiers.js';
 import { useEntries, useOutlook, useStanding } from '../../api/rewards';
+import { useShop } from '../../api/session';
 import { EmptyState, Notice, QueryState, Screen } from '../../components';
 import { Balance } from '../../components/rewards/Balance';
 import { EntryCard } from '../../components/rewards/EntryCard';
@@ -33,11 +33,11 @@ export default function ClearingScreen() {
         )
       }
     >
-      <QueryState query={[standingQuery, outlookQuery]}>
-        {(standing, outlook) => (
+      <QueryState query={[outlookQuery, useShop(), standingQuery]}>
+        {(outlook, { terms }) => (
           <>
             {pendingPoints > 0 ? (
-              <ClearingSchedule {...{ standing, outlook }} />
+              <ClearingSchedule outlook={outlook} />
             ) : (
               <EmptyState
                 icon="checkmark-done"
@@ -48,7 +48,9 @@ export default function ClearingScreen() {
                 onPress={() => openScreen('Categories')}
               />
             )}
-            <Notice text={t('rewards.clearing.why', { tier, days: TIERS[tier].clearingDays })} />
+            <Notice
+              text={t('rewards.clearing.why', { tier, days: terms.tiers[tier].clearingDays })}
+            />
             {pendingPoints > 0 && (
               <History
                 title={t('rewards.clearing.byOrder')}

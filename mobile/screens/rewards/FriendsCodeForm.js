@@ -3,13 +3,15 @@ import { referralForm } from '../../../rules/forms/account.js';
 import { useEnterReferral } from '../../api/rewards';
 import { Button, Card, ErrorNotice } from '../../components';
 import { TextField, useForm } from '../../components/forms';
+import { useArrival } from '../../stores/arrival';
 
 export function FriendsCodeForm() {
   const { t } = useTranslation();
   const enter = useEnterReferral();
   const form = useForm({
     schema: referralForm,
-    initialValues: { referralCode: '' },
+    initialValues: { referralCode: useArrival().referralCode ?? '' },
+    guard: false,
     onSubmit: (code) => enter.mutateAsync(code),
   });
   return (
@@ -26,6 +28,7 @@ export function FriendsCodeForm() {
       <ErrorNotice error={form.error} />
       <Button
         small
+        commits
         kind="secondary"
         title={t('rewards.referral.enter.action')}
         busy={form.busy}

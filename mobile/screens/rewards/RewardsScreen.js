@@ -1,37 +1,47 @@
 import { useTranslation } from 'react-i18next';
 import { STARTING_TIER } from '../../../rules/tiers.js';
 import { useCategories } from '../../api/catalogue';
-import { useEntries, useOutlook, useStanding } from '../../api/rewards';
+import { useReviewsDue } from '../../api/orders';
+import { useEntries, useGains, useOutlook, useStanding, useWayUp } from '../../api/rewards';
 import { useShop } from '../../api/session';
 import { Button, Notice, QueryState, Screen, SectionTitle } from '../../components';
 import { CampaignCard } from '../../components/rewards/CampaignCard';
+import { nextTurn } from '../../components/rewards/campaignTimes';
 import { EntryCard } from '../../components/rewards/EntryCard';
 import { openReceipt } from '../../components/rewards/open';
+import { nextStepOf } from '../../components/rewards/steps';
+import { SuspensionNotice } from '../../components/rewards/SuspensionNotice';
 import { openScreen } from '../../navigation/open';
 import { useNow } from '../../stores/clock';
 import { ClearingSchedule } from './ClearingSchedule';
+import { GainsCard } from './gains/GainsCard';
 import { MonthChart } from './MonthChart';
 import { FirstSteps } from './overview/FirstSteps';
-import { HowPointsWork, NextTierComparison } from './overview/ScoutPath';
 import { Shortcuts } from './overview/Shortcuts';
 import { TierHero } from './overview/TierHero';
+import { ComingTerms } from './terms/ComingTerms';
+import { HelpLink, HowPointsWork } from './terms/HowPointsWork';
 
 const RECENT_ENTRIES = 3;
 const NEAREST_DAYS = 3;
 
 export default function RewardsScreen() {
   const { t } = useTranslation();
-  const standing = useStanding();
-  const outlook = useOutlook();
+  const queries = [useStanding(), useOutlook(), useShop()];
+  const [standing, outlook, shop] = queries.map(({ data }) => data);
   // Read beside the rest, not after it, so that the screen takes one round of requests.
+  const scoutWay = useWayUp().data;
+  const gains = useGains().data;
   const entries = useEntries({}).data?.items;
-  useShop();
+  const reviewsDue = useReviewsDue().data?.items.length;
   useCategories();
+
+  const wayUp = standing?.tier === STARTING_TIER && !standing.suspension ? scoutWay : undefined;
   return (
     <Screen
       refreshable
       title={t('common.tabs.Rewards')}
-      gradient={standing.data?.tier ?? true}
+      gradient={standing?.tier ?? true}
       actions={
         <Button
           small
@@ -41,21 +51,24 @@ export default function RewardsScreen() {
           onPress={() => openScreen('Tiers')}
         />
       }
-      hero={standing.data && <TierHero standing={standing.data} />}
+      hero={standing && shop && <TierHero {...{ standing, wayUp }} terms={shop.terms} />}
     >
-      <QueryState query={[standing, outlook]}>
-        {() => <Overview standing={standing.data} outlook={outlook.data} entries={entries} />}
+      <QueryState query={queries}>
+        {() => <Overview {...{ standing, outlook, shop, wayUp, gains, entries, reviewsDue }} />}
       </QueryState>
     </Screen>
   );
 }
 
-function Overview({ standing, outlook, entries }) {
+function Overview({ standing, outlook, shop, wayUp, gains, entries, reviewsDue }) {
   const { t } = useTranslation();
   const { tier, clearedPoints, pendingPoints, canWithdraw } = standing;
-  const isScout = tier === STARTING_TIER;
+  const { steps, hasOrdered, hasWithdrawals, months } = outlook;
+  const { terms } = shop;
+  const next = nextStepOf(wayUp);
   return (
     <>
+      <SuspensionNotice />
       {clearedPoints < 0 && (
         <Notice
           tone="bad"
@@ -63,7 +76,18 @@ function Overview({ standing, outlook, entries }) {
           text={t('rewards.negative.text', { points: -clearedPoints })}
         />
       )}
-      <Shortcuts canWithdraw={canWithdraw} />
+      <ComingTerms {...{ tier, hasOrdered }} />
+      <Shortcuts {...{ canWithdraw, hasWithdrawals }} />
+      {!hasOrdered && (
+        <>
+          <SectionTitle
+            title={t('rewards.help.title')}
+            link={t('rewards.help.more')}
+            onPress={() => openScreen('HowRewardsWork')}
+          />
+          <HowPointsWork figures={terms.tiers[tier]} />
+        </>
+      )}
       {pendingPoints > 0 && (
         <>
           <SectionTitle
@@ -71,29 +95,32 @@ function Overview({ standing, outlook, entries }) {
             link={t('rewards.clearing.details')}
             onPress={() => openScreen('Clearing')}
           />
-          <ClearingSchedule {...{ standing, outlook }} days={NEAREST_DAYS} />
+          <ClearingSchedule outlook={outlook} days={NEAREST_DAYS} />
         </>
       )}
-      {isScout && (
-        <>
-          <HowPointsWork tier={tier} />
-          <FirstSteps steps={outlook.steps} showDone />
-          <NextTierComparison standing={standing} comparison={outlook.comparison} />
-        </>
-      )}
-      <Campaigns />
-      {!isScout && <FirstSteps steps={outlook.steps} />}
+      {hasOrdered && gains && <GainsCard gains={gains} />}
+      <FirstSteps
+        {...{ steps, reviewsDue, terms }}
+        isScout={tier === STARTING_TIER}
+        leading={next?.kind === 'firstOrder' ? 'order' : next?.type}
+      />
+      <Campaigns campaigns={shop.campaigns} />
       <RecentEntries entries={entries} />
-      {outlook.hasOrdered && <MonthChart months={outlook.months} />}
+      {hasOrdered && (
+        <>
+          <MonthChart months={months} />
+          <HelpLink />
+        </>
+      )}
     </>
   );
 }
 
-function Campaigns() {
+function Campaigns({ campaigns }) {
   const { t } = useTranslation();
   const now = useNow();
-  const live = useShop().data?.campaigns.filter(({ endsAt }) => now < new Date(endsAt));
-  if (!live?.length) return null;
+  const live = campaigns.filter((campaign) => nextTurn(campaign, now));
+  if (live.length === 0) return null;
   return (
     <>
       <SectionTitle title={t('rewards.campaign.title')} />

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isPositive } from '../../../rules/money.js';
-import { TIERS, TIER_NAMES } from '../../../rules/tiers.js';
+import { TIER_NAMES, canWithdraw } from '../../../rules/tiers.js';
 import { Gradient, Row, Stack, Text, TierBadge } from '../../components';
 import { radius, shadow, space, themedStyles, useLargeText } from '../../theme';
 import { formatMultiplier, formatNumber } from '../../utils/format';
 
-function termsOf(t, tier) {
-  const { fromPoints, multiplier, clearingDays, freeDeliveryFromAed, canWithdraw } = TIERS[tier];
+function figuresOf(t, terms, tier) {
+  const { fromPoints, multiplier, clearingDays, freeDeliveryFromAed } = terms.tiers[tier];
   return {
     from: formatNumber(fromPoints),
     rate: formatMultiplier(multiplier),
@@ -15,32 +15,38 @@ function termsOf(t, tier) {
     delivery: isPositive(freeDeliveryFromAed)
       ? t('rewards.tiers.fromAmount', { amount: freeDeliveryFromAed })
       : t('rewards.tiers.always'),
-    withdraw: t(canWithdraw ? 'rewards.tiers.yes' : 'rewards.tiers.no'),
+    withdraw: t(canWithdraw(tier) ? 'rewards.tiers.yes' : 'rewards.tiers.no'),
   };
 }
 
 /** The three tiers side by side. Each column names its own terms, so it reads alone. */
-export function TierTable({ current }) {
+export function TierTable({ terms, current, currentLabel }) {
   const stacked = useLargeText();
   const Frame = stacked ? Stack : Row;
   return (
     <Frame gap={space.sm} align="stretch">
       {TIER_NAMES.map((tier) => (
-        <TierColumn key={tier} tier={tier} isCurrent={tier === current} grow={!stacked} />
+        <TierColumn
+          key={tier}
+          {...{ terms, tier }}
+          label={tier === current && currentLabel}
+          grow={!stacked}
+        />
       ))}
     </Frame>
   );
 }
 
-function TierColumn({ tier, isCurrent, grow }) {
+function TierColumn({ terms, tier, label, grow }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCurrent = Boolean(label);
   const Ground = isCurrent ? Gradient : View;
   const [ink, quiet] = isCurrent ? ['onPrimary', 'onPrimary'] : ['text', 'quiet'];
   return (
     <Stack grow={grow} gap={space.xs}>
       <Text variant="caption" bold color="link" align="center" numberOfLines={1}>
-        {isCurrent ? t('rewards.tiers.yours') : '\u00A0'}
+        {label || '\u00A0'}
       </Text>
       <Ground
         {...(isCurrent && { name: tier })}
@@ -52,7 +58,7 @@ function TierColumn({ tier, isCurrent, grow }) {
             {t(`common.tiers.${tier}`)}
           </Text>
         </Stack>
-        {Object.entries(termsOf(t, tier)).map(([name, value]) => (
+        {Object.entries(figuresOf(t, terms, tier)).map(([name, value]) => (
           <Stack key={name} gap={0} style={[styles.term, isCurrent && styles.onGradient]}>
             <Text variant="caption" color={quiet} align="center" style={styles.label}>
               {t(`rewards.tiers.terms.${name}`)}

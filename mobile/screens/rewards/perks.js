@@ -1,9 +1,9 @@
 import { isPositive } from '../../../rules/money.js';
-import { TIERS } from '../../../rules/tiers.js';
+import { canWithdraw } from '../../../rules/tiers.js';
 
 /** What a tier gives, each as a sentence and in `short`. */
-export function perksOf(t, tier) {
-  const { multiplier, clearingDays, freeDeliveryFromAed, canWithdraw } = TIERS[tier];
+export function perksOf(t, terms, tier) {
+  const { multiplier, clearingDays, freeDeliveryFromAed } = terms.tiers[tier];
   const values = { multiplier, days: clearingDays, amount: freeDeliveryFromAed };
   const perk = (name, icon) => ({
     icon,
@@ -14,6 +14,6 @@ export function perksOf(t, tier) {
     perk(multiplier === 1 ? 'baseRate' : 'rate', 'sparkles'),
     perk('clearing', 'time'),
     perk(isPositive(freeDeliveryFromAed) ? 'delivery' : 'freeDelivery', 'cube'),
-    canWithdraw && perk('withdraw', 'business'),
+    canWithdraw(tier) && perk('withdraw', 'business'),
   ].filter(Boolean);
 }

@@ -1,6 +1,9 @@
 export default [
   { name: 'Rewards', path: 'rewards' },
-  { name: 'Tiers', path: 'rewards/tiers' },
+  { name: 'WayUp', path: 'rewards/way-up' },
+  { name: 'Gains', path: 'rewards/gains' },
+  { name: 'Tiers', path: 'rewards/tiers', guest: true },
+  { name: 'HowRewardsWork', path: 'rewards/help', guest: true },
   { name: 'Clearing', path: 'rewards/pending' },
   { name: 'Referral', path: 'rewards/referral' },
   { name: 'Ledger', path: 'points' },

@@ -1,7 +1,10 @@
 export { default as Rewards } from './RewardsScreen';
 export { default as Tiers } from './TiersScreen';
+export { default as WayUp } from './way-up/WayUpScreen';
+export { default as Gains } from './gains/GainsScreen';
+export { default as HowRewardsWork } from './terms/HowRewardsWorkScreen';
 export { default as Clearing } from './ClearingScreen';
 export { default as Referral } from './ReferralScreen';
 export { default as Ledger } from './LedgerScreen';
 export { default as Receipt } from './ReceiptScreen';
-export { default as Overlay } from './news/NewsOverlay';
+export { default as Overlay } from './popups/PopupOverlay';

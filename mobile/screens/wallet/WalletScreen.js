@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { isPositive } from '../../../rules/money.js';
 import { useStanding } from '../../api/rewards';
 import { useMe } from '../../api/session';
-import { useWallet } from '../../api/wallet';
+import { useWallet, useWithdrawals } from '../../api/wallet';
 import {
   Card,
   EmptyState,
@@ -25,6 +25,7 @@ export default function WalletScreen() {
   const { t } = useTranslation();
   const wallet = useWallet();
   const standing = useStanding();
+  const hasWithdrawals = useWithdrawals().data?.items.length > 0;
   // The form needs it, and would ask only after these two.
   useMe();
   return (
@@ -47,13 +48,17 @@ export default function WalletScreen() {
           <>
             <SectionTitle title={t('wallet.convert.title')} />
             <ConvertForm standing={standing.data} />
-            {standing.data.canWithdraw && (
+            {(standing.data.canWithdraw || hasWithdrawals) && (
               <Card>
                 <ListRow
                   icon="business"
                   tone="good"
-                  title={t('wallet.withdraw.title')}
-                  detail={t('wallet.withdraw.instead')}
+                  title={t(
+                    standing.data.canWithdraw
+                      ? 'wallet.withdraw.title'
+                      : 'rewards.shortcuts.Withdrawals',
+                  )}
+                  detail={standing.data.canWithdraw && t('wallet.withdraw.instead')}
                   onPress={() => openScreen('Withdraw')}
                 />
               </Card>
@@ -77,14 +82,16 @@ export default function WalletScreen() {
   );
 }
 
-function Transaction({ amountAed, reason, refId, createdAt }) {
+function Transaction({ amountAed, reason, refId, orderNumber, createdAt }) {
   const { t } = useTranslation();
   const isCredit = isPositive(amountAed);
   return (
     <HistoryCard
       icon={ICONS[reason]}
       tone={isCredit ? 'good' : 'brand'}
-      title={t(`wallet.reasons.${reason === 'points' && !isCredit ? 'shortfall' : reason}`)}
+      title={t(`wallet.reasons.${reason === 'points' && !isCredit ? 'shortfall' : reason}`, {
+        orderNumber,
+      })}
       detail={formatDateTime(createdAt)}
       figure={
         <Text bold color={isCredit ? 'good' : 'text'}>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { UAE_IBAN_LENGTH, readIban, withdrawalForm } from '../../../rules/forms/banking.js';
+import { text } from '../../../rules/forms/fields.js';
 import {
   MIN_WITHDRAWAL_AED,
   aedToPoints,
@@ -14,18 +15,33 @@ import { AllButton, SpendButton, withObstacle } from './spending';
 
 /** An IBAN is wrong as soon as typing on cannot mend it. A pasted "IBAN" label is passed over. */
 function isBeyondMending(typed) {
-  const text = compact(typed);
-  if (['AE', 'IBANAE', 'IBAN:AE'].some((start) => start.startsWith(text))) return false;
+  const start = compact(typed);
+  if (['AE', 'IBANAE', 'IBAN:AE'].some((opening) => opening.startsWith(start))) return false;
   const { problem } = readIban(typed);
   return problem === 'iban_length' ? lengthOf(typed) > UAE_IBAN_LENGTH : Boolean(problem);
 }
 
 const lengthOf = (typed) => compact(typed).replace(/^.*?(?=AE)/, '').length;
 
+// The route falls back on the profile's name, which need not be the one that the bank knows.
+const namedWithdrawalForm = withdrawalForm.extend({ accountHolder: text(80) });
+
+const questionAbout = (t, request) => ({
+  icon: 'business',
+  title: t('wallet.withdraw.confirm.title', { ...request }),
+  text: t('wallet.withdraw.confirm.text', {
+    ...request,
+    iban: request.iban.replace(/.{4}(?!$)/g, '$&\u00A0'),
+    points: aedToPoints(request.amountAed),
+  }),
+  action: t('wallet.withdraw.confirm.action'),
+  cancel: t('wallet.withdraw.confirm.cancel'),
+});
+
 export function WithdrawForm({ standing, name }) {
   const { t } = useTranslation();
   const withdraw = useWithdraw();
-  const schema = withObstacle(withdrawalForm, 'amountAed', (amount) =>
+  const schema = withObstacle(namedWithdrawalForm, 'amountAed', (amount) =>
     withdrawalObstacle(standing, amount),
   );
   const form = useForm({
@@ -51,6 +67,7 @@ export function WithdrawForm({ standing, name }) {
   }
 
   const amount = schema.shape.amountAed.safeParse(form.values.amountAed).data;
+  const request = schema.safeParse(form.values).data;
   const ibanIsValid = Boolean(readIban(form.values.iban).value);
 
   function typeAmount(typed) {
@@ -100,13 +117,17 @@ export function WithdrawForm({ standing, name }) {
         onChangeText={typeIban}
       />
       <TextField
-        optional
         form={form}
         name="accountHolder"
         autoComplete="name"
         label={t('wallet.withdraw.holder')}
+        hint={t('wallet.withdraw.holderHint')}
       />
-      <SpendButton form={form} title={t('wallet.withdraw.action')} />
+      <SpendButton
+        form={form}
+        title={t('wallet.withdraw.action')}
+        question={request && questionAbout(t, request)}
+      />
       <Text variant="caption" color="quiet" align="center">
         {t('wallet.withdraw.terms')}
       </Text>

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { pointsToAed, withdrawalObstacle } from '../../../rules/points.js';
-import { TIERS, TIER_NAMES } from '../../../rules/tiers.js';
+import { TIER_NAMES, canWithdraw as tierCanWithdraw } from '../../../rules/tiers.js';
 import { useStanding } from '../../api/rewards';
-import { useMe } from '../../api/session';
+import { useMe, useShop } from '../../api/session';
 import { useWithdrawals } from '../../api/wallet';
 import { EmptyState, QueryState, Screen } from '../../components';
 import { Balance } from '../../components/rewards/Balance';
@@ -12,7 +12,7 @@ import { formatAed } from '../../utils/format';
 import { WithdrawalCard } from './WithdrawalCard';
 import { WithdrawForm } from './WithdrawForm';
 
-const WITHDRAWING_TIER = TIER_NAMES.find((tier) => TIERS[tier].canWithdraw);
+const WITHDRAWING_TIER = TIER_NAMES.find(tierCanWithdraw);
 
 function mostToWithdraw(standing) {
   const worth = pointsToAed(standing.clearedPoints);
@@ -40,8 +40,8 @@ export default function WithdrawScreen() {
         )
       }
     >
-      <QueryState query={[standing, me]}>
-        {() => (
+      <QueryState query={[useShop(), standing, me]}>
+        {({ terms }) => (
           <>
             {canWithdraw ? (
               <WithdrawForm standing={standing.data} name={me.data.name} />
@@ -50,7 +50,7 @@ export default function WithdrawScreen() {
                 icon="lock-closed-outline"
                 title={t('errors.queen_only')}
                 text={t('rewards.progress.toGo', {
-                  points: TIERS[WITHDRAWING_TIER].fromPoints - lifetimePoints,
+                  points: terms.tiers[WITHDRAWING_TIER].fromPoints - lifetimePoints,
                   tier: WITHDRAWING_TIER,
                 })}
                 action={t('rewards.comparison.link')}

@@ -13,7 +13,8 @@ const LOOKS = {
 
 export function WithdrawalCard({ withdrawal }) {
   const { t } = useTranslation();
-  const { amountAed, iban, status, points, rejectionReason, staffNote } = withdrawal;
+  const { amountAed, iban, status, points, rejectionReason, staffNote, waitsFor, payableAt } =
+    withdrawal;
   const reached = PATH.indexOf(status);
   const steps = PATH.map((name, index) => ({
     label: t(`wallet.withdraw.steps.${name}`),
@@ -37,6 +38,12 @@ export function WithdrawalCard({ withdrawal }) {
         />
       ) : (
         status !== 'paid' && <Track steps={steps} />
+      )}
+      {waitsFor && (
+        <Notice
+          icon="time-outline"
+          text={t(`wallet.withdraw.waits.${waitsFor}`, { at: payableAt })}
+        />
       )}
       {Boolean(staffNote) && (
         <Text variant="caption">{t('wallet.withdraw.note', { note: isolate(staffNote) })}</Text>

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../api/connection';
+import { useKnownStanding } from '../../api/rewards';
 import { useMe } from '../../api/session';
-import { Button, ErrorNotice, Notice, Text } from '../../components';
+import { Button, ErrorNotice, Notice, Text, confirm } from '../../components';
+import { SuspensionNotice } from '../../components/rewards/SuspensionNotice';
 import { openScreen } from '../../navigation/open';
 
 /** Adds to a form's schema the rule that depends on the balance, shown beside `field`. */
@@ -13,11 +15,21 @@ export const withObstacle = (schema, field, obstacleOf) =>
     }),
   });
 
-/** The end of a form that spends points. Offline or with no phone, only the button is held back. */
-export function SpendButton({ form, title }) {
+/**
+ * The end of a form that spends points, which first asks its `question`, if it has one. Offline,
+ * suspended or with no phone, only the button is held back.
+ */
+export function SpendButton({ form, title, question }) {
   const { t } = useTranslation();
   const online = useOnline();
+  const isSuspended = Boolean(useKnownStanding().data?.suspension);
   const needsPhone = useMe().data?.phoneVerified === false;
+
+  async function submit() {
+    if (!question || (await confirm(question))) form.submit();
+  }
+
+  if (isSuspended) return <SuspensionNotice />;
   if (needsPhone) {
     return (
       <>
@@ -29,7 +41,7 @@ export function SpendButton({ form, title }) {
   return (
     <>
       <ErrorNotice error={form.error} />
-      <Button title={title} disabled={!online} busy={form.busy} onPress={form.submit} />
+      <Button commits title={title} disabled={!online} busy={form.busy} onPress={submit} />
       {!online && (
         <Text variant="caption" color="quiet" align="center">
           {t('wallet.offline')}

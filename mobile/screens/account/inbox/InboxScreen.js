@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useInbox, useMarkRead } from '../../../api/account';
 import { useOnline } from '../../../api/connection';
+import { useInbox, useMarkRead } from '../../../api/inbox';
 import {
   Card,
   EmptyState,

@@ -1,104 +1,92 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { BONUS_POINTS } from '../../../../rules/points.js';
-import { WELCOME_DISCOUNT } from '../../../../rules/pricing.js';
-import { useFollow } from '../../../api/rewards';
-import {
-  Card,
-  ErrorNotice,
-  ListRow,
-  Pill,
-  ProgressBar,
-  Row,
-  SectionTitle,
-  Text,
-  toast,
-} from '../../../components';
+import { Card, ListRow, Pill, ProgressBar, Row, SectionTitle, Text } from '../../../components';
 import { TYPE_ICONS } from '../../../components/rewards/entries';
-import { openScreen } from '../../../navigation/open';
+import { useEarnStep } from '../../../components/rewards/useEarnStep';
 import { space, useColors } from '../../../theme';
-import { formatNumber, formatPercent } from '../../../utils/format';
+import { formatNumber } from '../../../utils/format';
 
-// Following has no screen: its row does it.
-const DONE_AT = {
-  phone: 'VerifyPhone',
-  profile: 'Profile',
-  order: 'Categories',
-  review: 'ReviewsDue',
-  referral: 'Referral',
-};
+/** The steps still open. Reviews come back as one whenever some are due, for all of them at once. */
+function openSteps(steps, reviewsDue) {
+  const withDue = (step) =>
+    step.key === 'review' && reviewsDue > 0
+      ? { key: step.key, count: reviewsDue, points: step.points * reviewsDue }
+      : step;
+  return steps.map(withDue).filter(({ done }) => !done);
+}
 
-/** The ways to earn that are still open. With `showDone`, those behind the shopper as well. */
-export function FirstSteps({ steps, showDone }) {
+/** The ways to earn that are open, apart from the one that is `leading` further up the screen. */
+export function FirstSteps({ steps, reviewsDue, terms, isScout, leading }) {
   const { t } = useTranslation();
-  const follow = useFollow();
-  const open = steps.filter(({ done }) => !done);
-  if (open.length === 0) return null;
+  const { take, isFollowing } = useEarnStep();
+  const open = openSteps(steps, reviewsDue);
+  const shown = open.filter(
+    ({ key }) => key !== leading && (key !== 'order' || terms.welcomeDiscount.percent > 0),
+  );
+  if (shown.length === 0) return null;
 
-  const tally = { done: steps.length - open.length, total: steps.length };
-  const announce = () => toast(t('rewards.firstSteps.followed', { points: BONUS_POINTS.follow }));
-  const take = (key) =>
-    key === 'follow' ? follow.mutate(null, { onSuccess: announce }) : openScreen(DONE_AT[key]);
-
+  const tally = { done: steps.filter(({ done }) => done).length, total: steps.length };
+  const isStarting = isScout && tally.done < tally.total;
   return (
     <>
-      <SectionTitle title={t(showDone ? 'rewards.firstSteps.title' : 'rewards.firstSteps.more')} />
+      <SectionTitle
+        title={t(isStarting ? 'rewards.firstSteps.title' : 'rewards.firstSteps.more')}
+      />
       <Card>
-        <Row wrap justify="space-between" style={{ marginBottom: -space.xs, rowGap: 0 }}>
-          <Text variant="caption" bold color="quiet">
-            {t('rewards.firstSteps.tally', tally)}
-          </Text>
-          <Text variant="caption" bold color="points">
-            {t('rewards.firstSteps.waiting', {
-              points: open.reduce((sum, { points }) => sum + (points ?? 0), 0),
-            })}
-          </Text>
-        </Row>
-        <ProgressBar
-          label={t('rewards.firstSteps.tally', tally)}
-          value={tally.done / tally.total}
-          height={6}
-        />
-        {(showDone ? steps : open).map((step) => (
+        {isStarting && (
+          <>
+            <Row wrap justify="space-between" style={{ marginBottom: -space.xs, rowGap: 0 }}>
+              <Text variant="caption" bold color="quiet">
+                {t('rewards.firstSteps.tally', tally)}
+              </Text>
+              <Text variant="caption" bold color="points">
+                {t('rewards.firstSteps.waiting', {
+                  points: open.reduce((sum, { points }) => sum + (points ?? 0), 0),
+                })}
+              </Text>
+            </Row>
+            <ProgressBar
+              label={t('rewards.firstSteps.tally', tally)}
+              value={tally.done / tally.total}
+              height={6}
+            />
+          </>
+        )}
+        {shown.map((step) => (
           <Step
             key={step.key}
             step={step}
-            busy={step.key === 'follow' && follow.isPending}
-            onPress={() => take(step.key)}
+            discount={terms.welcomeDiscount}
+            busy={step.key === 'follow' && isFollowing}
+            onPress={() => take(step.key, step.points)}
           />
         ))}
-        <ErrorNotice error={follow.error} />
       </Card>
     </>
   );
 }
 
-function Step({ step: { key, done, points }, busy, onPress }) {
+function Step({ step: { key, points, count }, discount, busy, onPress }) {
   const { t } = useTranslation();
   const colors = useColors();
-  const title = t(`rewards.firstSteps.${key}.title`);
-  const percent = formatPercent(WELCOME_DISCOUNT.percent);
-  const prize = points
-    ? formatNumber(points, { signed: true })
-    : t('rewards.firstSteps.off', { percent });
-  if (done) {
-    return (
-      <ListRow
-        icon="checkmark"
-        tone="good"
-        title={title}
-        tag={<Pill tone="good" label={t('common.done')} />}
-      />
+  const prize =
+    key === 'order' ? (
+      <Pill tone="campaign" label={t('rewards.way.firstOrder.prize', { ...discount })} />
+    ) : (
+      points > 0 && <Pill tone="points" label={formatNumber(points, { signed: true })} />
     );
-  }
   return (
     <ListRow
       icon={TYPE_ICONS[key]}
-      title={title}
-      detail={t(`rewards.firstSteps.${key}.text`, { cap: WELCOME_DISCOUNT.capAed })}
+      title={t(`rewards.firstSteps.${key}.title`)}
+      detail={
+        count
+          ? t('rewards.firstSteps.review.due', { count })
+          : t(`rewards.firstSteps.${key}.text`, { cap: discount.capAed })
+      }
       disabled={busy}
       onPress={onPress}
-      tag={<Pill tone={points ? 'points' : 'campaign'} label={prize} />}
+      tag={prize}
       end={busy ? <ActivityIndicator aria-hidden size={18} color={colors.link} /> : undefined}
     />
   );

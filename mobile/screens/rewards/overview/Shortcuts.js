@@ -5,6 +5,8 @@ import { openScreen } from '../../../navigation/open';
 import { space, useLargeText } from '../../../theme';
 
 const WITHDRAW = { screen: 'Withdraw', icon: 'business', tone: 'good' };
+// A former Queen can no longer withdraw, and still has her requests to follow.
+const PAST_WITHDRAWALS = { ...WITHDRAW, name: 'Withdrawals', tone: 'neutral' };
 const FOR_EVERYONE = [
   { screen: 'Wallet', icon: 'wallet', tone: 'brand' },
   { screen: 'Ledger', icon: 'receipt', tone: 'points' },
@@ -13,19 +15,22 @@ const FOR_EVERYONE = [
 
 const ROOMY_WIDTH = 120;
 
-export function Shortcuts({ canWithdraw }) {
+export function Shortcuts({ canWithdraw, hasWithdrawals }) {
   const { t } = useTranslation();
-  const shortcuts = canWithdraw ? [...FOR_EVERYONE, WITHDRAW] : FOR_EVERYONE;
+  const shortcuts = [
+    ...FOR_EVERYONE,
+    canWithdraw ? WITHDRAW : hasWithdrawals && PAST_WITHDRAWALS,
+  ].filter(Boolean);
   const largeText = useLargeText();
   // Where one label would break, they all do.
   const tight = useWindowDimensions().width / shortcuts.length < ROOMY_WIDTH;
   if (largeText) {
     return (
       <Card>
-        {shortcuts.map(({ screen }) => (
+        {shortcuts.map(({ screen, name = screen }) => (
           <ListRow
             key={screen}
-            title={t(`rewards.shortcuts.${screen}`)}
+            title={t(`rewards.shortcuts.${name}`)}
             onPress={() => openScreen(screen)}
           />
         ))}
@@ -35,7 +40,7 @@ export function Shortcuts({ canWithdraw }) {
   return (
     <Card padding={space.gap}>
       <Row gap={space.xs} align="flex-start">
-        {shortcuts.map(({ screen, icon, tone }) => (
+        {shortcuts.map(({ screen, name = screen, icon, tone }) => (
           <Tappable
             key={screen}
             onPress={() => openScreen(screen)}
@@ -43,7 +48,7 @@ export function Shortcuts({ canWithdraw }) {
           >
             <IconTile name={icon} tone={tone} size={46} />
             <Text variant="caption" bold align="center">
-              {t(`rewards.shortcuts.${screen}`).replace(' ', tight ? '\n' : ' ')}
+              {t(`rewards.shortcuts.${name}`).replace(' ', tight ? '\n' : ' ')}
             </Text>
           </Tappable>
         ))}

@@ -1,23 +1,30 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { pointsToAed } from '../../../../rules/points.js';
-import { TIERS, spendToEarn } from '../../../../rules/tiers.js';
-import { Icon, Row, Stack, Tappable, Text, TierBadge } from '../../../components';
+import { spendToEarn } from '../../../../rules/standing.js';
+import { STARTING_TIER } from '../../../../rules/tiers.js';
+import { Divider, Icon, Row, Stack, Tappable, Text, TierBadge } from '../../../components';
 import { Balance } from '../../../components/rewards/Balance';
+import { HeroPanel } from '../../../components/rewards/HeroPanel';
+import { NextStep } from '../../../components/rewards/NextStep';
+import { nextStepOf } from '../../../components/rewards/steps';
 import { TierProgress } from '../../../components/rewards/TierProgress';
 import { openScreen } from '../../../navigation/open';
 import { radius, space, themedStyles, useLargeText } from '../../../theme';
 import { formatNumber, formatShortDate } from '../../../utils/format';
 import { perksOf } from '../perks';
+import { WayTrack } from '../way-up/WayTrack';
 import { HeroComb } from './HeroComb';
 
-export function TierHero({ standing }) {
+export function TierHero({ standing, wayUp, terms }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { tier, clearedPoints, lifetimePoints, nextTier } = standing;
   const spent = lifetimePoints - clearedPoints;
-  const [rate] = perksOf(t, tier);
+  const [rate] = perksOf(t, terms, tier);
   const largeText = useLargeText();
+  const next = nextStepOf(wayUp);
+  const openWayUp = () => openScreen('WayUp');
   return (
     <>
       <Row wrap={largeText} style={styles.balance}>
@@ -41,14 +48,32 @@ export function TierHero({ standing }) {
           )}
         </Stack>
       </Row>
-      <Tappable onPress={() => openScreen('Tiers')} style={styles.panel}>
-        {nextTier ? <Climb standing={standing} /> : <Summit standing={standing} />}
-      </Tappable>
+      <HeroPanel
+        onPress={next ? openWayUp : () => openScreen('Tiers')}
+        foot={
+          next && (
+            <>
+              <NextStep step={next} />
+              <Divider />
+              <Tappable onPress={openWayUp} style={styles.track}>
+                <WayTrack steps={wayUp.steps} />
+              </Tappable>
+            </>
+          )
+        }
+      >
+        {nextTier ? (
+          <Climb {...{ standing, terms }} pace={wayUp?.pace} />
+        ) : (
+          <Summit {...{ standing, terms }} />
+        )}
+      </HeroPanel>
     </>
   );
 }
 
-function whatIsLeft(t, { tier, promotion, pointsToNextTier, pendingPoints }) {
+function whatIsLeft(t, { standing, terms, pace }) {
+  const { tier, nextTier, promotion, pointsToNextTier, pendingPoints } = standing;
   if (promotion?.at) {
     return t('rewards.progress.promotionOn', {
       tier: promotion.tier,
@@ -56,14 +81,18 @@ function whatIsLeft(t, { tier, promotion, pointsToNextTier, pendingPoints }) {
     });
   }
   if (promotion) return t('rewards.progress.promotionAfterDelivery', { tier: promotion.tier });
+  // A Scout's next step says what is near. The whole sum would only put her off.
+  if (tier === STARTING_TIER)
+    return pace && t('rewards.way.pace.short', { ...pace, tier: nextTier });
   return t(pendingPoints > 0 ? 'rewards.progress.spendMore' : 'rewards.progress.spend', {
-    amount: spendToEarn(pointsToNextTier - pendingPoints, tier),
+    amount: spendToEarn(terms, tier, pointsToNextTier - pendingPoints),
   });
 }
 
-function Climb({ standing }) {
+function Climb({ standing, terms, pace }) {
   const { t } = useTranslation();
   const { nextTier, pointsToNextTier, lifetimePoints, pendingPoints, promotion } = standing;
+  const left = whatIsLeft(t, { standing, terms, pace });
   return (
     <>
       <Row>
@@ -71,18 +100,24 @@ function Climb({ standing }) {
           <Text variant="large" bold color="onPrimary">
             {t('rewards.progress.toGo', { points: pointsToNextTier, tier: nextTier })}
           </Text>
-          <Text variant="caption" bold={Boolean(promotion)} color="onPrimary">
-            {whatIsLeft(t, standing)}
-          </Text>
+          {left && (
+            <Text variant="caption" bold={Boolean(promotion)} color="onPrimary">
+              {left}
+            </Text>
+          )}
         </Stack>
-        <TierBadge tier={nextTier} size={36} />
+        {standing.tier === STARTING_TIER ? (
+          <Icon name="chevron-forward" size={18} color="onPrimary" />
+        ) : (
+          <TierBadge tier={nextTier} size={36} />
+        )}
       </Row>
       <TierProgress standing={standing} height={10} />
       <Row wrap style={{ rowGap: 0 }}>
         <Key
           text={t('rewards.progress.earnedOf', {
             points: lifetimePoints,
-            goal: TIERS[nextTier].fromPoints,
+            goal: lifetimePoints + pointsToNextTier,
           })}
         />
         <Key pale text={t('rewards.progress.pending', { points: pendingPoints })} />
@@ -103,7 +138,7 @@ function Key({ text, pale }) {
   );
 }
 
-function Summit({ standing: { tier, pendingPoints } }) {
+function Summit({ standing: { tier, pendingPoints }, terms }) {
   const { t } = useTranslation();
   const width = useLargeText() ? '100%' : '50%';
   return (
@@ -115,7 +150,7 @@ function Summit({ standing: { tier, pendingPoints } }) {
         <Key pale text={t('rewards.progress.pending', { points: pendingPoints })} />
       </Row>
       <Row wrap gap={0} style={{ rowGap: 6 }}>
-        {perksOf(t, tier).map(({ icon, short }) => (
+        {perksOf(t, terms, tier).map(({ icon, short }) => (
           <Row key={icon} gap={6} style={{ width, paddingEnd: space.xs }}>
             <Icon name={icon} size={15} color="onPrimary" />
             <Text variant="caption" color="onPrimary" grow>
@@ -130,12 +165,7 @@ function Summit({ standing: { tier, pendingPoints } }) {
 
 const useStyles = themedStyles((colors) => ({
   balance: { paddingHorizontal: space.xs },
-  panel: {
-    gap: space.sm,
-    padding: space.page,
-    borderRadius: radius.lg,
-    backgroundColor: colors.shade,
-  },
+  track: { marginHorizontal: -space.sm, paddingVertical: space.xs },
   dot: { width: 9, height: 9, borderRadius: radius.pill, backgroundColor: colors.pointsFill },
   pale: { backgroundColor: colors.pendingFill },
 }));

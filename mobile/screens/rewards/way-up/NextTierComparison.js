@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { POINTS_PER_AED, listPricePoints } from '../../../../rules/points.js';
-import { TIERS } from '../../../../rules/tiers.js';
+import { pointsAtListPrice } from '../../../../rules/points.js';
 import {
   Card,
   Divider,
@@ -10,7 +9,6 @@ import {
   Stack,
   Text,
   TierBadge,
-  Track,
 } from '../../../components';
 import { openScreen } from '../../../navigation/open';
 import { space } from '../../../theme';
@@ -19,38 +17,13 @@ import { PerkList } from '../PerkList';
 
 const EXAMPLE = { unitPrice: '200.00', qty: 1, campaignMultiplier: 1 };
 
-export function HowPointsWork({ tier }) {
-  const { t } = useTranslation();
-  const { multiplier, clearingDays } = TIERS[tier];
-  const step = (name, icon, values) => ({
-    icon,
-    state: 'current',
-    label: t(`rewards.how.${name}.title`),
-    detail: t(`rewards.how.${name}.text`, values),
-  });
-  return (
-    <>
-      <SectionTitle title={t('rewards.how.title')} />
-      <Card style={{ paddingHorizontal: space.sm }}>
-        <Track
-          steps={[
-            step('shop', 'bag-handle', { points: multiplier, amount: 1 }),
-            step('wait', 'time', { days: clearingDays }),
-            step('spend', 'wallet', { points: POINTS_PER_AED, amount: 1 }),
-          ]}
-        />
-      </Card>
-    </>
-  );
-}
-
 /** The next tier on the shopper's own orders or, before the first, on an example. */
-export function NextTierComparison({ standing: { tier, nextTier }, comparison }) {
+export function NextTierComparison({ standing: { tier, nextTier }, comparison, terms }) {
   const { t } = useTranslation();
   const own = comparison?.earnedPoints > 0;
   const [earned, could] = own
     ? [comparison.earnedPoints, comparison.nextTierPoints]
-    : [tier, nextTier].map((name) => listPricePoints(EXAMPLE, name));
+    : [tier, nextTier].map((name) => pointsAtListPrice(terms, name, EXAMPLE));
   return (
     <>
       <SectionTitle
@@ -75,7 +48,7 @@ export function NextTierComparison({ standing: { tier, nextTier }, comparison })
         <Bar tier={tier} points={earned} most={could} color="fieldLine" />
         <Bar tier={nextTier} points={could} most={could} color="pointsFill" />
         <Divider />
-        <PerkList tier={nextTier} />
+        <PerkList terms={terms} tier={nextTier} />
       </Card>
     </>
   );

@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { pointsToAed } from '../../../../rules/points.js';
-import { STARTING_TIER, TIERS, tierFor } from '../../../../rules/tiers.js';
+import { tierFor } from '../../../../rules/standing.js';
+import { STARTING_TIER } from '../../../../rules/tiers.js';
 import { useOutlook } from '../../../api/rewards';
+import { useMe } from '../../../api/session';
 import { Button, Icon, Row, Stack, Text } from '../../../components';
 import { TYPE_ICONS, entryWords } from '../../../components/rewards/entries';
 import { openScreen } from '../../../navigation/open';
@@ -37,13 +39,14 @@ function useCount(steps) {
 
 export function Welcome(props) {
   const { data: outlook } = useOutlook();
-  if (!outlook) return null;
+  const { data: me } = useMe();
+  if (!outlook || !me) return null;
   // The largest comes last, so that a launch sign-up is seen as a Scout before it rises.
   const bonuses = [...outlook.bonuses].sort((one, other) => one.points - other.points);
-  return <CountedWelcome bonuses={bonuses} {...props} />;
+  return <CountedWelcome {...{ bonuses, me }} {...props} />;
 }
 
-function CountedWelcome({ bonuses, standing, onClose }) {
+function CountedWelcome({ bonuses, me, standing, terms, onClose }) {
   const { t } = useTranslation();
   const count = useCount(bonuses.length);
   const trailFits = useWindowDimensions().height >= TRAIL_FROM_HEIGHT;
@@ -51,7 +54,8 @@ function CountedWelcome({ bonuses, standing, onClose }) {
   const shareOf = (index) => Math.min(1, Math.max(0, count - index));
   const counted = bonuses.map(({ points }, index) => Math.floor(points * shareOf(index)));
   const total = counted.reduce((sum, points) => sum + points, 0);
-  const tier = finished ? standing.tier : tierFor(total);
+  const tier = finished ? standing.tier : tierFor(terms, total);
+  const { multiplier } = terms.tiers[tier];
   const rose = tier !== STARTING_TIER;
 
   function showRewards() {
@@ -83,15 +87,21 @@ function CountedWelcome({ bonuses, standing, onClose }) {
         </Text>
         <Text color="onPrimary" align="center">
           {t(rose ? 'rewards.welcome.roseText' : 'rewards.welcome.startsText', {
-            multiplier: TIERS[tier].multiplier,
-            points: TIERS[tier].multiplier,
-            days: TIERS[tier].clearingDays,
+            multiplier,
+            points: multiplier,
           })}
         </Text>
       </Stack>
+      {me.referredBy && (
+        <FriendsInvitation points={me.firstOrderUsed ? 0 : terms.bonuses.referral} />
+      )}
       <Panel>
         {bonuses.length === 0 ? (
-          <Text color="onPrimary">{t('rewards.entries.phone_reused.text')}</Text>
+          <Text color="onPrimary">
+            {t(
+              me.firstOrderUsed ? 'rewards.entries.phone_reused.text' : 'rewards.ledger.emptyText',
+            )}
+          </Text>
         ) : (
           <Stack gap={0}>
             <Text variant="figure" color="onPrimary" align="center">
@@ -117,7 +127,19 @@ function CountedWelcome({ bonuses, standing, onClose }) {
           </Row>
         ))}
       </Panel>
-      {trailFits && <TierTrail points={finished ? standing.lifetimePoints : total} />}
+      {trailFits && <TierTrail terms={terms} points={finished ? standing.lifetimePoints : total} />}
     </Stage>
+  );
+}
+
+function FriendsInvitation({ points }) {
+  const { t } = useTranslation();
+  return (
+    <Row justify="center" gap={space.sm}>
+      <Icon name="people" color="onPrimary" />
+      <Text variant="caption" bold color="onPrimary" style={{ flexShrink: 1 }}>
+        {t(points > 0 ? 'rewards.referral.linked' : 'rewards.referral.linkedOnly', { points })}
+      </Text>
+    </Row>
   );
 }

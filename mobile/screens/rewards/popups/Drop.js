@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { TIERS } from '../../../../rules/tiers.js';
 import { useEntry } from '../../../api/rewards';
 import { Button, Card, Icon, Notice, Row, Sheet, Text, TierBadge } from '../../../components';
 import { entryWords } from '../../../components/rewards/entries';
@@ -8,11 +7,11 @@ import { formatPoints } from '../../../utils/format';
 import { PerkList } from '../PerkList';
 
 /** A drop, said plainly: what caused it, what applies now, and the way back. */
-export function Drop({ standing: { tier, lifetimePoints, news }, onClose }) {
+export function Drop({ standing: { tier, lifetimePoints }, tierChange, terms, onClose }) {
   const { t } = useTranslation();
-  const { fromTier, change } = news;
+  const { fromTier, change, stoppedWithdrawals } = tierChange;
   const { data: cause } = useEntry(change.entryId);
-  const threshold = TIERS[fromTier].fromPoints;
+  const threshold = terms.tiers[fromTier].fromPoints;
 
   function showReceipt() {
     onClose();
@@ -47,8 +46,16 @@ export function Drop({ standing: { tier, lifetimePoints, news }, onClose }) {
           text={entryWords(t, cause, 'text')}
         />
       )}
+      {stoppedWithdrawals.map((withdrawal, index) => (
+        <Notice
+          key={index}
+          tone="neutral"
+          icon="business"
+          text={t('rewards.drop.withdrawalStopped', { ...withdrawal })}
+        />
+      ))}
       <Card>
-        <PerkList tier={tier} />
+        <PerkList terms={terms} tier={tier} />
       </Card>
     </Sheet>
   );

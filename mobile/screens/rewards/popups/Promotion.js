@@ -6,7 +6,7 @@ import { Crest } from './Crest';
 import { Panel, Stage } from './Stage';
 import { TierTrail } from './TierTrail';
 
-export function Promotion({ standing: { tier, lifetimePoints }, onClose }) {
+export function Promotion({ standing: { tier, lifetimePoints }, tierChange, terms, onClose }) {
   const { t } = useTranslation();
   const title = t('rewards.rise.title', { tier });
   return (
@@ -29,13 +29,13 @@ export function Promotion({ standing: { tier, lifetimePoints }, onClose }) {
           {title}
         </Text>
         <Text color="onPrimary" align="center">
-          {t('rewards.rise.text', { points: lifetimePoints })}
+          {t('rewards.rise.text', { points: lifetimePoints, context: tierChange.change.cause })}
         </Text>
       </Stack>
       <Panel>
-        <PerkList onGradient tier={tier} />
+        <PerkList onGradient terms={terms} tier={tier} />
       </Panel>
-      <TierTrail points={lifetimePoints} />
+      <TierTrail terms={terms} points={lifetimePoints} />
     </Stage>
   );
 }

@@ -1,6 +1,6 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TIERS, TIER_NAMES } from '../../../../rules/tiers.js';
+import { TIER_NAMES } from '../../../../rules/tiers.js';
 import { ProgressBar, Row, Stack, Text, TierBadge } from '../../../components';
 import { space } from '../../../theme';
 
@@ -8,13 +8,13 @@ const BADGE = 36;
 const LINK = 4;
 
 /** The way from Scout to Queen, filled as far as `points` reach. For a gradient. */
-export function TierTrail({ points }) {
+export function TierTrail({ points, terms: { tiers } }) {
   const { t } = useTranslation();
   return (
     <Row gap={space.xs} align="flex-start">
       {TIER_NAMES.map((tier, index) => {
-        const from = TIERS[TIER_NAMES[index - 1]]?.fromPoints;
-        const to = TIERS[tier].fromPoints;
+        const from = tiers[TIER_NAMES[index - 1]]?.fromPoints;
+        const to = tiers[tier].fromPoints;
         return (
           <Fragment key={tier}>
             {index > 0 && (
