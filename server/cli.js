@@ -15,6 +15,7 @@ function phoneNumber(parts) {
 }
 
 const NO_IP_LIMIT = ['--no-ip-limit', 'no limits per network address, for load tests'];
+const DEMO_FOLDER = ['--data-dir <folder>', "a stopped demo's folder, in place of DATABASE_URL"];
 
 program
   .name('cashback')
@@ -49,16 +50,32 @@ for (const [verb, description] of [
   staff
     .command(`${verb} <phone...>`)
     .description(description)
-    .option('--data-dir <folder>', "a stopped demo's folder, in place of DATABASE_URL")
+    .option(...DEMO_FOLDER)
     .action(async (parts, options) =>
       (await import('./staff-command.js')).changeStaff(phoneNumber(parts), verb === 'add', options),
     );
 }
 
+const reviewer = program.command('reviewer').description("let the app stores' reviewers sign in");
+
+reviewer
+  .command('add <phone...>')
+  .description("give this shopper's account a standing code, in place of any earlier one")
+  .option(...DEMO_FOLDER)
+  .action(async (parts, options) =>
+    (await import('./staff-command.js')).giveReviewCode(phoneNumber(parts), options),
+  );
+
+reviewer
+  .command('remove')
+  .description('end the standing code and its sessions')
+  .option(...DEMO_FOLDER)
+  .action(async (options) => (await import('./staff-command.js')).endReviewCode(options));
+
 program
   .command('audit')
   .description('recompute every balance, tier, refund and total; exit 1 on a mismatch')
-  .option('--data-dir <folder>', "a stopped demo's folder, in place of DATABASE_URL")
+  .option(...DEMO_FOLDER)
   .action(async (options) => (await import('./audit/command.js')).runAudit(options));
 
 await program.parseAsync().catch((error) => {

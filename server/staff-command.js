@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { addReviewer, removeReviewer } from './accounts/reviewers.js';
 import { setStaffRole } from './accounts/users.js';
 import { systemClock } from './clock.js';
 import { readConfig } from './config.js';
@@ -11,8 +12,8 @@ function locate(dataDir) {
   return { dataDir };
 }
 
-/** `cashback staff add|remove`, for a real shop or a demo. */
-export const changeStaff = (phone, isStaff, { dataDir }) =>
+/** Runs `work` on a real shop or a demo, and prints what it says. */
+const runCommand = ({ dataDir }, work) =>
   withDatabase(locate(dataDir), async (db) => {
     const isDemo = Boolean(dataDir) || (await kindOfDatabase(db)) === 'demo';
     const config = isDemo
@@ -20,7 +21,25 @@ export const changeStaff = (phone, isStaff, { dataDir }) =>
       : readConfig(process.env, ['SECRET']);
     const kind = isDemo ? 'demo' : 'production';
     await prepareDatabase(db, { kind, secret: config.secret });
-    await setStaffRole({ db, clock: systemClock, config }, phone, isStaff);
+    const outcome = await work({ db, clock: systemClock, config });
     await db.destroy();
-    console.log(isStaff ? `${phone} is staff.` : `${phone} is no longer staff.`);
+    console.log(outcome);
+  });
+
+export const changeStaff = (phone, isStaff, options) =>
+  runCommand(options, async (services) => {
+    await setStaffRole(services, phone, isStaff);
+    return isStaff ? `${phone} is staff.` : `${phone} is no longer staff.`;
+  });
+
+export const giveReviewCode = (phone, options) =>
+  runCommand(
+    options,
+    async (services) => `${phone} signs in with the code ${await addReviewer(services, phone)}.`,
+  );
+
+export const endReviewCode = (options) =>
+  runCommand(options, async (services) => {
+    const phone = await removeReviewer(services);
+    return phone ? `${phone} has no code of its own now.` : 'No account has a code of its own.';
   });

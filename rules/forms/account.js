@@ -18,6 +18,7 @@ export const phoneProofForm = z.object({ phone, code });
 export const emailProofForm = z.object({ email, code });
 export const phoneSignInForm = phoneProofForm.extend(newcomer);
 export const emailSignInForm = z.object({ email, code: optional(code), ...newcomer });
+export const phoneMoveForm = z.object({ phone, reason: text(200) });
 export const referralForm = z.object({ referralCode });
 
 export const profileForm = z.object({

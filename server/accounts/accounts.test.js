@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MINUTE_MS } from '../../rules/time.js';
-import { TEST_CARD, apiClient, buy } from '../demo/driver.js';
+import { TEST_CARD, buy } from '../demo/driver.js';
 import { DEMO_CODE as code } from '../demo/stand-ins.js';
 import { assertBooksAgree } from '../testing/books.js';
 import { IBAN, grant } from '../testing/rewards.js';
@@ -11,66 +11,6 @@ const shop = useTestShop();
 const ADDRESS = { emirate: 'fujairah', area: 'Al Faseel', street: '2nd', building: '8' };
 const cleared = async (shopper) => (await shopper.get('/rewards')).clearedPoints;
 const askForCode = (phone) => shop.guest.post('/auth/otp/request', { phone });
-
-async function byEmail(email) {
-  await shop.guest.post('/auth/email', { email });
-  const { token, user } = await shop.guest.post('/auth/email', { email, code });
-  return { ...apiClient(shop.transport, token), user };
-}
-
-async function provePhone(shopper, phone) {
-  await askForCode(phone);
-  return shopper.post('/me/phone', { phone, code });
-}
-
-test('an email account moves no money until it proves a phone', async () => {
-  const shopper = await byEmail('first@example.com');
-  assert.deepEqual([shopper.user.phoneVerified, await cleared(shopper)], [false, 5_100]);
-  const { id: addressId } = await shopper.post('/addresses', { ...ADDRESS, phone: '0501112222' });
-  for (const [url, body] of [
-    ['/orders', { addressId, payMethod: 'cod', expectedTotal: '10' }],
-    ['/wallet/convert', { points: 100 }],
-    ['/withdrawals', { iban: IBAN, amountAed: '50' }],
-  ])
-    await assert.rejects(shopper.post(url, body), { status: 403, code: 'phone_required' });
-  assert.equal((await provePhone(shopper, shop.newPhone())).phoneVerified, true);
-  await assert.rejects(provePhone(shopper, shop.newPhone()), { code: 'phone_already_set' });
-  assert.equal((await byEmail(' FIRST@Example.com\u200F')).user.id, shopper.user.id);
-  assert.equal(await cleared(shopper), 5_300);
-});
-
-test('an address typed into a profile signs in only once it is proved', async () => {
-  const shopper = await shop.signUp();
-  await shopper.patch('/me', { email: 'typed@example.com' });
-  assert.notEqual((await byEmail('typed@example.com')).user.id, shopper.user.id);
-  const email = 'proved@example.com';
-  await shop.guest.post('/auth/email', { email });
-  await assert.rejects(shopper.post('/me/email', { email, code: '000000' }), { status: 401 });
-  await shopper.post('/me/email', { email, code });
-  assert.equal((await byEmail(email)).user.id, shopper.user.id);
-});
-
-test('a number with an account offers sign-in by the same code, and merges nothing', async () => {
-  const { phone, id } = (await shop.signUp()).user;
-  const other = await byEmail('second@example.com');
-  await assert.rejects(provePhone(other, phone), { status: 409, code: 'phone_taken' });
-  const { user } = await shop.guest.post('/auth/otp/verify', { phone, code });
-  assert.deepEqual([user.id, user.lifetimePoints, await cleared(other)], [id, 5_300, 5_100]);
-});
-
-test("proving a deleted account's number reverses the one-off bonuses", async () => {
-  const first = await shop.signUp();
-  await first.delete('/me');
-  const again = await byEmail('again@example.com');
-  await again.post('/rewards/follow');
-  const { tier, lifetimePoints, firstOrderUsed } = await provePhone(again, first.user.phone);
-  assert.deepEqual([tier, lifetimePoints, firstOrderUsed], ['scout', 0, true]);
-  const { items } = await again.get('/points?type=reversal');
-  assert.deepEqual(
-    items.map(({ reason }) => reason),
-    Array(3).fill('phone_reused'),
-  );
-});
 
 test('a refused referral code leaves the sign-in code usable', async () => {
   const first = await shop.signUp();
@@ -86,6 +26,23 @@ test('a refused referral code leaves the sign-in code usable', async () => {
     const verify = (extras) => shop.guest.post('/auth/otp/verify', { phone, code, ...extras });
     await assert.rejects(verify({ referralCode }), { status: 422, code: refusal });
     assert.equal((await verify()).user.referredBy, null);
+  }
+});
+
+test('a left-over referral code does not hold up an existing shopper', async () => {
+  const [friend, buyer, idle] = [await shop.signUp(), await shop.signUp(), await shop.signUp()];
+  await buy(buyer, [[await shop.addProduct('60')]]);
+  for (const [{ user }, extras, refusal] of [
+    [buyer, { referralCode: friend.user.referralCode }, 'referral_too_late'],
+    [buyer, { referralCode: 'NOBODY' }, 'referral_unknown'],
+    [idle, { referralCode: idle.user.referralCode, skipRefusedReferral: true }, 'referral_own'],
+  ]) {
+    await askForCode(user.phone);
+    const reply = await shop.guest.post('/auth/otp/verify', { phone: user.phone, code, ...extras });
+    assert.deepEqual(
+      [reply.user.id, reply.user.referredBy, reply.referralRefusal],
+      [user.id, null, refusal],
+    );
   }
 });
 

@@ -5,7 +5,7 @@ import { conflict } from '../http/errors.js';
 import { erasePhotos } from '../media/photos.js';
 import { eraseNotifications } from '../notifications/notify.js';
 import { emptyCart } from '../orders/cart.js';
-import { anonymiseOrders } from '../orders/records.js';
+import { anonymiseOrders } from '../orders/store.js';
 import { eraseCardDigits } from '../payments/payments.js';
 import { forfeitBalances } from '../rewards/redemption.js';
 import { closeMember } from '../rewards/members.js';
@@ -13,12 +13,14 @@ import { eraseBankDetails, unpaidWithdrawals } from '../rewards/withdrawals.js';
 import { eraseApplications } from '../sellers/applications.js';
 import { eraseTickets } from '../support/tickets.js';
 import { eraseAddresses } from './addresses.js';
-import { endAllSessions } from './sessions.js';
+import { signOutDevices } from './sessions.js';
+import { eraseStaffLog } from './staff-log.js';
 import { findUser, retirePhone, updateUser } from './users.js';
 
 const ERASERS = [
+  // First, while the records that the log names still exist.
+  eraseStaffLog,
   closeMember,
-  endAllSessions,
   eraseAddresses,
   emptyCart,
   anonymiseOrders,
@@ -39,26 +41,32 @@ const PERSONAL_FIELDS = [
   'birthday',
   'gender',
   'referralCode',
+  'reviewCodeHash',
 ];
 
-/** Which of `order`, `return` and `withdrawal` the shopper still has open. */
-export async function deletionObstacles(db, userId) {
-  const open = (table, statuses) =>
+const anyOpen = (table, statuses) => (db, userId) =>
+  anyRow(
     probeEach(db, statuses, 'text', (status) =>
       whereGiven(db.selectFrom(table).select('status'), { userId, status }),
-    );
-  const queries = {
-    order: open('orders', OPEN_ORDER_STATUSES),
-    return: open('returnRequests', openStatuses(RETURN_STEPS)),
-    withdrawal: unpaidWithdrawals(db, userId),
-  };
-  const obstacles = [];
-  for (const [kind, query] of Object.entries(queries))
-    if (await anyRow(query)) obstacles.push(kind);
-  return obstacles;
+    ),
+  );
+
+export const OBSTACLES = {
+  order: anyOpen('orders', OPEN_ORDER_STATUSES),
+  return: anyOpen('returnRequests', openStatuses(RETURN_STEPS)),
+  withdrawal: (db, userId) => anyRow(unpaidWithdrawals(db, userId)),
+};
+
+/** The kinds of OBSTACLES that the shopper still has open. */
+export async function deletionObstacles(db, userId) {
+  const open = [];
+  for (const [kind, isOpen] of Object.entries(OBSTACLES))
+    if (await isOpen(db, userId)) open.push(kind);
+  return open;
 }
 
-export async function deleteAccount(trx, config, member) {
+/** The session of `token` stays, only to be told that its account is gone. */
+export async function deleteAccount(trx, config, member, token) {
   const { userId, now } = member;
   const open = await deletionObstacles(trx, userId);
   if (open.length > 0)
@@ -66,6 +74,7 @@ export async function deleteAccount(trx, config, member) {
   const { phone } = await findUser(trx, { id: userId });
   if (phone) await retirePhone(trx, config, phone);
   await forfeitBalances(trx, member);
+  await signOutDevices(trx, userId, token);
   for (const erase of ERASERS) await erase(trx, userId);
   const erased = Object.fromEntries(PERSONAL_FIELDS.map((field) => [field, null]));
   await updateUser(trx, userId, { ...erased, role: 'shopper', deletedAt: now });

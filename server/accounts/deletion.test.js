@@ -53,7 +53,8 @@ test('an open order, return or withdrawal prevents deletion, and the preview say
     await finish();
   }
   await shopper.delete('/me');
-  await assert.rejects(shopper.get('/me'), { status: 401 });
+  await assert.rejects(shopper.get('/me'), { status: 401, details: { deleted: true } });
+  assert.deepEqual(await shopper.delete('/me'), {});
   const closed = `/staff/shoppers/${shopper.user.id}`;
   const { clearedPoints, pendingPoints } = await shop.staff.get(`${closed}/rewards`);
   const { balanceAed } = await shop.staff.get(closed);

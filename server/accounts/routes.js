@@ -1,122 +1,117 @@
 import { z } from 'zod';
 import {
-  codeRequestForm,
   emailProofForm,
-  emailSignInForm,
+  phoneMoveForm,
   phoneProofForm,
-  phoneSignInForm,
   profileForm,
   referralForm,
 } from '../../rules/forms/account.js';
-import { PUBLIC, bearerToken } from '../http/access.js';
-import { addressOf } from '../http/limits.js';
-import { count, done, money } from '../http/schemas.js';
+import { bearerToken, requireSomeoneElse } from '../http/access.js';
+import { sendError } from '../http/errors.js';
+import { count, done, idParams, money } from '../http/schemas.js';
+import { commitAsMember, lockMember, readMember } from '../rewards/members.js';
 import { enterReferralCode } from '../rewards/referrals.js';
-import { commitAsMember, readMember } from '../rewards/members.js';
 import { walletBalance } from '../wallet/wallet.js';
-import { sendCode } from './codes.js';
-import { deleteAccount, deletionObstacles } from './deletion.js';
-import { changeProfile } from './profile.js';
-import { user } from './schemas.js';
-import { endSession } from './sessions.js';
-import { proveEmail, provePhone, signIn } from './sign-in.js';
+import { withProof } from './codes.js';
+import { OBSTACLES, deleteAccount, deletionObstacles } from './deletion.js';
+import { rememberDevice } from './devices.js';
+import { moveLostPhone, setProvedPhone, switchToPhoneAccount } from './phone.js';
+import { changeProfile, removeSignInEmail, setProvedEmail } from './profile.js';
+import { device, user } from './schemas.js';
 import { describeUser } from './users.js';
 
-const session = z.object({ token: z.string(), user });
+export { signInRoutes } from './sign-in-routes.js';
 
-export function signInRoutes(app, services) {
-  const demoChoices = services.demo ? { afterLaunch: z.boolean().optional() } : {};
+const warnIfReused = z
+  .boolean()
+  .optional()
+  .describe('Answers 409 phone_reused in place of taking back the one-off bonuses');
 
-  const send = async (request, channel, recipient) => {
-    const { locale } = request.body;
-    await sendCode(services, { channel, recipient, requester: addressOf(request), locale });
-    return {};
-  };
+export function profileRoutes(app, services) {
+  const { clock, config } = services;
+  const response = { 200: user };
 
-  app.post(
-    '/auth/otp/request',
-    { config: PUBLIC, schema: { body: codeRequestForm, response: { 200: done } } },
-    (request) => send(request, 'sms', request.body.phone),
-  );
+  /** A write that answers with the account, or with the one that `change` names. */
+  const writeMe = (method, url, schema, change) =>
+    app.route({
+      method,
+      url,
+      schema: { ...schema, response },
+      handler: async (request) =>
+        describeUser(services, (await change(request)).userId ?? request.user.id),
+    });
 
-  app.post(
-    '/auth/otp/verify',
+  const asMember = (work) => (request) =>
+    commitAsMember(request, clock, (trx, member) => work(trx, member, request.body));
+
+  const asProvedMember = (work) => (request) =>
+    withProof(services, request, async (trx) =>
+      work(trx, await lockMember(trx, clock, request.user.id), request.body),
+    );
+
+  app.get('/me', { schema: { response } }, (request) => describeUser(services, request.user.id));
+
+  writeMe('PATCH', '/me', { body: profileForm }, asMember(changeProfile));
+
+  writeMe(
+    'POST',
+    '/me/phone',
     {
-      config: PUBLIC,
-      schema: { body: phoneSignInForm.extend(demoChoices), response: { 200: session } },
+      summary: 'Adds a number to the account, or moves the account to it',
+      body: phoneProofForm.extend({ ...device.shape, warnIfReused }),
     },
-    ({ body }) => signIn(services, { phone: body.phone }, body),
+    asProvedMember((trx, member, form) => setProvedPhone(trx, config, member, form)),
   );
 
-  app.post(
-    '/auth/email',
+  writeMe(
+    'POST',
+    '/me/switch',
     {
-      config: PUBLIC,
-      schema: {
-        summary: 'Sends a code, or signs in with one',
-        body: emailSignInForm.extend(demoChoices),
-        response: { 200: session.partial() },
-      },
+      summary: "Moves this session and email to the number's account, and deletes this account",
+      body: phoneProofForm.extend(device.shape),
     },
-    (request) => {
-      const { email, code } = request.body;
-      return code
-        ? signIn(services, { provedEmail: email }, request.body)
-        : send(request, 'email', email);
-    },
+    (request) =>
+      withProof(services, request, async (trx) => {
+        const session = { userId: request.user.id, token: bearerToken(request) };
+        const { userId } = await switchToPhoneAccount(trx, services, session, request.body.phone);
+        await rememberDevice(trx, services, userId, request);
+        return { userId };
+      }),
   );
 
-  app.post('/auth/sign-out', { schema: { response: { 200: done } } }, (request) =>
-    endSession(services.db, bearerToken(request)),
+  writeMe(
+    'POST',
+    '/me/email',
+    { body: emailProofForm.extend(device.shape) },
+    asProvedMember((trx, member, { email }) => setProvedEmail(trx, member, email)),
   );
+
+  writeMe(
+    'DELETE',
+    '/me/email',
+    { summary: 'Stops the proved address from signing in' },
+    asMember((trx, { userId }) => removeSignInEmail(trx, userId)),
+  );
+
+  writeMe('POST', '/me/referral', { body: referralForm }, (request) =>
+    request.commit((trx) =>
+      enterReferralCode(trx, clock, request.user.id, request.body.referralCode),
+    ),
+  );
+
+  deletionRoutes(app, services);
+  staffAccountRoutes(app, services);
 }
 
 const deletionPreview = z.object({
   clearedPoints: count,
   pendingPoints: count,
   balanceAed: money,
-  open: z.array(z.enum(['order', 'return', 'withdrawal'])),
+  open: z.array(z.enum(Object.keys(OBSTACLES))),
 });
 
-export function profileRoutes(app, services) {
+function deletionRoutes(app, services) {
   const { db, clock, config } = services;
-  const response = { 200: user };
-  const thenUser = (change) => async (request) => {
-    await change(request);
-    return describeUser(services, request.user.id);
-  };
-
-  app.get('/me', { schema: { response } }, (request) => describeUser(services, request.user.id));
-
-  app.patch(
-    '/me',
-    { schema: { body: profileForm, response } },
-    thenUser((request) =>
-      commitAsMember(request, clock, (trx, member) => changeProfile(trx, member, request.body)),
-    ),
-  );
-
-  app.post(
-    '/me/phone',
-    { schema: { body: phoneProofForm, response } },
-    thenUser((request) => provePhone(services, request.user.id, request.body)),
-  );
-
-  app.post(
-    '/me/email',
-    { schema: { body: emailProofForm, response } },
-    thenUser((request) => proveEmail(services, request.user.id, request.body)),
-  );
-
-  app.post(
-    '/me/referral',
-    { schema: { body: referralForm, response } },
-    thenUser((request) =>
-      request.commit((trx) =>
-        enterReferralCode(trx, clock, request.user.id, request.body.referralCode),
-      ),
-    ),
-  );
 
   app.get(
     '/me/deletion',
@@ -133,7 +128,37 @@ export function profileRoutes(app, services) {
     }),
   );
 
-  app.delete('/me', { schema: { response: { 200: done } } }, (request) =>
-    commitAsMember(request, clock, (trx, member) => deleteAccount(trx, config, member)),
+  app.delete(
+    '/me',
+    {
+      schema: { response: { 200: done } },
+      // A repeat finds the account deleted, which is what it asked for.
+      errorHandler: (error, request, reply) =>
+        error.details?.deleted ? reply.code(200).send({}) : sendError(error, request, reply),
+    },
+    (request) =>
+      commitAsMember(request, clock, (trx, member) =>
+        deleteAccount(trx, config, member, bearerToken(request)),
+      ),
+  );
+}
+
+function staffAccountRoutes(app, services) {
+  app.post(
+    '/staff/shoppers/:id/phone',
+    {
+      config: { logAs: 'phone_moved' },
+      schema: {
+        summary: 'Moves an account whose number is lost, and signs out its devices',
+        params: idParams,
+        body: phoneMoveForm,
+        response: { 200: done },
+      },
+    },
+    (request) => {
+      const { params, body } = request;
+      requireSomeoneElse(request.user, params.id);
+      return request.commit((trx) => moveLostPhone(trx, services, params.id, body.phone));
+    },
   );
 }

@@ -23,3 +23,12 @@ export const user = z.object({
   firstOrderUsed: z.boolean(),
   createdAt: time,
 });
+
+export const device = z.object({
+  deviceKey: z
+    .string()
+    .min(16)
+    .max(100)
+    .optional()
+    .describe('A random key that this device keeps, so that strangers cannot use up its codes'),
+});

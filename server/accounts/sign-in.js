@@ -1,12 +1,13 @@
-import { againstRule, conflict } from '../http/errors.js';
-import { awardOnce, reverseOneOffBonuses } from '../rewards/bonuses.js';
-import { enterReferralCode, referNewcomer } from '../rewards/referrals.js';
+import { anyRow } from '../db/helpers.js';
+import { ApiError } from '../http/errors.js';
+import { awardOnce } from '../rewards/bonuses.js';
 import { lockMember } from '../rewards/members.js';
+import { enterReferralCode, hasOrdered, referNewcomer } from '../rewards/referrals.js';
 import { isLaunchPeriod } from '../settings/settings.js';
 import { withProof } from './codes.js';
-import { awardIfProfileComplete } from './profile.js';
+import { rememberDevice } from './devices.js';
 import { startSession } from './sessions.js';
-import { createUser, describeUser, findUser, isRetiredPhone, updateUser } from './users.js';
+import { createUser, describeUser, findUser } from './users.js';
 
 async function signUp(trx, services, identity, { referralCode, locale, afterLaunch }) {
   const member = await createUser(trx, services, identity, locale);
@@ -17,50 +18,38 @@ async function signUp(trx, services, identity, { referralCode, locale, afterLaun
     member,
     [inLaunch && 'signup', 'install', identity.phone && 'phone'].filter(Boolean),
   );
-  return member.userId;
+  return { userId: member.userId };
 }
 
-/** Signs in, or up, whoever proves `identity`: {phone} or {provedEmail}. */
-export async function signIn(services, identity, form) {
-  const recipient = identity.phone ?? identity.provedEmail;
-  const { userId, token } = await withProof(services, recipient, form.code, async (trx) => {
+const isPastReferral = async (trx, userId) =>
+  (await hasOrdered(trx, userId)) ||
+  anyRow(trx.selectFrom('referrals').where('userId', '=', userId));
+
+/** A referral code that came along holds up the sign-in only if correcting it could still help. */
+async function signBackIn(trx, clock, userId, { referralCode, skipRefusedReferral }) {
+  let referralRefusal;
+  try {
+    if (referralCode) await enterReferralCode(trx, clock, userId, referralCode);
+  } catch (error) {
+    const isRefusal = error instanceof ApiError && error.code.startsWith('referral_');
+    if (!isRefusal || !(skipRefusedReferral || (await isPastReferral(trx, userId)))) throw error;
+    referralRefusal = error.code;
+  }
+  await lockMember(trx, clock, userId);
+  return { userId, referralRefusal };
+}
+
+/** Signs in, or up, whoever proves the request's `phone` or `email`. */
+export async function signIn(services, request) {
+  const { body } = request;
+  const identity = body.phone ? { phone: body.phone } : { provedEmail: body.email };
+  const { userId, ...session } = await withProof(services, request, async (trx) => {
     const user = await findUser(trx, identity);
-    if (user && form.referralCode)
-      await enterReferralCode(trx, services.clock, user.id, form.referralCode);
-    if (user) await lockMember(trx, services.clock, user.id);
-    const id = user?.id ?? (await signUp(trx, services, identity, form));
-    return { userId: id, token: await startSession(trx, services.clock, id) };
+    const arrival = await (user
+      ? signBackIn(trx, services.clock, user.id, body)
+      : signUp(trx, services, identity, body));
+    await rememberDevice(trx, services, arrival.userId, request);
+    return { ...arrival, token: await startSession(trx, services.clock, arrival.userId) };
   });
-  return { token, user: await describeUser(services, userId) };
+  return { ...session, user: await describeUser(services, userId) };
 }
-
-export const provePhone = (services, userId, { phone, code }) =>
-  withProof(services, phone, code, async (trx) => {
-    const member = await lockMember(trx, services.clock, userId);
-    const owner = await findUser(trx, { phone });
-    if (owner?.id === userId) return;
-    if (owner)
-      throw conflict(
-        'phone_taken',
-        'This number has an account. Sign in to it with the same code.',
-      );
-    // A freed number could sign up again for a second set of bonuses.
-    if ((await findUser(trx, { id: userId })).phone)
-      throw againstRule('phone_already_set', 'This account has a phone number.');
-    const phoneReused = await isRetiredPhone(trx, services.config, phone);
-    await updateUser(trx, userId, { phone, phoneReused });
-    await (phoneReused ? reverseOneOffBonuses(trx, member) : awardOnce(trx, member, ['phone']));
-  });
-
-export const proveEmail = (services, userId, { email, code }) =>
-  withProof(services, email, code, async (trx) => {
-    const member = await lockMember(trx, services.clock, userId);
-    const owner = await findUser(trx, { provedEmail: email });
-    if (owner && owner.id !== userId)
-      throw conflict('email_taken', 'This address signs in to another account.');
-    await awardIfProfileComplete(
-      trx,
-      member,
-      await updateUser(trx, userId, { email, provedEmail: email }),
-    );
-  });

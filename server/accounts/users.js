@@ -85,11 +85,15 @@ export async function describeUser(services, userId) {
   };
 }
 
+export const findOrCreateUser = async (trx, services, phone) =>
+  (await findUser(trx, { phone })) ??
+  findUser(trx, { id: (await createUser(trx, services, { phone })).userId });
+
 /** For the operator's command. A number with no account yet gets one. */
 export const setStaffRole = (services, phone, isStaff) =>
   services.db.transaction().execute(async (trx) => {
-    const user = await findUser(trx, { phone });
-    if (!isStaff && user?.role !== 'staff') throw new Error(`${phone} is not a staff account.`);
-    const id = user?.id ?? (await createUser(trx, services, { phone })).userId;
-    await updateUser(trx, id, { role: isStaff ? 'staff' : 'shopper' });
+    const user = await findOrCreateUser(trx, services, phone);
+    if (!isStaff && user.role !== 'staff') throw new Error(`${phone} is not a staff account.`);
+    if (user.reviewCodeHash) throw new Error(`${phone} is the account of the stores' reviewers.`);
+    await updateUser(trx, user.id, { role: isStaff ? 'staff' : 'shopper' });
   });
