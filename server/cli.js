@@ -8,6 +8,11 @@ function portNumber(text) {
   throw new InvalidArgumentError('A port is a whole number up to 65535.');
 }
 
+function wholeNumber(text) {
+  if (/^[1-9]\d{0,8}$/.test(text)) return Number(text);
+  throw new InvalidArgumentError('Give a whole number from 1 to 999999999.');
+}
+
 function phoneNumber(parts) {
   const { value } = readPhone(parts.join(' '));
   if (!value) throw new Error('Give a UAE mobile number, such as 050 123 4567.');
@@ -77,6 +82,12 @@ program
   .description('recompute every balance, tier, refund and total; exit 1 on a mismatch')
   .option(...DEMO_FOLDER)
   .action(async (options) => (await import('./audit/command.js')).runAudit(options));
+
+program
+  .command('after-restore')
+  .description('end all sessions, and skip the numbers that were issued after the backup')
+  .option('--skip <count>', 'how many numbers to skip', wholeNumber, 1_000_000)
+  .action(async (options) => (await import('./restore-command.js')).afterRestore(options));
 
 await program.parseAsync().catch((error) => {
   console.error(error.message);
