@@ -4,11 +4,12 @@ import { loadFonts } from './device/fonts';
 import { showLanguage } from './i18n';
 import { useArrival } from './stores/arrival';
 import { useClock } from './stores/clock';
+import { useDevice } from './stores/device';
 import { currentLanguage, useLanguageStore } from './stores/language';
 import { useSession } from './stores/session';
 import { familiesOf, fontFiles } from './theme/type';
 
-const SAVED_STORES = [useSession, useLanguageStore, useClock, useArrival];
+const SAVED_STORES = [useSession, useLanguageStore, useClock, useArrival, useDevice];
 
 /** Gathers all that the first screen shows, so that it is drawn once. */
 export async function prepare() {

@@ -1,23 +1,38 @@
-import { useSignedIn } from '../stores/session';
+import { t } from 'i18next';
+import { useSession, useSignedIn } from '../stores/session';
 import { forgetShopper } from './cache';
 import { usePaged, useRead, useWrite } from './hooks';
-import { signOut, startSession } from './session';
+import { fromThisDevice, startSession } from './session';
 
 export const useSaveProfile = () => useWrite((data) => ({ method: 'patch', url: '/me', data }));
 
 /** Sends {phone, code} or {email, code}. */
-export const useProveContact = () =>
-  useWrite((data) => ({ url: data.phone ? '/me/phone' : '/me/email', data }));
+export const useProveContact = (options) =>
+  useWrite(
+    (data) => ({ url: data.phone ? '/me/phone' : '/me/email', data: fromThisDevice(data) }),
+    options,
+  );
 
-/** Leaves this account for the one that {phone, code} signs in to. */
+/** Leaves this account for the one that {phone, code} proves. The token moves with the shopper. */
 export const useSwitchAccount = () =>
-  useWrite((data) => ({ url: '/auth/otp/verify', data }), {
-    refresh: false,
-    onSuccess(session) {
-      signOut();
-      startSession(session);
+  useWrite((data) => ({ url: '/me/switch', data: fromThisDevice(data) }), {
+    repeatable: true,
+    onSuccess(user) {
+      const { token } = useSession.getState();
+      forgetShopper();
+      startSession({ token, user });
     },
   });
+
+export const useRemoveSignInEmail = () =>
+  useWrite(() => ({ method: 'delete', url: '/me/email', label: t('account.signIn.email.action') }));
+
+export const useSignOutOthers = () =>
+  useWrite(() => ({
+    url: '/auth/sign-out-others',
+    data: fromThisDevice(),
+    label: t('account.signIn.others.action'),
+  }));
 
 export const useDeletionPreview = () => useRead('/me/deletion');
 
@@ -30,4 +45,4 @@ export const useUnreadCount = () =>
   useRead('/notifications', { enabled: useSignedIn() }).data?.unread ?? 0;
 
 export const useMarkRead = () =>
-  useWrite((upToSeq) => ({ url: '/notifications/read', data: { upToSeq } }));
+  useWrite((upToSeq) => ({ url: '/notifications/read', data: { upToSeq } }), { repeatable: true });

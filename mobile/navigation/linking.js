@@ -1,4 +1,5 @@
 import { getStateFromPath } from '@react-navigation/native';
+import { compact } from '../../rules/typed.js';
 import { serverAddress } from '../device/serverAddress';
 import { useArrival } from '../stores/arrival';
 import { useSession } from '../stores/session';
@@ -15,7 +16,7 @@ const APP = { path: 'app', initialRouteName: 'Tabs', screens: APP_SCREENS };
 function takeReferralCode(link) {
   const [path, search] = link.split('?');
   const query = new URLSearchParams(search);
-  if (query.get('ref')) useArrival.setState({ referralCode: query.get('ref') });
+  if (query.get('ref')) useArrival.setState({ referralCode: compact(query.get('ref')) });
   query.delete('ref');
   return String(query) ? `${path}?${query}` : path;
 }

@@ -71,6 +71,19 @@ test('undoing a follow or a profile field takes nothing back and earns nothing a
   assert.equal((await shopper.patch('/me', { role: 'staff' })).role, 'shopper');
 });
 
+test('a profile edit saves only its own fields, and never undoes one unseen', async () => {
+  const shopper = await shop.signUp();
+  await shopper.patch('/me', { name: 'Huda', birthday: '1990-01-01' });
+  const { name } = await shopper.patch('/me', { gender: 'female', seen: { gender: null } });
+  assert.equal(name, 'Huda');
+  await assert.rejects(shopper.patch('/me', { name: 'Noor', seen: { name: null } }), {
+    status: 409,
+    details: [{ field: 'name', code: 'edit_conflict', current: 'Huda' }],
+  });
+  const edit = { birthday: '1991-02-03', seen: { birthday: '1990-01-01' } };
+  assert.equal((await shopper.patch('/me', edit)).birthday, '1991-02-03');
+});
+
 test('input as people type it gives what clean input does', async () => {
   const shopper = await shop.signUp({ phone: '+971501234567' });
   for (const phone of [

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { SIGN_IN_CODE_LENGTH } from '../../rules/choices.js';
-import { anyOf, lockName, newId } from '../db/helpers.js';
+import { anyOf, anyRow, lockName, newId } from '../db/helpers.js';
 import { keyedDigest } from '../digest.js';
 import { againstRule, unauthorised, unavailable } from '../http/errors.js';
 import { oldestKept, oldestLive, requireRoomForCode } from './code-limits.js';
@@ -16,6 +16,18 @@ export const randomCode = () =>
 export const codeHashOf = ({ secret }, recipient, code) =>
   keyedDigest(secret, `${recipient} ${code}`);
 
+function keyHashOf({ secret }, { headers }) {
+  const key = headers['idempotency-key'];
+  return key && keyedDigest(secret, key);
+}
+
+const liveCodes = (db, clock, recipientHash) =>
+  db
+    .selectFrom('signInCodes')
+    .where('recipientHash', '=', recipientHash)
+    .where('createdAt', '>', oldestLive(clock))
+    .where('unsent', '=', false);
+
 /** Sends a code to `phone` or `email`, for the device that `request` came from. */
 export async function sendCode(services, request) {
   const { db, clock, config, gateways } = services;
@@ -30,6 +42,13 @@ export async function sendCode(services, request) {
     requesterHash: deviceHashOf(config, { ip: request.ip }),
     deviceHash: deviceHashOf(config, request),
   };
+  const askedKeyHash = keyHashOf(config, request);
+  const repeated = liveCodes(db, clock, hashes.recipientHash).where(
+    'askedKeyHash',
+    '=',
+    askedKeyHash,
+  );
+  if (askedKeyHash && (await anyRow(repeated))) return;
   const user = await findUser(db, phone ? { phone } : { provedEmail: email });
   const isKnown = Boolean(user) && (await isKnownDevice(db, user.id, hashes.deviceHash));
   const reviewCodeHash = phone && user?.reviewCodeHash;
@@ -38,7 +57,7 @@ export async function sendCode(services, request) {
     const codeHash = reviewCodeHash || codeHashOf(config, to, code);
     await trx
       .insertInto('signInCodes')
-      .values({ id, ...hashes, codeHash, createdAt: clock.wallTime() })
+      .values({ id, ...hashes, askedKeyHash, codeHash, createdAt: clock.wallTime() })
       .execute();
   });
   if (reviewCodeHash) return;
@@ -57,14 +76,10 @@ const isUsable = (keyHash) => (eb) =>
 /** Gives the code that the guess matches, or a refusal. A wrong guess is counted. */
 async function tryCode(trx, clock, { recipientHash, deviceHash, codeHash, keyHash }) {
   await lockName(trx, recipientHash);
-  const latestOfEachDevice = await trx
-    .selectFrom('signInCodes')
+  const latestOfEachDevice = await liveCodes(trx, clock, recipientHash)
     .distinctOn('deviceHash')
     .select(['id', 'deviceHash', 'codeHash', 'tries', 'otherTries'])
     .select((eb) => isUsable(keyHash)(eb).as('usable'))
-    .where('recipientHash', '=', recipientHash)
-    .where('createdAt', '>', oldestLive(clock))
-    .where('unsent', '=', false)
     .orderBy('deviceHash')
     .orderBy('seq', 'desc')
     .execute();
@@ -89,12 +104,11 @@ async function tryCode(trx, clock, { recipientHash, deviceHash, codeHash, keyHas
  */
 export async function withProof({ db, clock, config }, request, work) {
   const { phone, email, code } = request.body;
-  const key = request.headers['idempotency-key'];
   const guess = {
     recipientHash: keyedDigest(config.secret, phone ?? email),
     deviceHash: deviceHashOf(config, request),
     codeHash: codeHashOf(config, phone ?? email, code),
-    keyHash: key && keyedDigest(config.secret, key),
+    keyHash: keyHashOf(config, request),
   };
   const { id, refusal } = await db.transaction().execute((trx) => tryCode(trx, clock, guess));
 

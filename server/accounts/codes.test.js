@@ -138,6 +138,16 @@ test('one stranger locks out only himself, and many of them no known device', as
   assert.ok((await newDevice.verify(await newDevice.ask())).token);
 });
 
+test('a request for a code, repeated with its key, sends one', async () => {
+  const phone = shop.newPhone();
+  await shop.guest.post('/auth/otp/request', { phone }, 'key');
+  const code = sent.get(phone);
+  sent.delete(phone);
+  await shop.guest.post('/auth/otp/request', { phone }, 'key');
+  assert.equal(sent.get(phone), undefined);
+  assert.ok((await verify(phone, code)).token);
+});
+
 test('a sign-in repeated with its key succeeds, and makes one account', async () => {
   const phone = shop.newPhone();
   const code = await ask(phone);

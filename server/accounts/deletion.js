@@ -1,12 +1,14 @@
 import { OPEN_ORDER_STATUSES, RETURN_STEPS, openStatuses } from '../../rules/statuses.js';
 import { anyRow, probeEach, whereGiven } from '../db/helpers.js';
-import { forgetReplies } from '../http/commit.js';
+import { forgetReplies } from '../http/idempotency.js';
 import { conflict } from '../http/errors.js';
 import { erasePhotos } from '../media/photos.js';
 import { eraseNotifications } from '../notifications/notify.js';
 import { emptyCart } from '../orders/cart.js';
 import { anonymiseOrders } from '../orders/store.js';
 import { eraseCardDigits } from '../payments/payments.js';
+import { isMoneyOwed } from '../payments/refunds.js';
+import { eraseStaffReasons } from '../rewards/grants.js';
 import { forfeitBalances } from '../rewards/redemption.js';
 import { closeMember } from '../rewards/members.js';
 import { eraseBankDetails, unpaidWithdrawals } from '../rewards/withdrawals.js';
@@ -25,6 +27,7 @@ const ERASERS = [
   emptyCart,
   anonymiseOrders,
   eraseBankDetails,
+  eraseStaffReasons,
   eraseCardDigits,
   eraseTickets,
   eraseApplications,
@@ -55,6 +58,7 @@ export const OBSTACLES = {
   order: anyOpen('orders', OPEN_ORDER_STATUSES),
   return: anyOpen('returnRequests', openStatuses(RETURN_STEPS)),
   withdrawal: (db, userId) => anyRow(unpaidWithdrawals(db, userId)),
+  refund: isMoneyOwed,
 };
 
 /** The kinds of OBSTACLES that the shopper still has open. */

@@ -1,6 +1,7 @@
 import { PROFILE_FIELDS } from '../../rules/points.js';
 import { dubaiDay } from '../../rules/time.js';
 import { againstRule, conflict } from '../http/errors.js';
+import { requireFreshEdit } from '../http/stale-edits.js';
 import { awardOnce } from '../rewards/bonuses.js';
 import { findUser, updateUser } from './users.js';
 
@@ -23,7 +24,8 @@ export async function removeSignInEmail(trx, userId) {
     throw againstRule(code, 'Nothing else signs in to this account.', [{ field: 'email', code }]);
 }
 
-export async function changeProfile(trx, member, changes) {
+export async function changeProfile(trx, member, edit) {
+  const changes = requireFreshEdit(await findUser(trx, { id: member.userId }), edit);
   if (changes.birthday > dubaiDay(member.now)) {
     const code = 'birthday_in_future';
     throw againstRule(code, 'A birthday cannot be in the future.', [{ field: 'birthday', code }]);

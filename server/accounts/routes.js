@@ -9,6 +9,7 @@ import {
 import { bearerToken, requireSomeoneElse } from '../http/access.js';
 import { sendError } from '../http/errors.js';
 import { count, done, idParams, money } from '../http/schemas.js';
+import { withSeen } from '../http/stale-edits.js';
 import { commitAsMember, lockMember, readMember } from '../rewards/members.js';
 import { enterReferralCode } from '../rewards/referrals.js';
 import { walletBalance } from '../wallet/wallet.js';
@@ -51,7 +52,7 @@ export function profileRoutes(app, services) {
 
   app.get('/me', { schema: { response } }, (request) => describeUser(services, request.user.id));
 
-  writeMe('PATCH', '/me', { body: profileForm }, asMember(changeProfile));
+  writeMe('PATCH', '/me', { body: withSeen(profileForm) }, asMember(changeProfile));
 
   writeMe(
     'POST',

@@ -54,8 +54,10 @@ export function signInRoutes(app, services) {
     (request) => (request.body.code ? signIn(services, request) : send(request)),
   );
 
-  app.post('/auth/sign-out', { schema: { response } }, (request) =>
-    endSession(services.db, bearerToken(request)),
+  app.post(
+    '/auth/sign-out',
+    { config: { keyless: 'No session is left to repeat it in' }, schema: { response } },
+    (request) => endSession(services.db, bearerToken(request)),
   );
 
   app.post('/auth/sign-out-others', { schema: { body: device.nullish(), response } }, (request) =>

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { BONUS_POINTS } from '../../../rules/points.js';
 import { useUnreadCount } from '../../api/account';
 import { signOut, useMe } from '../../api/session';
 import {
@@ -20,8 +19,12 @@ import {
   confirm,
 } from '../../components';
 import { openScreen } from '../../navigation/open';
+import { useSignedIn } from '../../stores/session';
 import { space } from '../../theme';
 import { formatPhone, isolate, ltr } from '../../utils/format';
+import { GuestAccount } from './GuestAccount';
+import { PageLinks } from './PageLinks';
+import { useWhyVerifyPhone } from './sign-in/VerifyPhoneScreen';
 
 // Each link is its screen, its icon and its wording.
 const GROUPS = {
@@ -34,6 +37,7 @@ const GROUPS = {
   you: [
     ['Profile', 'person-outline', 'account.profile.title'],
     ['Addresses', 'location-outline', 'account.addresses'],
+    ['SignInAndDevices', 'key-outline', 'account.signIn.title'],
   ],
   more: [
     ['Tickets', 'chatbubbles-outline', 'support.title'],
@@ -42,7 +46,12 @@ const GROUPS = {
 };
 
 export default function AccountScreen() {
+  return useSignedIn() ? <MemberAccount /> : <GuestAccount />;
+}
+
+function MemberAccount() {
   const { t } = useTranslation();
+  const whyVerifyPhone = useWhyVerifyPhone();
   const query = useMe();
   const me = query.data;
 
@@ -79,7 +88,7 @@ export default function AccountScreen() {
             icon="call"
             tone="points"
             title={t('account.phone.title')}
-            detail={t('account.phone.why', { points: BONUS_POINTS.phone })}
+            detail={whyVerifyPhone}
           />
         </Card>
       )}
@@ -117,6 +126,7 @@ export default function AccountScreen() {
           onPress={() => openScreen('DeleteAccount')}
         />
       </Stack>
+      <PageLinks />
     </Screen>
   );
 }

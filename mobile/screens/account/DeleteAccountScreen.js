@@ -18,7 +18,12 @@ import {
 import { openScreen } from '../../navigation/open';
 import { formatAed, formatPoints } from '../../utils/format';
 
-const OBSTACLE_SCREENS = { order: 'Orders', return: 'Orders', withdrawal: 'Withdraw' };
+const OBSTACLE_SCREENS = {
+  order: 'Orders',
+  return: 'Orders',
+  refund: 'Orders',
+  withdrawal: 'Withdraw',
+};
 const EFFECT_ICONS = { erased: 'trash-outline', kept: 'book-outline', once: 'gift-outline' };
 
 export default function DeleteAccountScreen() {

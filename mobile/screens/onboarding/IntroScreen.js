@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { POINTS_PER_AED, pointsToAed } from '../../../rules/points.js';
-import { TIERS } from '../../../rules/tiers.js';
 import {
   Button,
   Column,
@@ -17,6 +16,7 @@ import {
 } from '../../components';
 import { StatusBarInView } from '../../components/Screen';
 import { Swipeable } from '../../components/Swipeable';
+import { WriteNotices } from '../../components/WriteNotices';
 import { useArrival } from '../../stores/arrival';
 import { useSession } from '../../stores/session';
 import { radius, size, space, themedStyles } from '../../theme';
@@ -30,7 +30,6 @@ const SLIDES = [
 const FIGURES = {
   points: POINTS_PER_AED,
   worth: pointsToAed(POINTS_PER_AED),
-  multiplier: TIERS.queen.multiplier,
 };
 
 export default function IntroScreen({ navigation }) {
@@ -38,6 +37,7 @@ export default function IntroScreen({ navigation }) {
   const { top, bottom } = useSafeAreaInsets();
   const styles = useStyles();
   const { wasRefused } = useSession();
+  const { referralCode } = useArrival();
   const [shown, setShown] = useState(0);
   const { name, Art, gradient } = SLIDES[shown];
 
@@ -87,6 +87,8 @@ export default function IntroScreen({ navigation }) {
       <Column style={styles.actions}>
         <Stack gap={space.page}>
           {wasRefused && <Notice text={t('errors.not_signed_in')} />}
+          {referralCode !== '' && <Notice icon="gift" text={t('onboarding.invited')} />}
+          <WriteNotices />
           <LanguageChoice />
           <Stack gap={space.xs}>
             <Button title={t('onboarding.start')} onPress={() => navigation.navigate('SignIn')} />

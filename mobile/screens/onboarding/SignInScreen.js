@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { emailSignInForm, phoneSignInForm } from '../../../rules/forms/account.js';
-import { BONUS_POINTS } from '../../../rules/points.js';
-import { WELCOME_DISCOUNT } from '../../../rules/pricing.js';
 import { useShop } from '../../api/session';
-import { Button, Chip, Notice, Row } from '../../components';
+import { Button, Chip, Notice, Row, Stack, Text } from '../../components';
 import { TextField, useForm } from '../../components/forms';
+import { useArrival } from '../../stores/arrival';
 import { serverNow } from '../../stores/clock';
 import { formatPercent } from '../../utils/format';
+import { PageLinks } from '../account/PageLinks';
 import { useAttempt, useSendCode } from './attempt';
 import { DemoAccounts } from './DemoAccounts';
 import { ReferralField, SendButton, Step } from './Step';
@@ -31,13 +31,14 @@ export default function SignInScreen({ navigation }) {
   const { t } = useTranslation();
   const { data: shop } = useShop();
   const [method, setMethod] = useState('phone');
-  const [referred, setReferred] = useState(false);
+  const { referralCode } = useArrival();
+  const [hasCode, setHasCode] = useState(false);
   const { schema, icon, example, other } = METHODS[method];
   const sendCode = useSendCode();
 
   const form = useForm({
     schema,
-    initialValues: { phone: '', email: '', referralCode: '' },
+    initialValues: { phone: '', email: '', referralCode },
     guard: false,
     async onSubmit(values) {
       const recipient = { [method]: values[method] };
@@ -66,14 +67,22 @@ export default function SignInScreen({ navigation }) {
         placeholder={example}
         onSubmitEditing={form.submit}
       />
-      {referred ? (
-        <ReferralField form={form} autoFocus />
+      {hasCode || referralCode ? (
+        <ReferralField
+          form={form}
+          autoFocus={hasCode}
+          hint={
+            !hasCode &&
+            form.values.referralCode === referralCode &&
+            t('onboarding.referral.fromLink')
+          }
+        />
       ) : (
         <Row>
           <Chip
             icon="gift-outline"
             label={t('onboarding.referral.ask')}
-            onPress={() => setReferred(true)}
+            onPress={() => setHasCode(true)}
           />
         </Row>
       )}
@@ -84,6 +93,12 @@ export default function SignInScreen({ navigation }) {
         title={t(`onboarding.signIn.use.${other}`)}
         onPress={switchMethod}
       />
+      <Stack gap={0}>
+        <Text variant="caption" color="quiet" align="center">
+          {t('onboarding.agree')}
+        </Text>
+        <PageLinks />
+      </Stack>
       {shop?.demo && <DemoAccounts demo={shop.demo} />}
     </Step>
   );
@@ -93,18 +108,17 @@ function WelcomeGift({ shop, method }) {
   const { t } = useTranslation();
   const { afterLaunch } = useAttempt();
   const launching = !afterLaunch && serverNow() < new Date(shop.launchPeriodEndsAt);
+  const { bonuses, welcomeDiscount } = shop.terms;
   const points =
-    BONUS_POINTS.install +
-    (method === 'phone' ? BONUS_POINTS.phone : 0) +
-    (launching ? BONUS_POINTS.signup : 0);
+    bonuses.install + (method === 'phone' ? bonuses.phone : 0) + (launching ? bonuses.signup : 0);
+  const hasDiscount = welcomeDiscount.percent > 0 && Number(welcomeDiscount.capAed) > 0;
+  if (points === 0 && !hasDiscount) return null;
+  const discount = { percent: formatPercent(welcomeDiscount.percent), cap: welcomeDiscount.capAed };
   return (
     <Notice
       tone="points"
-      title={t('onboarding.gift.title', { points })}
-      text={t('onboarding.gift.text', {
-        percent: formatPercent(WELCOME_DISCOUNT.percent),
-        cap: WELCOME_DISCOUNT.capAed,
-      })}
+      title={points > 0 && t('onboarding.gift.title', { points })}
+      text={hasDiscount && t(`onboarding.gift.${points > 0 ? 'text' : 'discount'}`, discount)}
     />
   );
 }

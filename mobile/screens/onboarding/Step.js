@@ -40,7 +40,7 @@ export function ReferralField({ form, ...input }) {
 /** Sends a form, and offers to try again after the server gave no answer. */
 export function SendButton({ form, title }) {
   const { t } = useTranslation();
-  const unanswered = ['timeout', 'network'].includes(form.error?.code);
+  const unanswered = ['write_unknown', 'network'].includes(form.error?.code);
   return (
     <>
       <ErrorNotice error={form.error} />

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { POINTS_PER_AED, pointsToAed } from '../../../rules/points.js';
-import { TIERS, TIER_NAMES } from '../../../rules/tiers.js';
+import { TIER_NAMES } from '../../../rules/tiers.js';
+import { useTerms } from '../../api/terms';
 import {
   Card,
   Divider,
@@ -122,6 +123,7 @@ export function EarnArt() {
 export function ClimbArt() {
   const { t } = useTranslation();
   const { glass } = useColors();
+  const terms = useTerms();
   return (
     <Row align="flex-end" gap={space.sm}>
       {TIER_NAMES.map((tier, rank) => (
@@ -129,7 +131,7 @@ export function ClimbArt() {
           <TierBadge tier={tier} size={60 + 14 * rank} />
           <View style={[styles.podium, { minHeight: 72 + 34 * rank, backgroundColor: glass }]}>
             <Text variant="title" color="onPrimary">
-              {formatMultiplier(TIERS[tier].multiplier)}
+              {terms && formatMultiplier(terms.tiers[tier].multiplier)}
             </Text>
             <Text variant="caption" bold color="onPrimary">
               {t(`common.tiers.${tier}`)}

@@ -4,7 +4,8 @@ alter table sign_in_codes
   -- `tries` are that device's wrong guesses, and these are everyone else's.
   add column other_tries integer not null default 0,
   add column unsent boolean not null default false,
-  -- The Idempotency-Key that used the code, which may use it again.
+  -- The Idempotency-Keys that asked for the code and that used it, so that both can be repeated.
+  add column asked_key_hash text,
   add column used_key_hash text;
 
 -- Strangers' requests for codes do not hold back a device that has signed in before.

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorNotice, Notice, Row, Sheet, Text, toast } from '../../components';
-import { ltr } from '../../utils/format';
-import { useSendCode } from '../onboarding/attempt';
+import { Button, ErrorNotice, Notice, Row, Sheet, Text, toast } from '../../../components';
+import { ltr } from '../../../utils/format';
+import { useSendCode } from '../../onboarding/attempt';
 import { ProveCode } from './ProveCode';
 
 /** Offers to prove the profile's address, which signs nobody in until then. */

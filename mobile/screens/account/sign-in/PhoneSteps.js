@@ -1,18 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { codeRequestForm } from '../../../rules/forms/account.js';
-import { BONUS_POINTS } from '../../../rules/points.js';
-import { useMe } from '../../api/session';
-import { Button, EmptyState, Screen, toast } from '../../components';
-import { TextField, useForm } from '../../components/forms';
-import { formatPhone } from '../../utils/format';
-import { useSendCode } from '../onboarding/attempt';
-import { SendButton, Step } from '../onboarding/Step';
+import { codeRequestForm } from '../../../../rules/forms/account.js';
+import { Button, toast } from '../../../components';
+import { TextField, useForm } from '../../../components/forms';
+import { formatPhone } from '../../../utils/format';
+import { useSendCode } from '../../onboarding/attempt';
+import { SendButton, Step } from '../../onboarding/Step';
 import { ProveCode } from './ProveCode';
 
-export default function VerifyPhoneScreen({ navigation }) {
+/** Asks for a number and its code, gives it to the account, and goes back saying `done`. */
+export function PhoneSteps({ title, text, label, done }) {
   const { t } = useTranslation();
-  const verified = useMe().data?.phone;
+  const navigation = useNavigation();
   const sendCode = useSendCode();
   const [recipient, setRecipient] = useState(null);
   const form = useForm({
@@ -23,8 +23,8 @@ export default function VerifyPhoneScreen({ navigation }) {
   });
 
   function finish() {
-    toast(t('account.phone.done'));
-    navigation.goBack();
+    toast(done);
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   if (recipient) {
@@ -44,30 +44,14 @@ export default function VerifyPhoneScreen({ navigation }) {
       </Step>
     );
   }
-  if (verified) {
-    return (
-      <Screen>
-        <EmptyState
-          icon="checkmark-circle"
-          tone="good"
-          title={t('account.phone.done')}
-          text={formatPhone(verified)}
-        />
-      </Screen>
-    );
-  }
   return (
-    <Step
-      number={1}
-      title={t('account.phone.title')}
-      text={t('account.phone.why', { points: BONUS_POINTS.phone })}
-    >
+    <Step number={1} title={title} text={text}>
       <TextField
         form={form}
         name="phone"
         kind="phone"
         icon="call-outline"
-        label={t('onboarding.signIn.phone')}
+        label={label}
         placeholder="050 123 4567"
         onSubmitEditing={form.submit}
       />
