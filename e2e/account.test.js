@@ -68,12 +68,63 @@ inBothLanguages('a number with an account offers sign-in to it', async ({ shop, 
   const app = await open({ as: shopper, path: 'account' });
   await sendCodeTo(app, owner.user.phone);
   await app.field('account.code').fill(DEMO_CODE);
-  await app.see('account.phone.takenText');
+  await app.see('account.phone.takenText', { email: shopper.user.email });
   await app.screenshot('phone-taken');
   await app.button('account.phone.switch').click();
   await app.tab('Account').click();
   await app.seeText('First Account');
-  await assert.rejects(shopper.get('/me'), /401/);
+  assert.equal((await signInByEmail(shop.origin, shopper.user.email)).user.id, owner.user.id);
+});
+
+inBothLanguages("a deleted account's number takes nothing back unasked", async ({ shop, open }) => {
+  const deleted = await shop.newShopper();
+  await deleted.delete('/me');
+  const shopper = await emailShopper(shop);
+  const app = await open({ as: shopper, path: 'account' });
+  await sendCodeTo(app, deleted.user.phone);
+  await app.field('account.code').fill(DEMO_CODE);
+  await app.see('account.phone.reusedText', { points: 5100 });
+  await app.screenshot('phone-reused');
+  assert.equal((await shopper.get('/rewards')).clearedPoints, 5100);
+  await app.button('account.phone.anyway').click();
+  await app.see('account.phone.done');
+  assert.equal((await shopper.get('/rewards')).clearedPoints, 0);
+});
+
+browserTest('Profile saves only what was changed, and shows a clash', async ({ shop, open }) => {
+  const shopper = await shop.newShopper();
+  await shopper.patch('/me', { birthday: '1990-01-15' });
+  const app = await open({ as: shopper, path: 'account/profile' });
+  await app.field('account.profile.gender').selectOption('female');
+  await app.field('account.profile.name').fill('Noor');
+  await shopper.patch('/me', { name: 'Huda', email: 'huda@example.com' });
+  await app.button('common.save').click();
+  await app.see('common.changedTo', { value: 'Huda' });
+  await app.button('common.save').click();
+  await app.see('common.saved');
+
+  await app.field('account.profile.birthday').pressSequentially('04311990');
+  await app.button('common.save').click();
+  await app.see('errors.date_invalid');
+  const { name, email, gender, birthday } = await shopper.get('/me');
+  assert.deepEqual(
+    [name, email, gender, birthday],
+    ['Noor', 'huda@example.com', 'female', '1990-01-15'],
+  );
+});
+
+browserTest('a shopper changes number', async ({ shop, open }) => {
+  const shopper = await shop.newShopper();
+  const phone = newPhone();
+  const app = await open({ as: shopper, path: 'account' });
+  await app.button('account.signIn.title').click();
+  await app.text('onboarding.signIn.phone').click();
+  await app.field('account.phone.new').fill(phone);
+  await app.button('onboarding.signIn.send').click();
+  await app.field('account.code').fill(DEMO_CODE);
+  await app.see('account.phone.moved');
+  await app.seeText(app.format.formatPhone(phone));
+  assert.equal((await shopper.get('/me')).phone, phone);
 });
 
 inBothLanguages('an account is deleted once nothing is open', async ({ shop, open }) => {

@@ -88,9 +88,28 @@ browserTest('a silent server times out, and the retry goes through', async ({ op
   await app.page.route('**/auth/otp/request', () => {}, { times: 1 });
   await askForCode(app);
   await app.page.locator('[aria-busy=true]').waitFor();
-  await app.see('errors.timeout');
+  await app.see('errors.write_unknown');
   await app.button('common.retry').click();
   await app.see('onboarding.code.title');
+});
+
+browserTest("a new device follows the account's language", async ({ shop, open }) => {
+  const { user } = await shop.newShopper({ locale: 'ar' });
+  const app = await open({ path: 'sign-in' });
+  await askForCode(app, user.phone);
+  await app.field('onboarding.code.label').fill(DEMO_CODE);
+  await app.page.locator('html[dir=rtl]').waitFor();
+});
+
+browserTest("a language chosen before signing in becomes the account's", async (test) => {
+  const shopper = await test.shop.newShopper({ locale: 'ar' });
+  const app = await test.open();
+  await app.radio('common.languages.en').click();
+  const saved = app.page.waitForResponse((reply) => reply.request().method() === 'PATCH');
+  await app.signUp({ phone: shopper.user.phone });
+  await saved;
+  assert.equal((await shopper.get('/me')).locale, 'en');
+  assert.equal(await app.page.getAttribute('html', 'dir'), 'ltr');
 });
 
 browserTest('a refused token returns to Onboarding', async ({ open }) => {

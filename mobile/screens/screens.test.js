@@ -5,7 +5,7 @@ import { installApp, onScreen, open, press, type } from '../testing/app';
 
 const { onboardingRoutes, stackRoutes, tabRoutes } = require('../navigation/routes');
 const { navigationRef } = require('../navigation/open');
-const { TABS } = require('./staff/frame/tabs');
+const { TABS } = require('./staff/sections');
 
 const namesOf = (routes) => routes.map(({ name }) => name);
 const isStaffs = (name) => name.startsWith('Staff');
@@ -28,6 +28,7 @@ beforeAll(async () => {
     Review: [{ orderId: delivered.id, productId: product.id }],
     Receipt: [{ id: entry.id }],
     Ticket: [{ id: ticket.id }],
+    Page: [{ slug: 'terms' }],
     Staff: Object.keys(TABS).map((tab) => ({ tab })),
     StaffOrder: [{ id: placed.id }],
     StaffReturn: [{ id: request.id }],

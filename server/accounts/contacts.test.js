@@ -139,7 +139,7 @@ test("staff move a lost number with a logged reason, but never a colleague's", a
   await assert.rejects(shopper.get('/me'), { status: 401 });
   await assertMoved(shopper, phone);
   const [{ action, detail }] = (await shop.staff.get('/staff/log')).items;
-  assert.deepEqual([action, detail], ['phone_moved', { phone, reason: 'Lost' }]);
+  assert.deepEqual([action, detail], ['shopper_phone_moved', { phone, reason: 'Lost' }]);
 });
 
 test('signing out the other devices leaves only this one', async () => {

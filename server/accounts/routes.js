@@ -148,7 +148,7 @@ function staffAccountRoutes(app, services) {
   app.post(
     '/staff/shoppers/:id/phone',
     {
-      config: { logAs: 'phone_moved' },
+      config: { logAs: 'shopper_phone_moved' },
       schema: {
         summary: 'Moves an account whose number is lost, and signs out its devices',
         params: idParams,

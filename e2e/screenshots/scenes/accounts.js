@@ -2,6 +2,8 @@ import { askForCode, doing, press, scene, see, type } from '../steps.js';
 
 const slide = (number) => doing(press('onboarding.slide', { number, total: 3 }));
 
+const INVITED = { params: () => ({ ref: 'K7M2QX4A' }) };
+
 export default [
   scene('intro', 'Intro'),
   scene('sign-in', 'SignIn'),
@@ -10,7 +12,12 @@ export default [
   scene('account-phoneless', 'Account', 'phoneless'),
   scene('profile', 'Profile', 'guard'),
   scene('verify-phone', 'VerifyPhone', 'phoneless'),
+  scene('sign-in-and-devices', 'SignInAndDevices', 'guard'),
+  scene('change-phone', 'ChangePhone', 'guard'),
   scene('delete-account', 'DeleteAccount', 'queen'),
+  scene('intro-invited', 'Intro', undefined, INVITED),
+  scene('sign-in-invited', 'SignIn', undefined, INVITED),
+  scene('guest-account', 'Account'),
   scene('intro-earn', 'Intro', undefined, slide(2)),
   scene('intro-climb', 'Intro', undefined, slide(3)),
   scene(

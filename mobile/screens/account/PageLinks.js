@@ -17,7 +17,7 @@ export function PageLinks() {
           style={{ minHeight: size.target, justifyContent: 'center' }}
         >
           <Text variant="caption" bold color="link">
-            {t(`account.pages.${slug}`)}
+            {t(`support.pages.titles.${slug}`)}
           </Text>
         </Tappable>
       ))}
