@@ -28,6 +28,7 @@ beforeAll(async () => {
     Review: [{ orderId: delivered.id, productId: product.id }],
     Receipt: [{ id: entry.id }],
     Ticket: [{ id: ticket.id }],
+    PayAgain: [{ id: placed.id }],
     Page: [{ slug: 'terms' }],
     Staff: Object.keys(TABS).map((tab) => ({ tab })),
     StaffOrder: [{ id: placed.id }],

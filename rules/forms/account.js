@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { EMIRATES, GENDERS, LOCALES, SIGN_IN_CODE_LENGTH } from '../choices.js';
+import { GENDERS, LOCALES, SIGN_IN_CODE_LENGTH } from '../choices.js';
 import { compact } from '../typed.js';
 import { day, email, oneOf, optional, phone, text, typed } from './fields.js';
 
@@ -27,16 +27,4 @@ export const profileForm = z.object({
   birthday: optional(day),
   gender: optional(oneOf(GENDERS)),
   locale: newcomer.locale,
-});
-
-export const addressForm = z.object({
-  recipient: optional(text(80)),
-  emirate: oneOf(EMIRATES),
-  area: text(120),
-  street: text(120),
-  building: text(120),
-  phone,
-  lat: optional(z.number().min(-90).max(90)),
-  lng: optional(z.number().min(-180).max(180)),
-  isDefault: z.boolean().optional(),
 });
