@@ -4,7 +4,7 @@ import { MINUTE_MS } from '../../rules/time.js';
 import { TEST_CARD, buy } from '../demo/driver.js';
 import { DEMO_CODE as code } from '../demo/stand-ins.js';
 import { assertBooksAgree } from '../testing/books.js';
-import { IBAN, grant } from '../testing/rewards.js';
+import { grant } from '../testing/rewards.js';
 import { useTestShop } from '../testing/shop.js';
 
 const shop = useTestShop();
