@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { HOUR_MS, MINUTE_MS } from '../rules/time.js';
 import { forgetOldCodes } from './accounts/codes.js';
@@ -31,6 +32,7 @@ export const JOBS = [
 export function startJobs(services, jobs = JOBS) {
   const stopping = new AbortController();
   const { signal } = stopping;
+  setMaxListeners(jobs.length, signal);
   const loops = jobs.map(async ({ run, everyMs }) => {
     // The first run comes soon, or a process that keeps restarting would never reach a slow job.
     let wait = FIRST_RUN_MS;
