@@ -1,4 +1,4 @@
-// What app.json cannot say: the map's key, the permissions, and what is taken out of a build.
+// What app.json cannot say: the map's key, the links, the permissions, and what is taken out of a build.
 const { withNoBackup, withNoPush } = require('./scripts/phones/plugins.js');
 
 // With no key, Android shows the outline map instead.
@@ -54,15 +54,33 @@ const blockedPermissions = [
   'com.google.android.c2dm.permission.RECEIVE',
 ];
 
+/** Has the system open the web app's links in this app, once the server vouches for it. */
+function appLinks(serverAddress) {
+  if (!serverAddress?.startsWith('https://')) return {};
+  const { host, hostname } = new URL(serverAddress);
+  const intentFilter = {
+    action: 'VIEW',
+    autoVerify: true,
+    category: ['BROWSABLE', 'DEFAULT'],
+    data: [{ scheme: 'https', host: hostname, pathPrefix: '/app' }],
+  };
+  return { associatedDomains: [`applinks:${host}`], intentFilters: [intentFilter] };
+}
+
+const { associatedDomains, intentFilters } = appLinks(process.env.EXPO_PUBLIC_API_URL);
+
 module.exports = ({ config }) => ({
   ...config,
-  android: { ...config.android, blockedPermissions },
+  ios: { ...config.ios, associatedDomains },
+  android: { ...config.android, blockedPermissions, intentFilters },
   locales: { en: systemWords('en'), ar: systemWords('ar') },
   plugins: [
     // First, because a plugin's changes are applied after those of the plugins that follow it.
     withNoPush,
     withNoBackup,
     ...config.plugins,
+    // Built with the iOS 27 SDK, an app without the scene life cycle stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-image-picker', photos],
     ['expo-location', location],
     // Without `supportsRTL`, which would undo the shopper's choice of direction at each start.

@@ -7,6 +7,7 @@ import { persistQueryCache, queryClient } from './api/cache';
 import { watchConnection } from './api/connection';
 import { ConfirmHost, ToastHost } from './components';
 import { StartFailure } from './components/StartFailure';
+import { directionStyle } from './device/direction';
 import { renewOfflineCopy } from './device/updates';
 import { ErrorBoundary } from './navigation/ErrorBoundary';
 import { Navigation } from './navigation/Navigation';
@@ -42,7 +43,10 @@ export function App() {
   }
 
   return (
-    <View dir={direction} style={{ flex: 1, backgroundColor: colors.page }}>
+    <View
+      dir={direction}
+      style={[{ flex: 1, backgroundColor: colors.page }, directionStyle(direction)]}
+    >
       <SafeAreaProvider>
         {stage === 'failed' && <StartFailure onRetry={retry} />}
         {stage === 'ready' && (

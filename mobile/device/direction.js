@@ -10,6 +10,9 @@ export const TEXT_ALIGN = { start: 'left', center: 'center', end: 'right' };
 /** Inputs are the exception: their left and right stay where they are. */
 export const inputAlign = (direction) => (direction === 'rtl' ? 'right' : 'left');
 
+/** A phone ignores `dir`, and Expo Go ignores forceRTL. This style is heeded by both. */
+export const directionStyle = (direction) => (direction === 'auto' ? null : { direction });
+
 /** A phone changes direction only on a reload. One that did not help is not repeated. */
 export async function applyDirection(direction) {
   const rtl = direction === 'rtl';

@@ -5,10 +5,20 @@ import { I18nManager } from 'react-native';
 import { applyDirection } from './direction';
 import { fontStack, loadFonts } from './fonts';
 import { keepAppOffline } from './offlineCopy';
+import * as web from './offlineCopy.web';
 
 jest.mock('expo', () => ({ reloadAppAsync: jest.fn() }));
 jest.mock('expo-constants', () => ({ expoConfig: {} }));
 jest.mock('expo-font', () => ({ loadAsync: jest.fn() }));
+
+function asRelease(run) {
+  global.__DEV__ = false;
+  try {
+    return run();
+  } finally {
+    global.__DEV__ = true;
+  }
+}
 
 test('a change of direction reloads the app once, even if the reload does not help', async () => {
   jest.spyOn(I18nManager, 'forceRTL');
@@ -37,25 +47,20 @@ test('a phone loads the font files, and names one family at a time', () => {
 
 test('a release starts only with an https server', () => {
   function addressOfRelease(address) {
-    const { __DEV__ } = global;
-    Object.assign(process.env, { EXPO_PUBLIC_API_URL: address });
-    global.__DEV__ = false;
-    try {
-      jest.resetModules();
-      return require('./serverAddress').serverAddress;
-    } finally {
-      global.__DEV__ = __DEV__;
-      process.env.EXPO_PUBLIC_API_URL = '';
-    }
+    jest.replaceProperty(process, 'env', { ...process.env, EXPO_PUBLIC_API_URL: address });
+    jest.resetModules();
+    return asRelease(() => require('./serverAddress').serverAddress);
   }
   expect(addressOfRelease('https://shop.example/')).toBe('https://shop.example');
   expect(() => addressOfRelease('http://192.0.2.7:3000')).toThrow('https');
   expect(() => addressOfRelease('')).toThrow('https');
 });
 
-test('a phone needs no service worker to open offline', () => {
-  const register = jest.fn();
+test('a release registers the service worker in a browser, and not on a phone', () => {
+  const register = jest.fn(async () => {});
   global.navigator = { ...global.navigator, serviceWorker: { register } };
-  keepAppOffline();
+  asRelease(keepAppOffline);
   expect(register).not.toHaveBeenCalled();
+  asRelease(web.keepAppOffline);
+  expect(register).toHaveBeenCalledWith('/app/sw.js', { scope: '/app' });
 });

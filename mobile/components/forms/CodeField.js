@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { SIGN_IN_CODE_LENGTH } from '../../../rules/choices.js';
 import { plain } from '../../../rules/typed.js';
-import { useLanguage } from '../../stores/language';
+import { directionStyle } from '../../device/direction';
 import { radius, space, themedStyles } from '../../theme';
 import { Text } from '../Text';
 import { Field } from './Field';
@@ -16,7 +16,6 @@ const codeIn = (text) =>
 /** Boxed digits over one unseen input, so that paste and autofill work. A whole code submits. */
 export function CodeField({ form, name = 'code', label }) {
   const styles = useStyles();
-  const { isRtl } = useLanguage();
   const [focused, setFocused] = useState(false);
   const code = form.valueOf(name);
   const error = form.errorOf(name);
@@ -29,8 +28,8 @@ export function CodeField({ form, name = 'code', label }) {
 
   return (
     <Field label={label} error={error}>
-      <View>
-        <View aria-hidden style={[styles.boxes, isRtl && styles.leftToRight]}>
+      <View dir="ltr" style={directionStyle('ltr')}>
+        <View aria-hidden style={styles.boxes}>
           {Array.from({ length: SIGN_IN_CODE_LENGTH }, (_, index) => (
             <View
               key={index}
@@ -69,7 +68,6 @@ export function CodeField({ form, name = 'code', label }) {
 
 const useStyles = themedStyles((colors) => ({
   boxes: { flexDirection: 'row', gap: space.sm },
-  leftToRight: { flexDirection: 'row-reverse' },
   box: {
     flex: 1,
     minHeight: 58,

@@ -6,7 +6,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { EMIRATES } from '../../../rules/choices.js';
 import { showLanguage } from '../../i18n';
 import { OutlineMap } from './OutlineMap';
-import { outlines, projection } from './outlines';
+import { emirateAt, isNearEmirate, outlines, projection } from './outlines';
 import { PinMap } from './PinMap';
 import { CITIES, MAP_HEIGHT, WHOLE_COUNTRY, isNearCountry } from './places';
 
@@ -96,6 +96,18 @@ describe('the outline', () => {
     expect(moved).toEqual(near(toPlace({ x: x + 30, y: y - 20 })));
     expect(moved.lat).toBeGreaterThan(MARINA.lat);
     expect(moved.lng).toBeGreaterThan(MARINA.lng);
+  });
+
+  test('knows which emirate a place is in or near', () => {
+    expect(EMIRATES.filter((emirate) => isNearEmirate(CITIES[emirate], emirate))).toEqual(EMIRATES);
+    const [alAin, gulf, muscat] = [
+      { lat: 24.2, lng: 55.6 },
+      { lat: 25.6, lng: 54.5 },
+      { lat: 23.6, lng: 58.4 },
+    ];
+    expect([alAin, gulf, muscat].map(emirateAt)).toEqual(['abu_dhabi', null, null]);
+    expect(isNearEmirate(MARINA, 'dubai')).toBe(true);
+    expect(isNearEmirate(MARINA, 'sharjah')).toBe(false);
   });
 
   test('has every emirate, with its city in the country', () => {

@@ -5,9 +5,11 @@ import { answerWith, refusal } from '../../testing/replies';
 jest.useFakeTimers();
 
 test('on a phone, a pasted message gives its code, and a wrong one is told inline', async () => {
-  const requests = answerWith(({ url }) =>
-    url === '/auth/otp/verify' ? refusal(401, 'wrong_code') : [200, {}],
-  );
+  const replies = {
+    '/auth/otp/request': [200, {}],
+    '/auth/otp/verify': refusal(401, 'wrong_code'),
+  };
+  const requests = answerWith(({ url }) => replies[url] ?? refusal(503, 'unavailable'));
   render(<App />);
   fireEvent.press(await screen.findByText('Get started'));
   fireEvent.changeText(await screen.findByLabelText('Mobile number'), '050 123 4567');
