@@ -72,6 +72,10 @@ test('a monitor can ask for the front page by HEAD', async () => {
   assert.deepEqual([statusCode, headers.location], [302, '/app/']);
 });
 
+test("a friend's link to the front page keeps its code", async () => {
+  assert.equal((await shop.app.inject('/?ref=AB12')).headers.location, '/app/?ref=AB12');
+});
+
 test("replies cannot be framed or sniffed, and a shopper's are not cached", async () => {
   for (const url of ['/shop', '/nowhere', '/docs', '/app/']) {
     const { headers } = await shop.app.inject(url);

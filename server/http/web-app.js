@@ -15,7 +15,9 @@ export async function webApp(app) {
   });
   const page = { schema: { hide: true }, exposeHeadRoute: true };
 
-  for (const url of ['/', '/app']) app.get(url, page, (_request, reply) => reply.redirect('/app/'));
+  // The query may hold a friend's code.
+  for (const url of ['/', '/app'])
+    app.get(url, page, (request, reply) => reply.redirect(request.url.replace(/^[^?]*/, '/app/')));
 
   app.get('/app/*', page, (request, reply) => {
     const path = request.params['*'];
