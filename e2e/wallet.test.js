@@ -1,7 +1,17 @@
 import assert from 'node:assert/strict';
 import { apiClient } from './harness/api.js';
 import { DEMO_CODE, browserTest, inBothLanguages } from './harness/index.js';
-import { grant, newQueen, seeBalance, seeCleared } from './harness/rewards.js';
+import {
+  IBAN,
+  askToReturn,
+  earn,
+  grant,
+  newQueen,
+  refund,
+  seeBalance,
+  seeCleared,
+} from './harness/rewards.js';
+import { addProduct } from './harness/store.js';
 
 const TYPED_IBAN = 'ae07 0331 2345 6789 0123 456';
 
@@ -65,6 +75,11 @@ inBothLanguages('only a Queen withdraws, and follows the request', async ({ shop
   assert.ok(await send.isDisabled());
   await app.context.setOffline(false);
   await send.click();
+  await app.see('errors.required');
+  await app.field('wallet.withdraw.holder').fill('Test Holder');
+  await send.click();
+  await app.seeText('AE07 0331 2345 6789 0123 456');
+  await app.button('wallet.withdraw.confirm.action').click();
   await app.page.getByText(app.t('wallet.withdraw.statuses.requested'), { exact: true }).waitFor();
   await app.seeText('AE07 •••• 3456');
   assert.equal(await iban.inputValue(), '');
@@ -78,6 +93,8 @@ inBothLanguages('only a Queen withdraws, and follows the request', async ({ shop
   await app.page.reload();
   await app.see('wallet.withdraw.rejections.by_staff', { points: 6050 });
   await app.seeText('The name does not match');
+  await app.go(`points/${(await queen.get('/points?effect=deducted')).items[0].id}`);
+  await app.see('rewards.entries.withdrawal_requested.text_rejected', request);
 });
 
 browserTest(
@@ -105,3 +122,26 @@ browserTest('an email account is led to verify its phone', async ({ shop, open }
   await app.button('wallet.verifyPhone').click();
   await app.page.waitForURL('**/account/phone');
 });
+
+browserTest(
+  'a former Queen is told of her withdrawal, and still finds it',
+  async ({ shop, open }) => {
+    const shopper = await shop.newShopper();
+    const lines = [[await addProduct(shop, '14000')]];
+    const order = await earn(shop, shopper, lines);
+    const { payableAt } = await shopper.post('/withdrawals', { iban: IBAN, amountAed: '60' });
+    await shopper.post('/rewards/seen', { tier: 'queen' });
+    const app = await open({ as: shopper, path: 'withdraw', news: true });
+    await app.see('wallet.withdraw.waits.return_window', { at: payableAt });
+    const request = await askToReturn(shopper, order, lines);
+    await app.page.reload();
+    await app.see('wallet.withdraw.waits.open_return');
+
+    await refund(shop.staff, request);
+    await app.go('rewards');
+    await app.see('rewards.drop.withdrawalStopped', { amountAed: 60, points: 6000 });
+    await app.button('rewards.drop.close').click();
+    await app.button('rewards.shortcuts.Withdrawals').click();
+    await app.see('wallet.withdraw.rejections.points_reversed', { points: 6000 });
+  },
+);

@@ -2,7 +2,7 @@ import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { applyDirection } from '../device/direction';
 import { directionOf, useLanguageStore } from '../stores/language';
-import * as format from '../utils/format';
+import { format } from '../utils/format';
 import { PROGRAMME_FIGURES, teachFormats } from './formats.mjs';
 
 const LOADERS = {

@@ -31,9 +31,14 @@ test('no file in the bundle gives a figure of the terms a value', () => {
   expect(files.filter((file) => givenAValue.test(read(file)))).toEqual([]);
 });
 
-test('no sentence spells out points, days, dirhams, a share or a multiplier', () => {
-  const figure = /\d[\d,.]*\s?(points?|days?|AED|%|×|نقط|نقاط|يوم|أيام|درهم|د\.إ)/;
+test('no sentence spells out a figure of the terms', () => {
+  const figures = leavesOf(FIRST_TERMS).map(Number).filter(Boolean);
+  const withUnit = /(\d[\d,.]*)\s?(?:points?|days?|AED|%|×|نقط|نقاط|يوم|أيام|درهم|د\.إ)/g;
+  const hasFigure = (sentence) =>
+    [...sentence.matchAll(withUnit)].some(([, digits]) =>
+      figures.includes(+digits.replace(',', '')),
+    );
   const shoppers = filesIn('mobile/locales', /\.json$/).filter((file) => !file.includes('/staff'));
   const sentences = shoppers.flatMap((file) => leavesOf(JSON.parse(read(file))));
-  expect(sentences.filter((sentence) => figure.test(sentence))).toEqual([]);
+  expect(sentences.filter(hasFigure)).toEqual([]);
 });

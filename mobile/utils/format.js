@@ -3,6 +3,8 @@ import { createFormats } from '../i18n/formats.mjs';
 
 export { TIME_ZONE } from '../i18n/formats.mjs';
 
+export const format = createFormats(i18next);
+
 export const {
   ltr,
   isolate,
@@ -23,4 +25,4 @@ export const {
   formatDay,
   formatTimeLeft,
   localised,
-} = createFormats(i18next);
+} = format;

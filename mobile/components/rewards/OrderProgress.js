@@ -22,6 +22,10 @@ const heldMilestone = ({ pointEntries }) =>
       !pointEntries.some(({ reversesId }) => reversesId === id),
   );
 
+const isAhead = ({ ordersLeft }) => ordersLeft > 0;
+
+const isReachedBy = (order) => (step) => step.orderId === order.id && step.state === 'waiting';
+
 function whatItReached(t, order, terms, steps) {
   const say = (key, values) => ({
     title: t(`rewards.way.order.${key}.title`, values),
@@ -38,15 +42,13 @@ function whatItReached(t, order, terms, steps) {
       onPress: entry && (() => openReceipt(entry)),
     };
   }
-  const hasMilestonesAhead = steps.some(({ ordersLeft }) => ordersLeft);
+  const hasMilestonesAhead = steps.some(isAhead);
   if (!terms || !hasMilestonesAhead) return null;
   const least = terms.milestoneMinimumAed;
   if (!countsForMilestones(terms, order))
     return { ...say('tooSmall', { least }), icon: 'flag-outline', tone: 'neutral' };
   return { ...say(order.deliveredAt ? 'counted' : 'willCount'), icon: 'checkmark', tone: 'good' };
 }
-
-const isReachedBy = (order) => (step) => step.orderId === order.id && step.state === 'waiting';
 
 /** What a Scout's order reached, or will on delivery, and her next step. */
 export function OrderProgress({ order }) {
@@ -56,7 +58,9 @@ export function OrderProgress({ order }) {
   if (order.tier !== STARTING_TIER || ['cancelled', 'returned'].includes(order.status)) return null;
 
   const reached = whatItReached(t, order, terms, wayUp?.steps ?? []);
-  const next = nextStepOf(wayUp);
+  // The order shows its own points below, so the next milestone says more than when they clear.
+  const lead = nextStepOf(wayUp);
+  const next = (lead?.kind === 'clearing' && wayUp.steps.find(isAhead)) || lead;
   if (!reached && !next) return null;
   return (
     <Card gap={space.sm}>
@@ -67,7 +71,7 @@ export function OrderProgress({ order }) {
           <Text variant="caption" bold color="quiet">
             {t('rewards.way.next')}
           </Text>
-          <NextStep step={next} />
+          <NextStep step={{ ...next, state: 'next' }} />
         </>
       )}
     </Card>

@@ -1,7 +1,7 @@
 import { readFileSync, readdirSync } from 'node:fs';
 import fc from 'fast-check';
 import { Decimal, aed, lineValue, sum } from '../../../rules/money.js';
-import { BONUS_POINTS, ENTRY_TYPES } from '../../../rules/points.js';
+import { BONUS_TYPES, ENTRY_TYPES } from '../../../rules/points.js';
 import words from '../../locales/en/rewards.json';
 import { exactFigure, workingOf } from './arithmetic';
 import { TYPE_ICONS } from './entries';
@@ -60,7 +60,10 @@ test('every type and reason that the ledger posts has its words and its icon', (
   const reasons = [...source.matchAll(posted)]
     .map(([, code]) => code)
     .filter((code) => code !== 'points');
-  const kinds = new Set(['order', ...Object.keys(BONUS_POINTS), ...reasons]);
-  expect(kinds).toEqual(new Set([...Object.keys(words.entries), ...Object.keys(words.voids)]));
+  const worded = [...Object.keys(words.entries), ...Object.keys(words.voids)];
+  expect(worded).toEqual(expect.arrayContaining(['order', ...BONUS_TYPES, ...reasons]));
+  expect(
+    worded.filter((code) => !BONUS_TYPES.includes(code) && !source.includes(`'${code}'`)),
+  ).toEqual([]);
   expect(Object.keys(TYPE_ICONS).sort()).toEqual([...ENTRY_TYPES].sort());
 });

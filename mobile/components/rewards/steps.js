@@ -48,15 +48,17 @@ function firstOrder(say, { discounted, state }, { welcomeDiscount, tiers }) {
 
 function tier(say, step, terms) {
   const { at } = step;
-  const values = { ...terms.tiers[step.tier], tier: step.tier, at };
+  const values = { ...terms.tiers[step.tier], ...step };
   // Only a promotion that is on its way has an `at`, which is null until delivery.
   const form = at ? 'dated' : at === null ? 'afterDelivery' : 'open';
+  // From afar, a sum of shopping would leave out the milestones on the way.
+  const toGo = step.state === 'next' ? distance(say, step, terms) : say('tier.far', values);
   return {
     icon: 'shield-checkmark',
     label: say('tier.label', values),
     prize: at && formatShortDate(at),
     title: say(`tier.${form}`, values),
-    detail: form === 'open' ? distance(say, step, terms) : say('tier.perks', values),
+    detail: form === 'open' ? toGo : say('tier.perks', values),
     screen: form === 'open' ? undefined : 'Tiers',
   };
 }

@@ -1,4 +1,5 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { FIRST_TERMS } from '../../../rules/terms.fixture.js';
 import { App } from '../../App';
 import { useSession } from '../../stores/session';
 import { answerWith, refusal } from '../../testing/replies';
@@ -8,6 +9,8 @@ jest.useFakeTimers();
 const bonus = (type, points) => ({ id: type, type, points, reason: null, facts: {} });
 
 const REPLIES = {
+  '/shop': { terms: FIRST_TERMS, comingTerms: [], campaigns: [] },
+  '/me': { referredBy: 'a friend' },
   '/rewards': {
     tier: 'guard',
     lifetimePoints: 5300,
@@ -32,6 +35,7 @@ test('on a phone, the Welcome rises to Guard, and closes even if the server cann
   await screen.findByText('Welcome! You start as Scout', {}, patiently);
   await screen.findByText('Worth 53.00 AED, and already yours', {}, patiently);
   expect(screen.getByText('Welcome! You’re already Guard')).toBeOnTheScreen();
+  expect(screen.getByText(/You joined with a friend’s code/)).toBeOnTheScreen();
 
   fireEvent.press(screen.getByText('Start shopping'));
   await waitFor(() => expect(requests.map(({ url }) => url)).toContain('/rewards/seen'));

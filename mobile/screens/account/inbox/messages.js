@@ -56,7 +56,7 @@ export function targetOf({ code, facts, orderId, entryId }) {
   if (facts.applicationId) return { screen: 'Seller' };
   if (code === 'tier_rose') return { screen: 'Tiers' };
   if (facts.termsId) return { screen: 'HowRewardsWork' };
-  if (facts.campaignId || code.startsWith('account_')) return { screen: 'Rewards' };
+  if (facts.campaignId || /^account_/.test(code)) return { screen: 'Rewards' };
   return entryId ? { screen: 'Receipt', params: { id: entryId } } : { screen: 'Inbox' };
 }
 

@@ -14,7 +14,12 @@ const reached = (kind, steps) =>
 
 const announced = readdirSync(SERVER, { recursive: true })
   .filter((file) => /(?<!\.test)\.js$/.test(file))
-  .flatMap((file) => readFileSync(join(SERVER, file), 'utf8').match(/announce(?:As:|\().*/g) ?? [])
+  .flatMap(
+    (file) =>
+      readFileSync(join(SERVER, file), 'utf8').match(
+        /(?:announce(?:As:|\()|tell\(|queueAnnouncement\().*/g,
+      ) ?? [],
+  )
   .flatMap((line) => line.match(/(?<=')[a-z]+_[a-z_]+(?=')/g) ?? []);
 
 const CODES = [
@@ -24,6 +29,7 @@ const CODES = [
   ...reached('application', statuses.APPLICATION_STEPS),
   ...statuses.TICKET_STATUSES.map((status) => `ticket_${status}`),
   ...announced,
+  ...['tier_rose', 'tier_dropped', 'account_suspended', 'account_restored'],
 ];
 
 const facts = {
@@ -33,12 +39,17 @@ const facts = {
   tier: 'queen',
   amountAed: '60.00',
   company: 'Saqr',
+  orders: 2,
+  name: 'Eid',
+  bonusMultiplier: 2,
+  startsAt: '2027-02-01T08:00:00Z',
+  differences: [{ path: 'tiers.guard.fromPoints', before: 5000, after: 3000 }],
 };
 
 test.each(LOCALES)('every code that the server sends is worded in %s', async (language) => {
   await showLanguage(language);
   const unknown = describeMessage({ code: 'from_the_future', facts });
-  expect(announced).toEqual(expect.arrayContaining(['points_cleared', 'tier_dropped']));
+  expect(announced).toEqual(expect.arrayContaining(['points_cleared', 'terms_changed']));
   for (const code of CODES) {
     const { title, text } = describeMessage({ code, facts });
     expect([code, title]).not.toEqual([code, unknown.title]);
@@ -52,6 +63,8 @@ test.each([
   [{ facts: { ticketId: 't' } }, 'Ticket', { id: 't' }],
   [{ facts: { withdrawalId: 'w' } }, 'Withdraw', undefined],
   [{ facts: { applicationId: 'a' } }, 'Seller', undefined],
+  [{ facts: { termsId: 't' } }, 'HowRewardsWork', undefined],
+  [{ code: 'account_suspended', facts: {} }, 'Rewards', undefined],
   [{ facts: {} }, 'Inbox', undefined],
 ])('%j opens %s', (message, screen, params) => {
   expect(targetOf(message)).toEqual({ screen, params });

@@ -13,7 +13,7 @@ import {
   Text,
 } from '../../../components';
 import { openScreen } from '../../../navigation/open';
-import { radius, space } from '../../../theme';
+import { radius, space, useColors } from '../../../theme';
 import { formatPrice, isolate, localised } from '../../../utils/format';
 import { useAddToCart } from '../../checkout/useAddToCart';
 import { Shelf } from './Shelf';
@@ -21,6 +21,7 @@ import { Shelf } from './Shelf';
 /** Earlier purchases at today's price, each one tap from the cart. */
 export function BuyAgainShelf() {
   const { t } = useTranslation();
+  const colors = useColors();
   const products = useBuyAgain().data;
   const { add, busy, error } = useAddToCart();
   if (!products?.length) return null;
@@ -45,6 +46,7 @@ export function BuyAgainShelf() {
             icon="add"
             label={t('rewards.buyAgain.add', { title })}
             disabled={busy}
+            style={{ backgroundColor: colors.tint }}
             onPress={() => add([{ productId: id, qty: 1 }])}
           />
         </Row>

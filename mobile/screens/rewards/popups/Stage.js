@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, Gradient, Stack } from '../../../components';
+import { directionStyle } from '../../../device/direction';
 import { Layer } from '../../../device/Layer';
 import { useLanguage } from '../../../stores/language';
 import { radius, space, useColors } from '../../../theme';
@@ -16,7 +17,7 @@ export function Stage({ tier, label, footer, onClose, children }) {
       <Gradient
         name={tier}
         dir={direction}
-        style={{ flex: 1, paddingTop: top, paddingBottom: bottom }}
+        style={[{ flex: 1, paddingTop: top, paddingBottom: bottom }, directionStyle(direction)]}
       >
         <StatusBar style="light" />
         <ScrollView tabIndex={0} style={styles.scroller} contentContainerStyle={styles.scrolled}>
