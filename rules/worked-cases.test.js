@@ -5,13 +5,18 @@ import fc from 'fast-check';
 import { aed, sum } from './money.js';
 import { priceOrder } from './pricing.js';
 import { refundShares } from './returns.js';
-import { TIERS, TIER_NAMES } from './tiers.js';
+import { FIRST_TERMS as terms } from './terms.fixture.js';
+import { TIER_NAMES } from './tiers.js';
 
 const { cases } = JSON.parse(readFileSync(new URL('worked-cases.json', import.meta.url), 'utf8'));
 
 function priceAndRefund(order, returns) {
-  const price = priceOrder(order);
-  const placed = { ...price, items: order.lines, tierMultiplier: TIERS[order.tier].multiplier };
+  const price = priceOrder({ terms, ...order });
+  const placed = {
+    ...price,
+    items: order.lines,
+    tierMultiplier: terms.tiers[order.tier].multiplier,
+  };
   let refunded = order.lines.map(() => 0);
   const refunds = returns.map((returning) => {
     const { toPayment, toWallet, pointsLost } = refundShares(placed, refunded, returning);

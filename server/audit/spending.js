@@ -83,6 +83,10 @@ const CAUSES_OF_CREDIT = `
   union all
   select user_id, 'refund', order_id, amount from (${WALLET_REFUNDS}) refunds
   union all
+  select action.user_id, 'refund', order_id, action.amount_aed
+  from card_actions action join card_payments payment on payment.id = payment_id
+  where paid_by = 'wallet'
+  union all
   select user_id, 'points', id,
     case when reason in ('shortfall', 'buy_back') then -(facts ->> 'fromWalletAed')::numeric
       when reason = 'account_closed' and points < 0 then 0
