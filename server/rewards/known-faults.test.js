@@ -1,9 +1,10 @@
 // Faults that loyalty programmes are known for.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { sql } from 'kysely';
 import { advance, askToReturn, buy, deliver, prepareOrder, refund } from '../demo/driver.js';
 import { assertBooksAgree } from '../testing/books.js';
-import { onServerOnly } from '../testing/database.js';
+import { onServerOnly, untilBlocked } from '../testing/database.js';
 import { IBAN, grant, receive } from '../testing/rewards.js';
 import { useTestShop } from '../testing/shop.js';
 import { settleAllDue } from './members.js';
@@ -69,13 +70,27 @@ test('two devices cannot spend the same points or credit', onServerOnly, async (
   assert.equal((await shopper.get('/wallet')).balanceAed, '5.00');
 });
 
-test('of two first orders at once, one gets the discount', onServerOnly, async () => {
+test('of two first orders at once, one gets the discount', onServerOnly, async (context) => {
   const shopper = await shop.signUp();
-  const lines = [[await shop.addProduct('200')]];
-  await prepareOrder(shopper, lines, COD);
-  await Promise.allSettled([1, 2, 3, 4].map(() => buy(shopper, lines, COD)));
-  const { items } = await shopper.get('/orders');
-  assert.equal(items.filter(({ welcomeDiscount }) => welcomeDiscount !== '0.00').length, 1);
+  const body = await prepareOrder(shopper, [[await shop.addProduct('200')]], COD);
+  // The first order would empty the cart, and the second be refused for that alone.
+  await sql`create function keep_row() returns trigger language plpgsql as 'begin return null; end';
+    create trigger cart_stays before delete on cart_items for each row execute function keep_row()`.execute(
+    shop.db,
+  );
+  context.after(() => sql`drop function keep_row cascade`.execute(shop.db));
+
+  // Neither order can be saved until both have come as far as they can.
+  let placing;
+  await shop.db.transaction().execute(async (trx) => {
+    await sql`lock table orders in share mode`.execute(trx);
+    placing = atOnce(2, () => shopper.send('POST', '/orders', body));
+    await untilBlocked(shop.db, 2);
+  });
+  const outcomes = (await placing).map(
+    (reply) => reply.body.welcomeDiscount ?? reply.body.error.code,
+  );
+  assert.deepEqual(outcomes.sort(), ['50.00', 'total_changed']);
 });
 
 test('the preview floors as the ledger does', async () => {

@@ -9,12 +9,12 @@ export const serverUrl = process.env.TEST_DATABASE_URL;
 /** Test options for races, which the embedded database's single connection would hide. */
 export const onServerOnly = { skip: !serverUrl && 'needs TEST_DATABASE_URL' };
 
-/** Waits until some statement in this database waits for a lock. */
-export const untilBlocked = (db) =>
+/** Waits until `count` statements in this database wait for a lock. */
+export const untilBlocked = (db, count = 1) =>
   until('a statement waits for a lock', async () => {
     const { rows } = await sql`select from pg_stat_activity
       where datname = current_database() and wait_event_type = 'Lock'`.execute(db);
-    return rows.length > 0;
+    return rows.length >= count;
   });
 
 async function run(statement) {
