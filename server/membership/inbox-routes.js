@@ -44,8 +44,9 @@ export function inboxRoutes(app, services) {
     '/notifications/read',
     { schema: { body: z.object({ upToSeq: whole() }), response: { 200: done } } },
     (request) =>
-      request.commit((trx) =>
-        markRead(trx, request.user.id).where('seq', '<=', request.body.upToSeq).executeTakeFirst(),
-      ),
+      request.commit(async (trx) => {
+        await markRead(trx, request.user.id).where('seq', '<=', request.body.upToSeq).execute();
+        return {};
+      }),
   );
 }

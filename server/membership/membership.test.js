@@ -47,7 +47,7 @@ test('a promotion is foretold, and announced as of the instant that its points c
     ['order_delivered', 'order_shipped', 'order_paid'],
   );
   shop.clock.advanceDays(20);
-  await scout.post('/notifications/read', { upToSeq: before.items[0].seq });
+  await scout.post('/notifications/read', { upToSeq: before.items[0].seq }, 'a key');
   const { items, unread } = await scout.get('/notifications');
   assert.deepEqual(
     items.slice(0, unread).map(({ code, facts, createdAt }) => [code, facts, createdAt]),

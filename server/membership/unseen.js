@@ -39,5 +39,6 @@ export async function unseenTierChange(db, { userId, tier, seenTier }) {
 /** A milestone is celebrated while its notification is unread. */
 export async function markSeen(trx, userId, tier) {
   await markRead(trx, userId).where('code', '=', 'milestone_reached').execute();
-  return markTierSeen(trx, userId, tier);
+  await markTierSeen(trx, userId, tier);
+  return {};
 }

@@ -50,7 +50,7 @@ test("marking as seen reads a milestone's notification, and no other", async () 
   const lines = [[await shop.addProduct('150')]];
   await receive(shop, scout, lines);
   await receive(shop, scout, lines);
-  await scout.post('/rewards/seen', { tier: 'scout' });
+  await scout.post('/rewards/seen', { tier: 'scout' }, 'a key, as the app sends');
   const { items } = await scout.get('/notifications');
   assert.deepEqual(
     items.filter(({ isRead }) => isRead).map(({ code }) => code),
