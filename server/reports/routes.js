@@ -59,7 +59,7 @@ export function reportRoutes(app, services) {
   app.post(
     '/staff/terms/replay',
     {
-      config: { readOnly: true, keyless: 'It changes nothing' },
+      config: { readOnly: true },
       schema: {
         summary: "What these changes to the terms would have done to the shop's history",
         description: 'After a 202, send the same body again at once: it works only while asked.',

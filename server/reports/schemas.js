@@ -82,9 +82,10 @@ const outcome = z.object({
   salesAed: money.describe('The goods that were kept, at list price'),
   costs: z.array(cost.extend({ kind: z.string() })),
   total: cost,
-  ordersToGuard: z
-    .object({ members: count, median: count.nullable() })
-    .describe('The members who ordered as a Scout and then rose, and how many orders that took'),
+  averageOrderAed: money,
+  ordersToGuard: count
+    .nullable()
+    .describe('Of the average size, for a new Scout with no launch bonus; null past 500'),
   spread: z
     .array(z.object({ fromPoints: count, members: count }))
     .describe('Members by lifetime points'),

@@ -16,11 +16,13 @@ const ITEMS = sql`
     "productId" text, "unitPrice" text, qty int, "refundedQty" int, "campaignMultiplier" numeric)`;
 
 // A cancelled order leaves nothing behind: its points were void, and its discount went back.
-const ORDERS = sql`
+// One from before waived fees were kept is taken to have saved today's `deliveryFeeAed`.
+const ordersOf = (deliveryFeeAed) => sql`
   select ${ms('createdAt')} as "placedAt", placed_mark as "placedMark",
     ${ms('deliveredAt')} as "deliveredAt", delivered_mark as "deliveredMark",
     terms_id as "termsId", tier, holds_welcome as "holdsWelcome", wallet_used::text as "walletUsed",
     welcome_discount::text as "welcomeDiscount", delivery_fee::text as "deliveryFee",
+    coalesce(nullif(delivery_fee, 0), waived_delivery_aed, ${deliveryFeeAed})::text as "usualFeeAed",
     ${listOf(ITEMS)} as items, ${listOf(REFUNDS)} as refunds
   from orders where user_id = account.user_id and status <> 'cancelled'`;
 
@@ -53,13 +55,13 @@ const VOIDED_MILESTONES = sql`
  * The histories of the shoppers that come `after` an id, as JSON text, with their `count` and the
  * `lastId`. It is one statement, so each history is whole.
  */
-export async function readHistories(db, after) {
+export async function readHistories(db, after, deliveryFeeAed) {
   const [batch] = await rowsOf(
     db,
     sql`select count(*), max(id::text) as last_id, json_agg(history)::text as json from (
       select account.user_id as id, tier, lifetime_points as "lifetimePoints",
         ${ms('nextClearsAt')} as "nextClearsAt", phone_reused as "phoneReused",
-        ${ms('deletedAt')} as "closedAt", ${listOf(ORDERS)} as orders, ledger.*,
+        ${ms('deletedAt')} as "closedAt", ${listOf(ordersOf(deliveryFeeAed))} as orders, ledger.*,
         ${listOf(VOIDED_MILESTONES)} as "voidedMilestones"
       from (
         select * from reward_accounts where user_id > ${after}

@@ -23,8 +23,8 @@ class Life {
   #milestones = [];
   #countedOrders = 0;
 
-  constructor(history, { timeline, bonuses, deliveryFeeAed }) {
-    Object.assign(this, { history, timeline, bonuses, deliveryFeeAed });
+  constructor(history, { timeline, bonuses }) {
+    Object.assign(this, { history, timeline, bonuses });
     this.standing = newStanding(timeline[0]);
     this.comingTerms = timeline.slice(1);
   }
@@ -51,11 +51,11 @@ class Life {
       lines: order.items,
       firstOrder: order.holdsWelcome,
       walletBalance: order.walletUsed,
-      // An order that was delivered free does not say what the fee was then.
-      deliveryFeeAed: +order.deliveryFee ? order.deliveryFee : this.deliveryFeeAed,
+      deliveryFeeAed: order.usualFeeAed,
     });
     order.relived = {
       ...price,
+      usualFeeAed: order.usualFeeAed,
       terms,
       tier,
       tierMultiplier: terms.tiers[tier].multiplier,
@@ -145,7 +145,7 @@ function eventsOfOrder(order) {
 
 /**
  * The {tier, lifetimePoints, orders, awards} that `history` would have had at `now`. The `scenario`
- * has the `timeline` of terms, the `bonuses` that differ from those given, and the delivery fee.
+ * has the `timeline` of terms, and the `bonuses` that differ from those given.
  */
 export function relive(history, scenario, now) {
   const events = [

@@ -43,7 +43,8 @@ async function saveProgress({ db, clock }, key, progress) {
 async function takeTurn({ db, clock }, scenario, progress, turnMs) {
   const endsAt = performance.now() + turnMs;
   let { lastId, done, tallies } = progress;
-  let batch = await readHistories(db, lastId);
+  const readNext = () => readHistories(db, lastId, scenario.deliveryFeeAed);
+  let batch = await readNext();
   const worker = new Worker(new URL('worker.js', import.meta.url), { workerData: scenario });
   try {
     for (;;) {
@@ -52,10 +53,7 @@ async function takeTurn({ db, clock }, scenario, progress, turnMs) {
       done += batch.count;
       const { isLast } = batch;
       const goesOn = !isLast && performance.now() < endsAt;
-      [[tallies], batch] = await Promise.all([
-        once(worker, 'message'),
-        goesOn && readHistories(db, lastId),
-      ]);
+      [[tallies], batch] = await Promise.all([once(worker, 'message'), goesOn && readNext()]);
       if (!goesOn) return { lastId, done, tallies, isLast };
     }
   } finally {
@@ -80,10 +78,8 @@ export async function replay(services, changes) {
   await settleEveryone(services);
   const started = (await termsTimeline(db)).filter((terms) => hasStarted(terms, clock.now()));
   const { deliveryFeeAed } = await readSettings(db);
-  const scenario = {
-    ...scenarioFor(started, checkedTerms(started.at(-1), changes)),
-    deliveryFeeAed,
-  };
+  const draft = checkedTerms(started.at(-1), changes);
+  const scenario = { ...scenarioFor(started, draft), deliveryFeeAed };
   const key = digest(json(scenario));
   const saved = await savedProgress(services, key);
   const tallies = { actual: newTally(scenario.bands), draft: newTally(scenario.bands) };
@@ -98,10 +94,9 @@ export async function replay(services, changes) {
     return { percent: await percentDone(db, progress.done) };
   }
   if (saved) await db.deleteFrom('replays').where('key', '=', key).execute();
-  const { thresholds, understatedBonuses } = scenario;
-  const outcome = (side) => ({
-    ...summarise(progress.tallies[side], deliveryFeeAed),
-    thresholds: thresholds[side],
-  });
-  return { actual: outcome('actual'), draft: outcome('draft'), understatedBonuses };
+  return {
+    actual: summarise(progress.tallies.actual, started.at(-1)),
+    draft: summarise(progress.tallies.draft, draft),
+    understatedBonuses: scenario.understatedBonuses,
+  };
 }

@@ -5,12 +5,12 @@ import { TIER_NAMES } from '../../../rules/tiers.js';
 
 const BAND_STARTS = [0, 500, 1_000, 2_000, 3_500, 7_500, 15_000];
 
-const thresholdsOf = ({ tiers }) =>
+export const thresholdsOf = ({ tiers }) =>
   Object.fromEntries(TIER_NAMES.map((tier) => [tier, tiers[tier].fromPoints]));
 
 /** The chart's bars. One starts at each threshold, so that no bar straddles it. */
 function bandsFor(...compared) {
-  const thresholds = compared.flatMap(Object.values);
+  const thresholds = compared.map(thresholdsOf).flatMap(Object.values);
   const isApart = (start) => thresholds.every((from) => Math.abs(start - from) > from / 5);
   return [...new Set([...thresholds, ...BAND_STARTS.filter(isApart)])].sort((a, b) => a - b);
 }
@@ -24,7 +24,6 @@ export function scenarioFor(started, draft) {
   const current = started.at(-1);
   const changes = changesBetween(current, draft);
   const bonuses = changes.bonuses ?? {};
-  const thresholds = { actual: thresholdsOf(current), draft: thresholdsOf(draft) };
   return {
     timeline: started.map((terms) => ({
       ...mergeTerms(terms, changes),
@@ -33,8 +32,7 @@ export function scenarioFor(started, draft) {
       entryMark: terms.entryMark,
     })),
     bonuses,
-    thresholds,
-    bands: bandsFor(thresholds.actual, thresholds.draft),
+    bands: bandsFor(current, draft),
     // A bonus of nothing leaves no entry, so who would have earned it then is not known.
     understatedBonuses: BONUS_TYPES.filter(
       (type) => bonuses[type] && started.some((terms) => terms.bonuses[type] === 0),

@@ -1,11 +1,11 @@
 // Running totals of shoppers' outcomes. A tally is plain JSON, and does not grow with the shop.
 import { aed, lineValue, sum } from '../../../rules/money.js';
 import { BONUS_TYPES, pointsToAed } from '../../../rules/points.js';
-import { STARTING_TIER, TIER_NAMES } from '../../../rules/tiers.js';
+import { TIER_NAMES } from '../../../rules/tiers.js';
+import { thresholdsOf } from './scenario.js';
+import { ordersToGuard } from './way-to-guard.js';
 
 export const AWARD_KINDS = ['order', 'milestone', ...BONUS_TYPES, 'grant'];
-
-const MOST_ORDERS_COUNTED = 200;
 
 const zeroFor = (names) => Object.fromEntries(names.map((name) => [name, 0]));
 
@@ -15,12 +15,11 @@ export const newTally = (bands) => ({
   lifetimePoints: 0,
   pendingPoints: 0,
   points: zeroFor(AWARD_KINDS),
+  orders: 0,
   salesAed: '0',
   welcomeDiscountAed: '0',
-  freeDeliveries: 0,
+  freeDeliveriesByFee: {},
   spread: bands.map((fromPoints) => ({ fromPoints, members: 0 })),
-  // For each number of orders, how many members placed that many as a Scout and then rose.
-  risenAfter: Array(MOST_ORDERS_COUNTED + 1).fill(0),
 });
 
 const keptValue = ({ unitPrice, qty, refundedQty }) =>
@@ -34,30 +33,25 @@ export function addOutcome(tally, { tier, lifetimePoints, orders, awards }, { cl
     tally.points[kind] += points;
     if (!cleared) tally.pendingPoints += points;
   }
+  tally.orders += orders.length;
   tally.salesAed = aed(salesAed.plus(tally.salesAed));
-  for (const { welcomeDiscount, deliveryFee } of orders) {
+  for (const { welcomeDiscount, deliveryFee, usualFeeAed: fee } of orders) {
     if (+welcomeDiscount)
       tally.welcomeDiscountAed = aed(sum([tally.welcomeDiscountAed, welcomeDiscount]));
-    if (!+deliveryFee) tally.freeDeliveries++;
+    if (!+deliveryFee) tally.freeDeliveriesByFee[fee] = 1 + (tally.freeDeliveriesByFee[fee] ?? 0);
   }
   if (closed) return;
   tally.members[tier]++;
   tally.spread.findLast(({ fromPoints }) => fromPoints <= lifetimePoints).members++;
-  const asScout = orders.filter((order) => order.tier === STARTING_TIER).length;
-  if (tier !== STARTING_TIER && asScout > 0)
-    tally.risenAfter[Math.min(asScout, MOST_ORDERS_COUNTED)]++;
 }
 
-function middleOf(counts) {
-  const members = sum(counts).toNumber();
-  let seen = 0;
-  const median = members ? counts.findIndex((count) => (seen += count) * 2 >= members) : null;
-  return { members, median };
-}
-
-/** One side of a replay's reply. */
-export function summarise({ points, freeDeliveries, risenAfter, ...totals }, deliveryFeeAed) {
+/** One side of a replay's reply, from its tally and the `terms` that it ends under. */
+export function summarise({ points, freeDeliveriesByFee, orders, ...totals }, terms) {
+  const waived = Object.entries(freeDeliveriesByFee).map(([unitPrice, qty]) =>
+    lineValue({ unitPrice, qty }),
+  );
   const sales = sum([totals.salesAed]);
+  const averageOrderAed = aed(sales.div(orders || 1));
   const withShare = (amount) => ({
     amountAed: aed(amount),
     percentOfSales: sales.isZero() ? null : +aed(sum([amount]).times(100).div(sales)),
@@ -65,16 +59,15 @@ export function summarise({ points, freeDeliveries, risenAfter, ...totals }, del
   const costs = [
     ...AWARD_KINDS.map((kind) => ({ kind, ...withShare(pointsToAed(points[kind])) })),
     { kind: 'welcome_discount', ...withShare(totals.welcomeDiscountAed) },
-    {
-      kind: 'free_delivery',
-      ...withShare(lineValue({ unitPrice: deliveryFeeAed, qty: freeDeliveries })),
-    },
+    { kind: 'free_delivery', ...withShare(sum(waived)) },
   ];
   return {
     ...totals,
     salesAed: aed(sales),
     welcomeDiscountAed: aed(totals.welcomeDiscountAed),
-    ordersToGuard: middleOf(risenAfter),
+    averageOrderAed,
+    ordersToGuard: +averageOrderAed ? ordersToGuard(terms, averageOrderAed) : null,
+    thresholds: thresholdsOf(terms),
     costs,
     total: withShare(sum(costs.map(({ amountAed }) => amountAed))),
   };
