@@ -1,5 +1,11 @@
 import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { test } from 'node:test';
 import { browserTest, inBothLanguages } from './harness/index.js';
+import { startDemo } from './harness/server.js';
 
 async function allProducts(api, query = '') {
   const products = [];
@@ -44,3 +50,31 @@ inBothLanguages(
     await app.seeText(app.format.formatNumber(standings.guard.clearedPoints));
   },
 );
+
+test('the demo has months of shoppers under the suggested milestones, and its books agree', async (t) => {
+  const folder = await mkdtemp(join(tmpdir(), 'cashback-demo-'));
+  t.after(() => rm(folder, { recursive: true }));
+  const { staff, stop } = await startDemo(['--data-dir', folder]);
+  const [terms, { months }, { actual, draft }] = await Promise.all([
+    staff.get('/staff/terms'),
+    staff.get('/staff/trends'),
+    staff.post('/staff/terms/replay', {}),
+  ]).finally(stop);
+  assert.deepEqual(terms.items[0].milestones, terms.suggestedMilestones);
+  assert.ok(actual.members.scout > 200 && actual.members.guard > 20);
+  assert.deepEqual(months.at(-1).members, actual.members);
+  assert.ok(months.slice(0, -1).every(({ newScouts }) => newScouts.orderedAgain > 0));
+  assert.deepEqual(draft, actual);
+  const { DATABASE_URL, ...env } = process.env;
+  const audit = ['server/cli.js', 'audit', '--data-dir', folder];
+  assert.match(execFileSync(process.execPath, audit, { env, encoding: 'utf8' }), /books agree/);
+});
+
+test('a bare demo has the first terms, and nobody but staff', async () => {
+  const { staff, stop } = await startDemo(['--bare']);
+  const [{ terms }, { items }] = await Promise.all([
+    staff.get('/shop'),
+    staff.get('/staff/shoppers'),
+  ]).finally(stop);
+  assert.deepEqual([terms.milestones, items.length], [[], 1]);
+});
