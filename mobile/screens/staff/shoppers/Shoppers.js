@@ -18,7 +18,11 @@ export function Shoppers() {
           <QueueCard
             start={<TierBadge tier={shopper.tier} size={40} />}
             title={title}
-            detail={[t(`common.tiers.${shopper.tier}`), detail]
+            detail={[
+              t(`common.tiers.${shopper.tier}`),
+              detail,
+              shopper.suspension && t('staff.suspension.suspended'),
+            ]
               .filter(Boolean)
               .join(t('common.separator'))}
             facts={['clearedPoints', 'pendingPoints'].map((balance) => ({

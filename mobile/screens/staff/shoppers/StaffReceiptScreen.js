@@ -1,14 +1,17 @@
 import { useTranslation } from 'react-i18next';
+import { isBonus } from '../../../../rules/points.js';
 import { staffUrl } from '../../../api/staff';
 import { Screen } from '../../../components';
 import { Receipt } from '../../../components/rewards/Receipt';
 import { openScreen } from '../../../navigation/open';
 import { staffScreen } from '../frame/staffScreen';
 import { DecisionButton } from '../queue/decisions';
-import { takeBackDecision } from './grants';
+import { takeBackDecision } from './shopperDecisions';
 
-const isStandingGrant = ({ id, type, related }) =>
-  type === 'campaign' && !related.some(({ reversesId }) => reversesId === id);
+const canTakeBack = (entry) =>
+  isBonus(entry) &&
+  entry.status !== 'void' &&
+  !entry.related.some(({ reversesId }) => reversesId === entry.id);
 
 export default staffScreen(function ShopperReceipt({ navigation, route }) {
   const { t } = useTranslation();
@@ -22,7 +25,7 @@ export default staffScreen(function ShopperReceipt({ navigation, route }) {
         onOpenEntry={(entry) => navigation.push('StaffReceipt', { id, entryId: entry.id })}
         onOpenOrder={(orderId) => openScreen('StaffOrder', { id: orderId })}
         footer={(entry) =>
-          isStandingGrant(entry) && <DecisionButton decision={takeBackDecision(t, prefix, entry)} />
+          canTakeBack(entry) && <DecisionButton decision={takeBackDecision(t, prefix, entry)} />
         }
       />
     </Screen>

@@ -2,58 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useStanding } from '../../../api/rewards';
 import { staffUrl, useRecord } from '../../../api/staff';
-import {
-  Card,
-  FigureRow,
-  ListRow,
-  QueryState,
-  Row,
-  Screen,
-  Stack,
-  TierBadge,
-} from '../../../components';
+import { QueryState, Row, Screen, Stack } from '../../../components';
 import { Ledger } from '../../../components/rewards/Ledger';
 import { openScreen } from '../../../navigation/open';
 import { space } from '../../../theme';
-import { formatAed, formatDate, formatPoints, ltr } from '../../../utils/format';
 import { useWide } from '../frame/layout';
 import { staffScreen } from '../frame/staffScreen';
-import { DecisionButton } from '../queue/decisions';
 import { person } from '../queue/people';
-import { grantDecision } from './grants';
+import { ShopperSummary } from './ShopperSummary';
 
-function Standing({ shopper, standing, prefix }) {
-  const { t } = useTranslation();
-  const { tier, nextTier, pointsToNextTier: points } = standing;
-  return (
-    <Card gap={space.sm}>
-      <ListRow
-        start={<TierBadge tier={tier} />}
-        title={t(`common.tiers.${tier}`)}
-        detail={
-          nextTier && t('staff.shoppers.toNext', { points, tier: t(`common.tiers.${nextTier}`) })
-        }
-      />
-      {['clearedPoints', 'pendingPoints', 'lifetimePoints'].map((balance) => (
-        <FigureRow
-          key={balance}
-          label={t(`staff.balances.${balance}`)}
-          value={formatPoints(standing[balance])}
-          color={standing[balance] < 0 ? 'bad' : 'points'}
-        />
-      ))}
-      <FigureRow label={t('staff.balances.wallet')} value={formatAed(shopper.balanceAed)} />
-      {Boolean(shopper.name) && (
-        <FigureRow label={t('staff.contact')} value={person(t, shopper).detail} />
-      )}
-      <FigureRow label={t('staff.shoppers.code')} value={ltr(shopper.referralCode ?? '–')} />
-      <FigureRow label={t('staff.shoppers.joined')} value={formatDate(shopper.createdAt)} />
-      <DecisionButton icon="gift-outline" decision={grantDecision(t, prefix)} />
-    </Card>
-  );
-}
-
-export default staffScreen(function Shopper({ route }) {
+export default staffScreen(function Shopper({ navigation, route }) {
   const { t } = useTranslation();
   const wide = useWide();
   const { id } = route.params;
@@ -61,7 +19,13 @@ export default staffScreen(function Shopper({ route }) {
   const account = useRecord('shoppers', id);
   const summary = (
     <QueryState query={[account, useStanding(prefix)]}>
-      {(shopper, standing) => <Standing {...{ shopper, standing, prefix }} />}
+      {(shopper, standing) => (
+        <ShopperSummary
+          {...{ shopper, standing }}
+          url={prefix}
+          onOpenShopper={(other) => navigation.push('StaffShopper', { id: other })}
+        />
+      )}
     </QueryState>
   );
   const title = account.data ? person(t, account.data).title : t('staff.title');

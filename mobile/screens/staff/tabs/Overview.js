@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { sum } from '../../../../rules/money.js';
 import { useRead } from '../../../api/hooks';
+import { SLOW_CHANGING } from '../../../api/reports';
 import { useWaiting } from '../../../api/staff';
 import {
   Card,
@@ -19,9 +20,10 @@ import { badgeText } from '../../../components/Pill';
 import { space } from '../../../theme';
 import { formatAed, formatNumber, formatPoints, ltr } from '../../../utils/format';
 import { Panel, Split, TabPage, useWide } from '../frame/layout';
-import { TABS, total } from '../frame/tabs';
+import { total } from '../frame/tabs';
+import { Trends } from '../reports/Trends';
 
-function Waiting({ waiting, openTab }) {
+function Waiting({ waiting, tabs, openTab }) {
   const { t } = useTranslation();
   const minWidth = useWide() ? '15.5%' : '48.5%';
   return (
@@ -35,7 +37,7 @@ function Waiting({ waiting, openTab }) {
           onPress={() => openTab(tab)}
         >
           <Row justify="space-between" gap={space.xs}>
-            <IconTile name={TABS[tab]} size={36} tone={total(counts) ? 'brand' : 'neutral'} />
+            <IconTile name={tabs[tab].icon} size={36} tone={total(counts) ? 'brand' : 'neutral'} />
             <Text variant="title" color={total(counts) ? 'link' : 'quiet'}>
               {ltr(badgeText(total(counts)))}
             </Text>
@@ -91,13 +93,13 @@ function Owed({ programme }) {
   );
 }
 
-export function Overview({ openTab }) {
+export function Overview({ tabs, openTab }) {
   const { t } = useTranslation();
   return (
     <TabPage>
       <SectionTitle title={t('staff.overview.waiting')} />
       <QueryState query={useWaiting()}>
-        {(waiting) => <Waiting {...{ waiting, openTab }} />}
+        {(waiting) => <Waiting {...{ waiting, tabs, openTab }} />}
       </QueryState>
       <QueryState query={useRead('/staff/programme')}>
         {(programme) => (
@@ -106,6 +108,9 @@ export function Overview({ openTab }) {
             <Owed programme={programme} />
           </Split>
         )}
+      </QueryState>
+      <QueryState query={useRead('/staff/trends', SLOW_CHANGING)}>
+        {({ months }) => <Trends months={months} />}
       </QueryState>
     </TabPage>
   );
