@@ -15,7 +15,7 @@ const SAVED_STORES = [useSession, useLanguageStore, useClock, useArrival, useDev
 export async function prepare() {
   const restoring = SAVED_STORES.map((store) => store.persist.rehydrate());
   await Promise.all([...restoring, restoreQueryCache()]);
-  if (useSession.getState().token) readHomeAhead();
+  readHomeAhead();
   const language = currentLanguage();
   await Promise.all([showLanguage(language), loadFonts(fontFiles, familiesOf(language))]);
 }

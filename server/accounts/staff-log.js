@@ -20,7 +20,7 @@ export function eraseStaffLog(trx, userId) {
     update staff_actions
     set detail = (
       select coalesce(jsonb_object_agg(key, value), '{}') from jsonb_each(detail)
-      where key = 'status' or jsonb_typeof(value) in ('number', 'boolean')
+      where key ~ '^(status|kind|paidBy)$|Aed$' or jsonb_typeof(value) in ('number', 'boolean')
     )
     where target_id = any(
       array(${sql.join([sql`select ${userId}::text`, ...targetIds], sql` union all `)})

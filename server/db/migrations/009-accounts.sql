@@ -30,7 +30,7 @@ with deleted as (select id from users where deleted_at is not null)
 update staff_actions
 set detail = (
   select coalesce(jsonb_object_agg(key, value), '{}') from jsonb_each(detail)
-  where key = 'status' or jsonb_typeof(value) in ('number', 'boolean')
+  where key ~ '^(status|kind)$|Aed$' or jsonb_typeof(value) in ('number', 'boolean')
 )
 where target_id in (
   select id::text from deleted
