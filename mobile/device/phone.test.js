@@ -93,7 +93,7 @@ test('a shipped order reaches the tray, and a tap there opens it', async () => {
   refreshQueries();
   const { mock } = Notifications.scheduleNotificationAsync;
   await app.waitUntil(() => mock.calls.length > 0);
-  listen.mock.lastCall[0]({ notification: { request: mock.lastCall[0] } });
+  listen.mock.lastCall[0]({ notification: { request: mock.calls[0][0] } });
   await app.onScreen('Order');
   await app.see('orders.headline.shipped');
 });
