@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import { useSession, useSignedIn } from '../stores/session';
 import { forgetShopper } from './cache';
-import { usePaged, useRead, useWrite } from './hooks';
+import { useRead, useWrite } from './hooks';
 import { fromThisDevice, startSession } from './session';
 
 export const useSaveProfile = () => useWrite((data) => ({ method: 'patch', url: '/me', data }));
@@ -39,10 +39,5 @@ export const useDeletionPreview = () => useRead('/me/deletion');
 export const useDeleteAccount = () =>
   useWrite(() => ({ method: 'delete', url: '/me' }), { onSuccess: forgetShopper });
 
-export const useInbox = () => usePaged('/notifications');
-
 export const useUnreadCount = () =>
   useRead('/notifications', { enabled: useSignedIn() }).data?.unread ?? 0;
-
-export const useMarkRead = () =>
-  useWrite((upToSeq) => ({ url: '/notifications/read', data: { upToSeq } }), { repeatable: true });

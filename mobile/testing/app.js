@@ -30,6 +30,9 @@ const { navigationRef, openScreen } = require('../navigation/open');
 const deferred = require.context('../screens', true, /(Screen|Overlay|Welcome|Promotion)\.js$/);
 deferred.keys().forEach(deferred);
 
+// The server may have closed its idle connections meanwhile, which Node learns at its next turn.
+beforeAll(() => new Promise((resolve) => setTimeout(resolve, 10)));
+
 // Only a failure waits this long. Nothing here waits for a fixed time.
 configure({ asyncUtilTimeout: 90_000 });
 jest.setTimeout(300_000);

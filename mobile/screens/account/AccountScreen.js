@@ -18,6 +18,7 @@ import {
   TierBadge,
   confirm,
 } from '../../components';
+import { SuspensionNotice } from '../../components/rewards/SuspensionNotice';
 import { openScreen } from '../../navigation/open';
 import { useSignedIn } from '../../stores/session';
 import { space } from '../../theme';
@@ -82,6 +83,7 @@ function MemberAccount() {
       }
     >
       <QueryState query={query}>{() => null}</QueryState>
+      <SuspensionNotice />
       {me && !me.phone && (
         <Card tone="points" onPress={() => openScreen('VerifyPhone')}>
           <Prompt
