@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { signInByEmail } from '../harness/api.js';
 import { DEMO_CODE, newPhone } from '../harness/index.js';
+import { openConsole } from '../harness/staff.js';
 
 const newEmail = () => `${randomUUID().slice(0, 8)}@example.com`;
 
@@ -144,6 +145,23 @@ export default [
       await shopper.post('/me/phone', { phone, code: DEMO_CODE });
       const check = meHas(shopper, 'provedEmail', null);
       return { ...(await asked(open, shopper, 'email')), check };
+    },
+  },
+  {
+    route: 'POST /staff/shoppers/:id/phone',
+    async arrange(test) {
+      const { user } = await test.shop.newShopper();
+      const phone = newPhone();
+      const app = await openConsole(test, `shoppers/${user.id}`);
+      await app.button('staff.movePhone.action').click();
+      await app.field('account.phone.new').fill(phone);
+      await app.field('staff.movePhone.reason').fill('Lost, and knew the last order');
+      return {
+        app,
+        button: app.sheet.getByRole('button', { name: app.t('staff.movePhone.action') }),
+        told: () => app.see('staff.movePhone.done'),
+        check: async () => assert.equal((await test.shop.newShopper({ phone })).user.id, user.id),
+      };
     },
   },
   {

@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { useSession, useSignedIn } from '../stores/session';
+import { useSession } from '../stores/session';
 import { forgetShopper } from './cache';
 import { useRead, useWrite } from './hooks';
 import { fromThisDevice, startSession } from './session';
@@ -38,6 +38,3 @@ export const useDeletionPreview = () => useRead('/me/deletion');
 
 export const useDeleteAccount = () =>
   useWrite(() => ({ method: 'delete', url: '/me' }), { onSuccess: forgetShopper });
-
-export const useUnreadCount = () =>
-  useRead('/notifications', { enabled: useSignedIn() }).data?.unread ?? 0;

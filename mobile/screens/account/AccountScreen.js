@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useUnreadCount } from '../../api/account';
+import { useLatestMessages } from '../../api/inbox';
 import { signOut, useMe } from '../../api/session';
 import {
   Button,
@@ -77,7 +77,7 @@ function MemberAccount() {
           glass
           icon="notifications-outline"
           label={t('inbox.title')}
-          count={useUnreadCount()}
+          count={useLatestMessages().data?.unread}
           onPress={() => openScreen('Inbox')}
         />
       }
