@@ -1,23 +1,9 @@
 import { z } from 'zod';
-import { MAX_CART_LINES, MAX_QTY, PAY_METHODS } from '../pricing.js';
+import { MAX_CART_LINES, MAX_QTY } from '../pricing.js';
 import { CANCEL_REASONS } from '../statuses.js';
 import { plain } from '../typed.js';
 import { iban } from './banking.js';
 import { amount, id, oneOf, optional, photoIds, text, whole } from './fields.js';
-
-/** What the shopper chose and saw. The server refuses to go on if its own figures differ. */
-export const checkoutTermsForm = z.object({
-  payMethod: oneOf(PAY_METHODS),
-  useWallet: z.boolean().default(false),
-  expectedTotal: amount,
-  expectedPoints: optional(whole()),
-});
-
-export const orderForm = checkoutTermsForm.extend({
-  addressId: id,
-  paymentRef: optional(id),
-  note: optional(text(500)),
-});
 
 export const unitsForm = z
   .array(z.object({ productId: id, qty: whole(1, MAX_QTY) }))

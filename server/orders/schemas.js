@@ -32,19 +32,6 @@ export const price = {
   tierMultiplier: z.number(),
 };
 
-export const cart = z.object({
-  items: z.array(line.extend({ userId: z.string(), stock: count })),
-  ...price,
-  firstOrder: z.boolean().describe('The welcome discount is still to be had'),
-  walletBalanceAed: money,
-  earningBase: money.describe('The part of the total that earns points'),
-  nextTier: tierName.nullable(),
-  nextTierPoints: count.nullable().describe('What this cart would earn at the next tier'),
-  promotesTo: tierName
-    .nullable()
-    .describe("The tier that this order's points unlock when they clear"),
-});
-
 const cardState = z.enum(['pending', 'done', 'declined']).nullable();
 
 const cardRefund = z
@@ -111,8 +98,8 @@ export const order = z.object({
   note: z.string().nullable(),
   items: z.array(orderItem),
   ...price,
-  termsId: z.string().optional(),
-  pointsUsed: count.optional(),
+  termsId: z.string(),
+  pointsUsed: count,
   uncollectedAed: money.default('0.00').describe('Cash that the driver does not ask for'),
   payMethod: z.enum(PAY_METHODS),
   paymentRef: z.string().nullable(),

@@ -1,7 +1,9 @@
 import { Fragment } from 'react';
+import { OPEN_ORDER_STATUSES } from '../../../../rules/statuses.js';
 import { Button, Card, Divider } from '../../../components';
 import { OrderLine } from '../../../components/OrderLine';
 import { openScreen } from '../../../navigation/open';
+import { BuyAgain } from '../../checkout/BuyAgain';
 import { useReviewReward } from '../useReviewReward';
 import { RefundedUnits } from './RefundedUnits';
 
@@ -29,6 +31,7 @@ export function Items({ order }) {
           </Fragment>
         );
       })}
+      {!OPEN_ORDER_STATUSES.includes(order.status) && <BuyAgain small items={order.items} />}
     </Card>
   );
 }

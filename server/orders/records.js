@@ -1,1 +1,0 @@
-export { anonymiseOrders, readOrder } from './store.js';

@@ -1,1 +1,0 @@
-export { orderReply as orderView } from './replies.js';
