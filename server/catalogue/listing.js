@@ -1,11 +1,10 @@
 import { sql } from 'kysely';
-import { opaqueParam } from '../db/helpers.js';
-import { param, params, prepared } from '../db/prepared.js';
+import { params, prepared } from '../db/prepared.js';
 import { NEWEST, allOf, keysetPage, orderOf, pageLimit } from './keyset.js';
 import { brandLexeme, categoryLexeme } from './search/lexemes.js';
 import { countMiss } from './search/misses.js';
 import { search } from './search/search.js';
-import { RELEVANCE, matching, relevanceQueries } from './search/terms.js';
+import { RELEVANCE, matching, relevanceQueries, tsquery } from './search/terms.js';
 import { nameKey } from './search/words.js';
 import { stockOf } from './stock.js';
 
@@ -78,9 +77,6 @@ const browsePage = prepared((_db, { names, sort }) => {
     from (${page}) p order by ${order.by}`;
 });
 
-/** Parsed once for the statement, and planned the same whatever its words. */
-const tsquery = (name) => opaqueParam(param(name), 'text::tsquery');
-
 const RELEVANCE_SCORE = sql.join(
   Object.entries(RELEVANCE).map(([part, worth]) => {
     const holds = part === 'inStock' ? sql`${stockOf('p')} > 0` : sql`p.words @@ ${tsquery(part)}`;
@@ -117,19 +113,22 @@ async function findProducts(db, { q, sort, cursor: [lastKey, lastSeq] = [], ...f
   const variant = { names: Object.keys(values), sort: sort ?? 'relevance' };
   if (!q) return { rows: await browsePage(db, values, variant) };
 
-  const found = await search(db, q, (reading) => {
+  const isRanked = !ORDERS[sort];
+  const find = (reading) => {
     const match = matching(reading.terms, scopeLexemes(filters));
-    const ranking = ORDERS[sort] ? {} : relevanceQueries(reading);
+    const ranking = isRanked && relevanceQueries(reading);
     return searchPage(db, { match, ...ranking, ...values }, variant);
-  });
+  };
+  const found = await search(db, q, find, { isRanked });
   if (found.isMiss && !lastSeq) await countMiss(db, q, today);
   return found;
 }
 
 /** A page of products on sale, as the text of its JSON. */
 export async function listProducts(db, query, today) {
-  const { rows, changed, dropped } = await findProducts(db, query, today);
+  const { rows, changedWords, droppedWords, isMiss } = await findProducts(db, query, today);
   const { items, nextCursor } = keysetPage(rows);
-  const rest = JSON.stringify({ nextCursor, changedWords: changed, droppedWords: dropped });
+  const matchesUnfiltered = query.q && items.length === 0 ? !isMiss : undefined;
+  const rest = JSON.stringify({ nextCursor, changedWords, droppedWords, matchesUnfiltered });
   return `{"items":[${items.map((row) => row.card).join()}],${rest.slice(1)}`;
 }

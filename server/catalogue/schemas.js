@@ -38,6 +38,7 @@ export const productList = listOf(productCard).extend({
     .optional()
     .describe('Words of `q` that were also read in another spelling'),
   droppedWords: z.array(z.string()).optional().describe('Words of `q` that a result may lack'),
+  matchesUnfiltered: z.boolean().optional().describe('With no items: whether `q` alone has some'),
 });
 
 const referencePrice = z.object({

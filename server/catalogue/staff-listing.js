@@ -52,7 +52,5 @@ export async function listForStaff(db, { q, references, cursor }, today) {
   const order = orderOf(sql`((p.sku_key = ${skuKey(q)})::int + (${bySku})::int)`, 'desc');
   const find = ({ terms }) =>
     page(order, sql`(${bySku} or p.words @@ ${matching(terms)}::text::tsquery)`);
-  // A SKU is no word to correct or drop.
-  const { rows } = await search(db, q, find, { offSaleToo: true, asTyped: skus.length > 0 });
-  return keysetPage(rows);
+  return keysetPage((await search(db, q, find, { offSaleToo: true })).rows);
 }

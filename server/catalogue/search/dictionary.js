@@ -1,58 +1,46 @@
 // Synonyms and category names apply to the query, so an edit needs no product to be indexed again.
 import { categoryLexeme } from './lexemes.js';
-import { baseOf, tokensOf } from './words.js';
+import { tokensOf } from './words.js';
 
 /** How long another process's edit may go unseen. */
-const KEPT_MS = 3_000;
+const KEPT_MS = 5_000;
 
-const basesIn = (text) => tokensOf(text).map(({ base }) => base);
-const wordsIn = (text) => tokensOf(text).map(({ word }) => word);
+export const phraseOf = (tokens) => tokens.map(({ base }) => base).join('<->');
 
-function dictionaryFrom(synonyms, categories) {
-  const phrasesByKey = new Map();
-  for (const { words, alsoFinds } of synonyms) {
-    const phrases = [...words, ...alsoFinds].map(basesIn);
-    const keys = words.flatMap((text) => [basesIn(text).join(''), baseOf(wordsIn(text).join(''))]);
-    for (const key of new Set(keys))
-      phrasesByKey.set(key, [...(phrasesByKey.get(key) ?? []), ...phrases]);
+/** The bases that words would have without their spaces. */
+export const joinedForms = (tokens) => [
+  tokens.map(({ base }) => base).join(''),
+  tokens.map((token) => (token === tokens.at(-1) ? token.base : token.word)).join(''),
+];
+
+/** A map from a joined form to the phrases and categories that it also finds. */
+async function readDictionary(db) {
+  const read = (table) => db.selectFrom(table).selectAll().execute();
+  const add = (map, key, found) => map.set(key, [...new Set([...(map.get(key) ?? []), ...found])]);
+  const named = new Map();
+  for (const { id, nameEn, nameAr } of await read('categories')) {
+    const names = [tokensOf(nameEn), tokensOf(nameAr)];
+    const keys = [...names.flatMap(joinedForms), ...names.flat().map(({ base }) => base)];
+    for (const key of keys) add(named, key, [categoryLexeme(id)]);
   }
-  const names = categories.map(({ id, nameEn, nameAr }) => ({
-    id,
-    bases: ` ${basesIn(`${nameEn} ${nameAr ?? ''}`).join(' ')} `,
-  }));
-  return {
-    words: [
-      ...new Set([
-        ...phrasesByKey.keys(),
-        ...names.flatMap(({ bases }) => bases.trim().split(' ')),
-      ]),
-    ],
-    synonymsOf: (bases) => phrasesByKey.get(bases.join('')) ?? [],
-    /** The lexemes of the categories whose name has one of `phrases`, or a word with this `start`. */
-    categoriesNamed(phrases, start) {
-      const wanted = [
-        ...phrases.map((phrase) => ` ${phrase.join(' ')} `),
-        ...(start.length > 3 ? [` ${start}`] : []),
-      ];
-      return names
-        .filter(({ bases }) => wanted.some((part) => bases.includes(part)))
-        .map(({ id }) => categoryLexeme(id));
-    },
-  };
+  const dictionary = new Map(named);
+  for (const { words, alsoFinds } of await read('searchSynonyms')) {
+    const phrases = [...words, ...alsoFinds].map(tokensOf);
+    const keys = phrases.slice(0, words.length).flatMap(joinedForms);
+    const found = [...phrases.map(phraseOf), ...keys.flatMap((key) => named.get(key) ?? [])];
+    for (const key of keys) add(dictionary, key, found.filter(Boolean));
+  }
+  return dictionary;
 }
 
 const kept = new WeakMap();
 
-export async function dictionaryOf(db) {
+export const forgetDictionary = (db) => kept.delete(db);
+
+export function dictionaryOf(db) {
   if (!(performance.now() < kept.get(db)?.until)) {
-    const tables = ['searchSynonyms', 'categories'].map((table) =>
-      db.selectFrom(table).selectAll().execute(),
-    );
-    const dictionary = Promise.all(tables).then((rows) => dictionaryFrom(...rows));
-    kept.set(db, { dictionary, until: performance.now() + KEPT_MS });
-    dictionary.catch(() => forgetDictionary(db));
+    kept.set(db, { dictionary: readDictionary(db), until: performance.now() + KEPT_MS });
+    kept.get(db).dictionary.catch(() => forgetDictionary(db));
   }
   return kept.get(db).dictionary;
 }
-
-export const forgetDictionary = (db) => void kept.delete(db);

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import fc from 'fast-check';
 import { useTestShop } from '../../testing/shop.js';
 import { openUpgradedShop } from '../../testing/upgraded-shop.js';
 import { forgetOldMisses } from './misses.js';
@@ -135,6 +136,26 @@ test('search finds what was meant', async (t) => {
     shop.clock.advanceDays(91);
     await forgetOldMisses(shop);
     assert.deepEqual(await misses(), []);
+  });
+
+  await t.test('a word that few products have misspelt still finds the many', async () => {
+    for (let n = 0; n < 12; n++) await add(`Chocolate bar ${n}`);
+    await add('Choclate spread');
+    const found = await titles('choclate');
+    assert.deepEqual([found[0], found.length], ['Choclate spread', 13]);
+    assert.deepEqual(await titles('choclate', '&sort=price_asc'), ['Choclate spread']);
+  });
+
+  await t.test('no text breaks a search', async () => {
+    const part = fc.oneof(
+      fc.string({ unit: 'binary' }),
+      fc.constantFrom('2', 'l', 'ال', '.5', ',000', '"', ' ', 'x', 'and'),
+    );
+    const answers = async (parts) => assert.ok((await search(parts.join(''))).items);
+    await fc.assert(fc.asyncProperty(fc.array(part, { maxLength: 8 }), answers), {
+      seed: 3,
+      numRuns: 150,
+    });
   });
 
   await t.test('a title of 500 characters is searched to its end', async () => {

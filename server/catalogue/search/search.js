@@ -1,130 +1,101 @@
 // A search needs all of its words. One that finds little is read again, with typos corrected and
 // words dropped. That looks at the whole shop, so a filter that leaves no "case" never brings "cake".
 import { sql } from 'kysely';
-import { param, prepared } from '../../db/prepared.js';
+import { param, preparedRow } from '../../db/prepared.js';
 import { dictionaryOf } from './dictionary.js';
 import { wordsNear } from './spelling.js';
-import { MAX_TOKENS, headedBy, matching, termsOf } from './terms.js';
-import { isListed, isNoun, soundOf, tokensOf } from './words.js';
+import { matching, namedBy, termsOf, tsquery } from './terms.js';
+import { isListed, isNoun, tokensOf } from './words.js';
 
+const MAX_TOKENS = 12;
 const FEW = 10;
 
 const isPraise = isListed('praise');
+const namesSomething = (terms) => terms.some(({ token, isModel }) => isModel || isNoun(token));
 
 // Materialized, the matches come from the index: the limit alone would tempt a scan of the table.
-const countsOf = prepared(
-  () => sql`
-    select (
-      with found as materialized (
-        select from products where words @@ query and (active or ${param('offSaleToo')})
-      ) select count(*)::int from (select from found limit 200) counted
-    ) as count
-    from unnest((select ${param('queries')}::text[]::tsquery[])) query`,
+const countUpTo100 = preparedRow(
+  () => sql`with found as materialized (
+      select from products where words @@ ${tsquery('query')} and (active or ${param('offSaleToo')})
+    ) select count(*)::int from (select from found limit 100) counted`,
 );
 
-/** The item with the highest list of `scores`, compared in order. */
-const best = (items, scores) =>
-  items
-    .map((item, at) => ({ item, scores: scores(item, at).map(Number) }))
-    .sort((a, b) => b.scores.map((score, at) => score - a.scores[at]).find(Boolean) ?? 0)[0]?.item;
+const bestOf = (options) => options.sort((one, other) => other.score - one.score)[0];
 
-/** The word that a term was meant as. A word that `uses` products have yields only to its sound. */
-async function correction({ db, dictionary, count }, [token], uses, others) {
-  const soundsAlike = ({ base }) =>
-    soundOf(base) === soundOf(token.base) && soundOf(base).length > 2;
-  const near = (await wordsNear(db, token, dictionary.words)).filter(
-    (word) => uses === 0 || soundsAlike(word),
-  );
-  const readings = near.map((word) => termsOf([word], dictionary));
-  const counts = await count(
-    readings.flatMap((terms) => [matching(terms), matching([...terms, ...others])]),
-  );
-  const candidates = near.map((word, at) => ({
-    word,
-    alone: counts[2 * at],
-    together: counts[2 * at + 1],
-  }));
-  const commoner = candidates.filter(({ alone }) => alone > 5 * uses);
-  return best(commoner, ({ word, alone, together }) => [together > 0, -word.distance, alone])?.word;
-}
-
-/** The most terms that some product has. It keeps a word that products are, such as "kettle". */
-async function withoutExtras({ count }, terms) {
-  const shorter = terms.map((_, at) => terms.toSpliced(at, 1)).filter(namesSomething);
-  const counts = await count([
-    matching(terms),
-    ...shorter.flatMap((kept) => [matching(kept), matching(kept, [headedBy(kept)])]),
-  ]);
-  if (counts[0] > 0) return terms;
-  const kept = best(shorter, (kept, at) => {
-    const [found, headed] = counts.slice(2 * at + 1);
-    const nouns = kept.filter(({ tokens }) => isNoun(tokens[0]));
-    return [found > 0, nouns.length, headed > 0, kept.some(({ isHead }) => isHead), found];
-  });
-  return kept ? withoutExtras({ count }, kept) : [];
-}
-
-const namesSomething = (terms) =>
-  terms.some(({ tokens }) => tokens.length > 1 || tokens.some(isNoun));
-
-const textOf = ({ tokens }) => tokens.map(({ text }) => text).join('');
-
-async function readAgain(context, tokens, typed) {
-  const { dictionary, count } = context;
-  const [found, ...uses] = await count(
-    [typed, ...typed.map((term) => [term])].map((terms) => matching(terms)),
-  );
-  if (found >= FEW) return { terms: typed, tokens };
-  for (const [at, term] of typed.entries()) {
-    const [token] = term.tokens;
-    // A model number that is one letter off is another product.
-    const next = tokens[tokens.indexOf(token) + 1];
-    const inModel = token.isNumber || next?.before === '' || (token !== tokens[0] && !token.before);
-    const isKnown =
-      uses[at] >= FEW || isPraise(token) || dictionary.synonymsOf([token.base]).length > 0;
-    if (inModel || isKnown || token.word.length < 4) continue;
-    const others = typed.filter((other, place) => other !== term && uses[place] > 0);
-    token.meant = await correction(context, term.tokens, uses[at], others);
+/** The word that `term` was meant as. A word that some products have needs stronger evidence. */
+async function correctionOf({ token, uses }, others, { db, dictionary, count }) {
+  const options = [];
+  for (const word of await wordsNear(db, dictionary, token)) {
+    const terms = termsOf([word], dictionary);
+    const alone = await count(terms);
+    const fits = (await count([...terms, ...others.filter((other) => other.uses >= FEW)])) > 0;
+    const isLikely = word.soundsAlike || (fits && others.length > 0 && token.word.length > 4);
+    if (alone <= 10 * uses || (uses > 0 && !isLikely)) continue;
+    options.push({ word, score: (fits ? 3 : 0) - word.distance + alone / 1_000 });
   }
-  const respelt = termsOf(tokens, dictionary);
-  const useful = respelt.filter(
-    ({ tokens: [token] }, at) => !isPraise(token) && (uses[at] > 0 || token.meant),
-  );
-  const changed = tokens
-    .filter(({ meant }) => meant)
-    .map(({ text, meant }) => ({ from: text, to: meant.text }));
-  if (!namesSomething(useful)) return { terms: found > 0 ? typed : [], tokens };
-  if (found > 0 && useful.length === typed.length && changed.length === 0)
-    return { terms: typed, tokens };
-  const terms = await withoutExtras(context, useful);
-  return {
-    terms,
-    tokens,
-    changed,
-    dropped: respelt.filter((term) => !terms.includes(term)).map(textOf),
-  };
+  return bestOf(options)?.word;
+}
+
+/** Drops terms until something is found. Three or more `mayWiden`, by one, to find more than a few. */
+async function withoutExtras(terms, count, mayWiden) {
+  const found = await count(terms);
+  if (found >= (mayWiden && terms.length > 2 ? FEW : 1)) return terms;
+  const options = [];
+  for (const extra of terms.filter(({ token }) => found === 0 || isNoun(token))) {
+    const kept = terms.filter((term) => term !== extra);
+    const gain = namesSomething(kept) ? (await count(kept)) - found : -1;
+    if (gain < Math.sign(found)) continue;
+    // A word that often says what a product is, or whose, tells more than one that describes it.
+    extra.named ??= isNoun(extra.token) ? await count([], [namedBy([extra], 'AC')]) : -10;
+    const telling = (extra.named * (extra.isHead ? 1.5 : 1)) / ((extra.uses || 100) + 5);
+    options.push({ kept, score: (gain > 0 ? 5 : 0) - 2 * telling + gain / 1_000 });
+  }
+  const { kept } = bestOf(options) ?? {};
+  if (!kept) return found > 0 ? terms : [];
+  return found > 0 ? kept : withoutExtras(kept, count);
+}
+
+/** The terms to search for in place of `typed`, whose tokens gain what they were `meant` as. */
+async function readAgain(typed, tokens, context, mayWiden) {
+  const { count, dictionary } = context;
+  const found = await count(typed);
+  if (found >= (mayWiden ? FEW : 1)) return { terms: typed, dropped: [] };
+  for (const term of typed) term.uses = await count([term]);
+  for (const term of typed) {
+    const { token, uses, isModel } = term;
+    const isKnown = uses >= FEW || isPraise(token) || dictionary.has(token.base);
+    // A model number that is one letter off is another product.
+    if (isKnown || isModel || token.isNumber || token.word.length < 4) continue;
+    token.meant = await correctionOf(term, typed.toSpliced(typed.indexOf(term), 1), context);
+  }
+  const all = termsOf(tokens, dictionary).map((term, at) => ({ ...term, uses: typed[at].uses }));
+  const useful = all.filter(({ token, uses }) => !isPraise(token) && (uses > 0 || token.meant));
+  if (!namesSomething(useful)) return { terms: found > 0 ? all : [], dropped: [] };
+  const terms = await withoutExtras(useful, count, mayWiden && useful.length === all.length);
+  return { terms, dropped: all.filter((term) => !terms.includes(term)) };
 }
 
 /**
- * The `rows` that `find({terms, tokens})` gives for `text`, with the words that were `changed` or
- * `dropped`. `isMiss` says that no product matches at all, whatever `find` leaves out.
+ * The `rows` that `find({terms, tokens, dropped})` gives for `text`, and the words that were changed
+ * or dropped. `isMiss` says that no product matches, whatever `find` leaves out. Near matches join a
+ * few exact ones only in a list that `isRanked`, where they come last.
  */
-export async function search(db, text, find, { offSaleToo = false, asTyped = false } = {}) {
+export async function search(db, text, find, { isRanked, offSaleToo = false } = {}) {
   const dictionary = await dictionaryOf(db);
   const tokens = tokensOf(text).slice(0, MAX_TOKENS);
-  if (tokens.length === 0) return { rows: [] };
+  if (tokens.length === 0) return { rows: [], isMiss: true };
   const typed = termsOf(tokens, dictionary);
-  const rows = await find({ terms: typed, tokens });
-  if (asTyped || rows.length >= FEW) return { rows };
-  const count = async (queries) =>
-    queries.length === 0
-      ? []
-      : (await countsOf(db, { queries, offSaleToo })).map((row) => row.count);
-  const { changed, dropped, ...reading } = await readAgain(
-    { db, dictionary, count },
-    tokens,
-    typed,
-  );
-  if (reading.terms.length === 0) return { rows, isMiss: true };
-  return reading.terms === typed ? { rows } : { rows: await find(reading), changed, dropped };
+  const rows = await find({ terms: typed, tokens, dropped: [] });
+  if (rows.length >= (isRanked ? FEW : 1)) return { rows };
+
+  const count = async (terms, also) =>
+    (await countUpTo100(db, { query: matching(terms, also), offSaleToo })).count;
+  const { terms, dropped } = await readAgain(typed, tokens, { db, dictionary, count }, isRanked);
+  const changed = tokens.filter(({ meant }) => meant);
+  if (!terms[0] || changed.length + dropped.length === 0) return { rows, isMiss: !terms[0] };
+  return {
+    rows: await find({ terms, tokens, dropped }),
+    changedWords: changed.map((token) => ({ from: token.text, to: token.meant.text })),
+    droppedWords: dropped.map((term) => term.text),
+  };
 }

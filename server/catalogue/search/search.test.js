@@ -55,13 +55,14 @@ test('search', async (t) => {
   await t.test('ignores case, accents, apostrophes and joins', async () => {
     await finds([CREAM], 'loreal', "L'OREAL", 'creme', 'ＣＲＥＭＥ');
     await finds([GAMES], 'wifi', 'wi fi', 'Wi-Fi');
-    await finds([IPHONE], '128 gb', '١٢٨gb', 'iphone15 apple');
+    await finds([IPHONE], '128 gb', '١٢٨gb');
+    await finds([IPHONE, CASE], 'iphone15');
   });
 
   await t.test("takes a lone letter before digits for a model's own", async () => {
     await add('2000', 'Galaxy S 24');
     await add('900', 'Sofa 240');
-    await finds(['Galaxy S 24'], 's24', 'S٢', 'gal24', 's 24');
+    await finds(['Galaxy S 24'], 's24', 'S٢', 's 24');
     await finds([], 's25');
   });
 

@@ -1,141 +1,86 @@
-// Turns typed text into terms, and terms into tsqueries. A term is a word, a quantity or a model
-// number, with the `phrases` that stand for it: each a list of lexemes that follow one another.
+// A term is a typed word, quantity or model number, with the tsquery `phrases` that stand for it.
+// Tokens hold no sign that a tsquery reads as an operator.
+import { opaqueParam } from '../../db/helpers.js';
+import { param } from '../../db/prepared.js';
+import { joinedForms, phraseOf } from './dictionary.js';
 import { ACCESSORY, isAccessory, soundLexemes } from './lexemes.js';
-import { baseOf, isListed, subjectOf, withoutArticle } from './words.js';
-
-export const MAX_TOKENS = 12;
+import { isListed, subjectOf, withoutArticle } from './words.js';
 
 const isSmall = isListed('small');
-
-// Lexemes hold no sign that a tsquery reads as an operator.
-const anyOf = (queries) => `(${[...new Set(queries)].join('|')})`;
+const isCategory = (phrase) => phrase[0] === '#';
+const anyOf = (queries) => `(${[...new Set(queries)].join('|') || '+nothing'})`;
 const allOf = (queries) => `(${queries.join('&')})`;
-const NOTHING = '+nothing';
 
-const basesOf = (tokens) => tokens.map(({ base }) => base);
+/** A tsquery that is parsed once for its statement, and planned the same whatever its words. */
+export const tsquery = (name) => opaqueParam(param(name), 'text::tsquery');
 
-/** A model's short letters stay with its digits: the "s" of "s24" is not the size of a shirt. */
-function grouped(tokens) {
-  const groups = [];
-  for (const [at, token] of tokens.entries()) {
-    const isShort = ({ isNumber, word }) => isNumber || word.length <= 2;
-    if (at > 0 && !token.before && isShort(token) && isShort(tokens[at - 1]))
-      groups.at(-1).push(token);
-    else groups.push([token]);
-  }
-  return groups;
-}
-
-/** The ways to put a space in a word. */
-const splitsOf = ({ word, isNumber }, letters = [...word]) =>
-  isNumber || letters.length < 4
-    ? []
-    : letters
-        .slice(1, -1)
-        .map((_, at) =>
-          [letters.slice(0, at + 1), letters.slice(at + 1)].map((half) => baseOf(half.join(''))),
-        );
-
-/** The phrases for the group at `at`: its own, joined to its neighbours, and their synonyms. */
-function phrasesAt(groups, at, { synonymsOf }) {
-  const spans = [
-    [0, 1],
-    [-1, 1],
-    [0, 2],
-    [-2, 1],
-    [-1, 2],
-    [0, 3],
-  ]
-    .filter(([from, to]) => at + from >= 0 && at + to <= groups.length)
-    .map(([from, to]) => groups.slice(at + from, at + to).flat());
-  const joined = spans
-    .filter((span) => span.length === 1 || !span.some(({ isNumber }) => isNumber))
-    .flatMap((span) => [
-      basesOf(span).join(''),
-      ...(span.length > 1 ? [baseOf(span.map(({ word }) => word).join(''))] : []),
-    ]);
+/** What stands for the group at `at`: itself split, joined to its neighbours, and their synonyms. */
+function phrasesAt(groups, at, dictionary) {
+  const runs = [[0, 1], [-1, 1], [0, 2], [-2, 1], [-1, 2], [0, 3]]; // prettier-ignore
+  const spans = runs.map(([from, to]) => groups.slice(Math.max(0, at + from), at + to).flat());
+  const joined = spans.flatMap(joinedForms);
   const [token] = groups[at];
-  return [
-    basesOf(groups[at]),
-    ...[...joined, ...soundLexemes(token)].map((lexeme) => [lexeme]),
-    ...spans.flatMap((span) => synonymsOf(basesOf(span))),
-    ...joined.flatMap((lexeme) => synonymsOf([lexeme])),
-    ...splitsOf(token),
-  ];
+  const letters = token.isNumber || token.base.length < 4 ? [] : [...token.base];
+  const splits = letters.slice(2).map((_, cut) => letters.toSpliced(cut + 1, 0, '<->').join(''));
+  const synonyms = joined.flatMap((form) => dictionary.get(form) ?? []);
+  const words = joined.filter((form) => !/\d/.test(form));
+  return [...words, ...soundLexemes(token), ...splits, ...synonyms];
 }
 
 /** The terms that a product must have. Small words count only when there are no others. */
 export function termsOf(tokens, dictionary) {
-  const groups = grouped(tokens);
+  const groups = [];
+  for (const token of tokens) {
+    // A model's letters stay with its digits: the "s" of "s24" is not the size of a shirt.
+    const isModelPart = (one) => one && (one.isNumber || one.word.length <= 4);
+    const continues = !token.before && isModelPart(token) && isModelPart(groups.at(-1)?.at(-1));
+    groups.push([...(continues ? groups.pop() : []), token]);
+  }
   const meant = groups.map((group) => group.map((token) => token.meant ?? token));
   const { head } = subjectOf(tokens);
   const terms = groups.map((group, at) => {
-    const phrases = [
-      ...new Map(
-        [[basesOf(group)], phrasesAt(meant, at, dictionary)]
-          .flat()
-          .map((phrase) => [`${phrase}`, phrase]),
-      ).values(),
-    ];
-    const start = group.map(({ word }) => withoutArticle(word)).join('<->');
+    const [token, isModel] = [group[0], group.length > 1];
+    const phrases = [phraseOf(group), ...phrasesAt(meant, at, dictionary)];
+    const start = meant[at].map(({ word }) => word).join('<->');
     // A bare number is whole: 15 is not the start of 150.
-    const isOpen =
-      group.length > 1 || (!group[0].isNumber && (start.length > 1 || groups.length === 1));
-    return {
-      tokens: group,
-      phrases,
-      prefixes: isOpen
-        ? [`${start}:*`, ...(group.slice(1).length ? [] : [`${group[0].word}:*`])]
-        : [],
-      categories: dictionary.categoriesNamed(phrases, isOpen && start),
-      isHead: group.includes(head),
-    };
+    const isOpen = isModel || (!token.isNumber && (start.length > 1 || tokens.length === 1));
+    const starts = isOpen ? [start, withoutArticle(start)] : [];
+    const query = anyOf([...phrases, ...starts.map((one) => `${one}:*`)]);
+    const text = group.map((part) => part.text).join('');
+    return { token, text, phrases, query, isModel, isHead: token === head };
   });
-  const required = terms.filter((term) => !term.tokens.every(isSmall));
+  const required = terms.filter(({ token, isModel }) => isModel || !isSmall(token));
   return required.length > 0 ? required : terms;
 }
 
-const weighted = (weights) => (phrase) => phrase.map((lexeme) => lexeme + weights).join('<->');
+/** The products that have all of `terms`, and of the tsqueries in `also`. */
+export const matching = (terms, also = []) => allOf([...terms.map(({ query }) => query), ...also]);
 
-const wholeWords = (term, weights = '') => [
-  ...term.phrases.map(weighted(weights)),
-  ...term.categories,
-];
+/** The products that have one of `terms` with one of these weights. */
+export function namedBy(terms, weights) {
+  const phrases = terms.flatMap((term) => term.phrases).filter((phrase) => !isCategory(phrase));
+  // The head of a phrase is its last word in English, and its first in Arabic.
+  return anyOf(phrases.map((one) => one.replace(/^\w/.test(one) ? /$/ : /<|$/, `:${weights}$&`)));
+}
 
-/** The products that have all of `terms`, and of the lexemes in `also`. */
-export const matching = (terms, also = []) =>
-  allOf([...terms.map((term) => anyOf([...wholeWords(term), ...term.prefixes])), ...also]);
-
-/** The products whose head noun is one of `terms`. */
-export const headedBy = (terms) =>
-  anyOf([
-    NOTHING,
-    ...terms.flatMap(({ phrases }) => phrases.flat()).map((lexeme) => `${lexeme}:A`),
-  ]);
-
-/** What each of these adds to a match's relevance. */
+/** What each quality adds to a match's relevance. */
+// prettier-ignore
 export const RELEVANCE = {
-  whole: 64,
-  inStock: 32,
-  unaccessorised: 16,
-  main: 8,
-  phrase: 5,
-  head: 4,
-  category: 2,
-  exact: 1,
+  whole: 64, inStock: 32, notAccessory: 16, main: 8, inOrder: 5, head: 4, category: 2, exact: 1,
 };
 
-/** A tsquery for each part of RELEVANCE that words decide. */
-export function relevanceQueries({ terms, tokens }) {
+/** A tsquery for each quality that words decide. */
+export function relevanceQueries({ terms, tokens, dropped }) {
+  const having = (all, weights) =>
+    allOf(all.map(({ phrases }) => anyOf(phrases.map((phrase) => phrase + weights))));
   const heads = terms.filter(({ isHead }) => isHead);
   return {
-    whole: allOf(terms.map((term) => anyOf(wholeWords(term)))),
-    unaccessorised: tokens.some(isAccessory) ? NOTHING : `!${ACCESSORY}`,
-    main: allOf(terms.map((term) => anyOf(wholeWords(term, ':AB')))),
-    phrase:
-      tokens.length > 1 ? tokens.map((token) => (token.meant ?? token).base).join('<->') : NOTHING,
-    head: headedBy(heads),
-    category: anyOf([NOTHING, ...heads.flatMap(({ categories }) => categories)]),
+    whole: having([...terms, ...dropped], ''),
+    notAccessory: anyOf(tokens.some(isAccessory) ? [] : [`!${ACCESSORY}`]),
+    main: having(terms, ':ABC'),
+    inOrder: anyOf(tokens[1] ? [phraseOf(tokens.map((token) => token.meant ?? token))] : []),
+    head: namedBy(heads, 'A'),
+    category: anyOf(heads.flatMap(({ phrases }) => phrases.filter(isCategory))),
     exact: allOf(tokens.map(({ word }) => word)),
   };
 }

@@ -4,48 +4,38 @@ import pluralize from 'pluralize';
 import { plain } from '../../../rules/typed.js';
 
 const LISTS = JSON.parse(readFileSync(new URL('word-lists.json', import.meta.url)));
-
-// prettier-ignore
-const SAME_LETTERS = {
-  ٱ: 'ا', ة: 'ه', ى: 'ي', ی: 'ي', ک: 'ك', ء: '', '٫': '.',
-  ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', ı: 'i',
-};
-const VARIANT_LETTERS = new RegExp(`[${Object.keys(SAME_LETTERS).join('')}]`, 'g');
+const VARIANT_LETTERS = new RegExp(`[${Object.keys(LISTS.sameLetters).join('')}]`, 'g');
 // Once decomposed, accents, Arabic vowels and a hamza on its seat are all marks.
 const IGNORED = /[\p{M}\u0640'‘’ʼ`]/gu;
 
 /** Text without the differences that search ignores. */
 const fold = (text) =>
-  plain(text.replace(/[™®©´]/g, ''))
+  plain(text.replace(/[™®©´]/g, '').replace(/(?<=\d)(?:''|″)/g, '"'))
     .normalize('NFD')
     .toLowerCase()
     .replace(IGNORED, '')
-    .replace(VARIANT_LETTERS, (letter) => SAME_LETTERS[letter]);
+    .replace(VARIANT_LETTERS, (letter) => LISTS.sameLetters[letter]);
 
 export const wordsOf = (text) => fold(text).match(/[\p{L}\p{N}]{1,40}/gu) ?? [];
 
 /** What two spellings of one name share. */
 export const nameKey = (name) => wordsOf(name).join(' ') || fold(name);
 
-export const isArabic = (word) => /^\p{Script=Arabic}/u.test(word);
-
 /** A word without the Arabic article, alone or joined to "and", "with" or "for". */
-export const withoutArticle = (word) => word.replace(/^(?:(?:[وب]?ال|لل)(?=..))+/, '');
+export const withoutArticle = (word) => word.replace(/^(?:(?:[وب]?ال|لل)(?=\p{L}{2}))+/u, '');
 
-const singular = (word) =>
-  /..(?:s|men|dren|eet|eeth)$/.test(word) ? pluralize.singular(word) : word;
+const singular = (word) => (/..(?:s|[mr]en|eeth?)$/.test(word) ? pluralize.singular(word) : word);
 
 /** One form for a word's singular and plural. "Womens" takes two steps to "woman". */
-export const baseOf = (word) =>
-  isArabic(word)
+const baseOf = (word, isArabic) =>
+  isArabic
     ? withoutArticle(word).replace(/(?<=...)(?:ات|ه)$/, '')
     : singular(singular(word)).replace(/(?<=..)ie$/, 'y');
 
 /** A word's consonants, which its spellings by ear have in common. */
 export const soundOf = (base) =>
   base
-    .replace(/(?<=.)[aeiouyhاوي]/g, '')
-    .replace(/[cqغقzذ]/g, (letter) => ({ c: 'k', q: 'k', غ: 'ج', ق: 'ج', z: 's', ذ: 'ز' })[letter])
+    .replace(/(?<=.)[aeiouyhاوي]|(.)/gu, (_, kept = '') => LISTS.sameSounds[kept] ?? kept)
     .replace(/(.)\1+/gu, '$1');
 
 const UNIT = LISTS.units.map(([, , names]) => `(${names})`).join('|');
@@ -58,15 +48,17 @@ const TOKEN = new RegExp(
  * The words and numbers of a text, as {text, word, base, before}, where `before` parts it from the
  * last. A quantity is one token: "2 litres" and "2000ml" have the same `base`.
  */
-export function tokensOf(text) {
+export function tokensOf(typed) {
+  const folded = fold(typed ?? '');
   let end = 0;
-  return [...fold(text).matchAll(TOKEN)].map(({ 0: found, index, input, ...groups }) => {
-    const before = input.slice(end, index);
-    end = index + found.length;
-    const number = groups[1]?.replace(',', '');
-    const [unit, factor] = (number && LISTS.units.find((_, at) => groups[at + 2])) || [];
-    const base = unit ? +(number * factor).toFixed(3) + unit : (number ?? baseOf(found));
-    return { text: found, word: number ?? found, base, before, isNumber: Boolean(number) };
+  return Array.from(folded.matchAll(TOKEN), (match) => {
+    const [text, before] = [match[0], folded.slice(end, match.index)];
+    const number = match[1]?.replace(',', '');
+    end = match.index + text.length;
+    const [unit, factor] = (number && LISTS.units.find((_, at) => match[at + 2])) || [];
+    const isArabic = /^\p{Script=Arabic}/u.test(text);
+    const base = unit ? +(number * factor).toFixed(3) + unit : (number ?? baseOf(text, isArabic));
+    return { text, word: number ?? text, base, before, isArabic, isNumber: Boolean(number) };
   });
 }
 
@@ -85,10 +77,8 @@ export const isNoun = (token) => !token.isNumber && token.word.length > 1 && !is
  * last of them in English and the first in Arabic: "laptop bag" and "حقيبة لابتوب" are bags.
  */
 export function subjectOf(tokens) {
-  const breaks = (token, at) =>
-    at > 0 && (startsClause(token) || /[,،(|]| [-–] /.test(token.before));
-  const end = tokens.findIndex(breaks);
-  const main = end < 0 ? tokens : tokens.slice(0, end);
+  const breaks = (token) => startsClause(token) || /[,،(|]| [-–] /.test(token.before);
+  const main = tokens.slice(0, tokens.slice(1).findIndex(breaks) + 1 || undefined);
   const nouns = main.filter(isNoun);
-  return { main, head: nouns.find(({ word }) => isArabic(word)) ?? nouns.at(-1) };
+  return { main, head: nouns.find(({ isArabic }) => isArabic) ?? nouns.at(-1) };
 }
