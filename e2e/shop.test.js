@@ -249,3 +249,70 @@ inBothLanguages('the gallery turns by a swipe or a thumbnail', async ({ shop, op
   await app.button('shop.picture', { position: 1, total: 2 }).click();
   await large(1).waitFor({ state: 'detached' });
 });
+
+inBothLanguages(
+  'a search says what it changed, and one press clears its filters',
+  async ({ shop, open }) => {
+    const [root, other] = [await addCategory(shop), await addCategory(shop)];
+    const { id: categoryId } = await addCategory(shop, { parentId: root.id });
+    await addProduct(shop, '30', { categoryId, ...named('Item A') });
+    await addProduct(shop, '30', { categoryId: other.id, ...named('Cappuccino cup') });
+    const app = await open({ as: await shop.newShopper(), path: `products?categoryId=${root.id}` });
+    await holding(app, 'button', app.t('shop.filter.title')).click();
+    await app.field('shop.filter.maxPrice').fill('5');
+    await app.button('shop.filter.apply').click();
+    await app.field('shop.search').fill('cheap capucino');
+    await app.page.waitForResponse(/capucino/);
+    await app.button('shop.filter.clear').click();
+    await app.seeText('Cappuccino cup');
+    await app.see('shop.changedWord', { from: 'capucino', to: 'cappuccino' });
+    await app.see('shop.droppedWords', { dropped: 'cheap' });
+    assert.deepEqual(await app.accessProblems(), []);
+  },
+);
+
+inBothLanguages(
+  'a guest sees a new Scout’s figures, and shares the product',
+  async ({ shop, open }) => {
+    const product = await addProduct(shop, '4960', {
+      referencePrices: [
+        {
+          sourceName: 'Dune Mart',
+          priceAed: '5000',
+          checkedAt: dubaiDay((await shop.api.get('/shop')).now),
+        },
+      ],
+    });
+    const app = await open({ path: `products/${product.id}` });
+    await app.see('rewards.earn.title', { points: 4960 });
+    await app.see('shop.welcome', { welcomeDiscount: '100' });
+    await app.see('shop.elsewhere.saving', {
+      amount: '40',
+      period: app.t('common.days', { count: 30 }),
+    });
+    await app.page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+    await app.button('shop.share.label').click();
+    await app.see('shop.share.copied');
+    assert.match(
+      await app.page.evaluate(() => navigator.clipboard.readText()),
+      new RegExp(`^http.*/app/products/${product.id}$`),
+    );
+  },
+);
+
+inBothLanguages('offline, a product opens with what its card knows', async ({ shop, open }) => {
+  const { id: categoryId } = await addCategory(shop);
+  await addProduct(shop, '75', { categoryId, ...named('Item A') });
+  const app = await open({
+    as: await shop.newShopper(),
+    path: `products?categoryId=${categoryId}`,
+  });
+  await seeItems(app, ['Item A']);
+  await app.page.context().setOffline(true);
+  await holding(app, 'button', 'Item A').click();
+  await app.see('shop.restWhenOnline');
+  await app.page.getByRole('heading', { name: 'Item A' }).waitFor();
+  await app.screenshot('product-from-card');
+  await app.page.context().setOffline(false);
+  await app.see('shop.reviews.none');
+});

@@ -1,8 +1,9 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { bestCampaign, listPricePoints } from '../../../rules/points.js';
-import { useKnownStanding } from '../../api/rewards';
+import { bestCampaign } from '../../../rules/campaigns.js';
+import { pointsAtListPrice } from '../../../rules/points.js';
+import { useShownTier } from '../../api/rewards';
 import { useShop } from '../../api/session';
 import { Card, Icon, Picture, Pill, Row, Stack, Text } from '../../components';
 import { openScreen } from '../../navigation/open';
@@ -20,18 +21,26 @@ import { Rating } from './Rating';
 
 /** Gives a list its `renderItem`, so that its cards share one read of the tier and campaigns. */
 export function useProductCards() {
-  const tier = useKnownStanding().data?.tier;
-  const campaigns = useShop().data?.campaigns;
+  const tier = useShownTier();
+  const { campaigns, terms } = useShop().data ?? {};
   const now = useNow();
   return function renderCard(product) {
-    const campaign = campaigns && bestCampaign(campaigns, product.categoryPath, now);
+    const campaign =
+      campaigns &&
+      tier &&
+      bestCampaign(campaigns, { categoryPath: product.categoryPath, tier, now });
     return (
-      <ProductCard product={product} tier={campaigns && tier} boost={campaign?.bonusMultiplier} />
+      <ProductCard
+        product={product}
+        tier={terms && tier}
+        terms={terms}
+        boost={campaign?.bonusMultiplier}
+      />
     );
   };
 }
 
-const ProductCard = memo(function ProductCard({ product, tier, boost }) {
+const ProductCard = memo(function ProductCard({ product, tier, terms, boost }) {
   const { t } = useTranslation();
   const { id, imageIds, brand, priceAed, stock, savingsPercent, referencePriceAed } = product;
   const line = { unitPrice: priceAed, qty: 1, campaignMultiplier: boost ?? 1 };
@@ -65,7 +74,7 @@ const ProductCard = memo(function ProductCard({ product, tier, boost }) {
           <Row gap={space.xs}>
             <Icon name="sparkles" size={13} color="points" />
             <Text variant="caption" bold color="points" grow>
-              {formatPoints(listPricePoints(line, tier), { signed: true })}
+              {formatPoints(pointsAtListPrice(terms, tier, line), { signed: true })}
             </Text>
           </Row>
         )}

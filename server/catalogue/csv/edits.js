@@ -85,8 +85,8 @@ export function readEdit(row, readCells, labels) {
   const seen = lastSeen(row);
   const current = before ? cellsOf(before, labels) : {};
   const given = seen.cells ? editedCells(cells, seen, current) : filledCells(cells, before);
-  const garbled = Object.keys(given).find(
-    (column) => given[column] !== current[column] && hasLostLetters(given[column]),
+  const garbled = Object.keys(given).find((column) =>
+    hasLostLetters(column, given[column], current[column]),
   );
   if (garbled) return { problems: [{ column: garbled, code: 'csv_letters_lost' }] };
   const { form, problems } = readCells(given);

@@ -101,7 +101,7 @@ test('Arabic that became question marks is refused', async () => {
   const { sheet } = await exportedProduct();
   const { error } = await imported(sheet({ title_ar: '????? 2' }));
   assert.match(error.message, /Row 2, title_ar: .*Save it as CSV UTF-8/);
-  assert.deepEqual(await imported(sheet({ desc_en: 'Why wait??' })), counts(1, 0));
+  assert.deepEqual(await imported(sheet({ desc_en: 'Why wait ??' })), counts(1, 0));
 });
 
 test('a preview saves nothing, and its plan holds the import to it', async () => {

@@ -10,9 +10,17 @@ const ROW_COLUMNS = { ...PRODUCT_COLUMNS, active: 'active' };
 const SCIENTIFIC = /^\d(?:[.,]\d+)?E\+\d+$/i;
 const THOUSANDS = { ',': /(?<=\d),(?=\d{3}(?!\d))/g, '.': /(?<=\d)\.(?=\d{3}(?!\d))/g };
 
-// Excel's plain CSV writes a question mark for each letter that its code page lacks.
-const LOST_WORD = /(?<![^\s(-])\?{2,}/;
-export const hasLostLetters = (cell) => LOST_WORD.test(cell) && !/\p{Script=Arabic}/u.test(cell);
+const ARABIC = /\p{Script=Arabic}/u;
+
+/**
+ * Excel's plain CSV writes a question mark for each letter that its code page lacks. English
+ * listings have stray ones too, so they count only where there was Arabic, or is nothing else.
+ */
+export const hasLostLetters = (column, cell, current = '') =>
+  /(?<![^\s(-])\?{2,}/.test(cell) &&
+  cell !== current &&
+  !ARABIC.test(cell) &&
+  (column.endsWith('_ar') || ARABIC.test(current) || !/\p{L}/u.test(cell));
 
 const yesOrNo = z.stringbool({
   truthy: ['yes', 'y', 'true', '1', 'نعم'],

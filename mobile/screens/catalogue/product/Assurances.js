@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { isPositive } from '../../../../rules/money.js';
-import { WELCOME_DISCOUNT, priceOrder } from '../../../../rules/pricing.js';
-import { TIERS } from '../../../../rules/tiers.js';
+import { priceOrder } from '../../../../rules/pricing.js';
 import { Card, ListRow } from '../../../components';
 import { formatPercent } from '../../../utils/format';
 
@@ -9,7 +8,9 @@ import { formatPercent } from '../../../utils/format';
 export function Assurances({ product, qty, tier, shop, firstOrder }) {
   const { t } = useTranslation();
   if (!tier || !shop) return null;
+  const { terms } = shop;
   const { deliveryFee, welcomeDiscount } = priceOrder({
+    terms,
     lines: [{ unitPrice: product.priceAed, qty, campaignMultiplier: 1 }],
     tier,
     firstOrder,
@@ -18,13 +19,13 @@ export function Assurances({ product, qty, tier, shop, firstOrder }) {
   });
   return (
     <Card>
-      {firstOrder && (
+      {isPositive(welcomeDiscount) && (
         <ListRow
           icon="gift-outline"
           title={t('shop.welcome', { welcomeDiscount })}
           detail={t('shop.welcomeText', {
-            percent: formatPercent(WELCOME_DISCOUNT.percent),
-            cap: WELCOME_DISCOUNT.capAed,
+            percent: formatPercent(terms.welcomeDiscount.percent),
+            cap: terms.welcomeDiscount.capAed,
           })}
         />
       )}
@@ -32,7 +33,7 @@ export function Assurances({ product, qty, tier, shop, firstOrder }) {
         icon="cube-outline"
         title={t(isPositive(deliveryFee) ? 'shop.delivery.paid' : 'shop.delivery.free', {
           deliveryFee,
-          from: TIERS[tier].freeDeliveryFromAed,
+          from: terms.tiers[tier].freeDeliveryFromAed,
         })}
         detail={t('shop.delivery.where')}
       />

@@ -5,7 +5,8 @@ import { Picture, Stack, Tappable } from '../../../components';
 import { Swipeable } from '../../../components/Swipeable';
 import { radius, size, space, themedStyles } from '../../../theme';
 
-export function Gallery({ imageIds, title }) {
+/** With `thumb` it shows the small picture, which a list may have left on the device. */
+export function Gallery({ imageIds, title, thumb }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [chosen, setChosen] = useState();
@@ -15,7 +16,7 @@ export function Gallery({ imageIds, title }) {
   return (
     <Stack gap={space.sm}>
       <Swipeable onSwipe={turn}>
-        <Picture id={shown} label={title} fit="contain" style={styles.main} />
+        <Picture id={shown} thumb={thumb} label={title} fit="contain" style={styles.main} />
       </Swipeable>
       {imageIds.length > 1 && (
         <ScrollView

@@ -16,10 +16,12 @@ import { formatAed, isolate } from '../../../utils/format';
 const freshThenCheapest = (one, other) =>
   one.outdated - other.outdated || one.priceAed - other.priceAed;
 
-function verdictOn({ priceAed, referencePriceAed, savingsPercent }) {
-  if (savingsPercent > 0) return 'saving';
+function verdictOn({ priceAed, referencePriceAed }) {
   if (!referencePriceAed) return 'allOutdated';
-  return new Decimal(referencePriceAed).lt(priceAed) ? 'cheaper' : 'same';
+  const difference = new Decimal(referencePriceAed).minus(priceAed);
+  if (difference.isZero()) return 'same';
+  // Less than a whole percent is still a saving in dirhams.
+  return difference.isPositive() ? 'saving' : 'cheaper';
 }
 
 /** Every reference price, also when it beats ours, and what the saving is measured against. */

@@ -11,6 +11,7 @@ import { useColumns } from '../Grid';
 import { useProductCards } from '../ProductCard';
 import { SearchField } from '../SearchBox';
 import { FilterSheet } from './FilterSheet';
+import { SearchNotice } from './SearchNotice';
 import { SortSheet } from './SortSheet';
 
 export default function ProductsScreen({ navigation, route: { params = {} } }) {
@@ -38,12 +39,18 @@ function Listing({ categoryId: openedOn, q: openedWith = '', typing, navigation 
   const filterCount = Object.keys(filters).length;
   const close = () => setSheet(null);
 
-  // Each press lets go of one thing: the filters, then the category, then the search itself.
+  const { items = [], changedWords = [], droppedWords = [] } = products.data ?? {};
+  const wasReworded = items.length > 0 && changedWords.length + droppedWords.length > 0;
+
+  // One press always leads to products. The words stay if the shop has anything for them.
   function clearFilters() {
-    if (filterCount > 0) setFilters({});
-    else if (categoryId !== openedOn) setCategoryId(openedOn);
-    else if (openedOn) navigation.setParams({ categoryId: undefined, q });
-    else setText('');
+    const keptWords = products.data.matchesUnfiltered ? q : undefined;
+    setFilters({});
+    setText(keptWords ?? '');
+    const isDepartmentEmpty = !q && filterCount === 0 && categoryId === openedOn;
+    if (openedOn && (keptWords || isDepartmentEmpty))
+      navigation.setParams({ categoryId: undefined, q: keptWords });
+    else setCategoryId(openedOn);
   }
 
   return (
@@ -102,6 +109,7 @@ function Listing({ categoryId: openedOn, q: openedWith = '', typing, navigation 
       <PagedList
         key={JSON.stringify(params)}
         query={products}
+        header={wasReworded && <SearchNotice {...{ changedWords, droppedWords }} />}
         columns={columns}
         initialNumToRender={4}
         renderItem={renderCard}

@@ -5,6 +5,7 @@ import { useOnline } from '../../../api/connection';
 import { staffUrl } from '../../../api/staff';
 import { Card, ListRow, Picture, QueryState, RoundButton, Row, Stack } from '../../../components';
 import { SelectField, TextField } from '../../../components/forms';
+import { PhotoField } from '../../../components/PhotoField';
 import { space } from '../../../theme';
 import { isolate, localised } from '../../../utils/format';
 import { TabPage } from '../frame/layout';
@@ -13,14 +14,21 @@ import { DecisionButton } from '../queue/decisions';
 import { categoryOptions } from './tree';
 
 /** With `parents` to choose from, it asks for a new category. */
-const askNames = (t, { nameEn, nameAr }, parents) => ({
+const askCategory = (t, category, parents) => ({
   action: t('common.save'),
   schema: categoryForm,
-  initialValues: { nameEn, nameAr: nameAr ?? '', ...(parents && { parentId: '' }) },
+  initialValues: {
+    nameEn: category.nameEn,
+    nameAr: category.nameAr ?? '',
+    imageId: category.imageId ?? '',
+    ...(parents && { parentId: '' }),
+  },
+  editing: parents ? undefined : category,
   fields: (form) => (
     <>
       <TextField form={form} name="nameEn" dir="ltr" label={t('staff.nameEn')} />
       <TextField form={form} name="nameAr" dir="rtl" label={t('staff.nameAr')} optional />
+      <PhotoField form={form} name="imageId" label={t('staff.categories.picture')} />
       {parents && (
         <SelectField
           form={form}
@@ -41,10 +49,10 @@ function Branch({ category, categories }) {
   const online = useOnline();
   const name = localised(category, 'name');
   const otherName = name === category.nameEn ? category.nameAr : category.nameEn;
-  const rename = {
-    label: t('staff.categories.rename'),
+  const edit = {
+    label: t('staff.categories.edit'),
     subject: isolate(name),
-    ask: askNames(t, category),
+    ask: askCategory(t, category),
     request: (data) => ({ method: 'patch', url: staffUrl('categories', category.id), data }),
   };
   return (
@@ -57,9 +65,9 @@ function Branch({ category, categories }) {
         end={
           <RoundButton
             icon="pencil"
-            label={rename.label}
+            label={edit.label}
             disabled={!online}
-            onPress={() => decide(rename)}
+            onPress={() => decide(edit)}
           />
         }
       />
@@ -76,7 +84,7 @@ export function Categories() {
   const { t } = useTranslation();
   const create = (categories) => ({
     label: t('staff.categories.create'),
-    ask: askNames(t, { nameEn: '' }, categoryOptions(categories)),
+    ask: askCategory(t, { nameEn: '' }, categoryOptions(categories)),
     request: (data) => ({ url: '/staff/categories', data }),
   });
   return (

@@ -1,16 +1,23 @@
 import { useTranslation } from 'react-i18next';
 import { MAX_REFERENCE_PRICES } from '../../../../rules/forms/catalogue.js';
 import { dubaiDay } from '../../../../rules/time.js';
-import { Button, Divider, Pill, RoundButton, Row, Stack, Text } from '../../../components';
+import { Button, Divider, Notice, Pill, RoundButton, Row, Stack, Text } from '../../../components';
 import { DateField, TextField } from '../../../components/forms';
+import { errorText } from '../../../i18n/errorText';
 import { serverNow } from '../../../stores/clock';
+import { formatAed, isolate } from '../../../utils/format';
 import { Panel, Split } from '../frame/layout';
 
-export function ReferencePrices({ form }) {
+/** `saved` are the product's prices as the shop has them now. */
+export function ReferencePrices({ form, saved = [] }) {
   const { t } = useTranslation();
   const today = dubaiDay(serverNow());
   const prices = form.values.referencePrices;
   const change = (changed) => form.set('referencePrices', changed);
+
+  const hasClash = form.errorOf('referencePrices') === errorText({ code: 'edit_conflict' });
+  const hasSource = (list, { sourceName }) => list.some((price) => price.sourceName === sourceName);
+  const keepBoth = () => change([...saved.filter((price) => !hasSource(prices, price)), ...prices]);
 
   const row = (price, index) => {
     const field = (name) => ({
@@ -51,6 +58,22 @@ export function ReferencePrices({ form }) {
   return (
     <Panel title={t('staff.references.title')}>
       <Text color="quiet">{t('staff.references.hint')}</Text>
+      {hasClash && (
+        <Notice tone="bad" title={t('staff.references.clash')}>
+          {saved.map(({ id, sourceName, priceAed }) => (
+            <Text key={id}>
+              {[isolate(sourceName), formatAed(priceAed)].join(t('common.separator'))}
+            </Text>
+          ))}
+          <Text>{t('staff.references.clashHint')}</Text>
+          <Button
+            small
+            kind="secondary"
+            title={t('staff.references.keepBoth')}
+            onPress={keepBoth}
+          />
+        </Notice>
+      )}
       {prices.map(row)}
       {prices.length < MAX_REFERENCE_PRICES && (
         <Button

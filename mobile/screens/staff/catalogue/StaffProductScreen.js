@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_PRODUCT_PICTURES, productForm } from '../../../../rules/forms/catalogue.js';
 import { useCategories } from '../../../api/catalogue';
@@ -10,13 +9,12 @@ import { FormScreen, LoadingScreen } from '../../../components/frames';
 import { PhotoField } from '../../../components/PhotoField';
 import { Panel, Split, useWide } from '../frame/layout';
 import { staffScreen } from '../frame/staffScreen';
-import { productChanges, productValues } from './productValues';
+import { productValues } from './productValues';
 import { ReferencePrices } from './ReferencePrices';
 import { categoryOptions } from './tree';
 
 const ERROR_FIELDS = {
   sku_taken: 'sku',
-  stock_changed: 'stock',
   category_unknown: 'categoryId',
   seller_not_accepted: 'sellerId',
 };
@@ -24,24 +22,23 @@ const ERROR_FIELDS = {
 function ProductForm({ product, categories, sellers, onSaved, ...screen }) {
   const { t } = useTranslation();
   const wide = useWide();
-  // The product is read again while the form is open; changes are measured from what was shown.
-  const [opened] = useState(() => productValues(product));
-  const save = useWrite((data) =>
-    product
-      ? { method: 'patch', url: staffUrl('products', product.id), data }
-      : { url: '/staff/products', data },
-  );
+  const url = product ? staffUrl('products', product.id) : '/staff/products';
+  const save = useWrite((data) => ({ method: product ? 'patch' : 'post', url, data }));
   const form = useForm({
     schema: productForm,
-    initialValues: opened,
+    initialValues: productValues(product),
+    editing: product,
+    draft: url,
     errorFields: ERROR_FIELDS,
-    async onSubmit(clean, typed) {
-      await save.mutateAsync(product ? productChanges(opened, typed, clean) : clean);
+    async onSubmit(data) {
+      await save.mutateAsync(data);
       toast(t('common.saved'));
       onSaved();
     },
   });
   const field = (name) => ({ form, name, label: t(`staff.products.${name}`) });
+  // By the saved title, as a field that changed its kind would lose the cursor.
+  const isLong = (name) => product?.[name]?.length > 60;
   const toggle = (name) => (
     <SwitchRow
       title={field(name).label}
@@ -58,8 +55,8 @@ function ProductForm({ product, categories, sellers, onSaved, ...screen }) {
     >
       <Split>
         <Panel title={t('staff.products.about')}>
-          <TextField {...field('titleEn')} dir="ltr" />
-          <TextField {...field('titleAr')} dir="rtl" optional />
+          <TextField {...field('titleEn')} dir="ltr" multiline={isLong('titleEn')} />
+          <TextField {...field('titleAr')} dir="rtl" optional multiline={isLong('titleAr')} />
           <SelectField {...field('categoryId')} options={categoryOptions(categories)} />
           <PhotoField {...field('imageIds')} max={MAX_PRODUCT_PICTURES} />
           <TextField {...field('descEn')} dir="ltr" optional multiline />
@@ -70,12 +67,7 @@ function ProductForm({ product, categories, sellers, onSaved, ...screen }) {
           <Panel title={t('staff.products.selling')}>
             <Row align="flex-start">
               <TextField {...field('priceAed')} kind="amount" grow />
-              <TextField
-                {...field('stock')}
-                kind="number"
-                grow
-                hint={product && t('staff.products.stockHint')}
-              />
+              <TextField {...field('stock')} kind="number" grow />
             </Row>
             <TextField {...field('sku')} optional autoCapitalize="none" autoCorrect={false} />
             <SelectField
@@ -86,7 +78,7 @@ function ProductForm({ product, categories, sellers, onSaved, ...screen }) {
             {toggle('active')}
             {toggle('featured')}
           </Panel>
-          <ReferencePrices form={form} />
+          <ReferencePrices form={form} saved={product?.referencePrices} />
         </>
       </Split>
     </FormScreen>

@@ -1,0 +1,4 @@
+/** Only a browser has files dropped on it. */
+export function onFilesDropped() {
+  return () => {};
+}

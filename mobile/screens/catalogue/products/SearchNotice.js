@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../components';
+
+/** Says which of the typed words the search changed or dropped. */
+export function SearchNotice({ changedWords, droppedWords }) {
+  const { t } = useTranslation();
+  const dropped = droppedWords.join(t('common.comma'));
+  const sentences = [
+    ...changedWords.map(({ from, to }) => t('shop.changedWord', { from, to })),
+    dropped && t('shop.droppedWords', { dropped }),
+  ];
+  return <Notice role="status" icon="search" text={sentences.filter(Boolean).join(' ')} />;
+}
