@@ -53,10 +53,12 @@ const inSheet = (app, key) =>
 async function deliver(staff, { number }) {
   await staff.page.getByText(staff.t('staff.orders.number', { number }), { exact: true }).click();
   await staff.see('staff.orders.delivery');
-  for (const step of ['paid', 'shipped', 'delivered'])
+  await staff.button('staff.steps.paid').click();
+  for (const step of ['shipped', 'delivered']) {
     await staff.button(`staff.steps.${step}`).click();
-  await inSheet(staff, 'staff.steps.delivered').click();
-  await staff.page.getByRole('dialog').waitFor({ state: 'hidden' });
+    await inSheet(staff, `staff.steps.${step}`).click();
+    await staff.page.getByRole('dialog').waitFor({ state: 'hidden' });
+  }
 }
 
 async function moveClock(staff, days) {

@@ -3,26 +3,29 @@ import { buy, deliver } from '../server/demo/driver.js';
 import { browserTest, inBothLanguages } from './harness/index.js';
 import { addProduct } from './harness/store.js';
 
-inBothLanguages('with no permission, news shows in the app, once', async ({ shop, open }) => {
-  const shopper = await shop.newShopper();
-  const order = await buy(shopper, [[await addProduct(shop, '80.00')]]);
-  const move = (status) => shop.staff.post(`/staff/orders/${order.id}/status`, { status });
-  const facts = { orderNumber: order.number };
-  await move('paid');
+inBothLanguages(
+  'with no permission, a notification shows in the app, once',
+  async ({ shop, open }) => {
+    const shopper = await shop.newShopper();
+    const order = await buy(shopper, [[await addProduct(shop, '80.00')]]);
+    const move = (status) => shop.staff.post(`/staff/orders/${order.id}/status`, { status });
+    const facts = { orderNumber: order.number };
+    await move('paid');
 
-  const app = await open({ as: shopper, path: 'orders', permissions: [] });
-  assert.notEqual(await app.page.evaluate(() => Notification.permission), 'granted');
-  await app.page.waitForLoadState('networkidle');
-  await app.see('orders.statuses.paid');
-  assert.equal(await app.text('inbox.codes.order_paid.title', facts).count(), 0);
+    const app = await open({ as: shopper, path: 'orders', permissions: [] });
+    assert.notEqual(await app.page.evaluate(() => Notification.permission), 'granted');
+    await app.page.waitForLoadState('networkidle');
+    await app.see('orders.statuses.paid');
+    assert.equal(await app.text('inbox.codes.order_paid.title', facts).count(), 0);
 
-  await move('shipped');
-  await app.see('inbox.codes.order_shipped.title', facts);
-  await app.see('orders.statuses.shipped');
-  await app.screenshot('banner');
-  await app.button('inbox.view').click();
-  await app.see('orders.headline.shipped');
-});
+    await move('shipped');
+    await app.see('inbox.codes.order_shipped.title', facts);
+    await app.see('orders.statuses.shipped');
+    await app.screenshot('banner');
+    await app.button('inbox.view').click();
+    await app.see('orders.headline.shipped');
+  },
+);
 
 inBothLanguages('the inbox marks what is new, and opens its subject', async ({ shop, open }) => {
   const shopper = await shop.newShopper();
