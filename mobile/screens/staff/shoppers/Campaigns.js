@@ -1,20 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { daysAfter, isWithin } from '../../../../rules/time.js';
+import { daysAfter, fromDubaiTime, isWithin } from '../../../../rules/time.js';
 import { useCategories } from '../../../api/catalogue';
 import { staffUrl } from '../../../api/staff';
+import { Text } from '../../../components';
 import { useNow } from '../../../stores/clock';
-import {
-  formatDate,
-  formatMultiplier,
-  formatTime,
-  isolate,
-  localised,
-} from '../../../utils/format';
-import { categoryNames } from '../catalogue/tree';
+import { formatDate, formatTime, isolate, localised } from '../../../utils/format';
 import { DecisionButton } from '../queue/decisions';
 import { Queue } from '../queue/Queue';
 import { QueueCard } from '../queue/QueueCard';
-import { askCampaign, askToEdit } from './campaignQuestions';
+import { CampaignResults } from './CampaignResults';
+import { askCampaign, askToEdit, distinctCategories } from './campaignQuestions';
 
 const USUAL_DAYS = 7;
 
@@ -45,38 +40,64 @@ function campaignDecisions(t, campaign) {
   ];
 }
 
-export function Campaigns() {
+/** What it covers, for whom, and in which hours. */
+function describeLimits(t, { categoryIds, tiers, dailyFrom, dailyUntil }, categories) {
+  const list = (names) => names.join(t('common.comma'));
+  const onAnyDay = (time) => fromDubaiTime(`2000-01-01T${time}`);
+  const covered = distinctCategories(categories).filter(({ value }) =>
+    categoryIds?.includes(value),
+  );
+  return [
+    categoryIds ? list(covered.map(({ label }) => label)) : t('staff.campaigns.everything'),
+    tiers &&
+      t('staff.campaigns.onlyFor', { tiers: list(tiers.map((one) => t(`common.tiers.${one}`))) }),
+    dailyFrom &&
+      t('staff.campaigns.daily', {
+        from: formatTime(onAnyDay(dailyFrom)),
+        until: formatTime(onAnyDay(dailyUntil)),
+      }),
+  ].filter(Boolean);
+}
+
+function Campaign({ campaign, now }) {
   const { t } = useTranslation();
-  const now = useNow(1000);
   const { data: categories = [] } = useCategories();
+  const { id, bonusMultiplier, startsAt, endsAt } = campaign;
+  const phase = phaseOf(campaign, now);
   const moment = (word, at) => ({
     title: formatDate(at),
     detail: `${t(`staff.campaigns.${word}`)} ${formatTime(at)}`,
   });
+  return (
+    <QueueCard
+      title={isolate(localised(campaign, 'name'))}
+      detail={t('staff.campaigns.times', { bonusMultiplier })}
+      facts={[moment('starts', startsAt), moment('ends', endsAt)]}
+      status={phase}
+      decisions={phase === 'ended' ? [] : campaignDecisions(t, campaign)}
+    >
+      <Text>{describeLimits(t, campaign, categories).join(t('common.separator'))}</Text>
+      {phase !== 'scheduled' && <CampaignResults id={id} />}
+    </QueueCard>
+  );
+}
+
+export function Campaigns() {
+  const { t } = useTranslation();
+  const now = useNow(1000);
   const create = {
     label: t('staff.campaigns.create'),
-    ask: askCampaign(t, { startsAt: now, endsAt: daysAfter(now, USUAL_DAYS) }),
+    ask: {
+      ...askCampaign(t, { startsAt: now, endsAt: daysAfter(now, USUAL_DAYS) }),
+      draft: '/staff/campaigns',
+    },
     request: (data) => ({ url: '/staff/campaigns', data }),
   };
   return (
     <Queue
       tab="campaigns"
       action={<DecisionButton icon="add" decision={create} />}
-      renderItem={(campaign) => {
-        const phase = phaseOf(campaign, now);
-        const covers = campaign.categoryIds
-          ? categoryNames(t, categories, campaign.categoryIds)
-          : t('staff.campaigns.everything');
-        return (
-          <QueueCard
-            title={isolate(localised(campaign, 'name'))}
-            detail={formatMultiplier(campaign.bonusMultiplier) + t('common.separator') + covers}
-            facts={[moment('starts', campaign.startsAt), moment('ends', campaign.endsAt)]}
-            status={phase}
-            decisions={phase === 'ended' ? [] : campaignDecisions(t, campaign)}
-          />
-        );
-      }}
+      renderItem={(campaign) => <Campaign {...{ campaign, now }} />}
     />
   );
 }

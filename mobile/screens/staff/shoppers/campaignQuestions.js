@@ -1,14 +1,60 @@
 import { useTranslation } from 'react-i18next';
 import { campaignForm } from '../../../../rules/forms/rewards.js';
+import { TIER_NAMES } from '../../../../rules/tiers.js';
 import { dubaiTime } from '../../../../rules/time.js';
 import { useCategories } from '../../../api/catalogue';
-import { Chips, QueryState, Text } from '../../../components';
+import { Chips, QueryState, Row, Stack, Text } from '../../../components';
 import { DateField, Field, TextField } from '../../../components/forms';
 import { localised } from '../../../utils/format';
+import { categoryOptions } from '../catalogue/tree';
+
+/** Every category as a choice. One that shares its name with another also names those above it. */
+export function distinctCategories(categories) {
+  const names = new Map(categories.map((one) => [one.id, localised(one, 'name')]));
+  const isShared = (name) => [...names.values()].filter((other) => other === name).length > 1;
+  return categoryOptions(categories).map(({ value, label }) => ({
+    value,
+    label: isShared(names.get(value)) ? label : names.get(value),
+  }));
+}
+
+/** A choice of several, where choosing none means all. */
+function Limit({ form, name, label, hint, options }) {
+  return (
+    <Field label={label} error={form.errorOf(name)}>
+      <Text variant="caption" color="quiet">
+        {hint}
+      </Text>
+      <Chips
+        wrap
+        {...{ label, options }}
+        value={form.values[name]}
+        onChange={(chosen) => form.set(name, chosen)}
+      />
+    </Field>
+  );
+}
+
+function DailyHours({ form }) {
+  const { t } = useTranslation();
+  return (
+    <Stack gap={4}>
+      <Row align="flex-start">
+        {['dailyFrom', 'dailyUntil'].map((name) => (
+          <Stack key={name} grow>
+            <TextField {...{ form, name }} kind="code" label={t(`staff.campaigns.${name}`)} />
+          </Stack>
+        ))}
+      </Row>
+      <Text variant="caption" color="quiet">
+        {t('staff.campaigns.dailyHint')}
+      </Text>
+    </Stack>
+  );
+}
 
 function CampaignFields({ form }) {
   const { t } = useTranslation();
-  const label = t('staff.tabs.categories');
   return (
     <>
       <TextField form={form} name="name" dir="ltr" label={t('staff.nameEn')} />
@@ -22,22 +68,25 @@ function CampaignFields({ form }) {
       />
       <DateField form={form} name="startsAt" withTime label={t('staff.campaigns.starts')} />
       <DateField form={form} name="endsAt" withTime label={t('staff.campaigns.ends')} />
-      <Field label={label} error={form.errorOf('categoryIds')}>
-        <Text variant="caption" color="quiet">
-          {t('staff.campaigns.categoriesHint')}
-        </Text>
-        <QueryState query={useCategories()}>
-          {(categories) => (
-            <Chips
-              wrap
-              label={label}
-              options={categories.map((one) => ({ value: one.id, label: localised(one, 'name') }))}
-              value={form.values.categoryIds}
-              onChange={(ids) => form.set('categoryIds', ids)}
-            />
-          )}
-        </QueryState>
-      </Field>
+      <DailyHours form={form} />
+      <Limit
+        form={form}
+        name="tiers"
+        label={t('staff.campaigns.tiers')}
+        hint={t('staff.campaigns.tiersHint')}
+        options={TIER_NAMES.map((value) => ({ value, label: t(`common.tiers.${value}`) }))}
+      />
+      <QueryState query={useCategories()}>
+        {(categories) => (
+          <Limit
+            form={form}
+            name="categoryIds"
+            label={t('staff.tabs.categories')}
+            hint={t('staff.campaigns.categoriesHint')}
+            options={distinctCategories(categories)}
+          />
+        )}
+      </QueryState>
     </>
   );
 }
@@ -51,6 +100,9 @@ export const askCampaign = (t, campaign) => ({
     bonusMultiplier: campaign.bonusMultiplier ?? '',
     startsAt: dubaiTime(campaign.startsAt),
     endsAt: dubaiTime(campaign.endsAt),
+    dailyFrom: campaign.dailyFrom ?? '',
+    dailyUntil: campaign.dailyUntil ?? '',
+    tiers: campaign.tiers ?? [],
     categoryIds: campaign.categoryIds ?? [],
   },
   fields: (form) => <CampaignFields form={form} />,
