@@ -31,7 +31,12 @@ export function Items({ order }) {
           </Fragment>
         );
       })}
-      {!OPEN_ORDER_STATUSES.includes(order.status) && <BuyAgain small items={order.items} />}
+      {!OPEN_ORDER_STATUSES.includes(order.status) && (
+        <>
+          <Divider />
+          <BuyAgain small kind="primary" items={order.items} />
+        </>
+      )}
     </Card>
   );
 }
