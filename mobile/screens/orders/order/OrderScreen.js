@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOrder } from '../../../api/orders';
+import { useWayUp } from '../../../api/rewards';
 import { Card, Screen, SectionTitle, Stack, Text } from '../../../components';
 import { AddressLines } from '../../../components/AddressLines';
 import { LoadingScreen } from '../../../components/frames';
@@ -18,6 +19,8 @@ export default function OrderScreen({ route }) {
   const { t } = useTranslation();
   const query = useOrder(route.params.id);
   const order = query.data;
+  // Asked for alongside the order, as OrderPoints would otherwise start only once that has come.
+  useWayUp();
   const largeText = useLargeText();
 
   // The shopper cancels and returns from far down the page, and the outcome is at its top.
