@@ -42,21 +42,22 @@ function fixedSteps(terms, scout) {
   const quarters = QUARTERS.map((quarter) =>
     stepAt(Math.ceil((goal * quarter) / 4), scout, { kind: 'quarter', quarter }),
   );
-  const byPoints =
-    milestones.length === 0
-      ? [stepAt(POINTS_PER_AED, scout, { kind: 'firstDirham' }), ...quarters]
-      : quarters.filter(
-          ({ state }) => state === 'todo' && milestones.every((one) => one.state !== 'todo'),
-        );
+  const isOpen = ({ state }) => state === 'todo';
+  const marks =
+    milestones.length === 0 ? quarters : milestones.some(isOpen) ? [] : quarters.filter(isOpen);
+  const firstOrder = {
+    kind: 'firstOrder',
+    state: scout.hasOrdered ? 'done' : 'todo',
+    discounted: scout.hasWelcomeDiscount && terms.welcomeDiscount.percent > 0,
+  };
+  // The welcome bonuses usually make the first dirham, before any order.
+  const firstDirham = stepAt(POINTS_PER_AED, scout, { kind: 'firstDirham' });
+  const firsts =
+    firstDirham.state === 'done' ? [firstDirham, firstOrder] : [firstOrder, firstDirham];
   return [
     { kind: 'joined', state: 'done' },
-    {
-      kind: 'firstOrder',
-      state: scout.hasOrdered ? 'done' : 'todo',
-      discounted: scout.hasWelcomeDiscount && terms.welcomeDiscount.percent > 0,
-    },
-    ...milestones,
-    ...byPoints.filter(({ target }) => target < goal),
+    ...(milestones.length > 0 ? [firstOrder, ...milestones] : firsts),
+    ...marks,
     { ...stepAt(goal, scout, { kind: 'tier', tier: GOAL }), at: scout.promotion?.at },
   ];
 }

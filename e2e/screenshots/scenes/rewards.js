@@ -60,7 +60,7 @@ async function withFriends(shop, { product }) {
 export default [
   scene('home', 'Home', 'guard'),
   scene('home-scout', 'Home', 'newcomer'),
-  scene('home-guest', 'Home'),
+  scene('home-guest', 'Home', undefined, doing('onboarding.lookAround')),
   scene('home-third-order', 'Home', 'shopper', scoutAfter(3)),
   scene('rewards-guard', 'Rewards', 'guard'),
   scene('rewards-new-scout', 'Rewards', 'newcomer'),
@@ -69,9 +69,15 @@ export default [
   scene('rewards-below-zero', 'Rewards', 'referrer'),
   popup('welcome-scout', 'welcomedScout'),
   popup('welcome-guard', 'welcomedGuard'),
+  popup('welcome-invited', 'shopper', {
+    arrange: async (shop, { guard: { user } }) => ({
+      shopper: await shop.newShopper({ afterLaunch: true, referralCode: user.referralCode }),
+    }),
+  }),
   popup('promotion', 'promoted'),
   popup('drop', 'demoted'),
   popup('milestone', 'shopper', scoutAfter(2)),
+  scene('rewards-third-order', 'Rewards', 'shopper', scoutAfter(3)),
   scene('rewards-suspended', 'Rewards', 'shopper', { arrange: suspended }),
   scene('way-up', 'WayUp', 'shopper', scoutAfter(4, { placed: true })),
   scene('order-milestone', 'Order', 'shopper', {
@@ -102,6 +108,10 @@ export default [
   receipt('reused-phone', 'reuser', 'phone_reused'),
   receipt('conversion', 'guard', 'converted'),
   receipt('withdrawal', 'queen', 'withdrawal_requested'),
+  scene('receipt-milestone', 'Receipt', 'shopper', {
+    ...scoutAfter(2),
+    params: async ({ shopper }) => ({ id: (await entryOf(shopper, 'milestone', 'pending')).id }),
+  }),
   receipt('bonus', 'scout', 'phone'),
   scene('wallet', 'Wallet', 'queen'),
   scene('wallet-empty', 'Wallet', 'newcomer'),

@@ -18,7 +18,7 @@ const isNight = (time) => time >= '18:00' || time < '04:00';
 function limitsOf(t, campaign, now) {
   const { dailyFrom, dailyUntil } = campaign;
   const tiers = TIER_NAMES.filter((tier) => isOpenTo(campaign, tier));
-  const clock = (time) => formatTime(timeOn(now, time));
+  const clock = (time) => formatTime(timeOn(now, time)).replace(':00', '');
   return [
     dailyFrom &&
       t(isNight(dailyFrom) ? 'rewards.campaign.nightly' : 'rewards.campaign.daily', {

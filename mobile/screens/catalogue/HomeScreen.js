@@ -126,7 +126,11 @@ function RunningCampaigns() {
   return (
     <Shelf>
       {running.map((campaign) => (
-        <CampaignCard key={campaign.id} campaign={campaign} style={{ width: 300 }} />
+        <CampaignCard
+          key={campaign.id}
+          campaign={campaign}
+          style={{ width: 300, justifyContent: 'center' }}
+        />
       ))}
     </Shelf>
   );

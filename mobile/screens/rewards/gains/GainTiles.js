@@ -55,7 +55,7 @@ function Tile({ part, amount, isChosen, grow, wide, onPress }) {
         wide && { flexDirection: 'row', alignItems: 'center', minHeight: 48 },
       ]}
     >
-      <Icon name={icon} size={18} color={ink} />
+      <Icon name={icon} size={18} color={ink} style={!wide && { alignSelf: 'flex-start' }} />
       <Text variant="caption" style={{ flexGrow: 1, flexShrink: 1 }}>
         {t(`rewards.gains.${part}.label`)}
       </Text>
