@@ -1,13 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sql } from 'kysely';
-import { rehearse } from '../db/helpers.js';
 import { askToReturn, refund } from '../demo/driver.js';
-import { assertBooksAgree } from '../testing/books.js';
+import { assertBooksAgree, assertFinds } from '../testing/books.js';
 import { cashback } from '../testing/command.js';
 import { IBAN, grant, receive } from '../testing/rewards.js';
 import { useTestShop } from '../testing/shop.js';
-import { checkBooks, describeMismatch } from './audit.js';
 
 const shop = useTestShop();
 
@@ -51,20 +49,8 @@ const TAMPERINGS = [
   [`delete from card_actions where kind = 'refund'`, 'refunded: stored 0.00, should be 250.00'],
 ];
 
-for (const [statement, finding] of TAMPERINGS) {
-  test(`the audit finds: ${statement}`, () =>
-    rehearse(shop.db, async (trx) => {
-      for (const table of ['point_entries', 'wallet_transactions'])
-        await sql.raw(`alter table ${table} disable trigger user`).execute(trx);
-      await sql.raw(statement).execute(trx);
-      const found = [];
-      await checkBooks(trx, (mismatch) => found.push(describeMismatch(mismatch)));
-      assert.ok(
-        found.some((line) => line.includes(finding)),
-        found.join('\n'),
-      );
-    }));
-}
+for (const [statement, finding] of TAMPERINGS)
+  test(`the audit finds: ${statement}`, () => assertFinds(shop.db, statement, finding));
 
 test('the database refuses negative credit, a doubled bonus and a changed entry', async () => {
   const secondBonus = `insert into point_entries (user_id, id, type, points, multiplier, status, clears_at, facts, once_key, created_at)

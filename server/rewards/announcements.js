@@ -11,18 +11,22 @@ const SHOPPERS_PER_BATCH = 200;
 export const queueAnnouncement = (trx, code, subjectId) =>
   trx.insertInto('announcements').values({ code, subjectId }).execute();
 
-/** Drops an announcement that has reached nobody yet, and tells whether there was one. */
-export const takeBackAnnouncement = async (trx, subjectId) =>
-  Boolean(
-    await trx
-      .deleteFrom('announcements')
-      .where('subjectId', '=', subjectId)
-      .where('sentUpToUserId', 'is', null)
-      .returning('seq')
-      .executeTakeFirst(),
-  );
+const unclaimed = (trx) => trx.selectFrom('announcements').forUpdate().skipLocked();
 
-// An audience is {isEarly}, {isOver}, or the `users` to consider with the `factsFor` each, if any.
+/** Drops an announcement that has reached nobody yet, and tells whether there was one. */
+export async function takeBackAnnouncement(trx, subjectId) {
+  const unsent = unclaimed(trx)
+    .select('seq')
+    .where('subjectId', '=', subjectId)
+    .where('sentUpToUserId', 'is', null);
+  const dropped = await trx
+    .deleteFrom('announcements')
+    .where('seq', 'in', unsent)
+    .executeTakeFirst();
+  return dropped.numDeletedRows > 0;
+}
+
+// An audience is {isEarly}, {isOver}, or the `factsFor` each user, if any, and maybe `onlyFollowers`.
 
 async function termsAudience(db, termsId) {
   const terms = await readTerms(db, termsId);
@@ -30,7 +34,6 @@ async function termsAudience(db, termsId) {
     (other) => (other.startsAt - terms.startsAt || other.entryMark - terms.entryMark) < 0,
   );
   return {
-    users: db.selectFrom('users'),
     factsFor({ tier }, user) {
       const differences = differencesFor(tier, before, terms, user);
       return differences.length > 0 && { termsId, startsAt: terms.startsAt, differences };
@@ -49,13 +52,15 @@ async function campaignAudience(db, campaignId, now) {
   const { name, nameAr, bonusMultiplier } = campaign;
   const facts = { campaignId, name, nameAr, bonusMultiplier: Number(bonusMultiplier) };
   return {
-    users: db.selectFrom('users').where('following', '=', true),
+    onlyFollowers: true,
     factsFor: ({ tier }) => isOpenTo(campaign, tier) && facts,
   };
 }
 
-const nextUsers = (users, afterId) =>
-  users
+const nextUsers = (trx, { onlyFollowers = false }, afterId) =>
+  trx
+    .selectFrom('users')
+    .$if(onlyFollowers, (query) => query.where('following', '=', true))
     .select((eb) => [
       'id',
       eb
@@ -68,21 +73,11 @@ const nextUsers = (users, afterId) =>
     .execute();
 
 /** Sends an announcement to its next batch, and tells whether another is left. */
-async function sendBatch(trx, clock, seq) {
-  const announcement = await trx
-    .selectFrom('announcements')
-    .selectAll()
-    .where('seq', '=', seq)
-    .forUpdate()
-    .skipLocked()
-    .executeTakeFirst();
+async function sendBatch(trx, clock, seq, audience) {
+  const announcement = await unclaimed(trx).selectAll().where('seq', '=', seq).executeTakeFirst();
   if (!announcement) return false;
-  const { code, subjectId, sentUpToUserId } = announcement;
-  const audienceOf = code === 'campaign_started' ? campaignAudience : termsAudience;
-  const audience = await audienceOf(trx, subjectId, clock.now());
-  if (audience.isEarly) return false;
-
-  const users = audience.isOver ? [] : await nextUsers(audience.users, sentUpToUserId);
+  const { code, sentUpToUserId } = announcement;
+  const users = audience.isOver ? [] : await nextUsers(trx, audience, sentUpToUserId);
   const userIds = users.map(({ id }) => id);
   const messages = (await lockMembers(trx, clock, userIds)).flatMap((member, index) => {
     const facts = !member.closed && audience.factsFor(member, users[index]);
@@ -99,11 +94,12 @@ async function sendBatch(trx, clock, seq) {
 }
 
 export async function sendAnnouncements({ db, clock }, signal) {
-  const waiting = await db.selectFrom('announcements').select('seq').orderBy('seq').execute();
-  for (const { seq } of waiting) {
-    while (
-      !signal?.aborted &&
-      (await db.transaction().execute((trx) => sendBatch(trx, clock, seq)))
-    );
+  const waiting = await db.selectFrom('announcements').selectAll().orderBy('seq').execute();
+  for (const { seq, code, subjectId } of waiting) {
+    const audienceOf = code === 'campaign_started' ? campaignAudience : termsAudience;
+    const audience = await audienceOf(db, subjectId, clock.now());
+    let hasMore = !audience.isEarly;
+    while (hasMore && !signal?.aborted)
+      hasMore = await db.transaction().execute((trx) => sendBatch(trx, clock, seq, audience));
   }
 }

@@ -3,7 +3,6 @@ import { afterEarning, afterTermsStart } from '../../rules/standing.js';
 import { outranks } from '../../rules/tiers.js';
 import { dubaiMonth } from '../../rules/time.js';
 import { fromExcluded, insertRows, newId } from '../db/helpers.js';
-import { params, prepared } from '../db/prepared.js';
 import { notify } from '../notifications/notify.js';
 
 const ACCOUNT_TOTALS = [
@@ -24,18 +23,9 @@ const totalsOf = (member) => ({
 const replaceTotals = (conflict) =>
   conflict.column('userId').doUpdateSet(fromExcluded(ACCOUNT_TOTALS));
 
-const saveOne = prepared((db) =>
-  db
-    .insertInto('rewardAccounts')
-    .values(params(['userId', ...ACCOUNT_TOTALS]))
-    .onConflict(replaceTotals),
-);
-
 /** Writes the running totals of locked shoppers. The upsert is one indexed statement for many. */
 export const saveMembers = (trx, members) =>
-  members.length === 1
-    ? saveOne(trx, totalsOf(members[0]))
-    : insertRows(trx, 'rewardAccounts', members.map(totalsOf), replaceTotals);
+  insertRows(trx, 'rewardAccounts', members.map(totalsOf), replaceTotals);
 
 /** Gathers all that follows from entries clearing and terms starting, for one shopper or many, and saves it at once. */
 export class Journal {

@@ -1,7 +1,7 @@
 // Every function here takes a locked shopper, and keeps its totals in step with the entries.
 import { sql } from 'kysely';
 import { json, newId } from '../db/helpers.js';
-import { params, prepared } from '../db/prepared.js';
+import { param, params, prepared } from '../db/prepared.js';
 import { Journal, saveMembers } from './journal.js';
 import { refreshNextClearing } from './settling.js';
 
@@ -15,16 +15,14 @@ const entryRow = ({ userId, now, terms }, { facts = {}, ...entry }) => ({
   createdAt: now,
 });
 
-const insertColumns = prepared((db, columns) =>
-  db.insertInto('pointEntries').values(params(columns)),
+// Every checkout runs this, so the entry and the account's totals go in one statement.
+const insertPending = prepared((db, columns) =>
+  db
+    .with('posted', () => db.insertInto('pointEntries').values(params(columns)))
+    .updateTable('rewardAccounts')
+    .set(params(['pendingPoints', 'nextClearsAt']))
+    .where('userId', '=', param('userId')),
 );
-
-const insertEntry = (db, entry) =>
-  insertColumns(
-    db,
-    entry,
-    Object.keys(entry).filter((column) => entry[column] !== undefined),
-  );
 
 /** Returns nothing if the entry's `onceKey` has been posted before. */
 const insertOnce = (db, entry) =>
@@ -53,12 +51,13 @@ export async function postCleared(trx, member, { announceAs, ...fields }) {
   return entry;
 }
 
-export async function postPending(trx, member, fields) {
-  const entry = entryRow(member, { status: 'pending', ...fields });
-  await insertEntry(trx, entry);
-  member.pendingPoints += fields.points;
-  if (fields.clearsAt) await refreshNextClearing(trx, [member]);
-  await saveMembers(trx, [member]);
+export async function postPending(trx, member, { clearsAt = null, reason = null, ...fields }) {
+  const entry = entryRow(member, { status: 'pending', clearsAt, reason, ...fields });
+  member.pendingPoints += entry.points;
+  if (clearsAt && !(member.nextClearsAt && member.nextClearsAt < clearsAt))
+    member.nextClearsAt = clearsAt;
+  const { pendingPoints, nextClearsAt } = member;
+  await insertPending(trx, { ...entry, pendingPoints, nextClearsAt }, Object.keys(entry));
   return entry;
 }
 

@@ -22,7 +22,7 @@ async function postForOrder(trx, member, order, { points, facts, ...rest }) {
     points,
     multiplier: order.tierMultiplier,
     orderId: order.id,
-    termsId: order.termsId ?? member.terms.id,
+    termsId: order.termsId,
     facts: { ...orderFacts(order), ...facts },
     ...rest,
   });
