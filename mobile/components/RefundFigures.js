@@ -7,23 +7,31 @@ import { Divider, Stack } from './layout';
 import { Notice } from './Notice';
 import { FigureRow } from './rows';
 
+function payeeOf({ destination, cardRefund }) {
+  if (cardRefund?.neverCharged) return 'neverCharged';
+  return cardRefund?.cardState === 'declined' ? (cardRefund.paidBy ?? 'owed') : destination;
+}
+
 /** An estimate or a refunded return: the refund, where it ends up, and what it costs in points. */
 export function RefundFigures({ figures }) {
   const { t } = useTranslation();
   const { refundAed, deliveryFeeAed, shortfallAed, pointsLost, milestonesLost } = figures;
-  const { destination, cardRefund } = figures;
-  const outside = destination === 'uncollected' ? figures.toPaymentAed : figures.payoutAed;
+  const outside = figures.destination === 'uncollected' ? figures.toPaymentAed : figures.payoutAed;
   // Negative when a shortfall also takes credit that the wallet held before.
   const wallet = new Decimal(refundAed).minus(shortfallAed).minus(outside);
-  const payee = cardRefund?.neverCharged ? 'neverCharged' : (cardRefund?.paidBy ?? destination);
-  const basis = isPositive(deliveryFeeAed) ? 'basisWithFee' : 'basis';
+  const payee = payeeOf(figures);
+  const [total, basis] = ['uncollected', 'neverCharged'].includes(payee)
+    ? ['takenOff', 'cost']
+    : ['total', 'basis'];
   const row = (name, value, look) => (
     <FigureRow label={t(`orders.refund.${name}`)} value={value} {...look} />
   );
   return (
     <Stack gap={space.sm}>
-      {row('total', formatAed(refundAed), {
-        detail: t(`orders.refund.${basis}`, { fee: deliveryFeeAed }),
+      {row(total, formatAed(refundAed), {
+        detail: t(`orders.refund.${isPositive(deliveryFeeAed) ? 'basisWithFee' : basis}`, {
+          fee: deliveryFeeAed,
+        }),
       })}
       {isPositive(shortfallAed) &&
         row('shortfall', formatAed(`-${shortfallAed}`), { color: 'bad' })}

@@ -31,6 +31,7 @@ export const staffRefundForm = z
     reason: note,
     withDeliveryFee: z.boolean().default(false),
     iban: optional(iban),
+    returnsSeen: optional(whole()).describe('How many returns the order had. 409 if it has more'),
   })
   .refine(({ items, withDeliveryFee }) => items.length > 0 || withDeliveryFee, {
     path: ['items'],

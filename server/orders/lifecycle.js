@@ -4,6 +4,7 @@ import { cancelReasons, orderSteps, shopperMayCancel } from '../../rules/statuse
 import { restock } from '../catalogue/stock.js';
 import { nextSeqOf } from '../db/helpers.js';
 import { againstRule, requireStep } from '../http/errors.js';
+import { requireFreshEdit } from '../http/stale-edits.js';
 import { issueCreditNote, issueInvoice } from '../invoices/invoices.js';
 import {
   cancelPayment,
@@ -88,8 +89,8 @@ export async function advanceOrder(trx, clock, staff, orderId, change) {
 }
 
 /** Adds or corrects the courier and tracking number of an order that is on its way. */
-export async function changeTracking(trx, clock, staff, orderId, { courier, trackingNumber }) {
+export async function changeTracking(trx, clock, staff, orderId, edit) {
   const { order } = await lockForStaff(trx, clock, staff, orderId);
   requireStep({ shipped: ['shipped'] }, order.status, 'shipped');
-  return updateOrder(trx, order, { status: order.status, courier, trackingNumber });
+  return updateOrder(trx, order, { status: order.status, ...requireFreshEdit(order, edit) });
 }

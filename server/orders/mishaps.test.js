@@ -69,6 +69,20 @@ for (const steps of [[], ['paid']]) {
   });
 }
 
+test('two staff who report the same missing unit at once take off only one', async () => {
+  const shopper = await shop.signUp();
+  const mouse = await shop.addProduct('100');
+  const order = await buy(shopper, [[mouse, 3]]);
+  const report = () => takeOff(shop.staff, order, [[mouse]], { returnsSeen: 0 });
+  const outcomes = await Promise.allSettled([report(), report()]);
+  assert.deepEqual(outcomes.map(({ reason }) => reason?.code).sort(), [
+    'returns_changed',
+    undefined,
+  ]);
+  assert.equal((await move(order, 'paid')).cardState, 'done');
+  assert.equal((await shopper.get(`/orders/${order.id}`)).card.dueAed, '150.00');
+});
+
 test('a fault is refunded after the return window, with the delivery fee, once', async () => {
   const shopper = await shop.signUp({ afterLaunch: true });
   const order = await receive(shop, shopper, [[await shop.addProduct('69')]]);

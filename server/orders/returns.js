@@ -32,6 +32,8 @@ export function claimDeliveryFee(order, requests) {
 async function draftRequest(trx, order, form) {
   const { items: lines, iban, withDeliveryFee } = form;
   const requests = await returnsOf(trx, order.id);
+  if (requests.length > (form.returnsSeen ?? Infinity))
+    throw conflict('returns_changed', 'This order has a return that you have not seen.');
   if (!fitsWithin(order, lines, unclaimedQtys(order, requests))) {
     throw againstRule(
       'not_returnable',

@@ -1,3 +1,4 @@
+// Defaults fill what a new order lacks, and what is missing from a reply that an older version stored.
 import { z } from 'zod';
 import { PAY_METHODS } from '../../rules/pricing.js';
 import { CANCEL_REASONS, ORDER_STATUSES, RETURN_STATUSES } from '../../rules/statuses.js';
@@ -46,13 +47,13 @@ const cardRefund = z
 
 const refundFigures = {
   refundAed: money.nullable().describe('Both shares together, before any shortfall'),
-  deliveryFeeAed: money.describe('The part of the refund that is the delivery fee'),
+  deliveryFeeAed: money.default('0.00').describe('The part of the refund that is the delivery fee'),
   toPaymentAed: money.nullable().describe('The share that was paid by card or cash'),
   toWalletAed: money.nullable().describe('The share that was paid with wallet credit'),
   shortfallAed: money.nullable().describe('Kept back for points that were already spent'),
   payoutAed: money.nullable().describe('What reaches the card or bank'),
   pointsLost: count.nullable().describe('Order points and review awards'),
-  milestonesLost: z.array(z.object({ orders: count, points: count })),
+  milestonesLost: z.array(z.object({ orders: count, points: count })).default([]),
   destination: z
     .enum(['card', 'bank', 'wallet', 'uncollected'])
     .describe('Of the paid share. `uncollected` is cash that the driver does not ask for'),
@@ -66,6 +67,7 @@ export const returnRequest = z.object({
   userId: z.string(),
   kind: z
     .enum(['shopper', 'staff', 'unsupplied'])
+    .default('shopper')
     .describe('Who started it, or `unsupplied` for units taken off before shipping'),
   status: z.enum(RETURN_STATUSES),
   items: z.array(namedProduct.extend({ qty: count })),
@@ -74,7 +76,7 @@ export const returnRequest = z.object({
   photoIds: z.array(z.string()),
   iban: z.string().nullable().describe('Masked, except to staff'),
   staffNote: z.string().nullable().describe('The notes of all its decisions, a line each'),
-  transferReference: z.string().nullable(),
+  transferReference: z.string().nullable().default(null),
   ...refundFigures,
   cardState: cardState.describe('Of its refund to the card'),
   cardRefund,
@@ -88,7 +90,6 @@ const orderItem = line.extend({
   refundedQty: count.describe('Returned, or taken off before shipping'),
 });
 
-// An order that has just been placed has no card state and no refund to report.
 export const order = z.object({
   id: z.string(),
   number: count,
@@ -98,8 +99,8 @@ export const order = z.object({
   note: z.string().nullable(),
   items: z.array(orderItem),
   ...price,
-  termsId: z.string(),
-  pointsUsed: count,
+  termsId: z.string().optional(),
+  pointsUsed: count.default(0),
   uncollectedAed: money.default('0.00').describe('Cash that the driver does not ask for'),
   payMethod: z.enum(PAY_METHODS),
   paymentRef: z.string().nullable(),

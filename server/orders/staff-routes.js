@@ -9,6 +9,7 @@ import { anyOf } from '../db/helpers.js';
 import { pageOf } from '../db/paging.js';
 import { againstRule, found } from '../http/errors.js';
 import { idParams, listOf } from '../http/schemas.js';
+import { withSeen } from '../http/stale-edits.js';
 import { contact, queueQuery, withContact } from '../staff/schemas.js';
 import { shoppersMatching } from '../staff/shopper-match.js';
 import { advanceOrder, changeTracking } from './lifecycle.js';
@@ -103,7 +104,7 @@ export function staffOrderRoutes(app, services) {
     '/staff/orders/:id/tracking',
     {
       config: { logAs: 'order_tracking' },
-      schema: { params: idParams, body: shippingForm, response: { 200: order } },
+      schema: { params: idParams, body: withSeen(shippingForm), response: { 200: order } },
     },
     changing(changeTracking),
   );

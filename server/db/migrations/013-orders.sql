@@ -71,6 +71,7 @@ alter table reviews
   add column counted boolean not null default true;
 create index on reviews (user_id, product_id, seq);
 create index on reviews (status, seq);
+create index on reviews (seq);
 
 with superseded as (
   update reviews set counted = false

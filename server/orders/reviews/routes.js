@@ -23,7 +23,7 @@ const review = z.object({
 const fullReview = review.extend({
   userId: z.string(),
   orderId: z.string(),
-  status: z.enum(REVIEW_STATUSES),
+  status: z.enum(REVIEW_STATUSES).default('shown'),
 });
 
 const productReviews = listOf(
@@ -47,7 +47,12 @@ export function reviewRoutes(app, { db, clock }) {
 
   app.post(
     '/reviews',
-    { schema: { body: reviewForm, response: { 200: fullReview.extend({ points: count }) } } },
+    {
+      schema: {
+        body: reviewForm,
+        response: { 200: fullReview.extend({ points: count.optional() }) },
+      },
+    },
     asMember(writeReview),
   );
 

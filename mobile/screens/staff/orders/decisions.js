@@ -96,6 +96,7 @@ function askRefund(t, order, name, { items, fee }) {
   return {
     text: t(`staff.orders.${name}.ask`),
     schema: staffRefundForm,
+    seen: { returnsSeen: order.returns.length },
     initialValues: { items: [], reason: '', withDeliveryFee: false, iban: '' },
     fields: (form) => (
       <>
@@ -160,7 +161,7 @@ export function correctionDecisions(t, order) {
     correction(name, path, askRefund(t, order, name, left), then);
 
   if (order.status === 'shipped')
-    return [correction('tracking', 'tracking', askTracking(t, order))];
+    return [correction('tracking', 'tracking', { ...askTracking(t, order), editing: order })];
   if (UNSHIPPED_STATUSES.includes(order.status) && countUnits(left) > 1)
     return [refund('takeOff', 'unsupplied')];
   if (order.deliveredAt && (left.items.length > 0 || isPositive(left.fee)))

@@ -31,7 +31,15 @@ function ReviewCard({ review }) {
     steps: REVIEW_STEPS,
     subject: t('staff.reviews.of', { title }),
     asks: { hidden: { text: t('staff.reviews.askHidden') } },
-  });
+  }).map((decision) =>
+    decision.ask
+      ? { ...decision, danger: true }
+      : {
+          ...decision,
+          quiet: true,
+          ...(status === 'hidden' && { label: t('staff.reviews.showAgain') }),
+        },
+  );
   return (
     <QueueCard
       {...{ title, status, decisions }}
