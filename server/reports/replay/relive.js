@@ -44,7 +44,8 @@ class Life {
 
   place({ order }) {
     const { tier } = this.standing;
-    const terms = this.timeline.find(({ id }) => id === order.termsId);
+    // Its own terms are missing only if they started while the replay ran.
+    const terms = this.timeline.find(({ id }) => id === order.termsId) ?? this.standing.terms;
     const price = priceOrder({
       terms,
       tier,
