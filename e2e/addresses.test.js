@@ -128,3 +128,22 @@ inBothLanguages(
     );
   },
 );
+
+inBothLanguages('a pin in another emirate or in the sea is asked about', async ({ shop, open }) => {
+  const shopper = await shop.newShopper();
+  const { id } = await addAddress(shopper, { emirate: 'fujairah', lat: 25.8, lng: 54.5 });
+  const app = await open({ as: shopper, path: `address/${id}` });
+  const [chosen, actual] = ['fujairah', 'dubai'].map((one) => app.t(`addresses.emirates.${one}`));
+  await app.see('addresses.map.offLand', { chosen });
+  await shopper.patch(`/addresses/${id}`, { lat: 25.1, lng: 55.3 });
+  await app.go(`address/${id}`);
+  await app.see('addresses.map.elsewhere', { chosen, actual });
+  await app.field('addresses.fields.phone').fill('04 123 4567');
+  await app.button('addresses.save').click();
+  await app.button('addresses.map.change').click();
+  assert.equal((await addressesOf(shopper))[0].phone, shopper.user.phone);
+  await app.button('addresses.save').click();
+  await app.button('addresses.map.keep').click();
+  await app.button('addresses.save').waitFor({ state: 'hidden' });
+  assert.equal((await addressesOf(shopper))[0].phone, '+97141234567');
+});
