@@ -1,6 +1,5 @@
 import { Decimal, aed, isPositive, lineValue, sum } from './money.js';
 import { orderPoints } from './points.js';
-import { TIERS } from './tiers.js';
 import { MINUTE_MS } from './time.js';
 
 export const WELCOME_DISCOUNT = { percent: 25, capAed: '100.00' };
@@ -27,7 +26,7 @@ const welcomeDiscountOn = (subtotal, { percent, capAed }) =>
  * shopper offers, so zero with the wallet switched off.
  */
 export function priceOrder({
-  terms = { tiers: TIERS, welcomeDiscount: WELCOME_DISCOUNT },
+  terms,
   lines,
   tier,
   firstOrder,

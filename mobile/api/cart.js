@@ -1,4 +1,3 @@
-import { useMutationState } from '@tanstack/react-query';
 import { useSignedIn } from '../stores/session';
 import { queryClient } from './cache';
 import { useRead, useWrite } from './hooks';
@@ -6,7 +5,6 @@ import { useRead, useWrite } from './hooks';
 const CART = { queryKey: ['/cart', {}] };
 // Writes of one scope are sent one at a time, so none overtakes another.
 const IN_TURN = { scope: { id: 'cart' } };
-const QTY_CHANGES = { mutationKey: ['cart', 'qty'] };
 
 export const useCart = (options) => useRead('/cart', { enabled: useSignedIn(), ...options });
 
@@ -17,7 +15,6 @@ export const useSetCartQty = () =>
     ({ productId, qty }) => ({ method: 'put', url: `/cart/items/${productId}`, data: { qty } }),
     {
       ...IN_TURN,
-      ...QTY_CHANGES,
       repeatable: true,
       refresh: false,
       async onSuccess(cart) {
@@ -28,13 +25,6 @@ export const useSetCartQty = () =>
       onError: () => void queryClient.invalidateQueries(CART),
     },
   );
-
-/** The {productId, qty} that the server has not confirmed yet, oldest first. */
-export const usePendingQtys = () =>
-  useMutationState({
-    filters: { ...QTY_CHANGES, status: 'pending' },
-    select: ({ state }) => state.variables,
-  });
 
 /** The server adds to what it holds, which another device may have changed. */
 export const useAddItems = () =>

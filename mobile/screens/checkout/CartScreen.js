@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canBeBought } from '../../../rules/pricing.js';
-import { useCart, usePendingQtys, useSetCartQty } from '../../api/cart';
+import { useCart, useSetCartQty } from '../../api/cart';
 import { Card, ErrorNotice, QueryState, Screen, toast } from '../../components';
 import { PriceBreakdown } from '../../components/PriceBreakdown';
 import { EarnPreview } from '../../components/rewards/EarnPreview';
@@ -19,7 +19,8 @@ export default function CartScreen() {
   const choices = useCartChoices();
   const query = useCart();
   const setQty = useSetCartQty();
-  const pending = usePendingQtys();
+  // Shown at once, so that the next tap builds on them before the server has answered.
+  const [pending, setPending] = useState([]);
   const [error, setError] = useState(null);
 
   const cart = query.data && pricedFor(query.data, choices);
@@ -31,10 +32,13 @@ export default function CartScreen() {
   const hasGoods = Boolean(cart?.items.some(canBeBought));
 
   function change(line, qty) {
+    const tap = { productId: line.productId, qty };
     setError(null);
+    setPending((taps) => [...taps, tap]);
     setQty
-      .mutateAsync({ productId: line.productId, qty })
-      .then(() => qty === 0 && offerUndo(line), setError);
+      .mutateAsync(tap)
+      .then(() => qty === 0 && offerUndo(line), setError)
+      .finally(() => setPending((taps) => taps.filter((other) => other !== tap)));
   }
 
   const offerUndo = (line) =>
