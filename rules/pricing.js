@@ -2,7 +2,6 @@ import { Decimal, aed, isPositive, lineValue, sum } from './money.js';
 import { orderPoints } from './points.js';
 import { MINUTE_MS } from './time.js';
 
-export const WELCOME_DISCOUNT = { percent: 25, capAed: '100.00' };
 export const DEFAULT_DELIVERY_FEE_AED = '10.00';
 export const COD_LIMIT_AED = '2000.00';
 export const MAX_QTY = 10;
