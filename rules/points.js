@@ -1,6 +1,5 @@
 import { Decimal, aed, lineValue, sum } from './money.js';
-import { TIERS, canWithdraw } from './tiers.js';
-import { isWithin } from './time.js';
+import { canWithdraw } from './tiers.js';
 
 export const POINTS_PER_AED = 100;
 export const MIN_WITHDRAWAL_AED = '50.00';
@@ -9,15 +8,6 @@ export const MAX_STAFF_GRANT = 5_000;
 export const GRANT_PERIOD_DAYS = 30;
 export const MAX_CAMPAIGN_MULTIPLIER = 10;
 
-export const BONUS_POINTS = {
-  signup: 5_000,
-  install: 100,
-  phone: 200,
-  follow: 100,
-  profile: 300,
-  referral: 500,
-  review: 50,
-};
 export const ONE_OFF_BONUSES = ['signup', 'install', 'phone', 'follow', 'profile'];
 export const BONUS_TYPES = [...ONE_OFF_BONUSES, 'referral', 'review'];
 export const PROFILE_FIELDS = ['name', 'email', 'birthday', 'gender'];
@@ -58,20 +48,6 @@ export function withdrawalObstacle({ tier, clearedPoints }, amountAed) {
   return aedToPoints(amountAed) > clearedPoints ? 'not_enough_points' : null;
 }
 
-/** The best running campaign that covers a category, given with its ancestors, or null. */
-export function bestCampaign(campaigns, categoryPath, now) {
-  return campaigns
-    .filter(({ startsAt, endsAt }) => isWithin(now, startsAt, endsAt))
-    .filter(
-      ({ categoryIds }) =>
-        !categoryIds?.length || categoryIds.some((id) => categoryPath.includes(id)),
-    )
-    .reduce(
-      (best, next) => (best && +best.bonusMultiplier >= +next.bonusMultiplier ? best : next),
-      null,
-    );
-}
-
 /** Points before their one floor. Dividing last keeps a third times three whole. */
 export function unroundedPoints({ base, subtotal, tierMultiplier, lines }) {
   if (new Decimal(subtotal).isZero()) return new Decimal(0);
@@ -87,5 +63,3 @@ export function pointsAtListPrice(terms, tier, line) {
   const tierMultiplier = terms.tiers[tier].multiplier;
   return orderPoints({ base: value, subtotal: value, tierMultiplier, lines: [line] });
 }
-
-export const listPricePoints = (line, tier) => pointsAtListPrice({ tiers: TIERS }, tier, line);
