@@ -265,7 +265,7 @@ inBothLanguages(
     await app.page.waitForResponse(/capucino/);
     await app.button('shop.filter.clear').click();
     await app.seeText('Cappuccino cup');
-    await app.see('shop.changedWord', { from: 'capucino', to: 'cappuccino' });
+    await app.see('shop.changedWord', { to: 'cappuccino' });
     await app.see('shop.droppedWords', { dropped: 'cheap' });
     assert.deepEqual(await app.accessProblems(), []);
   },

@@ -3,7 +3,7 @@ import { mkdirSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 import { PICTURES, pictureFile, pictureViews, readDemoProducts } from '../server/demo/products.js';
-import { reencode } from '../server/media/pictures.js';
+import { reencode } from '../server/media/encoding.js';
 import { drawing } from './demo-drawings.mjs';
 
 const SIDE = 720;

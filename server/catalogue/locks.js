@@ -8,6 +8,12 @@ const BULK_WRITE = 'catalogue bulk write';
 /** Waits for edits under way, and keeps out all others until the transaction ends. */
 export const lockForBulkWrite = (trx) => lockName(trx, BULK_WRITE);
 
+/** For work at start-up, which waits for another process's and is never refused. */
+export async function waitForCatalogue(trx) {
+  await sql`select pg_advisory_xact_lock_shared(hashtextextended(${BULK_WRITE}, 0))`.execute(trx);
+  await lockCatalogue(trx);
+}
+
 /** For one edit. It is refused during an import: waiting would hold a connection that orders need. */
 export async function lockCatalogue(trx) {
   const { rows } = await sql`

@@ -3,8 +3,9 @@ import { test } from 'node:test';
 import { sql } from 'kysely';
 import { newId, rehearse } from '../db/helpers.js';
 import { buy } from '../demo/driver.js';
-import { onServerOnly } from '../testing/database.js';
+import { onServerOnly, untilBlocked } from '../testing/database.js';
 import { useTestShop } from '../testing/shop.js';
+import { lockForBulkWrite } from './locks.js';
 import { addStandardCategories } from './standard-categories.js';
 import { takeStock } from './stock.js';
 
@@ -23,6 +24,18 @@ test('only an empty shop gets the standard categories, once', async () => {
   assert.ok(items.every(({ nameAr }) => nameAr));
   const nameOf = (id) => items.find((category) => category.id === id).nameEn;
   assert.deepEqual(items[2].path.map(nameOf), ['Electronics', 'Mobiles', 'Smartphones']);
+});
+
+test('a start waits for another process to finish indexing', onServerOnly, async () => {
+  let adding;
+  await shop.db.deleteFrom('categories').execute();
+  await shop.db.transaction().execute(async (trx) => {
+    await lockForBulkWrite(trx);
+    adding = addStandardCategories(shop.db);
+    await untilBlocked(shop.db);
+  });
+  await adding;
+  assert.equal((await shop.guest.get('/categories')).items.length, 17);
 });
 
 async function addProduct(fields) {

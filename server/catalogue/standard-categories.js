@@ -1,6 +1,6 @@
 import { anyRow } from '../db/helpers.js';
 import { createCategory } from './categories.js';
-import { lockCatalogue } from './locks.js';
+import { waitForCatalogue } from './locks.js';
 
 const TREE = [
   [
@@ -38,7 +38,7 @@ export async function addStandardCategories(db) {
   const hasSome = (reader) => anyRow(reader.selectFrom('categories'));
   if (await hasSome(db)) return;
   await db.transaction().execute(async (trx) => {
-    await lockCatalogue(trx);
+    await waitForCatalogue(trx);
     if (!(await hasSome(trx))) await plant(trx, TREE);
   });
 }

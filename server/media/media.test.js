@@ -5,8 +5,9 @@ import { DAY_MS } from '../../rules/time.js';
 import { askToReturn, buy, deliver } from '../demo/driver.js';
 import { useTestShop } from '../testing/shop.js';
 import { picture, sendFile, uploadPhoto } from '../testing/uploads.js';
+import { SIZES, reencode } from './encoding.js';
 import { attachPhotos } from './photos.js';
-import { MAX_DAILY_UPLOADS, SIZES, fileName, reencode, sweepMedia } from './pictures.js';
+import { MAX_DAILY_UPLOADS, fileName, sweepMedia } from './pictures.js';
 
 const shop = useTestShop();
 
@@ -46,6 +47,13 @@ test('a photo comes back upright, smaller and with no metadata', async () => {
     const { width, height, exif, xmp } = await sharp(rawPayload).metadata();
     assert.deepEqual([width, height, exif, xmp], [...size, undefined, undefined]);
   }
+});
+
+test('a large picture that must be held whole is shrunk too, or refused if it is cut short', async () => {
+  const png = await picture(2400, 1500).png().toBuffer();
+  const { width, height } = await sharp((await reencode(png)).full).metadata();
+  assert.deepEqual([width, height], [1600, 1000]);
+  await assert.rejects(reencode(png.subarray(0, png.length / 2)), { code: 'not_an_image' });
 });
 
 test('photos that are encoded at the same time do not disturb each other', async () => {

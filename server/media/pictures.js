@@ -1,69 +1,16 @@
 import { Mutex } from 'async-mutex';
 import { DAY_MS } from '../../rules/time.js';
 import { anyOf, newId } from '../db/helpers.js';
-import { againstRule, conflict, tooOften } from '../http/errors.js';
+import { conflict, tooOften } from '../http/errors.js';
+import { SIZES, reencode } from './encoding.js';
 
-const SIDES = { full: 1600, thumb: 400 };
-export const SIZES = Object.keys(SIDES);
-const MAX_SIDE = 16_384;
-// An ordinary JPEG, as cameras write it, is shrunk while it is read. Others are held whole first.
-const MAX_MEGAPIXELS = { streamed: 51, whole: 17 };
 export const MAX_DAILY_UPLOADS = 50;
 const SWEEP_BATCH = 500;
-
-// Photos only. SVG, which sharp also reads, is a program that can name other files.
-const LOADERS = ['Jpeg', 'Png', 'Webp', 'Nsgif', 'Heif'].map(
-  (format) => `VipsForeignLoad${format}Buffer`,
-);
 
 // One photo at a time, as one can take over a hundred megabytes to decode.
 const decoder = new Mutex();
 
 export const fileName = (id, size) => `${size}-${id}`;
-
-async function loadSharp() {
-  const { default: sharp } = await import('sharp');
-  sharp.cache(false);
-  sharp.concurrency(1);
-  sharp.block({ operation: ['VipsForeignLoad'] });
-  sharp.unblock({ operation: LOADERS });
-  return sharp;
-}
-
-// Loaded on first use, as it would double the start-up time, and only once: a photo that is being
-// read fails if the loaders are blocked again meanwhile.
-let loadedSharp;
-
-function requireAffordable({ format, width, height, isProgressive, depth }) {
-  const isStreamed = format === 'jpeg' && !isProgressive;
-  const share = depth === 'uchar' && format !== 'heif' ? 1 : 0.75;
-  const limit = Math.ceil(MAX_MEGAPIXELS[isStreamed ? 'streamed' : 'whole'] * share);
-  if (width * height > limit * 1e6 || Math.max(width, height) > MAX_SIDE) {
-    const message = `A photo of this kind has at most ${limit} megapixels, and ${MAX_SIDE} pixels a side.`;
-    throw againstRule('photo_too_many_pixels', message, { limit });
-  }
-}
-
-const refuseUnreadable = () => {
-  throw againstRule('not_an_image', 'Send a whole JPEG, PNG, WebP, GIF or AVIF picture.');
-};
-
-/** Upright, in each size, and with none of the original's metadata. */
-export async function reencode(bytes) {
-  const sharp = await (loadedSharp ??= loadSharp());
-  if (bytes.length === 0) refuseUnreadable();
-  requireAffordable(
-    await sharp(bytes, { limitInputPixels: false }).metadata().catch(refuseUnreadable),
-  );
-  const fitted = (input, side) =>
-    sharp(input, { autoOrient: true, failOn: 'error' })
-      .resize(side, side, { fit: 'inside', withoutEnlargement: true })
-      .webp({ effort: 2 })
-      .toBuffer()
-      .catch(refuseUnreadable);
-  const full = await fitted(bytes, SIDES.full);
-  return { full, thumb: await fitted(full, SIDES.thumb) };
-}
 
 async function requireAllowance(db, user, now) {
   if (!user || user.role === 'staff') return;

@@ -6,7 +6,8 @@ import { PUBLIC } from '../http/access.js';
 import { found, missing } from '../http/errors.js';
 import { idParams } from '../http/schemas.js';
 import { uploadSchema, uploadedFile, withUploads } from '../http/uploads.js';
-import { SIZES, fileName, storePicture } from './pictures.js';
+import { SIZES } from './encoding.js';
+import { fileName, storePicture } from './pictures.js';
 
 const photoById = preparedLookup((db, anyId) =>
   db

@@ -222,7 +222,7 @@ test('CSV', async (t) => {
   });
 
   await t.test('empty rows keep their numbers', async () => {
-    const file = `${HEAD}\n${',,,\r\n'.repeat(20_000)}${'\n'.repeat(20_000)}LAST,Kitchen,Pan,free`;
+    const file = `${HEAD}\n${',,,\r\n'.repeat(20_000)}${'\n'.repeat(20_000)}LAST,Kitchen,Pan,free\n${',\r\n'.repeat(1_000_000)}`;
     assert.deepEqual(await refusals(file), ['40002 price_aed amount_invalid']);
   });
 

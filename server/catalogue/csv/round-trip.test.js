@@ -134,7 +134,7 @@ test('a spreadsheet’s rewriting is no edit, and a near miss is one', () => {
     ['1-2', ['02-Jan', '1/2/2027'], ['2-1', '1-3', '1-2-B']],
     ['MAR1', ['01-Mar', '01/03/2027'], ['MAR2']],
     ['2027-01-10', ['10/01/2027', '1/10/27', '10.01.2027 00:00'], ['2027-10-01', '11/01/2027']],
-    ['Kettle', ['Kettle'], ['kettle']],
+    ['Café', ['Cafe\u0301'], ['café']],
   ];
   for (const [original, rewrites, edits] of cases) {
     for (const cell of [...rewrites, ...edits]) {

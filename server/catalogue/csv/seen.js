@@ -24,7 +24,7 @@ const isFragile = (text) =>
 export const fingerprintOf = (text) =>
   text === '' || isFragile(text)
     ? text
-    : `#${createHash('sha256').update(text).digest('base64url').slice(0, 7)}`;
+    : `#${createHash('sha256').update(text.normalize()).digest('base64url').slice(0, 7)}`;
 
 export const writeRowSeen = ({ id, unitsSupplied }, cells, mark) =>
   [id, mark, unitsSupplied, ...SEEN_COLUMNS.map((column) => fingerprintOf(cells[column]))].join(

@@ -87,6 +87,14 @@ function headerProblems({ row, cells, columns }) {
   ];
 }
 
+const EMPTY_ROW_BYTES = new Set(Buffer.from(`${DELIMITERS.join('')} \r\n`));
+
+/** Excel can save a million empty rows below the last product. */
+const withoutEmptyEnd = (bytes) => {
+  const last = bytes.findLastIndex((byte) => !EMPTY_ROW_BYTES.has(byte));
+  return bytes.subarray(0, bytes.indexOf('\n', last) + 1 || undefined);
+};
+
 /** Checks the file and its header. `ignoredColumns` are the headings that are none of ours. */
 export async function openSheet(bytes) {
   if (!isUtf8(bytes) || bytes.includes(0)) requireNone([{ row: 1, code: 'csv_not_utf8' }]);
@@ -94,11 +102,12 @@ export async function openSheet(bytes) {
     requireNone([{ row: 1, code: 'csv_empty' }]);
   const header = await findHeader(bytes);
   requireNone(headerProblems(header));
+  const filled = withoutEmptyEnd(bytes);
   const ignoredColumns = header.cells.filter((cell, at) => !header.columns[at] && !isBlank(cell));
   return {
     columns: header.columns.filter(Boolean),
     ignoredColumns,
-    rows: () => rowsBelow(header, bytes),
+    rows: () => rowsBelow(header, filled),
   };
 }
 

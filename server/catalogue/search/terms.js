@@ -73,7 +73,7 @@ export const RELEVANCE = {
 export function relevanceQueries({ terms, tokens, dropped }) {
   const having = (all, weights) =>
     allOf(all.map(({ phrases }) => anyOf(phrases.map((phrase) => phrase + weights))));
-  const heads = terms.filter(({ isHead }) => isHead);
+  const heads = [terms.find(({ isHead }) => isHead) ?? terms.at(-1)];
   return {
     whole: having([...terms, ...dropped], ''),
     notAccessory: anyOf(tokens.some(isAccessory) ? [] : [`!${ACCESSORY}`]),

@@ -6,7 +6,7 @@ export function SearchNotice({ changedWords, droppedWords }) {
   const { t } = useTranslation();
   const dropped = droppedWords.join(t('common.comma'));
   const sentences = [
-    ...changedWords.map(({ from, to }) => t('shop.changedWord', { from, to })),
+    ...changedWords.map(({ to }) => t('shop.changedWord', { to })),
     dropped && t('shop.droppedWords', { dropped }),
   ];
   return <Notice role="status" icon="search" text={sentences.filter(Boolean).join(' ')} />;
