@@ -67,10 +67,9 @@ function toApiError({ response, code }) {
 const endsSession = (error, sent) =>
   error.code === 'not_signed_in' && sent && sent === authorization();
 
-/** A deleted account has no session left to settle its deletion in, so that refusal is the proof. */
-function endSession({ method, url }) {
-  const wasDeletion = method === 'delete' && url === '/me';
-  const deletion = !wasDeletion && findOpenWrite(useWrites.getState(), 'delete', '/me');
+/** A deleted account has no session to settle its deletion in, but its refusal says that it is gone. */
+function endSession({ values }) {
+  const deletion = values.deleted && findOpenWrite(useWrites.getState(), 'delete', '/me');
   forgetShopper();
   if (deletion) setWrite({ ...deletion, outcome: 'done' });
   else useSession.setState({ wasRefused: true });
@@ -89,7 +88,7 @@ api.interceptors.response.use(
     countIfWrite(failure.config, -1);
     const error = toApiError(failure);
     if (error.code === 'network') NetInfo.refresh();
-    if (endsSession(error, failure.config?.headers.Authorization)) endSession(failure.config);
+    if (endsSession(error, failure.config?.headers.Authorization)) endSession(error);
     throw error;
   },
 );

@@ -3,9 +3,7 @@ import { noop, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-q
 import { useContext, useEffect, useRef } from 'react';
 import { queryClient, refreshQueries } from './cache';
 import { api } from './client';
-import { newKey, sendRepeatable, sendWrite } from './writes';
-
-export { newKey };
+import { sendRepeatable, sendWrite } from './writes';
 
 /**
  * Makes a query ask the server only while its screen is in view, and again on coming back to it.

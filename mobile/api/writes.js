@@ -13,7 +13,7 @@ const FIRST_RETRY_MS = 2_000;
 const LAST_RETRY_MS = 30_000;
 
 // randomUUID is missing from a page served over plain HTTP, as the demo is on a local network.
-export const newKey = () => getRandomValues(new Uint32Array(4)).join('-');
+const newKey = () => getRandomValues(new Uint32Array(4)).join('-');
 
 /** The name of a write in the wordings: POST /orders/:id/cancel is post_orders_cancel. */
 export const kindOf = ({ method, url }) =>

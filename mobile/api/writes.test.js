@@ -80,7 +80,7 @@ test('a write cut off by a restart is settled at the next start, from a note wit
 });
 
 test('a deletion whose reply is lost ends as done, not as a refused session', async () => {
-  answerInTurn(LOST, refusal(401, 'not_signed_in'));
+  answerInTurn(LOST, refusal(401, 'not_signed_in', { deleted: true }));
   await expect(sendWrite({ method: 'delete', url: '/me' })).rejects.toMatchObject({
     isAnnounced: true,
   });

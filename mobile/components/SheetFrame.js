@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { directionStyle } from '../device/direction';
 import { Layer } from '../device/Layer';
 import { holdTaps } from '../hooks/useTapGuard';
 import { useLanguage } from '../stores/language';
@@ -20,7 +21,7 @@ export function SheetFrame({ label, covered, onClose, children }) {
       <KeyboardAvoidingView
         dir={direction}
         behavior="padding"
-        style={[styles.scrim, { paddingTop: top + space.lg }]}
+        style={[styles.scrim, directionStyle(direction), { paddingTop: top + space.lg }]}
       >
         <Pressable
           aria-hidden

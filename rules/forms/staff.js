@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { optional, text, whole } from './fields.js';
-import { unitsForm } from './orders.js';
 
 const note = text(500);
 
@@ -8,7 +7,5 @@ export const noteForm = z.object({ note: optional(note) });
 
 /** The console refuses nobody without saying why, and records no transfer without its reference. */
 export const requiredNoteForm = z.object({ note });
-
-export const unfitForm = z.object({ unfit: unitsForm.default([]) });
 
 export const clockForm = z.object({ days: whole(1, 365) });

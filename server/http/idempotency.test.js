@@ -1,10 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { IDEMPOTENCY_KEY_LIFETIME_MS } from '../../rules/idempotency.js';
+import { newId } from '../db/helpers.js';
+import { TEST_CARD } from '../demo/driver.js';
+import { buildApp } from '../app.js';
+import { routeTable } from '../testing/route-table.js';
 import { useTestShop } from '../testing/shop.js';
-import { pruneIdempotencyKeys } from './idempotency.js';
+import { commitOnce, idempotencyKeyOf, pruneIdempotencyKeys, takesKey } from './idempotency.js';
 
 const shop = useTestShop();
+
+// These change nothing, do no harm twice, have no session, or keep their key in their own record.
+const KEYLESS = [];
 
 const convert = ({ token }, key) =>
   shop.app.inject({
@@ -70,4 +77,55 @@ test('a key is honoured for 30 days, and then pruned', async () => {
   };
   assert.equal(await repeatAfter(IDEMPOTENCY_KEY_LIFETIME_MS - 1), '1.00');
   assert.equal(await repeatAfter(1), '2.00');
+});
+
+test('each write of the route table settles under its own route, unless it is listed here', async (t) => {
+  const { app, routes } = await routeTable(shop);
+  t.after(() => app.close());
+  const writes = routes.filter(({ method }) => !['GET', 'HEAD'].includes(method));
+  assert.deepEqual(
+    writes
+      .filter((route) => !takesKey(route))
+      .map(({ name }) => name)
+      .sort(),
+    KEYLESS,
+  );
+
+  const { token, user } = await shop.signUp();
+  for (const { method, url, name } of writes.filter(takesKey)) {
+    const request = { method, headers: { 'idempotency-key': 'k' }, routeOptions: { url }, user };
+    await commitOnce(shop, idempotencyKeyOf(request), () => ({ id: name }));
+    const settled = await app.inject({
+      method: 'POST',
+      url: '/idempotency-keys/settle',
+      body: { key: 'k', method, url: url.replace(/:\w+/g, newId()) },
+      headers: { authorization: `Bearer ${token}` },
+    });
+    assert.deepEqual(settled.json(), { done: true, id: name });
+  }
+});
+
+test('a new write that skips request.commit fails at once', async (t) => {
+  const app = await buildApp(shop, [(api) => api.post('/forgetful', async () => ({}))]);
+  t.after(() => app.close());
+  const headers = { authorization: `Bearer ${shop.staff.token}` };
+  assert.equal((await app.inject({ method: 'POST', url: '/forgetful', headers })).statusCode, 500);
+});
+
+test("what is stored with a card's key does not depend on its CVC or its hidden digits", async () => {
+  const stored = [];
+  for (const card of [{ cvc: '123' }, { cvc: '987', number: '4000000000024242' }]) {
+    const shopper = await shop.signUp();
+    await shopper.send('POST', '/payments/card', { ...TEST_CARD, ...card, amountAed: '5' }, 'card');
+    const own = (table) =>
+      shop.db
+        .selectFrom(table)
+        .select('requestHash')
+        .where('userId', '=', shopper.user.id)
+        .execute();
+    assert.deepEqual(await own('idempotencyKeys'), []);
+    stored.push(await own('cardPayments'));
+  }
+  assert.equal(stored[0].length, 1);
+  assert.deepEqual(stored[0], stored[1]);
 });

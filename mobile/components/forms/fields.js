@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 import { latinDigits } from '../../../rules/typed.js';
 import { DateInput } from '../../device/DateInput';
-import { inputAlign } from '../../device/direction';
+import { directionStyle, inputAlign } from '../../device/direction';
 import { useLanguage } from '../../stores/language';
 import { radius, size, space, themedStyles, typeStyle, useColors } from '../../theme';
 import { formatDate, formatDateTime } from '../../utils/format';
@@ -60,16 +60,18 @@ export function TextField({ form, name, label, optional, hint, grow, icon, end, 
   const styles = useStyles();
   const colors = useColors();
   const { direction } = useLanguage();
+  const dir = input.dir ?? (kind ? 'ltr' : form.valueOf(name) ? 'auto' : direction);
   const { onChangeText = (text) => form.set(name, text) } = input;
   return (
     <BoxedField {...{ form, name, label, optional, hint, grow, icon, end }}>
       {({ style, ...control }) => (
         <TextInput
-          dir={kind ? 'ltr' : control.value ? 'auto' : direction}
+          dir={dir}
           placeholderTextColor={colors.quiet}
           style={[
             style,
             { textAlign: inputAlign(input.dir ?? direction) },
+            directionStyle(dir),
             input.multiline && styles.multiline,
           ]}
           {...control}
