@@ -32,7 +32,7 @@ inBothLanguages('an unknown write outlives Back, and holds back its repeat', asy
 
   await app.page.unroute(SETTLE);
   await app.see('common.writes.done');
-  assert.equal(await app.field('support.message').inputValue(), '');
+  await app.page.waitForFunction(() => document.querySelector('textarea').value === '');
   await app.screenshot('write-done');
   await app.button('common.writes.view').click();
   await app.see('support.waiting');

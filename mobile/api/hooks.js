@@ -74,7 +74,9 @@ export function usePaged(path, { params, ...options } = {}) {
  * harm twice, or has no session to be settled in: see `sendRepeatable`.
  */
 export function useWrite(describe, { refresh = true, repeatable, ...options } = {}) {
+  const screen = useContext(NavigationContext);
   const isMounted = useRef(false);
+  const isInView = () => isMounted.current && (screen?.isFocused() ?? true);
   useEffect(() => {
     isMounted.current = true;
     return () => void (isMounted.current = false);
@@ -83,9 +85,7 @@ export function useWrite(describe, { refresh = true, repeatable, ...options } = 
   async function send(input) {
     const request = describe(input);
     try {
-      return await (repeatable
-        ? sendRepeatable(request)
-        : sendWrite(request, () => isMounted.current));
+      return await (repeatable ? sendRepeatable(request) : sendWrite(request, isInView));
     } finally {
       if (refresh) refreshQueries();
     }

@@ -91,6 +91,10 @@ export async function sendWrite({ method = 'post', label, ...rest }, isAwaited =
   }
   if (!onlineManager.isOnline()) throw new ApiError({ code: 'network' });
 
+  // The notice of an earlier attempt would be taken for this one's.
+  for (const told of Object.values(useWrites.getState()))
+    if (told.method === method && told.url === url) forgetWrite(told.key);
+
   const key = newKey();
   const write = { key, method, url, label: label ?? labelOf(request), sentAt: Date.now() };
   await saveWrite({ ...write, outcome: 'sending' });

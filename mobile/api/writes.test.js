@@ -58,6 +58,10 @@ test('while one is unknown the same write is held back, and its result outlives 
   expect(await left).toMatchObject({ isAnnounced: true });
   expect(outcomes()).toEqual(['done']);
   expect(keysOf(requests)).toHaveLength(1);
+
+  answerInTurn(REPLY);
+  await sendWrite(CONVERT);
+  expect(outcomes()).toEqual([]);
 });
 
 test('a write cut off by a restart is settled at the next start, from a note with no body', async () => {

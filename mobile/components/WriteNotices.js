@@ -69,7 +69,7 @@ function WriteNotice({ write }) {
       title={label ?? t('common.writes.unnamed')}
       text={t(`common.writes.${outcome}`)}
     >
-      <Row wrap gap={space.sm}>
+      <Row wrap gap={space.sm} style={{ marginTop: space.xs }}>
         {Boolean(screen) && button('view', view)}
         {outcome === 'unknown'
           ? button('check', settleNow)

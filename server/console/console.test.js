@@ -3,12 +3,15 @@ import { test } from 'node:test';
 import { LOCALES } from '../../rules/choices.js';
 import { setStaffRole } from '../accounts/users.js';
 import { advance, buy } from '../demo/driver.js';
+import { runCardActions } from '../payments/actions.js';
+import { MAX_WAITING_TICKETS } from '../support/tickets.js';
 import { onServerOnly } from '../testing/database.js';
 import { busyShopper } from '../testing/records.js';
 import { routeTable } from '../testing/route-table.js';
 import { useTestShop } from '../testing/shop.js';
 import { wordingIn } from '../testing/words.js';
-import { sendFile } from '../testing/uploads.js';
+import { receive } from '../testing/rewards.js';
+import { sendFile, uploadPhoto } from '../testing/uploads.js';
 import { MAX_COUNTED } from './waiting.js';
 
 const shop = useTestShop();
@@ -39,6 +42,17 @@ async function failingCapture({ shopper, product }) {
   return (await shop.staff.get('/staff/card-actions')).items[0];
 }
 
+async function declinedRefund(shopper, product) {
+  const { acquirer } = shop.gateways;
+  const { refund } = acquirer;
+  const order = await advance(shop.staff, 'orders', await buy(shopper, [[product]]), 'paid');
+  acquirer.refund = async () => 'declined';
+  await advance(shop.staff, 'orders', order, 'cancelled');
+  await runCardActions(shop);
+  acquirer.refund = refund;
+  return (await shop.staff.get('/staff/card-actions')).items.find(({ kind }) => kind === 'refund');
+}
+
 test('what waits is counted by queue and status, and leaves the count once it is decided', async () => {
   const records = await newRecords();
   const action = await failingCapture(records);
@@ -59,10 +73,12 @@ test('what waits is counted by queue and status, and leaves the count once it is
 });
 
 test('a count stops at its cap', async () => {
-  const [shopper, product] = [await shop.signUp(), await shop.addProduct('5.00')];
-  for (let orders = 0; orders <= MAX_COUNTED; orders++)
-    await buy(shopper, [[product]], { payMethod: 'cod' });
-  assert.equal((await shop.staff.get('/staff/waiting')).orders.placed, MAX_COUNTED);
+  for (let tickets = 0; tickets <= MAX_COUNTED; tickets += MAX_WAITING_TICKETS) {
+    const shopper = await shop.signUp();
+    for (let own = 0; own < MAX_WAITING_TICKETS; own++)
+      await shopper.post('/tickets', { topic: 'other', text: 'Hello' });
+  }
+  assert.equal((await shop.staff.get('/staff/waiting')).tickets.open, MAX_COUNTED);
 });
 
 test('every staff write is logged once, even when sent twice, and is worded in both languages', async () => {
@@ -75,6 +91,31 @@ test('every staff write is logged once, even when sent twice, and is worded in b
   const called = (name) => ({ name, nameAr: null });
   const grants = `shoppers/${shopper.user.id}/grants`;
   const csv = 'sku,category,title_en,price_aed\nL-1,Lamps,Lantern,20\n';
+
+  const lamp = await shop.addProduct('40.00');
+  const other = await shop.signUp();
+  const others = { shopperName: null, shopperPhone: other.user.phone };
+  const account = `shoppers/${other.user.id}`;
+  const newPhone = shop.newPhone();
+  const unshipped = await buy(other, [[lamp, 2]]);
+  const shipped = await advance(
+    shop.staff,
+    'orders',
+    await buy(other, [[lamp]]),
+    'paid',
+    'shipped',
+  );
+  const received = await receive(shop, other, [[lamp]]);
+  const review = await other.post('/reviews', {
+    orderId: received.id,
+    productId: lamp.id,
+    rating: 1,
+  });
+  const unit = { items: [{ productId: lamp.id, qty: 1 }], reason: 'Broken' };
+  const owed = await declinedRefund(other, lamp);
+  const terms = await shop.staff.post('/staff/terms', { startsAt: '2100-01-01T00:00' });
+  const synonyms = await shop.staff.post('/staff/synonyms', { words: ['fanous', 'lantern'] });
+  const picture = { imageId: await uploadPhoto(shop, shop.staff), fileName: 'lamp.jpg' };
 
   // By action: the path under /staff/, the body, and the subject that the log then gives.
   const writes = {
@@ -109,7 +150,39 @@ test('every staff write is logged once, even when sent twice, and is worded in b
       { ...whose, number: ticket.number },
     ],
     card_action_retried: [`card-actions/${action.id}/retry`, undefined, whose],
-    points_granted: [grants, { points: 10, reason: 'Late parcel' }, whose],
+    card_refund_paid: [`card-actions/${owed.id}/payout`, { paidBy: 'wallet' }, others],
+    order_tracking: [
+      `orders/${shipped.id}/tracking`,
+      { courier: 'Saqr' },
+      { ...others, number: shipped.number },
+    ],
+    order_reduced: [
+      `orders/${unshipped.id}/unsupplied`,
+      unit,
+      { ...others, number: unshipped.number },
+    ],
+    order_return_started: [
+      `orders/${received.id}/returns`,
+      unit,
+      { ...others, number: received.number },
+    ],
+    review_status: [`reviews/${review.id}/status`, { status: 'hidden' }, others],
+    points_granted: [`${account}/grants`, { points: 10, reason: 'Late parcel' }, others],
+    shopper_suspended: [`${account}/suspension`, { reason: 'Many accounts' }, others],
+    shopper_restored: [`${account}/suspension`, undefined, others],
+    shopper_cash_turned_on: [`${account}/cash`, {}, others],
+    shopper_phone_moved: [
+      `${account}/phone`,
+      { phone: newPhone, reason: 'Lost' },
+      { ...others, shopperPhone: newPhone },
+    ],
+    terms_withdrawn: [`terms/${terms.id}/withdraw`, undefined, {}],
+    terms_published: ['terms', { bonuses: { follow: 150 } }, {}],
+    synonyms_added: ['synonyms', { words: ['dallah', 'coffee pot'] }, {}],
+    synonyms_changed: [`synonyms/${synonyms.id}`, { words: ['fanous', 'lamp'] }, {}],
+    synonyms_removed: [`synonyms/${synonyms.id}`, undefined, {}],
+    product_picture_added: [`products/${lamp.id}/pictures`, picture, called('Kettle')],
+    page_changed: ['pages/terms', { textEn: 'Be fair.' }, {}],
     grant_reversed: [`${grants}/${records.grant.id}/reverse`, { reason: 'A slip' }, whose],
     campaign_created: ['campaigns', CAMPAIGN, called('Eid')],
     campaign_changed: [
@@ -133,7 +206,7 @@ test('every staff write is logged once, even when sent twice, and is worded in b
   const { app, routes } = await routeTable(shop);
   await app.close();
   const staffWrites = routes.filter(
-    ({ method, url }) => url.startsWith('/staff/') && method !== 'GET',
+    ({ method, url, config }) => url.startsWith('/staff/') && method !== 'GET' && !config?.readOnly,
   );
   const actions = Object.keys(writes).sort();
   assert.deepEqual(staffWrites.map(({ config }) => config.logAs).sort(), actions);

@@ -11,7 +11,20 @@ import { commitOnce, idempotencyKeyOf, pruneIdempotencyKeys, takesKey } from './
 const shop = useTestShop();
 
 // These change nothing, do no harm twice, have no session, or keep their key in their own record.
-const KEYLESS = [];
+const KEYLESS = [
+  'POST /auth/email',
+  'POST /auth/otp/request',
+  'POST /auth/otp/verify',
+  'POST /auth/sign-out',
+  'POST /cart/check',
+  'POST /idempotency-keys/settle',
+  'POST /media',
+  'POST /orders/:id/returns/estimate',
+  'POST /payments/card',
+  'POST /staff/products/import/preview',
+  'POST /staff/terms/replay',
+  'PUT /cart/items/:productId',
+];
 
 const convert = ({ token }, key) =>
   shop.app.inject({

@@ -67,6 +67,8 @@ export function TextField({ form, name, label, optional, hint, grow, icon, end, 
       {({ style, ...control }) => (
         <TextInput
           dir={dir}
+          // What is typed while a write is open would be neither sent nor kept.
+          readOnly={form.busy}
           placeholderTextColor={colors.quiet}
           style={[
             style,

@@ -65,7 +65,7 @@ export function useEdits(formik, { initialValues, record, draft }) {
   useEffect(() => {
     const isGone = draft && !(draft in useDrafts.getState());
     if (isGone && hadEdits.current && !formik.isSubmitting) resetForm({ values: opened.current });
-  }, [hasDraft]);
+  }, [hasDraft, formik.isSubmitting]);
   /* eslint-enable react-hooks/exhaustive-deps */
 
   return {

@@ -1,3 +1,4 @@
+import { noop } from '@tanstack/react-query';
 import { createContext, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWrite } from '../../../api/hooks';
@@ -21,14 +22,20 @@ export function DecisionProvider({ children }) {
 
   async function carryOut(decision, input) {
     const label = [decision.subject, decision.label].filter(Boolean).join(t('common.separator'));
-    const reply = await write.mutateAsync({ label, ...decision.request(input) });
+    const reply = await write
+      .mutateAsync({ label, ...decision.request(input) })
+      .catch((refusal) => {
+        // An open question shows its own refusal.
+        if (!refusal.isAnnounced) setShown((open) => open ?? { decision, refusal });
+        throw refusal;
+      });
     close();
     toast(decision.done?.(reply) ?? t('common.saved'));
   }
 
   function decide(decision) {
     if (decision.ask) return setShown({ decision });
-    carryOut(decision).catch((refusal) => refusal.isAnnounced || setShown({ decision, refusal }));
+    carryOut(decision).catch(noop);
   }
 
   const Shown = shown?.refusal ? RefusalSheet : QuestionSheet;
