@@ -2,8 +2,6 @@ import { json, newId } from '../db/helpers.js';
 import { writeLimit } from '../db/write-limit.js';
 import { commitOnce, idempotencyKeyOf, settleRoute, takesKey } from './idempotency.js';
 
-export { forgetReplies } from './idempotency.js';
-
 /** A route that declares no body has not checked one, so whatever was sent stays out of the log. */
 function checkedBody({ routeOptions, body }) {
   const { seen, ...fields } = routeOptions.schema?.body ? body : {};

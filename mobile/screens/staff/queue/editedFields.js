@@ -1,1 +1,0 @@
-export { editedFields } from '../../../components/forms/useEdits';
