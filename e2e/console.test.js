@@ -18,6 +18,8 @@ browserTest('Back returns to the tab before, and the menu leads out', async (tes
     await app.page.getByRole('tab', { name: app.t(`staff.tabs.${tab}`) }).click();
     await heading(tab).waitFor();
   }
+  const { y } = await app.page.getByRole('tab', { selected: true }).boundingBox();
+  assert.ok(y < app.page.viewportSize().height, 'The menu stays where it was scrolled to');
   await app.page.goBack();
   await heading('settings').waitFor();
   await app.button('common.back').click();

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import { Button, RoundButton, Row, Screen, Sheet, Stack, Text } from '../../components';
-import { space } from '../../theme';
 import { useWide } from './frame/layout';
+import { Rail } from './frame/Rail';
 import { staffScreen } from './frame/staffScreen';
 import { TabList } from './frame/TabList';
 import { total, useTabCounts } from './frame/tabs';
@@ -71,11 +70,7 @@ export default staffScreen(function Console({ navigation, route }) {
       }
     >
       <Row grow gap={0} align="stretch">
-        {wide && (
-          <ScrollView style={styles.rail} contentContainerStyle={styles.railContent}>
-            {tabs}
-          </ScrollView>
-        )}
+        {wide && <Rail>{tabs}</Rail>}
         <Stack grow gap={0}>
           <Content tabs={TABS} openTab={openTab} />
         </Stack>
@@ -85,9 +80,4 @@ export default staffScreen(function Console({ navigation, route }) {
       </Sheet>
     </Screen>
   );
-});
-
-const styles = StyleSheet.create({
-  rail: { flexGrow: 0, width: 224 },
-  railContent: { paddingVertical: space.page, paddingStart: space.page },
 });
