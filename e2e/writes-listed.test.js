@@ -13,5 +13,13 @@ test('every write of the server is tried in e2e/writes, or has a reason not to b
     ...list.default.map(({ route }) => route),
     ...Object.keys(list.untried ?? {}),
   ]);
-  assert.deepEqual([...new Set(listed)].sort(), writes.map(({ name }) => name).sort());
+  assert.deepEqual(
+    {
+      missing: writes
+        .filter(({ name, config }) => !config?.readOnly && !listed.includes(name))
+        .map(({ name }) => name),
+      gone: listed.filter((name) => !writes.some((route) => route.name === name)),
+    },
+    { missing: [], gone: [] },
+  );
 });

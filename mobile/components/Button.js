@@ -1,5 +1,5 @@
 import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
-import { holdTaps, useTapGuard } from '../hooks/useTapGuard';
+import { isSecondTap, noteCommittingTap, useTapGuard } from '../hooks/useTapGuard';
 import { radius, shadow, size, space, useColors } from '../theme';
 import { Icon } from './Icon';
 import { CountBadge, badgeText } from './Pill';
@@ -16,18 +16,19 @@ export function Tappable({ commits, ...props }) {
 
 function GuardedTappable({ meaning, disabled, onPress, ...rest }) {
   const isReady = useTapGuard(meaning);
-  function press() {
-    holdTaps();
+  function press(event) {
+    noteCommittingTap(event);
     onPress();
   }
   return <PlainTappable {...rest} disabled={disabled || !isReady} onPress={press} />;
 }
 
-function PlainTappable({ label, style, pressedStyle = styles.pressed, ...rest }) {
+function PlainTappable({ label, style, pressedStyle = styles.pressed, onPress, ...rest }) {
   return (
     <Pressable
       role="button"
       aria-label={label}
+      onPress={(event) => isSecondTap(event) || onPress?.(event)}
       style={({ pressed }) => [style, pressed && pressedStyle]}
       {...rest}
     />

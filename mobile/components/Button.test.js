@@ -26,3 +26,20 @@ test('a committing button takes a tap only once it has stood still', () => {
   act(() => holdTaps());
   ignoresThenTakes();
 });
+
+test("the second half of a double tap does not press what took the button's place", () => {
+  const help = jest.fn();
+  const tap = (title, pageY) =>
+    fireEvent.press(screen.getByText(title), { nativeEvent: { pageX: 100, pageY } });
+  render(<Button title="Cancel" commits onPress={() => {}} />);
+  act(() => jest.advanceTimersByTime(1_000));
+  tap('Cancel', 700);
+  screen.rerender(<Button title="Help" onPress={help} />);
+  act(() => jest.advanceTimersByTime(200));
+  tap('Help', 705);
+  expect(help).not.toHaveBeenCalled();
+  tap('Help', 300);
+  act(() => jest.advanceTimersByTime(400));
+  tap('Help', 705);
+  expect(help).toHaveBeenCalledTimes(2);
+});
