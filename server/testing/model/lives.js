@@ -2,30 +2,24 @@ import assert from 'node:assert/strict';
 import fc from 'fast-check';
 import { assertBooksAgree } from '../books.js';
 import { IBAN } from '../rewards.js';
-import * as orderSteps from './order-steps.js';
-import { DAY, asAed, post, standingOf, statusOf } from './programme.js';
-import * as rewardSteps from './reward-steps.js';
+import { orderSteps } from './order-steps.js';
+import { DAY, asAed, post, standingOf, statusOf, termsAt, total } from './programme.js';
+import { returnSteps } from './return-steps.js';
+import { rewardSteps } from './reward-steps.js';
+import { OPENING_TERMS, publish, shopSteps } from './shop-steps.js';
 
 export const STEPS_PER_LIFE = 200;
 
-const STEPS = { ...orderSteps, ...rewardSteps };
-const WEIGHTS = {
-  order: 4,
-  delivery: 4,
-  wait: 4,
-  returnRequest: 3,
-  returnDecision: 3,
-  convert: 2,
-  withdraw: 3,
-};
+const WEIGHTED_STEPS = [...orderSteps, ...returnSteps, ...rewardSteps, ...shopSteps];
+const STEPS = Object.fromEntries(WEIGHTED_STEPS.map(([take]) => [take.name, take]));
 const PRICES = [49, 9_95, 33_33, 49_99, 50_00, 100_00, 266_67, 1299_00, 4999_99];
 
 const step = fc.record({
   name: fc.constantFrom(
-    ...Object.keys(STEPS).flatMap((name) => Array(WEIGHTS[name] ?? 1).fill(name)),
+    ...WEIGHTED_STEPS.flatMap(([{ name }, weight]) => Array(weight).fill(name)),
   ),
   who: fc.nat(2),
-  dice: fc.array(fc.nat(9_999), { minLength: 8, maxLength: 8 }),
+  dice: fc.array(fc.nat(9_999), { minLength: 12, maxLength: 12 }),
 });
 
 function chooser(dice) {
@@ -36,10 +30,10 @@ function chooser(dice) {
 
 /** Three new shoppers, each referred by the one before, with products of their own. */
 async function newWorld(shop, saw) {
-  // Past the end of every campaign of the life before.
-  shop.clock.advance(20 * DAY);
   const { staff, clock } = shop;
-  const now = +clock.now();
+  // Past every campaign and start of terms of the life before, at noon in Dubai.
+  const now = (Math.floor(clock.now() / DAY) + 30) * DAY + DAY / 3;
+  clock.set(now);
   const parent = await shop.addCategory();
   const child = await shop.addCategory({ parentId: parent.id });
   const products = [];
@@ -51,34 +45,36 @@ async function newWorld(shop, saw) {
     );
     products.push({ id, price, categories });
   }
-  const shoppers = [];
+  const lists = { shoppers: [], timeline: [], campaigns: [], instants: [] };
+  const world = { staff, clock, now, saw, iban: IBAN, turns: 0, products, ...lists };
+  await publish(world, OPENING_TERMS);
   for (const afterLaunch of [false, true, false]) {
-    const referrer = shoppers.at(-1);
+    const referrer = world.shoppers.at(-1);
     const api = await shop.signUp({ afterLaunch, referralCode: referrer?.api.user.referralCode });
     const shopper = {
       api,
       referrer,
+      // The Scout buys small things, so that she stays one long enough for the milestones.
+      dearest: afterLaunch ? 100_00 : Infinity,
       wallet: 0,
+      refusedParcels: 0,
       entries: [],
       orders: [],
       returns: [],
       withdrawals: [],
-      grants: [],
     };
-    post(shopper, 'signup', afterLaunch ? 0 : 5_000, now);
-    post(shopper, 'install', 100, now);
-    post(shopper, 'phone', 200, now);
-    shoppers.push(shopper);
+    for (const type of [...(afterLaunch ? [] : ['signup']), 'install', 'phone'])
+      post(world, shopper, type, termsAt(world).bonuses[type]);
+    world.shoppers.push(shopper);
   }
-  return { staff, clock, now, saw, iban: IBAN, products, shoppers, campaigns: [], instants: [] };
+  return world;
 }
 
-async function compare({ now }, shopper) {
+async function compare(world, shopper) {
   const [rewards, wallet, ledger] = await Promise.all(
     ['/rewards', '/wallet', '/points'].map((url) => shopper.api.get(url)),
   );
-  assert.deepEqual(rewards, { ...rewards, ...standingOf(shopper, now) });
-  assert.equal(wallet.balanceAed, asAed(shopper.wallet));
+  const newest = shopper.entries.slice(-ledger.items.length).reverse();
   assert.deepEqual(
     ledger.items.map(({ type, points, status, clearsAt }) => [
       type,
@@ -86,10 +82,29 @@ async function compare({ now }, shopper) {
       status,
       clearsAt && Date.parse(clearsAt),
     ]),
-    shopper.entries
-      .slice(-ledger.items.length)
-      .reverse()
-      .map((entry) => [entry.type, entry.points, statusOf(entry, now), entry.clearsAt]),
+    newest.map((entry) => [entry.type, entry.points, statusOf(entry, world.now), entry.clearsAt]),
+  );
+  assert.deepEqual(rewards, { ...rewards, ...standingOf(world, shopper) });
+  assert.equal(wallet.balanceAed, asAed(shopper.wallet));
+  newest.forEach((entry, index) => (entry.id = ledger.items[index].id));
+}
+
+/** With nothing changed, a replay of the shop's whole history gives what the ledger holds. */
+async function compareReplay({ staff, db }) {
+  let reply;
+  do reply = await staff.send('POST', '/staff/terms/replay', {});
+  while (reply.status === 202);
+  assert.equal(reply.status, 200, JSON.stringify(reply.body));
+  const accounts = await db.selectFrom('rewardAccounts').selectAll().execute();
+  const inTier = (tier) => [tier, accounts.filter((account) => account.tier === tier).length];
+  const { actual, draft } = reply.body;
+  assert.deepEqual(draft, actual);
+  assert.deepEqual(
+    [draft.members, draft.lifetimePoints],
+    [
+      Object.fromEntries(['scout', 'guard', 'queen'].map(inTier)),
+      total(accounts, ({ lifetimePoints }) => lifetimePoints),
+    ],
   );
 }
 
@@ -108,7 +123,14 @@ export async function live(shop, { lives, seed }) {
     }
     for (const shopper of world.shoppers) await compare(world, shopper);
     await assertBooksAgree(shop.db);
+    await compareReplay(shop);
   });
-  await fc.assert(agrees, { numRuns: lives, seed, unbiased: true, endOnFailure: true });
+  await fc.assert(agrees, {
+    numRuns: lives,
+    seed,
+    unbiased: true,
+    endOnFailure: true,
+    includeErrorInReport: true,
+  });
   return seen;
 }
