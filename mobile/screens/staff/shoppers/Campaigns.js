@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { isRunning } from '../../../../rules/campaigns.js';
 import { daysAfter, fromDubaiTime, isWithin } from '../../../../rules/time.js';
 import { useCategories } from '../../../api/catalogue';
 import { staffUrl } from '../../../api/staff';
@@ -13,8 +14,9 @@ import { askCampaign, askToEdit, distinctCategories } from './campaignQuestions'
 
 const USUAL_DAYS = 7;
 
-function phaseOf({ startsAt, endsAt }, now) {
-  if (isWithin(now, startsAt, endsAt)) return 'running';
+function phaseOf(campaign, now) {
+  const { startsAt, endsAt } = campaign;
+  if (isWithin(now, startsAt, endsAt)) return isRunning(campaign, now) ? 'running' : 'off_hours';
   return now < new Date(startsAt) && startsAt < endsAt ? 'scheduled' : 'ended';
 }
 
@@ -76,7 +78,7 @@ function Campaign({ campaign, now }) {
       status={phase}
       decisions={phase === 'ended' ? [] : campaignDecisions(t, campaign)}
     >
-      <Text>{describeLimits(t, campaign, categories).join(t('common.separator'))}</Text>
+      <Text>{describeLimits(t, campaign, categories).join('\n')}</Text>
       {phase !== 'scheduled' && <CampaignResults id={id} />}
     </QueueCard>
   );
