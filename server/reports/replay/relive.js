@@ -54,15 +54,14 @@ class Life {
       walletBalance: order.walletUsed,
       deliveryFeeAed: order.usualFeeAed,
     });
-    order.relived = {
-      ...price,
+    order.relived = Object.assign(price, {
       usualFeeAed: order.usualFeeAed,
       terms,
       tier,
       tierMultiplier: terms.tiers[tier].multiplier,
-      items: order.items.map((item) => ({ ...item, refundedQty: 0 })),
+      items: order.items.map((item) => Object.assign({}, item, { refundedQty: 0 })),
       award: this.#award({ kind: 'order', points: price.points, seq: order.placedMark }),
-    };
+    });
     this.orders.push(order.relived);
   }
 
@@ -140,7 +139,7 @@ function eventsOfOrder(order) {
   return [
     { step: 'place', order, at: order.placedAt, mark: order.placedMark ?? unmarked },
     // Two servers' clocks may differ a little.
-    ...later.map((event) => ({ ...event, order, at: Math.max(event.at, order.placedAt) })),
+    ...later.map((event) => ({ order, ...event, at: Math.max(event.at, order.placedAt) })),
   ];
 }
 

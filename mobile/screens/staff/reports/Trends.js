@@ -29,6 +29,8 @@ const percentOrderingAgain = ({ newScouts: { ordered, orderedAgain } }) =>
 export function Trends({ months }) {
   const { t } = useTranslation();
   const [tier, setTier] = useState(STARTING_TIER);
+  // A column has room for five digits.
+  const unit = months.some(({ liabilityAed }) => liabilityAed >= 100_000) ? 1_000 : 1;
   return (
     <Split>
       <>
@@ -46,10 +48,10 @@ export function Trends({ months }) {
       <>
         <Trend name="again" months={months} figure={percentOrderingAgain} show={formatPercent} />
         <Trend
-          name="liability"
+          name={unit === 1 ? 'liability' : 'liabilityInThousands'}
           months={months}
           color="pointsFill"
-          figure={({ liabilityAed }) => Math.round(liabilityAed)}
+          figure={({ liabilityAed }) => Math.round(liabilityAed / unit)}
         />
       </>
     </Split>

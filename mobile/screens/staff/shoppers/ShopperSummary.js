@@ -28,7 +28,7 @@ function Restrictions({ shopper: { suspension, cash }, url }) {
     <>
       {suspension && (
         <Notice
-          tone="points"
+          tone="neutral"
           icon="pause-circle"
           title={t('staff.suspension.since', suspension)}
           text={isolate(localised(suspension, 'reason'))}
