@@ -14,6 +14,7 @@ import {
 } from '../../components';
 import { LoadingScreen } from '../../components/frames';
 import { OrderLine } from '../../components/OrderLine';
+import { PriceBreakdown } from '../../components/PriceBreakdown';
 import { useHasOpenWrite } from '../../stores/writes';
 import { formatAed } from '../../utils/format';
 import { BankChallenge } from './BankChallenge';
@@ -48,9 +49,6 @@ export default function PayAgainScreen({ navigation, route }) {
   }
 
   const { dueAed: amountAed, last4 } = order.card;
-  const toSend = order.items
-    .map((item) => ({ ...item, qty: item.qty - item.refundedQty }))
-    .filter(({ qty }) => qty > 0);
   return (
     <Screen
       title={title}
@@ -73,11 +71,14 @@ export default function PayAgainScreen({ navigation, route }) {
         text={t('checkout.again.text', { last4 })}
       />
       <Card>
-        {toSend.map((item) => (
+        {order.items.map((item) => (
           <OrderLine key={item.productId} item={item} />
         ))}
         <Divider />
-        <FigureRow strong label={t('checkout.again.due')} value={formatAed(amountAed)} />
+        <PriceBreakdown figures={order} />
+        {amountAed !== order.total && (
+          <FigureRow strong label={t('checkout.again.due')} value={formatAed(amountAed)} />
+        )}
       </Card>
       <CardSheet paying={paying} testCards={shop.demo?.cards} />
     </Screen>
