@@ -50,8 +50,12 @@ export function refundShares(order, refundedBefore, returning) {
 export const refundedQtysOf = ({ items }) => items.map(({ refundedQty }) => refundedQty);
 
 /** An order's earning base, less what has been refunded of it. */
-export const baseKept = (order) =>
-  aed(runningTotals(order, refundedQtysOf(order)).toPayment.negated().plus(earningBase(order)));
+export function baseKept(order) {
+  const refundedQtys = refundedQtysOf(order);
+  // Most orders have no refund, and a replay asks this of every one.
+  if (!refundedQtys.some(Boolean)) return earningBase(order);
+  return aed(runningTotals(order, refundedQtys).toPayment.negated().plus(earningBase(order)));
+}
 
 /** How many units of each of the order's items `lines` of {productId, qty} name. */
 export const qtysByItem = (order, lines) =>
