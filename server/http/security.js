@@ -19,8 +19,11 @@ export async function secureReplies(app) {
     strictTransportSecurity: { includeSubDomains: false },
     // Expo's development server shows our pictures from another origin.
     crossOriginResourcePolicy: false,
-    // A bank's challenge opens in a window of its own, which the app must be able to close.
-    crossOriginOpenerPolicy: false,
+    // These are for browsers and plug-ins that are gone, and would lengthen every reply.
+    xDownloadOptions: false,
+    xFrameOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xXssProtection: false,
   });
   app.addHook('onRequest', (request, reply, done) => {
     if (request.headers.authorization) reply.header('cache-control', 'no-store');
