@@ -1,4 +1,4 @@
-// Makes dist/demo and dist/web, each unless it is newer than everything it is made from.
+// Makes dist/demo, dist/fonts and dist/web, each unless it is newer than everything it is made from.
 // Arguments go to `expo export`, such as --source-maps for a profile.
 import { spawnSync } from 'node:child_process';
 import { readdirSync, renameSync, rmSync, statSync, utimesSync } from 'node:fs';
@@ -40,14 +40,14 @@ if (
   await import('./demo-pictures.mjs');
 }
 
+const fontSources = ['scripts/web-fonts.mjs', 'mobile/theme/icons.json', 'package-lock.json'];
+
+if (isStale(join(FONTS, 'Ionicons.json'), fontSources))
+  await (await import('./web-fonts.mjs')).writeWebFonts(FONTS);
+
 if (isStale(PAGE, sources)) {
   console.log('Building the web app. The first build takes about a minute…');
   const startedAt = new Date();
-  const { writeWebFonts } = await import('./web-fonts.mjs');
-  await writeWebFonts(
-    FONTS,
-    sources.filter((file) => /^mobile.*\.js$/.test(file)),
-  );
   const env = {
     ...process.env,
     EXPO_NO_TELEMETRY: '1',

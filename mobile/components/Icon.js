@@ -2,6 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { View } from 'react-native';
 import { useLanguage } from '../stores/language';
 import { toneColors, useColors } from '../theme';
+import icons from '../theme/icons.json';
 
 const POINTS_SIDEWAYS = /back|forward|send|undo|redo|log-in|log-out|trending/;
 const MIRRORED = { transform: [{ scaleX: -1 }] };
@@ -9,6 +10,8 @@ const MIRRORED = { transform: [{ scaleX: -1 }] };
 export function Icon({ name, size = 20, color = 'text', style }) {
   const { isRtl } = useLanguage();
   const colors = useColors();
+  // The web build's font has only these.
+  if (!icons.includes(name)) console.error(`Add the icon ${name} to mobile/theme/icons.json`);
   return (
     <View
       aria-hidden
