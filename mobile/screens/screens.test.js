@@ -29,6 +29,7 @@ beforeAll(async () => {
     Receipt: [{ id: entry.id }],
     Ticket: [{ id: ticket.id }],
     PayAgain: [{ id: placed.id }],
+    Invoice: [{ id: delivered.id }],
     Page: [{ slug: 'terms' }],
     Staff: Object.keys(TABS).map((tab) => ({ tab })),
     StaffOrder: [{ id: placed.id }],
