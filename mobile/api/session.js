@@ -1,4 +1,5 @@
 import { noop } from '@tanstack/react-query';
+import { getRandomValues } from 'expo-crypto';
 import { MINUTE_MS } from '../../rules/time.js';
 import { showLanguage } from '../i18n';
 import { forgetArrival } from '../stores/arrival';
@@ -8,7 +9,6 @@ import { useSession, useSignedIn } from '../stores/session';
 import { forgetShopper, queryClient, refreshQueries } from './cache';
 import { api } from './client';
 import { useRead } from './hooks';
-import { newKey } from './writes';
 
 /** The terms, the delivery fee, the launch period, the campaigns and, in the demo, its shortcuts. */
 export const useShop = () => useRead('/shop', { staleTime: MINUTE_MS / 4 });
@@ -17,7 +17,8 @@ export const useMe = () => useRead('/me', { staleTime: MINUTE_MS / 4, enabled: u
 
 /** The body of a request that asks for a code or proves one. */
 export function fromThisDevice(data) {
-  if (!useDevice.getState().deviceKey) useDevice.setState({ deviceKey: newKey() });
+  if (!useDevice.getState().deviceKey)
+    useDevice.setState({ deviceKey: getRandomValues(new Uint8Array(16)).join('-') });
   return { ...data, ...useDevice.getState() };
 }
 
