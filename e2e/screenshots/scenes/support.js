@@ -24,7 +24,7 @@ export default [
     ),
   ),
   scene('seller-status', 'Seller', 'customer'),
-  scene('page', 'Page', 'guard', { params: () => ({ slug: 'delete-account' }) }),
+  scene('legal-text', 'Page', 'guard', { params: () => ({ slug: 'delete-account' }) }),
   staffScene('pages', 'Staff', tab('pages')),
   staffScene('page-edit', 'Staff', { ...tab('pages'), ...sheet('common.edit') }),
   staffScene('settings-company', 'Staff', {
