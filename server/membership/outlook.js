@@ -1,3 +1,4 @@
+import { monthsUpTo } from '../../rules/months.js';
 import { STARTING_TIER, tierAfter } from '../../rules/tiers.js';
 import { dubaiMonth } from '../../rules/time.js';
 import { anyRow } from '../db/helpers.js';
@@ -11,10 +12,7 @@ const MONTHS_CHARTED = 6;
 const ORDERS_COMPARED = 50;
 
 async function recentMonths(db, { userId, now }) {
-  const [year, month] = dubaiMonth(now).split('-').map(Number);
-  const months = Array.from({ length: MONTHS_CHARTED }, (_, index) =>
-    dubaiMonth(Date.UTC(year, month - MONTHS_CHARTED + index)),
-  );
+  const months = monthsUpTo(dubaiMonth(now), MONTHS_CHARTED);
   const rows = await db
     .selectFrom('pointMonths')
     .select(['month', 'points'])
