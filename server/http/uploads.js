@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { open, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { buffer } from 'node:stream/consumers';
 import multipart from '@fastify/multipart';
 import { ApiError, malformed, unavailable } from './errors.js';
 
@@ -51,7 +52,7 @@ async function receive(request, maxMb, file) {
 
 /**
  * The request's file, of at most `maxMb`. It waits on disk, so that many at once take no memory,
- * until `take()` gives its bytes. That must be called, once.
+ * until `take()` gives its bytes or `takeStream()` a stream of them. One must be called, once.
  */
 export async function uploadedFile(request, maxMb) {
   if (waitingFiles >= MAX_WAITING_FILES) {
@@ -59,13 +60,12 @@ export async function uploadedFile(request, maxMb) {
   }
   const file = await openScratchFile();
   waitingFiles++;
-  const close = () => file.close().finally(() => waitingFiles--);
-  await receive(request, maxMb, file).catch((error) => close().then(() => Promise.reject(error)));
+  file.once('close', () => waitingFiles--);
+  await receive(request, maxMb, file).catch((error) =>
+    file.close().then(() => Promise.reject(error)),
+  );
 
-  async function take() {
-    const bytes = Buffer.allocUnsafe((await file.stat()).size);
-    await file.read({ buffer: bytes, position: 0 });
-    return bytes;
-  }
-  return { take: () => take().finally(close) };
+  const { size } = await file.stat();
+  const takeStream = () => file.createReadStream({ start: 0 });
+  return { size, takeStream, take: () => buffer(takeStream()) };
 }

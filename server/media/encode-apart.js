@@ -1,5 +1,14 @@
-// Shrinks one picture, from standard input to standard output.
+// Encodes the picture on standard input, and prints its {files} or the {refusal}.
 import { buffer } from 'node:stream/consumers';
-import { fitted } from './encoding.js';
+import { SIZES, reencode } from './encoding.js';
 
-process.stdout.write(await fitted(await buffer(process.stdin)));
+const outcome = await reencode(await buffer(process.stdin)).then(
+  (files) => ({
+    files: Object.fromEntries(SIZES.map((size) => [size, files[size].toString('base64')])),
+  }),
+  (error) =>
+    error.statusCode
+      ? { refusal: [error.code, error.message, error.details] }
+      : Promise.reject(error),
+);
+process.stdout.write(JSON.stringify(outcome));

@@ -1,4 +1,6 @@
 import { execFile } from 'node:child_process';
+import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { againstRule } from '../http/errors.js';
@@ -8,6 +10,7 @@ export const SIZES = Object.keys(SIDES);
 const MAX_SIDE = 16_384;
 /** The app shrinks its photos to less than this. */
 const SMALL_PIXELS = 3e6;
+const SMALL_BYTES = 2 ** 21;
 const APART = fileURLToPath(new URL('encode-apart.js', import.meta.url));
 
 // Photos only. SVG, which sharp also reads, is a program that can name other files.
@@ -30,7 +33,7 @@ let loadedSharp;
 
 const opened = async (bytes, options) => (await (loadedSharp ??= loadSharp()))(bytes, options);
 
-export async function fitted(bytes, side = SIDES.full) {
+async function fitted(bytes, side) {
   const picture = await opened(bytes, { autoOrient: true, failOn: 'error' });
   return picture
     .resize(side, side, { fit: 'inside', withoutEnlargement: true })
@@ -38,40 +41,52 @@ export async function fitted(bytes, side = SIDES.full) {
     .toBuffer();
 }
 
-/** As `fitted`, in a process of its own. This one would keep the memory that it took. */
-async function fittedApart(bytes) {
-  const options = { encoding: 'buffer', maxBuffer: Infinity, timeout: 30_000 };
-  const running = promisify(execFile)(process.execPath, [APART], options);
-  running.child.stdin.on('error', () => {}).end(bytes);
-  return (await running).stdout;
-}
-
-/** A JPEG as cameras write it is shrunk while it is read. Any other picture is held whole first. */
-const isStreamed = ({ format, isProgressive }) => format === 'jpeg' && !isProgressive;
-
-/** What keeps a picture of this kind within about 150 MB. */
+/** What keeps a picture of this kind within about 120 MB. */
 function maxMegapixels(picture) {
-  if (isStreamed(picture)) return 51;
-  if (picture.format === 'heif') return 5;
-  return picture.depth === 'uchar' && picture.space !== 'cmyk' ? 17 : 13;
+  // A JPEG as cameras write it is shrunk while it is read. Any other picture is held whole first.
+  if (picture.format === 'jpeg' && !picture.isProgressive) return 51;
+  if (['heif', 'gif'].includes(picture.format)) return 5;
+  return picture.depth === 'uchar' && picture.space !== 'cmyk' ? 17 : 9;
 }
 
 const refuseUnreadable = () => {
   throw againstRule('not_an_image', 'Send a whole JPEG, PNG, WebP, GIF or AVIF picture.');
 };
 
-/** Upright, in each size, and with none of the original's metadata. */
-export async function reencode(bytes) {
+/** The picture's header, if it can be decoded within the limits. */
+async function readHeader(bytes) {
   const picture = await opened(bytes, { limitInputPixels: false })
     .then((header) => header.metadata())
     .catch(refuseUnreadable);
-  const [{ width, height, format, depth }, limit] = [picture, maxMegapixels(picture)];
+  const [{ width, height }, limit] = [picture, maxMegapixels(picture)];
   if (width * height > limit * 1e6 || Math.max(width, height) > MAX_SIDE) {
     const message = `A photo of this kind has at most ${limit} megapixels, and ${MAX_SIDE} pixels a side.`;
     throw againstRule('photo_too_many_pixels', message, { limit });
   }
-  const isSmall = width * height < SMALL_PIXELS && depth === 'uchar' && format !== 'heif';
-  const fit = isSmall || isStreamed(picture) ? fitted : fittedApart;
-  const full = await fit(bytes).catch(refuseUnreadable);
+  return picture;
+}
+
+/** Upright, in each size, and with none of the original's metadata. */
+export async function reencode(bytes) {
+  await readHeader(bytes);
+  const full = await fitted(bytes, SIDES.full).catch(refuseUnreadable);
   return { full, thumb: await fitted(full, SIDES.thumb) };
+}
+
+async function reencodeApart(stream) {
+  const options = { maxBuffer: Infinity, timeout: 30_000 };
+  const running = promisify(execFile)(process.execPath, [APART], options);
+  const [{ stdout }] = await Promise.all([running, pipeline(stream, running.child.stdin)]);
+  const { refusal, files } = JSON.parse(stdout);
+  if (refusal) throw againstRule(...refusal);
+  return Object.fromEntries(SIZES.map((size) => [size, Buffer.from(files[size], 'base64')]));
+}
+
+/** As `reencode`, for an uploaded file. A large one gets its own process, as this one would keep the memory. */
+export async function reencodeUpload(file) {
+  if (file.size > SMALL_BYTES) return reencodeApart(file.takeStream());
+  const bytes = await file.take();
+  const { width, height, format, depth } = await readHeader(bytes);
+  const isSmall = width * height < SMALL_PIXELS && depth === 'uchar' && format !== 'heif';
+  return isSmall ? reencode(bytes) : reencodeApart(Readable.from(bytes));
 }

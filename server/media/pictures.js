@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { DAY_MS } from '../../rules/time.js';
 import { anyOf, newId } from '../db/helpers.js';
 import { conflict, tooOften } from '../http/errors.js';
-import { SIZES, reencode } from './encoding.js';
+import { SIZES, reencodeUpload } from './encoding.js';
 
 export const MAX_DAILY_UPLOADS = 50;
 const SWEEP_BATCH = 500;
@@ -32,11 +32,7 @@ async function requireAllowance(db, user, now) {
 export async function storePicture(services, receiveFile, user) {
   await requireAllowance(services.db, user, services.clock.wallTime());
   const file = await receiveFile();
-  return storeEncoded(
-    services,
-    await decoder.runExclusive(async () => reencode(await file.take())),
-    user,
-  );
+  return storeEncoded(services, await decoder.runExclusive(() => reencodeUpload(file)), user);
 }
 
 /** Uploads are counted one at a time, and none slips in behind the account's deletion. */

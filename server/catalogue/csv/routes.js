@@ -46,13 +46,16 @@ const fileSchema = (summary, reply) => ({
 });
 
 /** Progress travels in the reply itself, so it needs no state that processes would have to share. */
-function withProgress(request, reply, work) {
+async function withProgress(request, reply, work) {
   const lines = new PassThrough();
   const write = (value) => lines.write(`${JSON.stringify(value)}\n`);
   let shown;
-  work((percent) => percent !== shown && write({ percent: (shown = percent) }))
-    .then(write, (error) => write(errorReply(error, request.log).body))
-    .finally(() => lines.end());
+  // The reply starts with the first progress, when the write has been committed to.
+  await new Promise((start) => {
+    work((percent) => start(percent !== shown && write({ percent: (shown = percent) })))
+      .then(write, (error) => write(errorReply(error, request.log).body))
+      .finally(() => start(lines.end()));
+  });
   return reply.type('application/x-ndjson').header('x-accel-buffering', 'no').send(lines);
 }
 
