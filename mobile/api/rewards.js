@@ -12,7 +12,7 @@ export const useKnownStanding = (prefix = '') => useStanding(prefix, { refetchOn
 
 export const useOutlook = (prefix = '') => useRead(`${prefix}/rewards/outlook`);
 
-export const useWayUp = () => useRead('/rewards/way-up');
+export const useWayUp = (options) => useRead('/rewards/way-up', options);
 
 export const useGains = () => useRead('/rewards/gains');
 

@@ -53,7 +53,8 @@ function whatItReached(t, order, terms, steps) {
 /** What a Scout's order reached, or will on delivery, and her next step. */
 export function OrderProgress({ order }) {
   const { t } = useTranslation();
-  const wayUp = useWayUp().data;
+  // The Order screen reads it beside the order.
+  const wayUp = useWayUp({ refetchOnMount: false }).data;
   const terms = useTermsById(order.pointEntries.find(({ type }) => type === 'order')?.termsId);
   if (order.tier !== STARTING_TIER || ['cancelled', 'returned'].includes(order.status)) return null;
 
