@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { kindOf, settleNow, settleRestoredWrites } from '../api/writes';
 import { useOnScreen } from '../hooks/useOnScreen';
 import { holdTaps } from '../hooks/useTapGuard';
@@ -7,7 +8,7 @@ import { openScreen } from '../navigation/open';
 import { forgetWrite, useWrites } from '../stores/writes';
 import { space } from '../theme';
 import { Button } from './Button';
-import { Row, Stack } from './layout';
+import { Row } from './layout';
 import { Notice } from './Notice';
 
 const LOOKS = {
@@ -31,14 +32,19 @@ export function WriteNotices({ style }) {
 }
 
 function ShownWrites({ writes, style }) {
+  // Large text, or several notices, must leave room for the screen under them.
+  const maxHeight = useWindowDimensions().height * 0.4;
   useEffect(settleRestoredWrites, []);
   if (!useOnScreen()) return null;
   return (
-    <Stack gap={space.sm} style={style}>
+    <ScrollView
+      style={{ maxHeight, flexGrow: 0, flexShrink: 0 }}
+      contentContainerStyle={[{ gap: space.sm }, style]}
+    >
       {writes.map((write) => (
         <WriteNotice key={write.key} write={write} />
       ))}
-    </Stack>
+    </ScrollView>
   );
 }
 

@@ -41,6 +41,8 @@ export default [
       type('support.message', 'Hello'),
       'support.send',
       see('common.writes.unknown'),
+      (app) => app.page.reload(),
+      see('common.writes.unknown'),
     ),
   ),
   staffScene('tickets', 'Staff', tab('tickets')),
