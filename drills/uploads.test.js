@@ -34,14 +34,10 @@ const SENT = {
   ],
   'the widest 16-bit PNG': () => [costly(16_384, 545).toColourspace('rgb16').png(), 2, 200],
   progressive: () => [costly(4_750, 3_570).jpeg(progressive), 2, 200],
-  'many just too small to set apart': () => [
-    costly(1_990, 1_500).png({ progressive: true }),
-    12,
-    200,
-  ],
+  'many just too small to set apart': () => [costly(1_990, 1_500).png(), 12, 200],
   'lossless WebP': () => [costly(4_750, 3_570).webp({ lossless: true, effort: 0 }), 2, 200],
-  GIF: () => [costly(2_580, 1_930).gif({ effort: 1 }), 2, 200],
-  '12-bit AVIF': () => [costly(2_580, 1_930).avif({ bitdepth: 12, effort: 0 }), 2, 200],
+  GIF: () => [costly(1_990, 1_500).gif({ effort: 1 }), 2, 200],
+  '12-bit AVIF': () => [costly(1_990, 1_500).avif({ bitdepth: 12, effort: 0 }), 2, 200],
 };
 
 /** A field of a process's status in megabytes, or 0 if it has ended. */

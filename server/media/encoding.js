@@ -45,7 +45,7 @@ async function fitted(bytes, side) {
 function maxMegapixels(picture) {
   // A JPEG as cameras write it is shrunk while it is read. Any other picture is held whole first.
   if (picture.format === 'jpeg' && !picture.isProgressive) return 51;
-  if (['heif', 'gif'].includes(picture.format)) return 5;
+  if (['heif', 'gif'].includes(picture.format)) return 3;
   return picture.depth === 'uchar' && picture.space !== 'cmyk' ? 17 : 9;
 }
 
@@ -86,7 +86,8 @@ async function reencodeApart(stream) {
 export async function reencodeUpload(file) {
   if (file.size > SMALL_BYTES) return reencodeApart(file.takeStream());
   const bytes = await file.take();
-  const { width, height, format, depth } = await readHeader(bytes);
-  const isSmall = width * height < SMALL_PIXELS && depth === 'uchar' && format !== 'heif';
+  const { width, height, format, depth, isProgressive } = await readHeader(bytes);
+  const isAsTheAppSends = ['jpeg', 'png'].includes(format) && depth === 'uchar' && !isProgressive;
+  const isSmall = width * height < SMALL_PIXELS && isAsTheAppSends;
   return isSmall ? reencode(bytes) : reencodeApart(Readable.from(bytes));
 }
