@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import { useLanguageStore } from '../stores/language';
 import { useSession } from '../stores/session';
 import { forgetShopper } from './cache';
 import { useRead, useWrite } from './hooks';
@@ -20,6 +21,8 @@ export const useSwitchAccount = () =>
     onSuccess(user) {
       const { token } = useSession.getState();
       forgetShopper();
+      // The same person goes on reading, so the language on show stays.
+      useLanguageStore.setState({ isChosen: true });
       startSession({ token, user });
     },
   });

@@ -134,8 +134,11 @@ function deletionRoutes(app, services) {
     {
       schema: { response: { 200: done } },
       // A repeat finds the account deleted, which is what it asked for.
-      errorHandler: (error, request, reply) =>
-        error.details?.deleted ? reply.code(200).send({}) : sendError(error, request, reply),
+      errorHandler(error, request, reply) {
+        if (!error.details?.deleted) return sendError(error, request, reply);
+        request.hasCommitted = true;
+        return reply.code(200).send({});
+      },
     },
     (request) =>
       commitAsMember(request, clock, (trx, member) =>
