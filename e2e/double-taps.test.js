@@ -18,7 +18,6 @@ forEveryWrite('a double tap', async ({ route, app, button, act, told, check }) =
   if (button) {
     await button.click({ trial: true });
     const { x, y, width, height } = await button.boundingBox();
-    // Both taps come from inside the page, so that a slow machine cannot stretch the gap.
     await button.evaluate(tapTwice, [x + width / 2, y + height / 2, BETWEEN_TAPS_MS]);
   } else await act();
   await told();
@@ -30,7 +29,9 @@ forEveryWrite('a double tap', async ({ route, app, button, act, told, check }) =
 async function tapTwice(button, [x, y, gapMs]) {
   while (button.matches(':disabled, [aria-disabled=true]'))
     await new Promise(requestAnimationFrame);
+  // Made now, so that a slow machine cannot stretch the gap between the taps' times.
+  const second = new MouseEvent('click', { bubbles: true, cancelable: true });
   button.click();
   await new Promise((resolve) => setTimeout(resolve, gapMs));
-  document.elementFromPoint(x, y).closest('button')?.click();
+  document.elementFromPoint(x, y).closest('button:enabled')?.dispatchEvent(second);
 }

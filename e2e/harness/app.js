@@ -1,5 +1,6 @@
 import { createRequire } from 'node:module';
 import { DEMO_CODE, apiClient, newPhone } from './api.js';
+import { paceTaps } from './pace.js';
 import { wordsIn } from './words.js';
 
 const AXE = createRequire(import.meta.url).resolve('axe-core/axe.min.js');
@@ -32,6 +33,7 @@ export async function openApp(
     storageState: { cookies: [], origins: [{ origin, localStorage }] },
     ...options,
   });
+  await context.addInitScript(paceTaps);
   const page = await context.newPage();
   const problems = [];
   page.on('pageerror', (error) => problems.push(error.stack));

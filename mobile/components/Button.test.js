@@ -30,7 +30,10 @@ test('a committing button takes a tap only once it has stood still', () => {
 test("the second half of a double tap does not press what took the button's place", () => {
   const help = jest.fn();
   const tap = (title, pageY) =>
-    fireEvent.press(screen.getByText(title), { nativeEvent: { pageX: 100, pageY } });
+    fireEvent.press(screen.getByText(title), {
+      timeStamp: Date.now(),
+      nativeEvent: { pageX: 100, pageY },
+    });
   render(<Button title="Cancel" commits onPress={() => {}} />);
   act(() => jest.advanceTimersByTime(1_000));
   tap('Cancel', 700);

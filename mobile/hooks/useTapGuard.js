@@ -19,17 +19,26 @@ export function holdTaps(ms = GUARD_MS) {
 
 let lastCommit = null;
 
+// The tap's own time, since a busy phone handles a second tap long after it was made.
+const tapOf = (event) => ({
+  x: event?.nativeEvent?.pageX,
+  y: event?.nativeEvent?.pageY,
+  at: event?.timeStamp,
+});
+
 export function noteCommittingTap(event) {
-  const { pageX, pageY } = event?.nativeEvent ?? {};
-  lastCommit = { pageX, pageY, at: Date.now() };
+  lastCommit = tapOf(event);
   holdTaps();
 }
 
 /** The second half of a double tap on a committing button, which lands on whatever took its place. */
 export function isSecondTap(event) {
-  if (!lastCommit || Date.now() - lastCommit.at > DOUBLE_TAP_MS) return false;
-  const { pageX, pageY } = event?.nativeEvent ?? {};
-  return Math.hypot(pageX - lastCommit.pageX, pageY - lastCommit.pageY) < SAME_SPOT;
+  if (!lastCommit) return false;
+  const { x, y, at } = tapOf(event);
+  return (
+    at - lastCommit.at <= DOUBLE_TAP_MS &&
+    Math.hypot(x - lastCommit.x, y - lastCommit.y) < SAME_SPOT
+  );
 }
 
 /** Whether a button has been in view with this `meaning` for long enough to be tapped on purpose. */
