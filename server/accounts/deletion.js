@@ -15,6 +15,7 @@ import { eraseBankDetails, unpaidWithdrawals } from '../rewards/withdrawals.js';
 import { eraseApplications } from '../sellers/applications.js';
 import { eraseTickets } from '../support/tickets.js';
 import { eraseAddresses } from './addresses.js';
+import { keepRestrictions } from './restrictions.js';
 import { signOutDevices } from './sessions.js';
 import { eraseStaffLog } from './staff-log.js';
 import { findUser, retirePhone, updateUser } from './users.js';
@@ -76,7 +77,10 @@ export async function deleteAccount(trx, config, member, token) {
   if (open.length > 0)
     throw conflict('account_in_use', `Still open: ${open.join(', ')}.`, { open });
   const { phone } = await findUser(trx, { id: userId });
-  if (phone) await retirePhone(trx, config, phone);
+  if (phone) {
+    await retirePhone(trx, config, phone);
+    await keepRestrictions(trx, config, member, phone);
+  }
   await forfeitBalances(trx, member);
   await signOutDevices(trx, userId, token);
   for (const erase of ERASERS) await erase(trx, userId);

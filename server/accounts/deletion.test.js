@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { TEST_CARD, advance, askToReturn, buy, refund } from '../demo/driver.js';
+import { TEST_CARD, advance, apiClient, askToReturn, buy, refund } from '../demo/driver.js';
 import { DEMO_CODE } from '../demo/stand-ins.js';
 import { lockMember } from '../rewards/members.js';
 import { assertBooksAgree } from '../testing/books.js';
@@ -107,6 +107,44 @@ test('a deleted referrer earns no award, but a reversal still reaches the ledger
     ['reversal -500', 'redeem -5800', 'referral 500'],
   );
   assert.deepEqual(await rowsOf('notifications', referrer), []);
+});
+
+test('a suspension comes back with the number, until staff end it', async () => {
+  const lines = [[await shop.addProduct('200')]];
+  const first = await shop.signUp();
+  const { phone } = first.user;
+  const suspensionOf = ({ user }) => `/staff/shoppers/${user.id}/suspension`;
+  await shop.staff.post(suspensionOf(first), { reason: 'Many accounts' });
+  await first.delete('/me');
+
+  const second = await shop.signUp({ phone });
+  await assert.rejects(buy(second, lines, COD), { code: 'account_suspended' });
+  await second.delete('/me');
+
+  const email = 'back@example.com';
+  await shop.guest.post('/auth/email', { email });
+  const { token, user } = await shop.guest.post('/auth/email', { email, code: DEMO_CODE });
+  const third = { ...apiClient(shop.transport, token), user: { ...user, phone } };
+  await shop.guest.post('/auth/otp/request', { phone });
+  await third.post('/me/phone', { phone, code: DEMO_CODE });
+  await assert.rejects(buy(third, lines, COD), { code: 'account_suspended' });
+  await shop.staff.delete(suspensionOf(third));
+  await third.delete('/me');
+
+  assert.equal((await buy(await shop.signUp({ phone }), lines, COD)).status, 'placed');
+});
+
+test('cash stays off for the number, until staff turn it on', async () => {
+  const lines = [[await shop.addProduct('200')]];
+  const first = await shop.signUp();
+  for (const order of [await buy(first, lines, COD), await buy(first, lines, COD)])
+    await advance(shop.staff, 'orders', order, 'shipped', 'cancelled');
+  await first.delete('/me');
+
+  const second = await shop.signUp({ phone: first.user.phone });
+  await assert.rejects(buy(second, lines, COD), { code: 'cash_off' });
+  await shop.staff.post(`/staff/shoppers/${second.user.id}/cash`);
+  assert.equal((await buy(second, lines, COD)).status, 'placed');
 });
 
 /** Sends a request after a deletion has erased everything, and commits that once the request waits. */

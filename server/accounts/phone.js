@@ -6,6 +6,7 @@ import { awardOnce, reverseOneOffBonuses } from '../rewards/bonuses.js';
 import { lockMember, lockMembers } from '../rewards/members.js';
 import { deleteAccount } from './deletion.js';
 import { awardIfProfileComplete } from './profile.js';
+import { resumeRestrictions } from './restrictions.js';
 import { moveSession, signOutDevices } from './sessions.js';
 import { findUser, isRetiredPhone, retirePhone, updateUser } from './users.js';
 
@@ -33,6 +34,7 @@ async function addFirstPhone(trx, config, member, { phone, warnIfReused }) {
     });
   await updateUser(trx, member.userId, { phone, phoneReused });
   await (phoneReused ? reverseOneOffBonuses(trx, member) : awardOnce(trx, member, ['phone']));
+  if (phoneReused) await resumeRestrictions(trx, config, member, phone);
 }
 
 /** The old number is retired, or it could sign up again for a second set of gifts. */

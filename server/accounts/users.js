@@ -5,6 +5,7 @@ import { found } from '../http/errors.js';
 import { isWelcomeUsed } from '../orders/cart.js';
 import { enrolMember, readMember } from '../rewards/members.js';
 import { openWallet } from '../wallet/wallet.js';
+import { resumeRestrictions } from './restrictions.js';
 
 // Without the characters that are misread for one another.
 const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
@@ -60,7 +61,9 @@ export async function createUser(trx, { clock, config }, identity, locale = 'en'
     })
     .execute();
   await openWallet(trx, id);
-  return enrolMember(trx, id, createdAt);
+  const member = await enrolMember(trx, id, createdAt);
+  if (phoneReused) await resumeRestrictions(trx, config, member, identity.phone);
+  return member;
 }
 
 /** The User record of the API. */

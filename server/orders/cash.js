@@ -31,6 +31,10 @@ const forgetRefusals = (trx, userId) => trx.deleteFrom('cashRefusals').where('us
 
 export const turnCashOn = (trx, userId) => forgetRefusals(trx, userId).execute();
 
+/** For an account that has had no cash parcel of its own. */
+export const turnCashOff = (trx, userId) =>
+  trx.insertInto('cashRefusals').values({ userId, parcels: REFUSALS_THAT_END_CASH }).execute();
+
 /** Counts a parcel that reached the door. Once cash is off, only staff turn it on again. */
 export async function noteCashParcel(trx, { userId, payMethod }, { refused }) {
   if (payMethod !== 'cod') return;
