@@ -1,11 +1,16 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { sql } from 'kysely';
+import { NIL } from 'uuid';
 import { createUser } from '../../accounts/users.js';
 import { buildApp } from '../../app.js';
 import { apiClient, askToReturn, buy, injectInto, refund } from '../../demo/driver.js';
+import { termsTimeline } from '../../rewards/terms.js';
 import { grant, receive } from '../../testing/rewards.js';
 import { openTestShop } from '../../testing/shop.js';
+import { readHistories } from './histories.js';
+import { relive } from './relive.js';
+import { scenarioFor } from './scenario.js';
 
 const shop = await openTestShop();
 after(shop.close);
@@ -105,6 +110,17 @@ test('with no change it equals the ledger, across changes of terms and what staf
     [tiers.map(({ members }) => members), pendingPoints],
   );
   assert.deepEqual((await replay({ bonuses: { review: 80 } })).understatedBonuses, ['review']);
+});
+
+test('it survives an order under terms that started while it ran', async () => {
+  const started = await termsTimeline(shop.db);
+  await shop.staff.post('/staff/terms', { bonuses: { follow: 1 } });
+  const shopper = await shop.signUp();
+  const { points } = await buy(shopper, [[traded.lamp]]);
+  const histories = JSON.parse((await readHistories(shop.db, NIL, '10.00')).json);
+  const history = histories.find(({ id }) => id === shopper.user.id);
+  const { orders } = relive(history, scenarioFor(started, started.at(-1)), +shop.clock.now());
+  assert.equal(orders[0].points, points);
 });
 
 test('a large shop answers 202 with its progress, and any process carries on', async (t) => {
