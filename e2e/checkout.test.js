@@ -163,7 +163,11 @@ inBothLanguages('a double tap makes one approval and one order', async (test) =>
   const { app, shopper } = await atCheckout(test);
   const [approvals, orders] = [posts(app, '/payments/card'), posts(app, '/orders')];
   const pay = await enterCard(app, '150');
-  await pay.evaluate((button) => [button.click(), button.click()]);
+  await pay.evaluate(async (button) => {
+    while (button.disabled) await new Promise(requestAnimationFrame);
+    button.click();
+    button.click();
+  });
   await orderShown(app);
   assert.deepEqual([approvals.length, orders.length, (await ordersOf(shopper)).length], [1, 1, 1]);
 });

@@ -29,7 +29,7 @@ afterEach(async () => {
   await sendAnnouncements(shop);
 });
 
-test("a new shop has the specification's terms", async () => {
+test('a new shop has the first terms', async () => {
   const { terms, comingTerms } = await shop.guest.get('/shop');
   assert.deepEqual([mergeTerms(terms), comingTerms], [FIRST_TERMS, []]);
 });
