@@ -15,6 +15,7 @@ inBothLanguages('Orders: find one by phone, and take it to delivered', async (te
   await app.page.getByRole('radio', { name: app.t('common.all'), checked: true }).waitFor();
   await app.press(row, 'staff.steps.paid');
   await app.press(row, 'staff.steps.shipped');
+  await app.agree('staff.steps.shipped');
   await row.getByRole('button', { name: String(placed.number) }).click();
   await app.seeText('Al Barsha');
   await app.look('order');
@@ -39,6 +40,7 @@ inBothLanguages('Orders: a colleague acted first', async (test) => {
   const app = await openConsole(test, 'orders', 'wide');
   const row = app.row(String(placed.number));
   await app.press(row, 'staff.steps.cancelled');
+  await app.radio('staff.orders.cancelReasons.other').click();
   await advance(test.shop.staff, 'orders', placed, 'cancelled');
   await app.press(app.sheet, 'staff.steps.cancelled');
   await app.see('staff.overtaken.text', { status: app.t('staff.statuses.cancelled') });
@@ -67,8 +69,11 @@ inBothLanguages('Returns: approve, then refund by transfer with one unit unfit',
   await app.look('refund');
   await app.agree('staff.steps.refunded');
   await app.see('staff.returns.refunded');
-  const { staffNote, payoutAed } = await staff.get(`/staff/returns/${request.id}`);
-  assert.deepEqual([staffNote, payoutAed, await stock()], ['FT-2291', '180.00', before + 1]);
+  const { transferReference, payoutAed } = await staff.get(`/staff/returns/${request.id}`);
+  assert.deepEqual(
+    [transferReference, payoutAed, await stock()],
+    ['FT-2291', '180.00', before + 1],
+  );
 });
 
 inBothLanguages(
@@ -142,8 +147,8 @@ inBothLanguages('Returns: the amounts changed while the refund was open', async 
   const { estimate } = await staff.get(`/staff/returns/${request.id}`);
   await app.see('staff.returns.askTransfer', { amount: estimate.payoutAed });
   await app.agree('staff.steps.refunded');
-  const { staffNote, payoutAed } = await staff.get(`/staff/returns/${request.id}`);
-  assert.deepEqual([staffNote, payoutAed], ['FT-2292', estimate.payoutAed]);
+  const { transferReference, payoutAed } = await staff.get(`/staff/returns/${request.id}`);
+  assert.deepEqual([transferReference, payoutAed], ['FT-2292', estimate.payoutAed]);
 });
 
 inBothLanguages('Withdrawals: a reference outlasts a colleague’s rejection', async (test) => {
