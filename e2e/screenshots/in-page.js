@@ -9,7 +9,11 @@ export async function isStill(loadingLabel) {
   observer.disconnect();
   const shown = (selector) =>
     [...document.querySelectorAll(selector)].filter((one) => one.checkVisibility());
-  const inView = (one) => one.getBoundingClientRect().top < innerHeight;
+  // Pictures load lazily, so one far along a swiped row never completes.
+  function inView(one) {
+    const { top, left, right } = one.getBoundingClientRect();
+    return top < innerHeight && left < innerWidth && right > 0;
+  }
   return (
     !changed &&
     document.body.innerText.trim() !== '' &&

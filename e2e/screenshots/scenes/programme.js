@@ -28,6 +28,10 @@ async function addNightlyCampaign({ api, staff }) {
   });
 }
 
+// Each language arranges the scene, and they share one shop.
+let nightlyCampaign;
+const addNightlyCampaignOnce = (shop) => (nightlyCampaign ??= addNightlyCampaign(shop));
+
 const showApproved = (app) =>
   app.page.getByRole('radio', { name: app.t('staff.statuses.approved') }).click();
 
@@ -40,6 +44,6 @@ export default [
     ...withdrawals,
     ...sheet(showApproved, 'staff.steps.paid'),
   }),
-  staffScene('campaigns', 'Staff', { ...tab('campaigns'), arrange: addNightlyCampaign }),
+  staffScene('campaigns', 'Staff', { ...tab('campaigns'), arrange: addNightlyCampaignOnce }),
   staffScene('campaign-form', 'Staff', { ...tab('campaigns'), ...sheet('staff.campaigns.create') }),
 ];
