@@ -6,7 +6,8 @@ import { formatAed } from '../utils/format';
 import { Divider, Stack } from './layout';
 import { FigureRow } from './rows';
 
-function creditLabel({ walletUsed, pointsUsed }) {
+/** Whether the credit on an order came from the wallet, from points or from both. */
+export function creditLabel({ walletUsed, pointsUsed }) {
   if (!pointsUsed) return 'walletUsed';
   return aedToPoints(walletUsed) > pointsUsed ? 'walletAndPointsUsed' : 'pointsUsed';
 }

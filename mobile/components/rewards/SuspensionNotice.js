@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useKnownStanding } from '../../api/rewards';
 import { openScreen } from '../../navigation/open';
+import { space } from '../../theme';
 import { isolate, localised } from '../../utils/format';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
@@ -21,7 +22,8 @@ export function SuspensionNotice() {
       <Text variant="caption">{t('rewards.suspended.text')}</Text>
       <Button
         small
-        kind="secondary"
+        kind="light"
+        style={{ alignSelf: 'flex-start', marginTop: space.xs }}
         title={t('rewards.suspended.action')}
         onPress={() => openScreen('NewTicket')}
       />

@@ -3,6 +3,7 @@ import { Decimal, isPositive } from '../../../rules/money.js';
 import { space } from '../../theme';
 import { formatAed, formatPoints, localised, ltr } from '../../utils/format';
 import { Divider, Stack } from '../layout';
+import { creditLabel } from '../PriceBreakdown';
 import { FigureRow } from '../rows';
 import { Text } from '../Text';
 import { exactFigure } from './arithmetic';
@@ -15,8 +16,9 @@ const LEFT_OUT = ['welcomeDiscount', 'walletUsed', 'deliveryFee'];
 
 /** What an order or a cart holds that earns nothing, as a sentence, or nothing. */
 export function leftOutText(t, order) {
+  const nameOf = (part) => (part === 'walletUsed' ? creditLabel(order) : part);
   const parts = LEFT_OUT.filter((part) => isPositive(order[part])).map((part) =>
-    t(`rewards.working.leftOut.${part}`, { amount: order[part] }),
+    t(`rewards.working.leftOut.${nameOf(part)}`, { amount: order[part] }),
   );
   return (
     parts.length > 0 &&

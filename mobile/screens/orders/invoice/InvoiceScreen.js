@@ -13,7 +13,14 @@ import {
 } from '../../../components';
 import { useLanguage } from '../../../stores/language';
 import { space } from '../../../theme';
-import { formatAed, isolate, isolateLines, localised, ltr } from '../../../utils/format';
+import {
+  formatAed,
+  formatDate,
+  isolate,
+  isolateLines,
+  localised,
+  ltr,
+} from '../../../utils/format';
 import { LABELS, documentsOf } from './documents';
 import { PrintButton } from './PrintButton';
 
@@ -51,7 +58,11 @@ function Document({ document }) {
         {address && <Text color="quiet">{isolateLines(address)}</Text>}
       </Stack>
       {facts.map(({ name, value }) => (
-        <FigureRow key={name} label={worded(LABELS[name])} value={ltr(value)} />
+        <FigureRow
+          key={name}
+          label={worded(LABELS[name])}
+          value={name === 'date' ? formatDate(value) : ltr(value)}
+        />
       ))}
       {items.length > 0 && <Divider />}
       {items.map((item) => (

@@ -19,6 +19,7 @@ export function StatusNotices({ order }) {
         <Notice tone="bad" text={t('orders.payment.declinedNext', { amount: order.card.dueAed })}>
           <Button
             small
+            style={{ marginTop: space.xs }}
             title={t('orders.payment.again')}
             onPress={() => openScreen('PayAgain', { id })}
           />

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { isPositive } from '../../../../rules/money.js';
 import { Card, Icon, Row, Stack, Text } from '../../../components';
 import { radius, space, useColors, useLargeText } from '../../../theme';
 import { formatAed } from '../../../utils/format';
@@ -15,6 +16,7 @@ export const GAINS = {
 export function GainTiles({ gains, chosen, onChoose }) {
   const stacked = useLargeText();
   const Frame = stacked ? Stack : Row;
+  const showsSavings = chosen || isPositive(gains.savedElsewhereAed);
   const tile = (part, more) => (
     <Tile
       key={part}
@@ -32,7 +34,7 @@ export function GainTiles({ gains, chosen, onChoose }) {
           tile(part, { grow: !stacked }),
         )}
       </Frame>
-      {tile('savedElsewhere', { wide: !stacked })}
+      {showsSavings && tile('savedElsewhere', { wide: !stacked })}
     </Stack>
   );
 }

@@ -8,7 +8,7 @@ import { OrderTimeline } from '../../../components/OrderTimeline';
 import { PriceBreakdown } from '../../../components/PriceBreakdown';
 import { shownOrderStatus, shownReturnStatus } from '../../../components/RecordStatus';
 import { openScreen } from '../../../navigation/open';
-import { formatDateTime, formatPoints, isolateLines, ltr } from '../../../utils/format';
+import { formatDate, formatPoints, isolateLines, ltr } from '../../../utils/format';
 import { documentsOf } from '../../orders/invoice/documents';
 import { PrintButton } from '../../orders/invoice/PrintButton';
 import { CashToCollect } from '../../orders/order/Payment';
@@ -78,7 +78,7 @@ function Progress({ order }) {
           key={request.id}
           icon="arrow-undo-outline"
           title={returnTitle(t, { ...request, orderNumber: order.number })}
-          detail={formatDateTime(request.createdAt)}
+          detail={formatDate(request.createdAt)}
           tag={<Status status={shownReturnStatus(request)} />}
           onPress={() => openScreen('StaffReturn', { id: request.id })}
         />

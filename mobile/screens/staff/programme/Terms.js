@@ -71,7 +71,7 @@ function Editor({ terms, versions, suggestedMilestones }) {
               <Button small kind="plain" title={t('staff.terms.discard')} onPress={form.reset} />
               {draft && Object.keys(changes).length > 0 && (
                 <DecisionButton
-                  style={!wide && { flexGrow: 1 }}
+                  style={wide ? { minWidth: 120 } : { flexGrow: 1 }}
                   decision={publishDecision(t, timeline, changes, form.reset)}
                 />
               )}

@@ -12,9 +12,10 @@ export function figureLabel(t, path) {
   return t(`staff.terms.figures.${part}`);
 }
 
+// No-break spaces keep each milestone on one line.
 export const milestonesText = (t, milestones) =>
   milestones
-    .map((milestone) => t('staff.terms.milestone', milestone))
+    .map((milestone) => t('staff.terms.milestone', milestone).replaceAll(' ', '\u00A0'))
     .join(t('common.separator')) || t('staff.terms.noMilestones');
 
 export function figureText(t, path, value) {

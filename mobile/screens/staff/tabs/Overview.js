@@ -25,7 +25,7 @@ import { Trends } from '../reports/Trends';
 
 function Waiting({ waiting, tabs, openTab }) {
   const { t } = useTranslation();
-  const minWidth = useWide() ? '15.5%' : '48.5%';
+  const minWidth = useWide() ? '13%' : '48.5%';
   return (
     <Row wrap align="stretch" gap={space.sm}>
       {Object.entries(waiting).map(([tab, counts]) => (
