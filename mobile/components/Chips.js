@@ -70,7 +70,12 @@ export function Chips({ options, value, onChange, label, wrap }) {
 
 const useStyles = themedStyles((colors) => ({
   label: { flexShrink: 1 },
-  target: { maxWidth: '100%', minHeight: size.target, justifyContent: 'center' },
+  target: {
+    maxWidth: '100%',
+    minHeight: size.target,
+    justifyContent: 'center',
+    paddingVertical: space.xs,
+  },
   chip: {
     minHeight: 36,
     minWidth: size.target,

@@ -55,7 +55,7 @@ export function TierHero({ standing, wayUp, terms }) {
             <>
               <NextStep step={next} />
               <Divider />
-              <Tappable onPress={openWayUp} style={styles.track}>
+              <Tappable onPress={openWayUp} style={!largeText && styles.track}>
                 <WayTrack steps={wayUp.steps} />
               </Tappable>
             </>

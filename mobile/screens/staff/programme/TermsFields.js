@@ -43,20 +43,22 @@ function Figure({ form, name, ...field }) {
 function Milestones({ form }) {
   const { t } = useTranslation();
   const { milestones } = form.values;
+  const stacked = useLargeText();
+  const Frame = stacked ? Stack : Row;
   const change = (next) => form.set('milestones', next);
   return (
     <>
       {milestones.map((_, index) => (
-        <Row key={index} align="flex-start" gap={space.sm}>
-          <Figure grow form={form} name={`milestones.${index}.orders`} />
-          <Figure grow form={form} name={`milestones.${index}.points`} />
+        <Frame key={index} align={stacked ? 'stretch' : 'flex-start'} gap={space.sm}>
+          <Figure grow={!stacked} form={form} name={`milestones.${index}.orders`} />
+          <Figure grow={!stacked} form={form} name={`milestones.${index}.points`} />
           <RoundButton
             icon="trash-outline"
             label={t('staff.terms.removeMilestone')}
-            style={{ marginTop: 31 }}
+            style={stacked ? { alignSelf: 'flex-end' } : { marginTop: 31 }}
             onPress={() => change(milestones.filter((_other, at) => at !== index))}
           />
-        </Row>
+        </Frame>
       ))}
       {milestones.length < MAX_MILESTONES && (
         <Button
