@@ -11,6 +11,8 @@ const ROUNDS = 3;
 const REQUESTS_PER_ROUND = 20;
 const ENDS_THE_SESSION = ['POST /auth/sign-out', 'DELETE /me'];
 
+const SIGNS_ITS_TARGET_OUT = 'POST /staff/shoppers/{id}/phone';
+
 const NEEDS_FRESH_ORDERS = ['POST /orders', 'POST /staff/orders/{id}/status'];
 
 const site = useSite();
@@ -46,9 +48,10 @@ function learnFrom(path, body) {
 
 /** Gives the shopper orders at each stage, a return, a full cart and a card hold. */
 async function stockUp(shopper, photo) {
-  // Earlier requests may have used up the shopper's card attempts.
+  // Earlier requests may have suspended the shopper, or used up her card attempts or her grants.
+  await site.staff.send('DELETE', `/staff/shoppers/${shopper.user.id}/suspension`);
   await site.query(
-    "update card_payments set created_at = created_at - interval '1 hour' where not ordered",
+    "update card_payments set created_at = created_at - interval '1 hour' where order_id is null",
   );
   const product = await site.addProduct({ priceAed: '9000.00' });
   const delivered = await deliver(site.staff, await buy(shopper, [[product, 6]]));
@@ -59,19 +62,17 @@ async function stockUp(shopper, photo) {
   real.set('productId', [product.id]);
   real.set('categoryId', [product.categoryId]);
   real.set('orderId', [delivered.id]);
-  real.set('userId', [shopper.user.id]);
-  const grant = { points: 5_000, reason: 'Drill' };
-  const { id } = await site.staff.post(`/staff/shoppers/${shopper.user.id}/grants`, grant);
-  real.set('entryId', [id]);
+  const grants = `/staff/shoppers/${shopper.user.id}/grants`;
+  const { body: grant } = await site.staff.send('POST', grants, { points: 50, reason: 'Drill' });
+  if (grant.id) real.set('entryId', [grant.id]);
   const stored = await upload(`${site.nextOrigin()}/media`, shopper.token, photo);
   remember('/media', (await stored.json()).id);
 }
 
 /** Makes the shopper a Queen, and leaves a card action failing. */
 async function reachTheRarerRoutes(shopper) {
-  const grants = `/staff/shoppers/${shopper.user.id}/grants`;
-  for (let grant = 0; grant < 8; grant++)
-    await site.staff.post(grants, { points: 5_000, reason: 'Drill' });
+  const tiers = { guard: { fromPoints: 1_000 }, queen: { fromPoints: 2_000 } };
+  await site.staff.post('/staff/terms', { tiers });
   site.acquirer.mood = (step) => (step === 'release' ? 'refusing' : 'fine');
   const order = await buy(shopper, [[await site.addProduct()]]);
   await shopper.post(`/orders/${order.id}/cancel`);
@@ -155,6 +156,8 @@ test('generated bad input to every route gives no server error', async (t) => {
     await stockUp(shopper, photo);
     for (const route of routes) {
       if (NEEDS_FRESH_ORDERS.includes(route.name)) await stockUp(shopper, photo);
+      const target = route.name === SIGNS_ITS_TARGET_OUT ? await site.signIn() : shopper;
+      real.set('userId', [target.user.id]);
       for (let sent = 0; sent < REQUESTS_PER_ROUND; sent++) {
         if (takesCode(route) && sent % 4 === 0) await sendLiveCode(route);
         const { url, headers, body } = requestFor(route, make, [photo, Buffer.from(sheet)]);
