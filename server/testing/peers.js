@@ -22,7 +22,7 @@ const MOODS = {
     const reply = act();
     response.end(act());
     const again = `HTTP/1.1 200 OK\r\ncontent-length: ${reply.length}\r\n\r\n${reply}`;
-    setTimeout(() => socket.writable && socket.write(again), 10);
+    setTimeout(() => socket?.writable && socket.write(again), 10);
   },
 };
 
