@@ -15,11 +15,18 @@ browserTest('Back returns to the tab before, and the menu leads out', async (tes
   const heading = (tab) =>
     app.page.getByRole('heading', { name: app.t(`staff.tabs.${tab}`), exact: true });
   for (const tab of ['settings', 'log']) {
-    await app.page.getByRole('tab', { name: app.t(`staff.tabs.${tab}`) }).click();
+    const name = app.t(`staff.tabs.${tab}`);
+    // In one go, so that no scroll event comes between the scroll and the click.
+    const clickedAt = await app.page.getByRole('tab', { name }).evaluate((row) => {
+      row.scrollIntoView({ block: 'nearest' });
+      const { y } = row.getBoundingClientRect();
+      row.click();
+      return y;
+    });
     await heading(tab).waitFor();
+    const { y } = await app.page.getByRole('tab', { name, selected: true }).boundingBox();
+    assert.equal(y, clickedAt, 'The menu stays where it was scrolled to');
   }
-  const { y } = await app.page.getByRole('tab', { selected: true }).boundingBox();
-  assert.ok(y < app.page.viewportSize().height, 'The menu stays where it was scrolled to');
   await app.page.goBack();
   await heading('settings').waitFor();
   await app.button('common.back').click();

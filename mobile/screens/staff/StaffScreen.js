@@ -1,8 +1,8 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, RoundButton, Row, Screen, Sheet, Stack, Text } from '../../components';
 import { useWide } from './frame/layout';
-import { Rail } from './frame/Rail';
+import { Rail, rememberRail } from './frame/Rail';
 import { staffScreen } from './frame/staffScreen';
 import { TabList } from './frame/TabList';
 import { total, useTabCounts } from './frame/tabs';
@@ -15,11 +15,13 @@ export default staffScreen(function Console({ navigation, route }) {
   const counts = useTabCounts();
   const waiting = total(counts);
   const [menuOpen, setMenuOpen] = useState(false);
+  const rail = useRef();
   const tab = Object.keys(TABS).find((name) => name === route.params?.tab) ?? 'overview';
   const { Content } = TABS[tab];
 
   function openTab(chosen) {
     setMenuOpen(false);
+    rememberRail(rail);
     // A step of its own, so that Back returns to the tab before.
     if (chosen !== tab) navigation.push('Staff', { tab: chosen });
   }
@@ -70,7 +72,7 @@ export default staffScreen(function Console({ navigation, route }) {
       }
     >
       <Row grow gap={0} align="stretch">
-        {wide && <Rail>{tabs}</Rail>}
+        {wide && <Rail scroller={rail}>{tabs}</Rail>}
         <Stack grow gap={0}>
           <Content tabs={TABS} openTab={openTab} />
         </Stack>
