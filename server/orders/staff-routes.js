@@ -1,17 +1,18 @@
 import { Readable } from 'node:stream';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import { oneOf, optional, text } from '../../rules/forms/fields.js';
 import { cancellationForm, shippingForm } from '../../rules/forms/orders.js';
 import { ORDER_STATUSES } from '../../rules/statuses.js';
 import { compact } from '../../rules/typed.js';
 import { sendCsv } from '../csv.js';
-import { anyOf } from '../db/helpers.js';
-import { pageOf } from '../db/paging.js';
+import { probeEach } from '../db/helpers.js';
+import { firstRows, pageOf } from '../db/paging.js';
 import { againstRule, found } from '../http/errors.js';
 import { idParams, listOf } from '../http/schemas.js';
 import { withSeen } from '../http/stale-edits.js';
 import { contact, queueQuery, withContact } from '../staff/schemas.js';
-import { shoppersMatching } from '../staff/shopper-match.js';
+import { idsOfShoppers } from '../staff/shopper-match.js';
 import { advanceOrder, changeTracking } from './lifecycle.js';
 import { packingList, withSkus } from './packing.js';
 import { afterOrderChange, describeOrder, orderPage, orderReply } from './replies.js';
@@ -27,19 +28,15 @@ async function findOrders(db, orders, { q, status, ...page }) {
   const numbered = number && (await pageWithin(orders.where('orders.seq', '=', number)));
   if (numbered?.items.length) return numbered;
 
-  const shoppers = await shoppersMatching(db, q)
-    .select('id')
-    .limit(MAX_SHOPPERS_SEARCHED + 1)
-    .execute();
-  if (shoppers.length > MAX_SHOPPERS_SEARCHED)
+  const ids = await idsOfShoppers(db, q, MAX_SHOPPERS_SEARCHED + 1);
+  if (ids.length > MAX_SHOPPERS_SEARCHED)
     throw againstRule('order_search_too_wide', 'Too many shoppers match. Type more of the name.');
-  // Gathered first, or the planner may walk all orders by number in the hope of early matches.
-  const theirs = db
-    .selectFrom('orders')
-    .select(({ fn }) => fn.agg('array_agg', ['seq']).as('numbers'))
-    .where('userId', '=', anyOf(shoppers.map(({ id }) => id)));
-  const { numbers } = await theirs.executeTakeFirstOrThrow();
-  return pageWithin(orders.where('orders.seq', '=', anyOf(numbers ?? [])));
+  // The page is among each shopper's first rows, which an index gives in order.
+  const firstOfEach = probeEach(db, ids, 'uuid', (userId) =>
+    firstRows(db.selectFrom('orders').select('seq'), page, { userId, status }),
+  );
+  const numbers = firstRows(firstOfEach, page);
+  return pageOf(orders.where('orders.seq', '=', sql`any(array(${numbers}))`), page, {}, 'orders');
 }
 
 export function staffOrderRoutes(app, services) {

@@ -4,12 +4,12 @@ import { optional, text } from '../../rules/forms/fields.js';
 import { user } from '../accounts/schemas.js';
 import { describeUser } from '../accounts/users.js';
 import { pageOf } from '../db/paging.js';
-import { count, idParams, listOf, money, pageQuery, time } from '../http/schemas.js';
+import { count, idParams, listOf, mapItems, money, pageQuery, time } from '../http/schemas.js';
 import { balances } from '../membership/schemas.js';
 import { readCashStanding } from '../orders/cash.js';
 import { readMember, withStanding } from '../rewards/members.js';
 import { suspension } from '../rewards/schemas.js';
-import { shoppersMatching } from '../staff/shopper-match.js';
+import { pageOfShoppers } from '../staff/shopper-match.js';
 import { walletBalance } from '../wallet/wallet.js';
 
 const contact = user.pick({ id: true, phone: true, email: true, name: true });
@@ -59,8 +59,7 @@ export function staffShopperRoutes(app, services) {
     '/staff/shoppers',
     { schema: { querystring, response: { 200: listOf(listedShopper) } } },
     async ({ query }) => {
-      const shoppers = shoppersMatching(db, query.q).selectAll().select('id as userId');
-      const page = await pageOf(shoppers, query);
+      const page = mapItems(await pageOfShoppers(db, query), (one) => ({ ...one, userId: one.id }));
       return { ...page, items: await withStanding(services, page.items) };
     },
   );

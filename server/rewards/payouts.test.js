@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { securedAt, thresholdFor } from '../../rules/standing.js';
 import { advance, askToReturn, refund } from '../demo/driver.js';
 import { IBAN, receive } from '../testing/rewards.js';
 import { useTestShop } from '../testing/shop.js';
+import { readMember } from './members.js';
+import { earlySafePoints, payoutWait, pointsAtRisk } from './payouts.js';
 
 const shop = useTestShop();
 
@@ -46,7 +49,17 @@ const STEPS = {
 test('nobody is paid a withdrawal and then falls below Queen by returns', async () => {
   const products = await Promise.all(['120', '600', '4000'].map((price) => shop.addProduct(price)));
   const milestones = [2, 3].map((orders) => ({ orders, points: 2_000 }));
-  const seen = { paid: 0, waited: 0 };
+  const seen = { paid: 0, waited: 0, safeEarly: 0 };
+
+  async function assertShortCutAgrees({ shopper }) {
+    const member = await readMember(shop, shopper.user.id);
+    const atRisk = await pointsAtRisk(shop.db, member);
+    const safe = await earlySafePoints(shop.db, member);
+    assert.ok(safe <= atRisk.reduce((left, { points }) => left - points, member.lifetimePoints));
+    const { payableAt } = await payoutWait(shop.db, member);
+    assert.deepEqual(payableAt, securedAt(member, 'queen', atRisk, member.now));
+    if (safe >= thresholdFor(member, 'queen')) seen.safeEarly++;
+  }
 
   async function isPaid(life) {
     const { shopper } = life;
@@ -71,13 +84,15 @@ test('nobody is paid a withdrawal and then falls below Queen by returns', async 
     const life = { shopper, products, purchases: [], requests: [] };
     for (const [name, number] of steps) {
       await STEPS[name](life, number);
+      await assertShortCutAgrees(life);
       if (!(await isPaid(life))) continue;
       // The money is in the bank, so everything that can still go back does.
       for (const purchase of life.purchases) life.requests.push(await askAll(purchase));
       for (const request of life.requests.filter(Boolean)) await refund(shop.staff, request);
+      await assertShortCutAgrees(life);
       return assert.equal((await shopper.get('/rewards')).tier, 'queen');
     }
   });
   await fc.assert(staysQueen, { numRuns: 25, seed: 1, endOnFailure: true });
-  assert.ok(seen.paid >= 5 && seen.waited >= 5, JSON.stringify(seen));
+  assert.ok(Math.min(...Object.values(seen)) >= 5, JSON.stringify(seen));
 });
