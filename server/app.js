@@ -47,7 +47,7 @@ export async function buildApp(services, extraRoutes = []) {
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(missing('route'), request, reply));
 
-  await secureReplies(app);
+  secureReplies(app);
   refuseWhenOverloaded(app, services.db);
   limitNesting(app);
   if (config.allowedOrigin) await allowOrigins(app, config.allowedOrigin);

@@ -1,6 +1,6 @@
-import { createHash, createHmac } from 'node:crypto';
+import { createHmac, hash } from 'node:crypto';
 
-export const digest = (text) => createHash('sha256').update(text).digest('base64url');
+export const digest = (text) => hash('sha256', text, 'base64url');
 
 /** For values that are few enough to guess, such as phone numbers and codes. */
 export const keyedDigest = (secret, text) =>

@@ -1,4 +1,4 @@
-import helmet from '@fastify/helmet';
+import helmet from 'helmet';
 
 // React Native for Web and Swagger UI write styles inline. Picked photos are blob: and data: URLs.
 const POLICY = {
@@ -12,8 +12,9 @@ const POLICY = {
   frameAncestors: ["'none'"],
 };
 
-export async function secureReplies(app) {
-  await app.register(helmet, {
+export function secureReplies(app) {
+  // Fastify's plugin for helmet builds these headers again for every request.
+  const setHeaders = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: POLICY },
     // The operator's other subdomains may not have TLS.
     strictTransportSecurity: { includeSubDomains: false },
@@ -27,7 +28,7 @@ export async function secureReplies(app) {
   });
   app.addHook('onRequest', (request, reply, done) => {
     if (request.headers.authorization) reply.header('cache-control', 'no-store');
-    done();
+    setHeaders(request.raw, reply.raw, done);
   });
 }
 
