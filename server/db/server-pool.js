@@ -1,7 +1,7 @@
 import pg from 'pg';
 import { Outage } from '../outage.js';
 import { statementName } from './prepared.js';
-import { CONNECT_TIMEOUT_MS, MAX_WAITING } from './write-limit.js';
+import { CONNECT_TIMEOUT_MS, WaitingLine } from './waiting-line.js';
 
 // Frees the row locks of a process that froze, or lost its network, inside a transaction. It is set
 // after connecting, because PgBouncer refuses it as a start-up parameter.
@@ -45,13 +45,14 @@ export async function serverPool({ url, poolSize = 10, parsers }) {
     const reason = cause.message || cause.code;
     throw new Error(`The database at DATABASE_URL cannot be reached: ${reason}.`, { cause });
   }
+  const line = new WaitingLine();
   return {
     connect: () =>
-      pool.connect().then(
+      line.waitFor(pool.connect()).then(
         (client) => connectionOver(client, lostClients),
         (error) => Promise.reject(outage(error)),
       ),
-    isOverloaded: () => pool.waitingCount >= MAX_WAITING,
+    isOverloaded: () => line.isFull(),
     end: () => pool.end(),
   };
 }

@@ -1,10 +1,6 @@
 import { Semaphore, withTimeout } from 'async-mutex';
 import { Outage } from '../outage.js';
-
-/** How long a request waits for a connection before it is refused. */
-export const CONNECT_TIMEOUT_MS = 10_000;
-/** About a second's work. With more waiting, a quick refusal serves a shopper better. */
-export const MAX_WAITING = 400;
+import { CONNECT_TIMEOUT_MS, WaitingLine } from './waiting-line.js';
 
 /**
  * Returns a function that runs a write once a connection is free for it. Orders that wait for a
@@ -18,10 +14,14 @@ export function writeLimit(poolSize) {
     CONNECT_TIMEOUT_MS,
     busy,
   );
-  let unfinished = 0;
+  const line = new WaitingLine();
   return async (write) => {
-    if (unfinished >= poolSize + MAX_WAITING) throw busy;
-    unfinished += 1;
-    return slots.runExclusive(write).finally(() => (unfinished -= 1));
+    if (line.isFull()) throw busy;
+    const [, release] = await line.waitFor(slots.acquire());
+    try {
+      return await write();
+    } finally {
+      release();
+    }
   };
 }
