@@ -4,6 +4,7 @@ import { IDEMPOTENCY_KEY_LIFETIME_MS } from '../../rules/idempotency.js';
 import { json } from '../db/helpers.js';
 import { params, prepared } from '../db/prepared.js';
 import { digest } from '../digest.js';
+import { inBatches } from '../pacing.js';
 import { againstRule, conflict } from './errors.js';
 
 /** In place of a request's hash, for a key that was settled before its request took effect. */
@@ -130,9 +131,7 @@ export async function pruneIdempotencyKeys({ db, clock }, signal) {
     .forUpdate()
     .skipLocked();
   const prune = db.deleteFrom('idempotencyKeys').where(sql`(user_id, key_hash)`, 'in', expired);
-  while (!signal?.aborted) {
-    if ((await prune.executeTakeFirst()).numDeletedRows < PRUNED_AT_ONCE) return;
-  }
+  await inBatches(signal, async () => (await prune.executeTakeFirst()).numDeletedRows > 0);
 }
 
 /** Stored replies hold addresses and IBANs, so they go with a deleted account: staff's too. */

@@ -1,5 +1,6 @@
 import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import { MINUTE_MS } from '../../rules/time.js';
+import { countRequest } from '../pacing.js';
 import { BUSY, malformed } from './errors.js';
 
 export const MAX_BODY_BYTES = 100_000;
@@ -35,6 +36,7 @@ export function limitNesting(app) {
 /** Turns new requests away while the database's queue is long, so that those in hand can finish. */
 export function refuseWhenOverloaded(app, db) {
   app.addHook('onRequest', (request, reply, done) => {
+    countRequest();
     if (!db.isOverloaded() || request.url === '/health') return done();
     return reply.code(503).header('retry-after', 1).send({ error: BUSY });
   });

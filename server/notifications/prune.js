@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 import { daysAfter } from '../../rules/time.js';
+import { inBatches } from '../pacing.js';
 
 export const NOTIFICATIONS_KEPT_DAYS = 90;
-const ROWS_PER_BATCH = 5_000;
+const ROWS_PER_BATCH = 2_000;
 
 /** Deletes old notifications, read or not. The orders and entries that they tell of stay. */
 export async function pruneNotifications({ db, clock }, signal) {
@@ -15,5 +16,5 @@ export async function pruneNotifications({ db, clock }, signal) {
     .forUpdate()
     .skipLocked();
   const batch = db.deleteFrom('notifications').where(sql`(user_id, seq)`, 'in', oldest);
-  while (!signal?.aborted && (await batch.executeTakeFirst()).numDeletedRows >= ROWS_PER_BATCH);
+  await inBatches(signal, async () => (await batch.executeTakeFirst()).numDeletedRows > 0);
 }

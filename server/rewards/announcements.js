@@ -2,11 +2,12 @@
 import { isOpenTo, isRunning } from '../../rules/campaigns.js';
 import { differencesFor } from '../../rules/terms.js';
 import { notify } from '../notifications/notify.js';
+import { inBatches } from '../pacing.js';
 import { lockMembers } from './members.js';
 import { standingOrders } from './referrals.js';
 import { readTerms, termsTimeline } from './terms.js';
 
-const SHOPPERS_PER_BATCH = 200;
+const SHOPPERS_PER_BATCH = 100;
 
 export const queueAnnouncement = (trx, code, subjectId) =>
   trx.insertInto('announcements').values({ code, subjectId }).execute();
@@ -98,8 +99,7 @@ export async function sendAnnouncements({ db, clock }, signal) {
   for (const { seq, code, subjectId } of waiting) {
     const audienceOf = code === 'campaign_started' ? campaignAudience : termsAudience;
     const audience = await audienceOf(db, subjectId, clock.now());
-    let hasMore = !audience.isEarly;
-    while (hasMore && !signal?.aborted)
-      hasMore = await db.transaction().execute((trx) => sendBatch(trx, clock, seq, audience));
+    const send = (trx) => sendBatch(trx, clock, seq, audience);
+    if (!audience.isEarly) await inBatches(signal, () => db.transaction().execute(send));
   }
 }

@@ -4,11 +4,12 @@ import { newStanding } from '../../rules/standing.js';
 import { anyOf, anyRow, literal, newId } from '../db/helpers.js';
 import { param, prepared } from '../db/prepared.js';
 import { conflict, found } from '../http/errors.js';
+import { inBatches } from '../pacing.js';
 import { saveMembers } from './journal.js';
 import { asMember, isDue, settle } from './settling.js';
 import { awaitPublishing, currentTerms, hasStarted, termsFrom, termsTimeline } from './terms.js';
 
-const MEMBERS_PER_SWEEP = 500;
+const MEMBERS_PER_SWEEP = 100;
 
 export const pendingEntries = (db) =>
   db.selectFrom('pointEntries').where('status', '=', literal('pending'));
@@ -127,12 +128,9 @@ export async function settleAllDue(services, signal) {
         .forUpdate()
         .skipLocked()
         .execute();
-      return (await settle(trx, locked, services.clock)).length;
+      return (await settle(trx, locked, services.clock)).length === MEMBERS_PER_SWEEP;
     };
-    while (
-      !signal?.aborted &&
-      (await services.db.transaction().execute(sweep)) === MEMBERS_PER_SWEEP
-    );
+    await inBatches(signal, () => services.db.transaction().execute(sweep));
   }
 }
 

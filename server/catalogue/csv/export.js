@@ -1,13 +1,14 @@
 import { randomBytes } from 'node:crypto';
 import { sql } from 'kysely';
 import { csvHeader, csvRows } from '../../csv.js';
+import { pacer } from '../../pacing.js';
 import { listCategories } from '../categories.js';
 import { selectProducts } from '../store.js';
 import { COLUMNS, EXPORT_COLUMNS, categoryLabels, cellsOf } from './format.js';
 import { writeRowSeen } from './seen.js';
 import { writeStockSeen } from './stock.js';
 
-const BATCH_ROWS = 500;
+const BATCH_ROWS = 200;
 
 export const TEMPLATE = csvHeader(COLUMNS);
 
@@ -16,6 +17,7 @@ export async function* exportProducts(db) {
   yield csvHeader(EXPORT_COLUMNS);
   // Tells this export from every other.
   const mark = randomBytes(4).toString('hex');
+  const pace = pacer();
   for (let lastSeq = 0; ;) {
     const { rows } = await sql`
       ${selectProducts()} where -p.seq < ${-lastSeq}
@@ -31,5 +33,6 @@ export async function* exportProducts(db) {
       }),
     );
     lastSeq = rows.at(-1).seq;
+    await pace();
   }
 }

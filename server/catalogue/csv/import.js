@@ -2,6 +2,7 @@
 import { createHash } from 'node:crypto';
 import { sql } from 'kysely';
 import { conflict } from '../../http/errors.js';
+import { pacer } from '../../pacing.js';
 import { listCategories } from '../categories.js';
 import { lockForBulkWrite } from '../locks.js';
 import { saveProducts, skuKey } from '../store.js';
@@ -14,7 +15,7 @@ import { openSheet } from './sheet.js';
 import { survey } from './survey.js';
 
 // Other requests wait while a batch is worked out, so it is kept short.
-const BATCH_ROWS = 100;
+const BATCH_ROWS = 40;
 const MAX_SHOWN_ROWS = 50;
 const ANALYSE_FROM_ROWS = 1_000;
 const NEEDS_SURVEY = ['date_ambiguous', 'amount_ambiguous', 'amount_decimals'];
@@ -38,6 +39,7 @@ async function* editsOf(db, sheet, today, onProgress) {
 
   const problems = [];
   const skus = new Set();
+  const pace = pacer();
   for await (const rows of batchesOf(sheet.rows())) {
     const edits = [];
     for (const row of await withProducts(db, rows, surveyed)) {
@@ -60,6 +62,7 @@ async function* editsOf(db, sheet, today, onProgress) {
     if (problems.length >= MAX_PROBLEMS) break;
     if (problems.length === 0) yield edits;
     onProgress(Math.floor(99 * rows.at(-1).share));
+    await pace();
   }
   requireNone(skus.size + problems.length > 0 ? problems : [{ row: 1, code: 'csv_empty' }]);
 }

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { POINTS_KIND, rowsOf } from '../books.js';
 
-const SHOPPERS_PER_BATCH = 400;
+const SHOPPERS_PER_BATCH = 100;
 
 const ms = (time) => sql`floor(date_part('epoch', ${sql.ref(time)}) * 1000 + 0.5)::bigint`;
 

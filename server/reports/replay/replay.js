@@ -6,6 +6,7 @@ import { NIL as BEFORE_ANY_ID } from 'uuid';
 import { MINUTE_MS } from '../../../rules/time.js';
 import { fromExcluded, json } from '../../db/helpers.js';
 import { digest } from '../../digest.js';
+import { pacer } from '../../pacing.js';
 import { settleEveryone } from '../../rewards/members.js';
 import { checkedTerms } from '../../rewards/publishing.js';
 import { hasStarted, termsTimeline } from '../../rewards/terms.js';
@@ -46,6 +47,7 @@ async function takeTurn({ db, clock }, scenario, progress, turnMs) {
   const readNext = () => readHistories(db, lastId, scenario.deliveryFeeAed);
   let batch = await readNext();
   const worker = new Worker(new URL('worker.js', import.meta.url), { workerData: scenario });
+  const pace = pacer();
   try {
     for (;;) {
       worker.postMessage({ json: batch.json, now: +clock.now(), tallies });
@@ -55,6 +57,7 @@ async function takeTurn({ db, clock }, scenario, progress, turnMs) {
       const goesOn = !isLast && performance.now() < endsAt;
       [[tallies], batch] = await Promise.all([once(worker, 'message'), goesOn && readNext()]);
       if (!goesOn) return { lastId, done, tallies, isLast };
+      await pace();
     }
   } finally {
     await worker.terminate();
