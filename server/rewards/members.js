@@ -1,8 +1,8 @@
 // A member is a shopper's row of reward_accounts, settled, with the `now` at which that was so, the
 // `terms` in force then, and the `comingTerms`.
 import { newStanding } from '../../rules/standing.js';
-import { anyOf, anyRow, literal, newId } from '../db/helpers.js';
-import { param, prepared } from '../db/prepared.js';
+import { anyOf, literal, newId } from '../db/helpers.js';
+import { param, prepared, preparedRow } from '../db/prepared.js';
 import { conflict, found } from '../http/errors.js';
 import { inBatches } from '../pacing.js';
 import { saveMembers } from './journal.js';
@@ -143,9 +143,12 @@ export async function settleEveryone(services) {
   }
 }
 
+const phoneHistory = preparedRow((db) =>
+  db.selectFrom('users').select('phoneReused').where('id', '=', param('userId')),
+);
+
 /** Whether the account's number belonged to an earlier account, which had the welcome gifts. */
-export const isPhoneReused = (db, userId) =>
-  anyRow(db.selectFrom('users').where('id', '=', userId).where('phoneReused', '=', true));
+export const isPhoneReused = async (db, userId) => (await phoneHistory(db, { userId })).phoneReused;
 
 /** Every account starts as a Scout with nothing. */
 export async function enrolMember(trx, userId, now) {

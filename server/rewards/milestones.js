@@ -8,9 +8,10 @@ import {
 import { OPEN_ORDER_STATUSES } from '../../rules/statuses.js';
 import { STARTING_TIER } from '../../rules/tiers.js';
 import { anyOf, literal } from '../db/helpers.js';
-import { pageOf } from '../db/paging.js';
+import { asPage, firstRows } from '../db/paging.js';
+import { param, prepared } from '../db/prepared.js';
 import { notify } from '../notifications/notify.js';
-import { entriesOf, pointsLeft, postPending, voidPending } from './ledger.js';
+import { pointsLeft, postPending, voidPending } from './ledger.js';
 import { isPhoneReused } from './members.js';
 
 const ordersWithTerms = (db) =>
@@ -30,6 +31,29 @@ const ordersWithTerms = (db) =>
       selectFrom('terms').select('figures').whereRef('terms.id', '=', 'termsId').as('terms'),
     );
 
+// Every cart of a Scout reads these three while there are milestones.
+
+const openOrders = prepared((db) =>
+  ordersWithTerms(db)
+    .where('userId', '=', param('userId'))
+    .where('status', 'in', OPEN_ORDER_STATUSES.map(literal)),
+);
+
+const deliveredOrders = prepared((db) => {
+  const within = { userId: param('userId'), status: 'delivered' };
+  return firstRows(ordersWithTerms(db), { cursor: param('cursor') }, within);
+});
+
+const milestoneEntries = prepared((db) =>
+  db
+    .selectFrom('pointEntries')
+    .select(['id', 'type', 'status', 'points', 'multiplier', 'orderId', 'facts', pointsLeft])
+    .where('userId', '=', param('userId'))
+    .where('type', '=', literal('campaign'))
+    .where('reason', '=', 'milestone')
+    .where('status', '<>', 'void'),
+);
+
 const counted = (orders) => orders.filter((order) => countsForMilestones(order.terms, order));
 
 export const countedAmong = async (db, orderIds) =>
@@ -44,24 +68,18 @@ export async function countOrders(
   { upTo = MAX_MILESTONE_ORDERS, exceptIds = [] } = {},
 ) {
   let count = 0;
-  let page;
-  do {
-    const within = { userId, status: 'delivered' };
-    page = await pageOf(ordersWithTerms(db), { cursor: page?.nextCursor }, within);
+  let cursor = Number.MAX_SAFE_INTEGER;
+  while (cursor && count <= upTo) {
+    const page = asPage(await deliveredOrders(db, { userId, cursor }));
     count += counted(page.items).filter(({ id }) => !exceptIds.includes(id)).length;
-  } while (page.nextCursor && count <= upTo);
+    cursor = page.nextCursor;
+  }
   return count;
 }
 
 /** The entries of the milestones that are neither void nor reversed, each with its `orders`. */
 export async function heldMilestones(db, userId) {
-  const entries = await entriesOf(db, userId)
-    .select(pointsLeft)
-    .where('type', '=', literal('campaign'))
-    .where('reason', '=', 'milestone')
-    .where('status', '<>', 'void')
-    .execute();
-  return entries
+  return (await milestoneEntries(db, { userId }))
     .filter((entry) => entry.pointsLeft > 0)
     .map((entry) => ({ ...entry, entryId: entry.id, orders: entry.facts.orders }))
     .sort((a, b) => a.orders - b.orders);
@@ -74,13 +92,9 @@ const mayEarn = async (db, { userId, terms }, tier) =>
 export async function milestoneProgress(db, member) {
   const { userId, tier, terms } = member;
   if (!(await mayEarn(db, member, tier))) return null;
-  const open = await ordersWithTerms(db)
-    .where('userId', '=', userId)
-    .where('status', 'in', OPEN_ORDER_STATUSES)
-    .execute();
   const progress = {
     countedOrders: await countOrders(db, userId),
-    ordersOnTheWay: counted(open).length,
+    ordersOnTheWay: counted(await openOrders(db, { userId })).length,
     held: await heldMilestones(db, userId),
   };
   return { ...progress, next: nextMilestone(terms, progress) };
