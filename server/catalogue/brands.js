@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { categoriesUnder, scopeLexemes } from './listing.js';
 import { search } from './search/search.js';
-import { matching } from './search/terms.js';
+import { isAmong, matching } from './search/terms.js';
 
 const MAX_BRANDS = 200;
 
@@ -31,10 +31,7 @@ export async function listBrands(db, filters) {
   if (!filters.q) return namesIn(db, brandsUnder(filters.categoryId));
   const { rows } = await search(db, filters.q, ({ terms }) => {
     const match = matching(terms, scopeLexemes(filters));
-    return namesIn(
-      db,
-      sql`(select * from products where active and words @@ ${match}::text::tsquery)`,
-    );
+    return namesIn(db, sql`(select * from products where active and ${isAmong(match)})`);
   });
   return rows;
 }

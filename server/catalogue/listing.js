@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
-import { params, prepared } from '../db/prepared.js';
+import { PAGE_SIZE } from '../db/paging.js';
+import { param, params, prepared } from '../db/prepared.js';
 import { NEWEST, allOf, keysetPage, orderOf, pageLimit } from './keyset.js';
 import { brandLexeme, categoryLexeme } from './search/lexemes.js';
 import { countMiss } from './search/misses.js';
 import { search } from './search/search.js';
-import { RELEVANCE, matching, relevanceQueries, tsquery } from './search/terms.js';
+import { RELEVANCE, isAmong, matching, relevanceQueries, tsquery } from './search/terms.js';
 import { nameKey } from './search/words.js';
 import { stockOf } from './stock.js';
 
@@ -77,27 +78,45 @@ const browsePage = prepared((_db, { names, sort }) => {
     from (${page}) p order by ${order.by}`;
 });
 
-const RELEVANCE_SCORE = sql.join(
-  Object.entries(RELEVANCE).map(([part, worth]) => {
-    const holds = part === 'inStock' ? sql`${stockOf('p')} > 0` : sql`p.words @@ ${tsquery(part)}`;
-    return sql`(${holds})::int * ${sql.lit(worth * 10_000)}`;
-  }),
+const worthOf = (part) => sql.lit(RELEVANCE[part] * 10_000);
+
+const RELEVANCE_IN_STOCK = sql.join(
+  Object.keys(RELEVANCE).map((part) =>
+    part === 'inStock' ? worthOf(part) : sql`(p.words @@ ${tsquery(part)})::int * ${worthOf(part)}`,
+  ),
   sql` + `,
 );
 
 const searchPage = prepared((_db, { names, sort }) => {
-  const { today, lastKey, lastSeq, ...filters } = params(names);
+  const { today, lastKey, lastSeq, ...given } = params(names);
+  const [filters, isRanked] = [{ ...given, inStock: false }, !ORDERS[sort]];
   const order = ORDERS[sort] ?? orderOf(sql`p.relevance`, 'desc');
-  const relevance = ORDERS[sort] ? sql`0` : sql`${RELEVANCE_SCORE} + p.brevity`;
+  const firstOf = (rows, count) => sql`
+    select * from ${rows} p where ${allOf([lastSeq && order.after([lastKey, lastSeq])])}
+    order by ${order.by} limit ${sql.lit(count)}`;
   // Each offset fences its query, so that matches come from the index of words and are scored once.
+  const matches = sql`(
+    select id, seq, price_aed, avg_rating, units_supplied,
+      ${isRanked ? sql`${RELEVANCE_IN_STOCK} + brevity` : sql`0`} as relevance
+    from (select * from products where ${isAmong(param('match'))} offset 0) p
+    where ${allOf([...otherConditions(filters), priceRange(filters)])} offset 0)`;
+  const withStock = (rows) => sql`(
+    select id, seq, price_aed, avg_rating,
+      relevance - (${stockOf('p')} = 0)::int * ${worthOf('inStock')} as relevance
+    from ${rows} p where ${allOf([given.inStock && sql`${stockOf('p')} > 0`])} offset 0)`;
+  // Stock costs more to read than all the rest, and can only lower a match. So it is read for the
+  // best few, which set a bar, and then for those that could reach the bar.
+  const isBelowBar = order.after([sql`(select key from bar)`, sql`(select seq from bar)`]);
+  const byStock = sql`
+    with found as materialized ${matches}, bar as (
+      select ${order.key} as key, seq
+      from (${firstOf(withStock(sql`(${firstOf(sql`found`, 2 * PAGE_SIZE)})`), 1)} offset ${sql.lit(PAGE_SIZE)}) p)
+    ${firstOf(withStock(sql`(select * from found p where (${isBelowBar}) is not true)`), PAGE_SIZE + 1)}`;
   return sql`
-    select ${card(today)} as card, ${order.key} as key, p.seq from (
-      select * from (
-        select p.*, ${relevance} as relevance
-        from (select * from products where words @@ ${tsquery('match')} offset 0) p
-        where ${allOf([...otherConditions(filters), priceRange(filters)])} offset 0
-      ) p where ${allOf([lastSeq && order.after([lastKey, lastSeq])])} order by ${order.by} ${pageLimit}
-    ) p order by ${order.by}`;
+    select ${card(today)} as card, ${order.key} as key, p.seq
+    from (${isRanked || given.inStock ? byStock : firstOf(matches, PAGE_SIZE + 1)}) page,
+      lateral (select *, page.relevance from products where id = page.id offset 0) p
+    order by ${order.by}`;
 });
 
 /** A category and a brand are in the index too, so they narrow a search as words do. */

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { allOf, keysetPage, orderOf, pageLimit } from './keyset.js';
 import { SELLER_NAME } from './products.js';
 import { search } from './search/search.js';
-import { matching } from './search/terms.js';
+import { isAmong, matching } from './search/terms.js';
 import { LONG_AGO, describeProduct, selectProducts, skuKey } from './store.js';
 
 const MAX_SKU_MATCHES = 1_000;
@@ -50,7 +50,6 @@ export async function listForStaff(db, { q, references, cursor }, today) {
   const skus = await skusContaining(db, skuKey(q));
   const bySku = sql`p.sku_key = any(${skus})`;
   const order = orderOf(sql`((p.sku_key = ${skuKey(q)})::int + (${bySku})::int)`, 'desc');
-  const find = ({ terms }) =>
-    page(order, sql`(${bySku} or p.words @@ ${matching(terms)}::text::tsquery)`);
+  const find = ({ terms }) => page(order, sql`(${bySku} or ${isAmong(matching(terms))})`);
   return keysetPage((await search(db, q, find, { offSaleToo: true })).rows);
 }

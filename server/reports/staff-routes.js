@@ -74,9 +74,12 @@ export function staffShopperRoutes(app, services) {
     '/staff/shoppers/:id/referrals',
     { schema: { params: idParams, querystring: pageQuery, response: { 200: listOf(friend) } } },
     ({ params, query }) => {
+      // Fenced, or the planner joins all of a referrer's friends before it takes a page.
+      const account = ({ selectFrom }) =>
+        selectFrom('users').selectAll().whereRef('id', '=', 'userId').offset(0).as('users');
       const friends = db
         .selectFrom('referrals')
-        .innerJoin('users', 'users.id', 'referrals.userId')
+        .crossJoinLateral(account)
         .select(['users.id', 'name', 'phone', 'email', 'status'])
         .select(['referrals.seq', 'referrals.createdAt']);
       return pageOf(friends, query, { referrerId: params.id }, 'referrals');

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { param, preparedRow } from '../../db/prepared.js';
 import { dictionaryOf } from './dictionary.js';
 import { wordsNear } from './spelling.js';
-import { matching, namedBy, termsOf, tsquery } from './terms.js';
+import { isAmong, matching, namedBy, termsOf } from './terms.js';
 import { isListed, isNoun, tokensOf } from './words.js';
 
 const MAX_TOKENS = 12;
@@ -16,7 +16,7 @@ const namesSomething = (terms) => terms.some(({ token, isModel }) => isModel || 
 // Materialized, the matches come from the index: the limit alone would tempt a scan of the table.
 const countUpTo100 = preparedRow(
   () => sql`with found as materialized (
-      select from products where words @@ ${tsquery('query')} and (active or ${param('offSaleToo')})
+      select from products where ${isAmong(param('query'))} and (active or ${param('offSaleToo')})
     ) select count(*)::int from (select from found limit 100) counted`,
 );
 
@@ -88,8 +88,12 @@ export async function search(db, text, find, { isRanked, offSaleToo = false } = 
   const rows = await find({ terms: typed, tokens, dropped: [] });
   if (rows.length >= (isRanked ? FEW : 1)) return { rows };
 
-  const count = async (terms, also) =>
-    (await countUpTo100(db, { query: matching(terms, also), offSaleToo })).count;
+  const counts = new Map();
+  async function count(terms, also) {
+    const query = matching(terms, also);
+    if (!counts.has(query)) counts.set(query, await countUpTo100(db, { query, offSaleToo }));
+    return counts.get(query).count;
+  }
   const { terms, dropped } = await readAgain(typed, tokens, { db, dictionary, count }, isRanked);
   const changed = tokens.filter(({ meant }) => meant);
   if (!terms[0] || changed.length + dropped.length === 0) return { rows, isMiss: !terms[0] };

@@ -1,6 +1,7 @@
 // A term is a typed word, quantity or model number, with the tsquery `phrases` that stand for it.
 // Tokens hold no sign that a tsquery reads as an operator.
-import { opaqueParam } from '../../db/helpers.js';
+import { sql } from 'kysely';
+import { json, opaqueParam } from '../../db/helpers.js';
 import { param } from '../../db/prepared.js';
 import { joinedForms, phraseOf } from './dictionary.js';
 import { ACCESSORY, isAccessory, soundLexemes } from './lexemes.js';
@@ -14,17 +15,28 @@ const allOf = (queries) => `(${queries.join('&')})`;
 /** A tsquery that is parsed once for its statement, and planned the same whatever its words. */
 export const tsquery = (name) => opaqueParam(param(name), 'text::tsquery');
 
-/** What stands for the group at `at`: itself split, joined to its neighbours, and their synonyms. */
+/** A word as two, in every way. The shop's words, which have no article, tell which can be found. */
+function splitsOf({ base, isNumber }) {
+  const letters = isNumber || base.length < 4 ? [] : [...base];
+  return letters.slice(2).map((_, at) => {
+    const halves = [letters.slice(0, at + 1).join(''), letters.slice(at + 1).join('')];
+    const [first, second] = halves.map(withoutArticle);
+    return { phrase: halves.join('<->'), first, second };
+  });
+}
+
+// The shop's words hold every lexeme that begins so, since it can be no number and have no article.
+const isPlainStart = (start) => /^(?![وب]?ال|لل)\p{L}{3,}$/u.test(start);
+
+/** What stands for the group at `at`: itself joined to its neighbours, and their synonyms. */
 function phrasesAt(groups, at, dictionary) {
   const runs = [[0, 1], [-1, 1], [0, 2], [-2, 1], [-1, 2], [0, 3]]; // prettier-ignore
   const spans = runs.map(([from, to]) => groups.slice(Math.max(0, at + from), at + to).flat());
   const joined = spans.flatMap(joinedForms);
   const [token] = groups[at];
-  const letters = token.isNumber || token.base.length < 4 ? [] : [...token.base];
-  const splits = letters.slice(2).map((_, cut) => letters.toSpliced(cut + 1, 0, '<->').join(''));
   const synonyms = joined.flatMap((form) => dictionary.get(form) ?? []);
   const words = joined.filter((form) => !/\d/.test(form));
-  return [...words, ...soundLexemes(token), ...splits, ...synonyms];
+  return [...words, ...soundLexemes(token), ...synonyms];
 }
 
 /** The terms that a product must have. Small words count only when there are no others. */
@@ -40,12 +52,16 @@ export function termsOf(tokens, dictionary) {
   const { head } = subjectOf(tokens);
   const terms = groups.map((group, at) => {
     const [token, isModel] = [group[0], group.length > 1];
-    const phrases = [phraseOf(group), ...phrasesAt(meant, at, dictionary)];
+    const whole = [phraseOf(group), ...phrasesAt(meant, at, dictionary)];
+    const splits = splitsOf(meant[at][0]);
+    const phrases = [...whole, ...splits.map(({ phrase }) => phrase)];
     const start = meant[at].map(({ word }) => word).join('<->');
     // A bare number is whole: 15 is not the start of 150.
     const isOpen = isModel || (!token.isNumber && (start.length > 1 || tokens.length === 1));
     const starts = isOpen ? [start, withoutArticle(start)] : [];
-    const query = anyOf([...phrases, ...starts.map((one) => `${one}:*`)]);
+    const plainStart = starts.find(isPlainStart);
+    const prefixes = starts.filter((one) => one !== plainStart).map((one) => `${one}:*`);
+    const query = { phrases: anyOf([...whole, ...prefixes]), splits, start: plainStart };
     const text = group.map((part) => part.text).join('');
     return { token, text, phrases, query, isModel, isHead: token === head };
   });
@@ -54,7 +70,11 @@ export function termsOf(tokens, dictionary) {
 }
 
 /** The products that have all of `terms`, and of the tsqueries in `also`. */
-export const matching = (terms, also = []) => allOf([...terms.map(({ query }) => query), ...also]);
+export const matching = (terms, also = []) =>
+  json([...terms.map(({ query }) => query), ...also.map((phrases) => ({ phrases }))]);
+
+/** The condition that a product is among those of a `matching`, or of a parameter that holds one. */
+export const isAmong = (match) => sql`words @@ (select words_query(${match}::text::jsonb))`;
 
 /** The products that have one of `terms` with one of these weights. */
 export function namedBy(terms, weights) {
