@@ -222,8 +222,14 @@ test('CSV', async (t) => {
   });
 
   await t.test('empty rows keep their numbers', async () => {
-    const file = `${HEAD}\n${',,,\r\n'.repeat(20_000)}${'\n'.repeat(20_000)}LAST,Kitchen,Pan,free\n${',\r\n'.repeat(1_000_000)}`;
-    assert.deepEqual(await refusals(file), ['40002 price_aed amount_invalid']);
+    const empty = [',,\r\n', '"",""\n', '\n'].map((row) => row.repeat(400_000)).join('');
+    const file = `${HEAD}\nFIRST,Kitchen,Pan,5\n${empty}LAST,Kitchen,Pan,free\n${empty}`;
+    assert.deepEqual(await refusals(file), ['1200003 price_aed amount_invalid']);
+  });
+
+  await t.test('a column filled down far past the products is refused', async () => {
+    const file = `${HEAD},margin\nFIRST,Kitchen,Pan,5,1\n${',,,,0\n'.repeat(1_000_000)}`;
+    assert.deepEqual(await refusals(file), ['50004 null csv_unused_rows']);
   });
 
   await t.test('progress rises, and the last line is the outcome', async () => {

@@ -24,6 +24,7 @@ const MESSAGES = {
     'A cell has no column above it. Put quotes around a cell that holds a separator.',
   csv_not_utf8: 'The file is not UTF-8 text. Save it as CSV UTF-8.',
   csv_letters_lost: 'Arabic letters have become question marks. Save it as CSV UTF-8.',
+  csv_unused_rows: 'Too many rows hold no product. Copy the products to a new sheet.',
   date_ambiguous: 'The day and the month could be read two ways. Write the date as YYYY-MM-DD.',
   date_invalid: 'Write a real date, as YYYY-MM-DD.',
   invalid: 'This cannot be read.',

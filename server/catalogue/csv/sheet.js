@@ -13,14 +13,27 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_WITHIN_ROWS = 20;
 const MAX_ROW_BYTES = 64 * 1024;
 const CHUNK_BYTES = 2 * 1024;
+const MAX_UNUSED_ROWS = 50_000;
+
+const ONLY_EMPTY_CELLS = /^[,;\t| "\r\n]*$/;
+const EMPTY_ROW = /(?<=[\r\n])(?:[,;\t| ]|"")+(?=[\r\n])/g;
+
+/**
+ * Excel can save a million rows of empty cells, and the parser is slow on each. Where a whole chunk
+ * holds nothing else, they become empty lines, which are quick and keep the rows' numbers.
+ */
+function withEmptyLines(chunk) {
+  const text = chunk.toString('latin1');
+  return ONLY_EMPTY_CELLS.test(text) ? Buffer.from(text.replace(EMPTY_ROW, '')) : chunk;
+}
 
 async function* chunksOf(bytes) {
   for (let at = 0; at < bytes.length; at += CHUNK_BYTES) {
-    yield await letOthersRun(bytes.subarray(at, at + CHUNK_BYTES));
+    yield await letOthersRun(withEmptyLines(bytes.subarray(at, at + CHUNK_BYTES)));
   }
 }
 
-/** The `records` that hold anything, as {record, row, bytes}, numbered as a spreadsheet shows them. */
+/** The `records`, as {record, row, bytes}, numbered as a spreadsheet shows them. */
 function recordsOf(bytes, options) {
   let records = 0;
   const parser = Readable.from(chunksOf(bytes)).pipe(
@@ -32,10 +45,11 @@ function recordsOf(bytes, options) {
       ltrim: true,
       skip_empty_lines: true,
       max_record_size: MAX_ROW_BYTES,
-      on_record(record, info) {
-        const row = ++records + info.empty_lines;
-        return record.some(Boolean) ? { record, row, bytes: info.bytes } : null;
-      },
+      on_record: (record, info) => ({
+        record,
+        row: ++records + info.empty_lines,
+        bytes: info.bytes,
+      }),
       ...options,
     }),
   );
@@ -87,14 +101,6 @@ function headerProblems({ row, cells, columns }) {
   ];
 }
 
-const EMPTY_ROW_BYTES = new Set(Buffer.from(`${DELIMITERS.join('')} \r\n`));
-
-/** Excel can save a million empty rows below the last product. */
-const withoutEmptyEnd = (bytes) => {
-  const last = bytes.findLastIndex((byte) => !EMPTY_ROW_BYTES.has(byte));
-  return bytes.subarray(0, bytes.indexOf('\n', last) + 1 || undefined);
-};
-
 /** Checks the file and its header. `ignoredColumns` are the headings that are none of ours. */
 export async function openSheet(bytes) {
   if (!isUtf8(bytes) || bytes.includes(0)) requireNone([{ row: 1, code: 'csv_not_utf8' }]);
@@ -102,12 +108,11 @@ export async function openSheet(bytes) {
     requireNone([{ row: 1, code: 'csv_empty' }]);
   const header = await findHeader(bytes);
   requireNone(headerProblems(header));
-  const filled = withoutEmptyEnd(bytes);
   const ignoredColumns = header.cells.filter((cell, at) => !header.columns[at] && !isBlank(cell));
   return {
     columns: header.columns.filter(Boolean),
     ignoredColumns,
-    rows: () => rowsBelow(header, filled),
+    rows: () => rowsBelow(header, bytes),
   };
 }
 
@@ -117,6 +122,8 @@ export async function openSheet(bytes) {
  */
 async function* rowsBelow(header, bytes) {
   const { records, rowAfter } = recordsOf(bytes, { delimiter: header.delimiter });
+  // The import's transaction is idle while rows are passed over. Each product excuses one.
+  let unused = 0;
   try {
     for await (const { record, row, bytes: read } of records) {
       if (row <= header.row) continue;
@@ -125,8 +132,10 @@ async function* rowsBelow(header, bytes) {
         if (column) cells[column] = isBlank(record[at]) ? '' : cleaned(record[at]);
       }
       const strays = record.some((cell, at) => isBlank(header.cells[at]) && !isBlank(cell));
-      if (strays || Object.values(cells).some(Boolean))
-        yield { row, cells, strays, share: read / bytes.length };
+      const isUsed = strays || Object.values(cells).some(Boolean);
+      unused += isUsed ? -1 : 1;
+      if (unused > MAX_UNUSED_ROWS) requireNone([{ row, code: 'csv_unused_rows' }]);
+      if (isUsed) yield { row, cells, strays, share: read / bytes.length };
     }
   } catch (error) {
     if (!error.code?.includes('CSV')) throw error;
