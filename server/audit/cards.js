@@ -25,6 +25,7 @@ const payments = check({
       'payment.status',
       `case when orders.id is null then nullif(nullif(nullif(payment.status, 'taken'), 'captured'), 'failed')
         when orders.payment_ref <> payment.id then 'failed'
+        when payment.status = 'failed' and deducted = amount_aed then 'failed'
         when is_confirmed or orders.status in ('shipped', 'delivered', 'returned') then 'captured'
         when payment.status = 'failed' then 'failed'
         when orders.status = 'cancelled' then 'released' else 'taken' end`,

@@ -10,6 +10,8 @@ const invoices = check({
   record: `'invoice of order ' || orders.seq`,
   member: 'orders.user_id',
   from: `orders
+    left join (select id as captured_id from card_payments where status = 'captured') captured
+      on captured_id = payment_ref
     left join invoices on invoices.order_id = orders.id
     left join (select order_id, sum(total_aed) as credited from credit_notes group by 1) notes
       on notes.order_id = orders.id
@@ -21,8 +23,8 @@ const invoices = check({
       where request.status = 'refunded' group by 1
     ) refunds on refunds.order_id = orders.id
     cross join lateral (select total + wallet_used - coalesce(left_off, 0) as due,
-      invoiceable and (timeline @> '[{"status": "paid"}]' or timeline @> '[{"status": "shipped"}]')
-        as is_invoiced) expected`,
+      invoiceable and (timeline @> '[{"status": "shipped"}]' or timeline @> '[{"status": "paid"}]'
+        and (payment_ref is null or captured_id is not null)) as is_invoiced) expected`,
   figures: {
     total: ['total_aed', 'case when is_invoiced then due end'],
     VAT: [asAed('vat_aed'), asAed(vatIn('total_aed'))],

@@ -1,4 +1,5 @@
 // Invoices and credit notes are written under their shopper's lock, and are never updated.
+import { sql } from 'kysely';
 import {
   creditNoteNumber,
   creditNoteVat,
@@ -7,16 +8,18 @@ import {
   vatIn,
 } from '../../rules/invoices.js';
 import { sum } from '../../rules/money.js';
+import { remainderOf } from '../../rules/returns.js';
 import { json } from '../db/helpers.js';
 import { readSettings } from '../settings/settings.js';
 
+const rowsOf = (db, table, orderId) =>
+  db.selectFrom(table).selectAll().where('orderId', '=', orderId).orderBy('seq').execute();
+
 /** An order's invoice with its credit notes, or null. */
 export async function readInvoice(db, orderId) {
-  const rowsOf = (table) =>
-    db.selectFrom(table).selectAll().where('orderId', '=', orderId).orderBy('seq').execute();
-  const [invoice] = await rowsOf('invoices');
+  const [invoice] = await rowsOf(db, 'invoices', orderId);
   if (!invoice) return null;
-  const creditNotes = await rowsOf('creditNotes');
+  const creditNotes = await rowsOf(db, 'creditNotes', orderId);
   return {
     ...invoice,
     number: invoiceNumber(invoice.seq),
@@ -30,9 +33,17 @@ const insertDocument = (trx, table, { userId, id: orderId }, { items, ...fields 
     .values({ userId, orderId, items: json(items), ...fields })
     .execute();
 
-/** Invoices what is left of an order (`remainderOf`). A shop with no tax number charges no VAT. */
-export async function issueInvoice(trx, order, remainder, issuedAt) {
-  if (!order.invoiceable) return;
+/** Invoices what is left of an order, once. A shop with no tax number charges no VAT. */
+export async function issueInvoice(trx, orderId, issuedAt) {
+  const order = await trx
+    .selectFrom('orders')
+    .selectAll()
+    .where('id', '=', orderId)
+    .where('invoiceable', '=', true)
+    .where(sql`not exists (select from invoices where order_id = orders.id)`)
+    .executeTakeFirst();
+  if (!order) return;
+  const remainder = remainderOf(order, await rowsOf(trx, 'returnRequests', orderId));
   const { legalName, legalNameAr, legalAddress, legalAddressAr, trn } = await readSettings(trx);
   const figures = documentFigures(order, remainder);
   const vatAed = trn ? vatIn(figures.totalAed) : 0;

@@ -25,21 +25,17 @@ import {
   updateOrder,
 } from './store.js';
 
-const readRemainder = async (trx, order) => remainderOf(order, await returnsOf(trx, order.id));
-
-const invoice = async (trx, order, { now }) =>
-  issueInvoice(trx, order, await readRemainder(trx, order), now);
-
 /** What each status does besides, given what staff entered. Each returns its changes to the order. */
 const EFFECTS = {
   async paid(trx, order, { member }) {
+    // A card order is invoiced when the bank confirms its capture.
     if (order.paymentRef) await capturePayment(trx, order);
-    await invoice(trx, order, member);
+    else await issueInvoice(trx, order.id, member.now);
   },
 
   async shipped(trx, order, { member }, { courier, trackingNumber }) {
     if (order.paymentRef) await requireCaptured(trx, order);
-    if (order.payMethod === 'cod') await invoice(trx, order, member);
+    await issueInvoice(trx, order.id, member.now);
     return { courier, trackingNumber };
   },
 
@@ -55,7 +51,7 @@ const EFFECTS = {
     const cancelReason = reason ?? reasons[0];
     if (!reasons.includes(cancelReason))
       throw againstRule('cancel_reason_invalid', `Give one of: ${reasons.join(', ')}.`);
-    const remainder = await readRemainder(trx, order);
+    const remainder = remainderOf(order, await returnsOf(trx, order.id));
     await voidOrderPoints(trx, member, order);
     await creditWallet(trx, member, remainder.toWalletAed, { reason: 'refund', refId: order.id });
     if (order.paymentRef) await cancelPayment(trx, order);

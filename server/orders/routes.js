@@ -41,7 +41,7 @@ export function orderRoutes(app, services) {
     return { ...found(await readInvoice(db, orderId), 'invoice'), orderNumber: seq };
   }
   const invoiceSchema = {
-    summary: 'The invoice and its credit notes. 404 until the order is paid or shipped',
+    summary: 'The invoice and its credit notes. 404 until its payment is confirmed or it ships',
     params: idParams,
     response: { 200: invoice },
   };

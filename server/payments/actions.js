@@ -3,9 +3,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { literal } from '../db/helpers.js';
+import { issueInvoice } from '../invoices/invoices.js';
 import { Outage } from '../outage.js';
+import { lockMembers } from '../rewards/members.js';
 import { endPayments, moveActions } from './outbox.js';
 import { notifyPayer } from './payer.js';
+import { askToPayAgain } from './payments.js';
 import { isOwed } from './refunds.js';
 import { lockPaymentRow, movePayments } from './states.js';
 
@@ -58,11 +61,12 @@ const CONSEQUENCES = {
     async done(trx, { paymentId }, now) {
       await movePayments(trx, 'captured').where('id', '=', paymentId).execute();
       await moveActions(trx, paymentId, 'waiting', 'pending');
-      await notifyPayer(trx, paymentId, 'order_paid', now);
+      const orderId = await notifyPayer(trx, paymentId, 'order_paid', now);
+      await issueInvoice(trx, orderId, now);
     },
     async declined(trx, { paymentId }, now) {
       await endPayments(trx, movePayments(trx, 'failed').where('id', '=', paymentId));
-      await notifyPayer(trx, paymentId, 'card_charge_declined', now);
+      await askToPayAgain(trx, paymentId, 'card_charge_declined', now);
     },
   },
   refund: {
@@ -75,6 +79,8 @@ const CONSEQUENCES = {
 
 const recordOutcome = ({ db, clock }, action, status) =>
   db.transaction().execute(async (trx) => {
+    // A capture leads to an invoice, which is written under its shopper's lock.
+    if (action.kind === 'capture') await lockMembers(trx, clock, [action.userId]);
     await lockPaymentRow(trx, action.paymentId);
     if (await updateAction(trx, action, { status, lastError: null }))
       await CONSEQUENCES[action.kind]?.[status](trx, action, clock.now());

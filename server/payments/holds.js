@@ -3,10 +3,8 @@ import { sql } from 'kysely';
 import { UNTAKEN_HOLD_MS } from '../../rules/pricing.js';
 import { daysAfter } from '../../rules/time.js';
 import { endPayments } from './outbox.js';
-import { notifyPayer } from './payer.js';
+import { HOLD_DAYS, askToPayAgain } from './payments.js';
 import { movePayments, statusIn } from './states.js';
-
-export const HOLD_DAYS = 7;
 
 // A request that never succeeded has not used up its Idempotency-Key.
 const releaseOfUntaken = (trx) =>
@@ -45,6 +43,6 @@ export const releaseAbandoned = ({ db, clock }) =>
     for (const { id } of await lapsedHolds(trx, now).where(hasNoCapture).execute()) {
       const lapse = movePayments(trx, 'failed').where('id', '=', id).where(hasNoCapture);
       const [lapsed] = await endPayments(trx, lapse);
-      if (lapsed) await notifyPayer(trx, id, 'card_hold_lapsed', now);
+      if (lapsed) await askToPayAgain(trx, id, 'card_hold_lapsed', now);
     }
   });

@@ -8,7 +8,9 @@ import { TEST_CARD, advance, askToReturn, prepareOrder, refund } from '../demo/d
 import { TEST_CARDS } from '../demo/stand-ins.js';
 import { httpAcquirer } from '../gateways/acquirer.js';
 import { assertBooksAgree } from '../testing/books.js';
+import { buyWithCard, takeOff } from '../testing/orders.js';
 import { PEER_TOKEN, acquirerPeer } from '../testing/peers.js';
+import { inboxOf } from '../testing/rewards.js';
 import { useTestShop } from '../testing/shop.js';
 import { until } from '../testing/until.js';
 import { openUpgradedShop } from '../testing/upgraded-shop.js';
@@ -53,6 +55,7 @@ async function orderWith(card, peer = bank) {
     product,
     order,
     read,
+    invoiced: async () => (await read()).invoice?.totalAed,
     async move(...statuses) {
       for (const status of statuses)
         await advance(shop.staff, 'orders', order, status).then(settle);
@@ -79,19 +82,22 @@ async function orderWith(card, peer = bank) {
 }
 
 test('a pending capture is not called paid, and nothing ships until it is done', async () => {
-  const { move, read, told } = await orderWith('approved');
+  const { move, read, told, invoiced } = await orderWith('approved');
   bank.isPending = (step) => step === 'capture';
   await move('paid');
   assert.deepEqual([(await read()).cardState, await told()], ['pending', []]);
+  assert.equal(await invoiced(), undefined);
   await assert.rejects(move('shipped'), { code: 'capture_pending' });
   assert.deepEqual((await shop.staff.get('/staff/card-actions')).items, []);
   bank.isPending = () => false;
   await settle();
   assert.deepEqual([(await read()).cardState, await told()], ['done', ['order_paid']]);
+  assert.equal(await invoiced(), '150.00');
 });
 
 test('after a declined capture the shopper pays again, once', async () => {
-  const { order, move, read, told, payAgain, charged } = await orderWith('captureDeclined');
+  const { order, move, read, told, payAgain, charged, invoiced } =
+    await orderWith('captureDeclined');
   await assert.rejects(payAgain('150'), { code: 'payment_not_needed' });
   await move('paid');
   assert.deepEqual(
@@ -101,7 +107,9 @@ test('after a declined capture the shopper pays again, once', async () => {
   assert.equal(bank.payments.get(order.paymentRef).state, 'released');
   await assert.rejects(move('shipped'), { code: 'capture_declined' });
   await assert.rejects(payAgain('149'), { code: 'payment_unusable' });
+  assert.equal(await invoiced(), undefined);
   await payAgain('150');
+  assert.equal(await invoiced(), '150.00');
   await assert.rejects(payAgain('150'), { code: 'payment_not_needed' });
   await move('shipped');
   assert.equal(await charged(), '150.00');
@@ -158,6 +166,36 @@ test('a unit taken off during a capture that is then declined lowers what is pai
   assert.equal((await read()).card.dueAed, '75.00');
   await payAgain('75');
   assert.equal(await charged(), '75.00');
+});
+
+test('an order ships when its card failed and has nothing left to pay', async () => {
+  const steps = {
+    paid: (order) => advance(shop.staff, 'orders', order, 'paid').then(settle),
+    lapse: async () => {
+      shop.clock.advanceDays(7);
+      await releaseAbandoned(shop);
+    },
+    refundFee: (order) => takeOff(shop.staff, order, [[product]], { withDeliveryFee: true }),
+  };
+  const product = await shop.addProduct('20');
+  for (const [names, toldOfFailure] of [
+    [['refundFee', 'paid'], false],
+    [['refundFee', 'lapse', 'paid'], false],
+    [['paid', 'refundFee'], true],
+  ]) {
+    const shopper = await shop.signUp();
+    await shopper.post('/wallet/convert', { points: 3_000 });
+    const order = await buyWithCard(shopper, [[product, 2]], TEST_CARDS.captureDeclined, {
+      useWallet: true,
+    });
+    assert.equal(order.total, order.deliveryFee);
+    for (const name of names) await steps[name](order);
+    await advance(shop.staff, 'orders', order, 'shipped', 'delivered').then(settle);
+    const { card, invoice } = await shopper.get(`/orders/${order.id}`);
+    assert.deepEqual([card.dueAed, invoice.totalAed], ['0.00', '15.00']);
+    assert.equal(bank.payments.get(order.paymentRef).state, 'released');
+    assert.equal((await inboxOf(shopper, 'card_')).length > 0, toldOfFailure);
+  }
 });
 
 test('a declined refund is not retried, and is owed until staff pay it another way', async () => {

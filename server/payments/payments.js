@@ -5,9 +5,11 @@ import { daysAfter } from '../../rules/time.js';
 import { anyOf } from '../db/helpers.js';
 import { param, params, preparedRow } from '../db/prepared.js';
 import { againstRule, conflict } from '../http/errors.js';
-import { HOLD_DAYS } from './holds.js';
 import { actionOn, endPayments, queueActions } from './outbox.js';
+import { notifyPayer } from './payer.js';
 import { lockPaymentRow, movePayments } from './states.js';
+
+export const HOLD_DAYS = 7;
 
 export const unusablePayment = () =>
   againstRule('payment_unusable', 'This payment is used, expired or for another amount.');
@@ -29,6 +31,8 @@ export async function takePayment(trx, { id: orderId, userId, paymentRef }, amou
 const sumOfActions = (condition) => sql`(select coalesce(sum(amount_aed), 0) from card_actions
   where payment_id = card_payments.id and ${condition})`;
 
+const DUE = sql`amount_aed - ${sumOfActions(sql`status = 'deducted'`)}`;
+
 const paymentsWithState = (db) =>
   db.selectFrom('cardPayments').select([
     'id',
@@ -37,16 +41,18 @@ const paymentsWithState = (db) =>
     'last4',
     'partialCapture',
     'createdAt',
-    sql`amount_aed - ${sumOfActions(sql`status = 'deducted'`)}`.as('dueAed'),
+    DUE.as('dueAed'),
     sql`amount_aed - ${sumOfActions(sql`kind = 'refund'`)}`.as('unrefundedAed'),
-    sql`case status when 'captured' then 'done' when 'failed' then 'declined'
+    sql`case status when 'captured' then 'done'
+      when 'failed' then case when ${DUE} > 0 then 'declined' else 'done' end
       when 'taken' then case when ${sumOfActions(sql`kind = 'capture'`)} > 0 then 'pending' end
       end`.as('cardState'),
   ]);
 
 /**
  * An order's payment. `cardState` is its capture's: pending, done, declined, or null while none was
- * asked for. `dueAed` is the amount to charge, and `holdEndsAt` the time by which to do so.
+ * asked for. `dueAed` is the amount to charge, and `holdEndsAt` the time by which to do so. A payment
+ * that failed is done once refunds leave nothing to charge.
  */
 export async function readPayment(db, { paymentRef }) {
   const payment = await paymentsWithState(db).where('id', '=', paymentRef).executeTakeFirst();
@@ -70,12 +76,19 @@ async function lockPayment(trx, order) {
   return readPayment(trx, order);
 }
 
+/** Tells the shopper that a payment has failed, unless nothing is left to pay. */
+export async function askToPayAgain(trx, paymentRef, code, now) {
+  const { cardState } = await readPayment(trx, { paymentRef });
+  if (cardState === 'declined') await notifyPayer(trx, paymentRef, code, now);
+}
+
 const mustPayAgain = () =>
   conflict('capture_declined', 'The card was not charged. The shopper must pay again or cancel.');
 
 export async function capturePayment(trx, order) {
   const payment = await lockPayment(trx, order);
   if (payment.cardState === 'declined') throw mustPayAgain();
+  if (payment.cardState === 'done') return;
   await queueActions(trx, [actionOn(payment, 'capture', { amountAed: payment.dueAed })]);
 }
 

@@ -2,8 +2,8 @@
 import { TEST_CARD, prepareOrder } from '../demo/driver.js';
 
 /** As `buy`, with the test card `number`. */
-export async function buyWithCard(shopper, lines, number) {
-  const order = await prepareOrder(shopper, lines, { payMethod: 'cod' });
+export async function buyWithCard(shopper, lines, number, terms) {
+  const order = await prepareOrder(shopper, lines, { ...terms, payMethod: 'cod' });
   const card = { ...TEST_CARD, number, amountAed: order.expectedTotal };
   const { paymentRef } = await shopper.post('/payments/card', card);
   return shopper.post('/orders', { ...order, payMethod: 'card', paymentRef });

@@ -8,7 +8,8 @@ import { PAY_ICONS } from '../../checkout/payment';
 
 const CARD_STATES = { pending: 'pending', declined: 'declined', done: 'settled' };
 
-function stateOf({ status, payMethod, deliveredAt, cardState }) {
+function stateOf({ status, payMethod, deliveredAt, cardState, card }) {
+  if (card && !isPositive(card.dueAed)) return 'undone';
   if (status === 'cancelled') return cardState === 'done' ? 'chargedThenCancelled' : 'undone';
   if (payMethod === 'card') return CARD_STATES[cardState] ?? 'held';
   return payMethod === 'cod' && !deliveredAt ? 'due' : 'settled';
