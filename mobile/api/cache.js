@@ -9,7 +9,7 @@ import app from '../../app.json';
 import { DAY_MS } from '../../rules/time.js';
 import { dropDrafts, useDrafts } from '../stores/drafts';
 import { useSession } from '../stores/session';
-import { forgetWrites, restoreWrites } from '../stores/writes';
+import { forgetWrites, isOpen, restoreWrites, setWrite, useWrites } from '../stores/writes';
 
 const KEPT_FOR_MS = 14 * DAY_MS;
 // Android reads at most 2 MB under one key.
@@ -105,9 +105,16 @@ export const persistQueryCache = () => persistQueryClientSubscribe(saving);
 /** Reads again what is on screen, and everything else when it is next shown. */
 export const refreshQueries = () => queryClient.invalidateQueries();
 
-/** Returns to Onboarding, leaving nothing of the shopper on the device. */
+/**
+ * Returns to Onboarding, leaving nothing of the shopper saved on the device. A write with no known
+ * result keeps a notice, in memory only.
+ */
 export function forgetShopper() {
+  const open = Object.values(useWrites.getState()).filter(isOpen);
   useSession.setState({ token: null, wasRefused: false });
   queryClient.clear();
-  return Promise.all([persister.removeClient(), dropDrafts(), forgetWrites()]);
+  const forgetting = Promise.all([persister.removeClient(), dropDrafts(), forgetWrites()]);
+  for (const write of open)
+    setWrite({ ...write, outcome: 'abandoned', isRestored: false, isSignedOut: true });
+  return forgetting;
 }

@@ -9,6 +9,7 @@ import { useSession, useSignedIn } from '../stores/session';
 import { forgetShopper, queryClient, refreshQueries } from './cache';
 import { api } from './client';
 import { useRead } from './hooks';
+import { settleBeforeSignOut } from './writes';
 
 /** The terms, the delivery fee, the launch period, the campaigns and, in the demo, its shortcuts. */
 export const useShop = () => useRead('/shop', { staleTime: MINUTE_MS / 4 });
@@ -46,7 +47,9 @@ export function startSession({ token, user }) {
 /** Works offline too: the device forgets the token whether or not the server hears of it. */
 export function signOut() {
   const headers = { Authorization: `Bearer ${useSession.getState().token}` };
-  api.post('/auth/sign-out', {}, { headers }).catch(noop);
+  settleBeforeSignOut(headers)
+    .then(() => api.post('/auth/sign-out', {}, { headers }))
+    .catch(noop);
   return forgetShopper();
 }
 

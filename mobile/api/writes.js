@@ -5,7 +5,14 @@ import { noop, onlineManager } from '@tanstack/react-query';
 import { getRandomValues } from 'expo-crypto';
 import i18next from 'i18next';
 import { dropDraft } from '../stores/drafts';
-import { findOpenWrite, forgetWrite, saveWrite, setWrite, useWrites } from '../stores/writes';
+import {
+  findOpenWrite,
+  forgetWrite,
+  isOpen,
+  saveWrite,
+  setWrite,
+  useWrites,
+} from '../stores/writes';
 import { refreshQueries } from './cache';
 import { ApiError, api } from './client';
 
@@ -45,12 +52,15 @@ const nextTry = (failures) =>
     waiting.add(wake);
   });
 
+const askAbout = ({ key, method, url }, options) =>
+  api.post('/idempotency-keys/settle', { key, method, url }, options).catch(noop);
+
 /** Resolves to the server's {done, id}, or to null if the session ends first. */
 async function settle(write) {
   const { key, method, url } = write;
   const isStillOpen = () => findOpenWrite(useWrites.getState(), method, url)?.key === key;
   for (let failures = 0; isStillOpen(); failures++) {
-    const result = await api.post('/idempotency-keys/settle', { key, method, url }).catch(noop);
+    const result = await askAbout(write);
     if (!isStillOpen()) break;
     if (result) return result;
     setWrite({ ...write, outcome: 'unknown' });
@@ -59,12 +69,32 @@ async function settle(write) {
   return null;
 }
 
+const announced = ({ done }) =>
+  Object.assign(new ApiError({ code: 'write_announced' }), { isDone: done });
+
 /** Leaves the result for WriteNotices to show, as no screen is waiting for it. */
 function announce(write, { done, id }) {
   if (done) dropDraft(write.url);
   setWrite({ ...write, id, outcome: done ? 'done' : 'notDone' });
   refreshQueries();
 }
+
+/** The same after its session has ended, with no link to a record that can no longer be opened. */
+function announceSignedOut(key, { done }) {
+  const write = useWrites.getState()[key];
+  if (write) setWrite({ ...write, outcome: done ? 'done' : 'notDone' });
+}
+
+/** Asks once about each open write, in the session that is ending. */
+export const settleBeforeSignOut = (headers) =>
+  Promise.all(
+    Object.values(useWrites.getState())
+      .filter(isOpen)
+      .map(async (write) => {
+        const result = await askAbout(write, { headers });
+        if (result) announceSignedOut(write.key, result);
+      }),
+  );
 
 /** Settles the writes that were open when the app last closed. */
 export function settleRestoredWrites() {
@@ -103,16 +133,21 @@ export async function sendWrite({ method = 'post', label, ...rest }, isAwaited =
   let result = { done: !(reply instanceof Error) };
   if (reply?.mayHaveActed) {
     result = await settle(write);
-    if (!result) throw new ApiError({ code: 'write_announced' });
+    if (!result) throw announced({ done: false });
     // A done write's key only brings back its first reply.
     if (result.done && isAwaited()) reply = await sendWithKey(request, key).catch(() => reply);
     else if (!reply.status) reply = new ApiError({ code: 'write_not_done' });
   }
 
+  if (useWrites.getState()[key]?.isSignedOut) {
+    announceSignedOut(key, result);
+    throw announced(result);
+  }
+
   const hasReply = !(reply instanceof Error);
   if (!hasReply && (result.done || !isAwaited()) && key in useWrites.getState()) {
     announce(write, result);
-    throw Object.assign(new ApiError({ code: 'write_announced' }), { isDone: result.done });
+    throw announced(result);
   }
   forgetWrite(key);
   if (!hasReply) throw reply;

@@ -3,6 +3,7 @@ import { saveDraft, useDrafts } from '../stores/drafts';
 import { useSession } from '../stores/session';
 import { forgetWrites, restoreWrites, useWrites } from '../stores/writes';
 import { answerWith, refusal } from '../testing/replies';
+import { signOut } from './session';
 import { sendRepeatable, sendWrite, settleRestoredWrites } from './writes';
 
 jest.useFakeTimers();
@@ -90,6 +91,43 @@ test('a deletion whose reply is lost ends as done, not as a refused session', as
   });
   expect(outcomes()).toEqual(['done']);
   expect(useSession.getState()).toEqual({ token: null, wasRefused: false });
+});
+
+test.each([
+  ['done', DONE],
+  ['notDone', NOT_DONE],
+  ['abandoned', LOST],
+])('signing out asks once more about an unknown write, and shows %s', async (outcome, answer) => {
+  const requests = answerInTurn(LOST, LOST, answer);
+  sendWrite(CONVERT).catch(() => {});
+  await pass();
+  await signOut();
+  expect(useSession.getState().token).toBeNull();
+  await pass(60_000);
+  expect(outcomes()).toEqual([outcome]);
+  expect(requests.slice(2).map(({ url, headers }) => [url, headers.Authorization])).toEqual([
+    ['/idempotency-keys/settle', 'Bearer token'],
+    ['/auth/sign-out', 'Bearer token'],
+  ]);
+  expect((await AsyncStorage.getAllKeys()).join()).not.toContain('write:');
+});
+
+test('a session that the server ends leaves word of its unknown write', async () => {
+  answerInTurn(LOST, refusal(401, 'not_signed_in'));
+  await expect(sendWrite(CONVERT)).rejects.toMatchObject({ isAnnounced: true });
+  expect(outcomes()).toEqual(['abandoned']);
+});
+
+test('a reply that comes after signing out is still told', async () => {
+  let answer;
+  answerInTurn(new Promise((resolve) => (answer = resolve)));
+  const write = sendWrite(CONVERT).catch((error) => error);
+  await pass();
+  await signOut();
+  await pass();
+  answer(REPLY);
+  expect(await write).toMatchObject({ isAnnounced: true });
+  expect(outcomes()).toEqual(['done']);
 });
 
 test('a repeatable write keeps its key only until it is answered', async () => {

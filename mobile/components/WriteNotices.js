@@ -13,6 +13,7 @@ import { Notice } from './Notice';
 
 const LOOKS = {
   unknown: { tone: 'brand', icon: 'help-circle' },
+  abandoned: { tone: 'brand', icon: 'help-circle' },
   done: { tone: 'good' },
   notDone: { tone: 'bad' },
 };
