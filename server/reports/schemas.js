@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { TIER_NAMES } from '../../rules/tiers.js';
 import { count, money, time } from '../http/schemas.js';
 import { tierName } from '../rewards/schemas.js';
-import { POINT_MOVEMENTS, WALLET_MOVEMENTS } from './statement.js';
+import { PENDING_MOVEMENTS, POINT_MOVEMENTS, WALLET_MOVEMENTS } from './statement.js';
 import { WATCH_REASONS } from './watch-list.js';
 
 const byTier = z.object(Object.fromEntries(TIER_NAMES.map((tier) => [tier, count])));
@@ -32,16 +32,19 @@ export const trends = z.object({
 
 const withVat = z.object({ totalAed: money.describe('With VAT'), vatAed: money });
 
+const rolledPoints = (kinds) =>
+  z.object({
+    opening: count,
+    movements: z.array(z.object({ kind: z.enum(kinds), points: count })),
+    closing: count,
+  });
+
 export const statement = z.object({
   from: time,
   to: time,
   ended: z.boolean().describe('Once true, no figure changes'),
-  points: z.object({
-    opening: count,
-    movements: z.array(z.object({ kind: z.enum(POINT_MOVEMENTS), points: count })),
-    closing: count,
-  }),
-  pendingPoints: z.object({ opening: count, closing: count }),
+  points: rolledPoints(POINT_MOVEMENTS),
+  pendingPoints: rolledPoints(PENDING_MOVEMENTS),
   wallet: z.object({
     openingAed: money,
     movements: z.array(z.object({ kind: z.enum(WALLET_MOVEMENTS), amountAed: money })),

@@ -70,13 +70,15 @@ async function* summaryLines(services, period) {
     period,
   );
   const inPoints = (section, line, amount) => [section, line, null, amount, pointsToAed(amount)];
+  const rolled = (section, { opening, movements, closing }) => [
+    inPoints(section, 'opening', opening),
+    ...movements.map((moved) => inPoints(section, moved.kind, moved.points)),
+    inPoints(section, 'closing', closing),
+  ];
   const inAed = (section, line, amount, count) => [section, line, count, null, amount];
   const rows = [
-    inPoints('cleared_points', 'opening', points.opening),
-    ...points.movements.map((moved) => inPoints('cleared_points', moved.kind, moved.points)),
-    inPoints('cleared_points', 'closing', points.closing),
-    inPoints('pending_points', 'opening', pendingPoints.opening),
-    inPoints('pending_points', 'closing', pendingPoints.closing),
+    ...rolled('cleared_points', points),
+    ...rolled('pending_points', pendingPoints),
     inAed('wallet_credit', 'opening', wallet.openingAed),
     ...wallet.movements.map((moved) => inAed('wallet_credit', moved.kind, moved.amountAed)),
     inAed('wallet_credit', 'closing', wallet.closingAed),

@@ -12,6 +12,7 @@ import {
   refundsIn,
   rowsOf,
   salesIn,
+  within,
 } from './books.js';
 
 export const POINT_MOVEMENTS = [
@@ -26,7 +27,8 @@ export const POINT_MOVEMENTS = [
   'buy_back',
   'account_closed',
 ];
-export const WALLET_MOVEMENTS = ['points', 'refund', 'order', 'buy_back'];
+export const WALLET_MOVEMENTS = ['points', 'refund', 'order', 'buy_back', 'account_closed'];
+export const PENDING_MOVEMENTS = ['earned', 'cleared', 'void'];
 
 /** Fills in a period from the Dubai month of the end that is given, or from the present one. */
 export function periodOf({ from, to }, now) {
@@ -44,25 +46,43 @@ function rollForward(rows, kinds) {
   };
 }
 
-async function pointsOver(trx, { from, to }) {
+// Other points clear at once.
+const WAITING_KINDS = ['order', 'milestone'];
+
+async function pointsOver(trx, period) {
+  const { from, to } = period;
+  const pointsIf = (condition) => sql`sum(points) filter (where ${condition})::bigint`;
   const pendingAt = (instant) =>
-    sql`sum(points) filter (where created_at < ${instant} and (${SETTLED_AT} >= ${instant}) is not false)::bigint`;
+    pointsIf(sql`created_at < ${instant} and (${SETTLED_AT} >= ${instant}) is not false`);
   const rows = await rowsOf(
     trx,
     sql`select case when ${CLEARED_AT} >= ${from} then ${POINTS_KIND} end as kind,
-        sum(points) filter (where ${CLEARED_AT} < ${to})::bigint as amount,
-        ${pendingAt(from)} as pending_before, ${pendingAt(to)} as pending_after
+        ${pointsIf(sql`${CLEARED_AT} < ${to}`)} as amount,
+        ${pendingAt(from)} as pending_before, ${pendingAt(to)} as pending_after,
+        ${pointsIf(sql`created_at >= ${from} and (type = 'order' or reason = 'milestone')`)} as posted,
+        ${pointsIf(sql`created_at >= ${from} and reason = 'kept_after_return'`)} as reposted,
+        ${pointsIf(sql`status = 'void' and ${within(SETTLED_AT, period)}`)} as voided
       from point_entries where created_at < ${to} group by 1`,
   );
   const { opening, movements, closing } = rollForward(rows, POINT_MOVEMENTS);
-  const total = (column) => sum(rows.map((row) => row[column] ?? 0)).toNumber();
+  const total = (column, some = rows) => sum(some.map((row) => row[column] ?? 0)).toNumber();
+  const waited = rows.filter(({ kind }) => WAITING_KINDS.includes(kind));
+  // A partial return voids an entry and posts what is kept, which is no new earning.
+  const pending = {
+    earned: total('posted') - total('reposted'),
+    cleared: -total('amount', waited),
+    void: total('reposted') - total('voided'),
+  };
+  const asListed = ([kind, points]) => ({ kind, points });
   return {
-    points: {
-      opening,
-      movements: movements.map(([kind, points]) => ({ kind, points })),
-      closing: closing.toNumber(),
+    points: { opening, movements: movements.map(asListed), closing: closing.toNumber() },
+    pendingPoints: {
+      opening: total('pendingBefore'),
+      movements: Object.entries(pending)
+        .map(asListed)
+        .filter(({ points }) => points),
+      closing: total('pendingAfter'),
     },
-    pendingPoints: { opening: total('pendingBefore'), closing: total('pendingAfter') },
   };
 }
 
@@ -70,9 +90,11 @@ async function walletOver(trx, { from, to }) {
   const rows = await rowsOf(
     trx,
     sql`select case when created_at < ${from} then null
-          when reason = 'points' and amount_aed < 0 then 'buy_back' else reason end as kind,
+          when reason = 'points' and amount_aed < 0 then (
+            select ${POINTS_KIND} from point_entries where (user_id, id) = (moved.user_id, moved.ref_id))
+          else reason end as kind,
         sum(amount_aed) as amount
-      from wallet_transactions where created_at < ${to} group by 1`,
+      from wallet_transactions moved where created_at < ${to} group by 1`,
   );
   const { opening, movements, closing } = rollForward(rows, WALLET_MOVEMENTS);
   return {

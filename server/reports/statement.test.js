@@ -73,7 +73,14 @@ test('a month rolls points and credit forward, and adds up its trade', () => {
       ],
       closing: 18_620,
     },
-    pendingPoints: { opening: 0, closing: 210 + 300 + 213 },
+    pendingPoints: {
+      opening: 0,
+      movements: [
+        { kind: 'earned', points: 320 + 210 + 300 + 213 },
+        { kind: 'cleared', points: -320 },
+      ],
+      closing: 210 + 300 + 213,
+    },
     wallet: {
       openingAed: '0.00',
       movements: [
@@ -111,6 +118,11 @@ test('the present month opens where the last closed, and closes on the balances'
     { kind: 'milestone', points: 300 },
     { kind: 'order_payment', points: -300 },
   ]);
+  assert.deepEqual(pendingPoints.movements, [
+    { kind: 'earned', points: 420 + 300 },
+    { kind: 'cleared', points: -720 },
+    { kind: 'void', points: -723 },
+  ]);
   assert.deepEqual(refunds, { count: 1, totalAed: '213.00', vatAed: '10.14' });
   const owed = await shop.staff.get('/staff/programme');
   assert.deepEqual(
@@ -122,7 +134,7 @@ test('the present month opens where the last closed, and closes on the balances'
 
 test('the files hold the statement and the records behind it', async () => {
   const year = 'from=2026-06-01&to=2027-06-01';
-  const { sales, refunds, payouts, points } = await statement(year);
+  const { sales, refunds, payouts } = await statement(year);
   const [summary, orders, credits, withdrawals] = await Promise.all(
     ['summary', 'orders', 'refunds', 'withdrawals'].map((file) => download(shop, file, year)),
   );
@@ -132,8 +144,10 @@ test('the files hold the statement and the records behind it', async () => {
   );
   assert.equal(credits[0].invoice, orders[1].invoice);
   assert.equal(orders[1].dubai_time, '2027-01-31 23:59');
-  const cleared = summary.filter(({ section }) => section === 'cleared_points');
-  assert.equal(sum(cleared.slice(0, -1).map((row) => row.points)).toNumber(), points.closing);
+  for (const name of ['cleared_points', 'pending_points']) {
+    const lines = summary.filter(({ section }) => section === name).map((row) => row.points);
+    assert.equal(String(sum(lines.slice(0, -1))), lines.at(-1));
+  }
 });
 
 test('a period that ends before it starts, or on no real day, is refused', async () => {
@@ -163,6 +177,29 @@ test('the trends follow the same books', async () => {
   ]);
 });
 
+test('forfeited credit has its own line, and a partial return voids only its share', async () => {
+  shop.clock.set('2027-04-10T12:00:00+04:00');
+  const [leaver, buyer] = [await shop.signUp(), await shop.signUp({ afterLaunch: true })];
+  await leaver.post('/wallet/convert', { points: 700 });
+  await leaver.delete('/me');
+  const product = await shop.addProduct('100');
+  const order = await receive(shop, buyer, [[product, 2]]);
+  await refund(shop.staff, await askToReturn(buyer, order, [[product]]));
+  const { wallet, pendingPoints } = await statement();
+  assert.deepEqual(wallet.movements, [
+    { kind: 'points', amountAed: '7.00' },
+    { kind: 'account_closed', amountAed: '-7.00' },
+  ]);
+  assert.deepEqual(pendingPoints, {
+    opening: 0,
+    movements: [
+      { kind: 'earned', points: 150 },
+      { kind: 'void', points: -75 },
+    ],
+    closing: 75,
+  });
+});
+
 test('an upgraded shop has its earlier sales, refunds and voided points', async (t) => {
   const old = await openUpgradedShop('1.1.0');
   t.after(old.close);
@@ -183,6 +220,7 @@ test('an upgraded shop has its earlier sales, refunds and voided points', async 
   );
   assert.equal(totalOf(await download(old, 'orders', ever)), sales.totalAed);
   assert.equal(pendingPoints.closing, (await old.staff.get('/staff/programme')).pendingPoints);
+  assert.equal(+sum(pendingPoints.movements.map(({ points }) => points)), pendingPoints.closing);
   const { actual, draft } = await old.staff.post('/staff/terms/replay', {});
   assert.deepEqual(draft, actual);
 });

@@ -15,7 +15,7 @@ import { FigureCard, FigureCards, Hint } from './figures';
 import { PeriodChoice } from './PeriodChoice';
 
 /** An opening balance, its `movements` as [label, amount], and the closing balance. */
-function RollForward({ title, opening, movements = [], closing, show, worth }) {
+function RollForward({ title, opening, movements, closing, show, worth }) {
   const { t } = useTranslation();
   const balance = (name, amount) => (
     <FigureRow
@@ -64,7 +64,12 @@ function Figures({ statement, params }) {
   const basis = useWide() ? '22%' : undefined;
   const owed = sum([pointsToAed(points.closing + pendingPoints.closing), wallet.closingAed]);
   const headlines = { netSales: net.totalAed, netVat: net.vatAed, payouts: payouts.totalAed, owed };
-  const inPoints = { show: formatNumber, worth: pointsToAed };
+  const inPoints = (balance, wordings) => ({
+    ...balance,
+    show: formatNumber,
+    worth: pointsToAed,
+    movements: balance.movements.map((moved) => [t(`${wordings}.${moved.kind}`), moved.points]),
+  });
   return (
     <>
       <Notice
@@ -86,14 +91,12 @@ function Figures({ statement, params }) {
         <>
           <RollForward
             title={t('staff.balances.clearedPoints')}
-            {...points}
-            {...inPoints}
-            movements={points.movements.map((moved) => [
-              t(`staff.kinds.${moved.kind}`),
-              moved.points,
-            ])}
+            {...inPoints(points, 'staff.kinds')}
           />
-          <RollForward title={t('staff.balances.pendingPoints')} {...pendingPoints} {...inPoints} />
+          <RollForward
+            title={t('staff.balances.pendingPoints')}
+            {...inPoints(pendingPoints, 'staff.statement.pending')}
+          />
           <RollForward
             title={t('staff.balances.wallet')}
             opening={wallet.openingAed}
