@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { awardChecks } from './awards.js';
 import { balanceChecks } from './balances.js';
 import { cardChecks } from './cards.js';
+import { limitChecks } from './limits.js';
 import { milestoneChecks } from './milestones.js';
 import { orderChecks } from './orders.js';
 import { refundChecks } from './refunds.js';
@@ -16,6 +17,7 @@ const CHECKS = [
   awardChecks,
   milestoneChecks,
   spendingChecks,
+  limitChecks,
   cardChecks,
 ].flat();
 

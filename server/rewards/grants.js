@@ -24,12 +24,13 @@ async function pointsLeftToGrant(trx, { userId, now }) {
   );
 }
 
-export const postGrant = (trx, member, grant) =>
+export const postGrant = (trx, member, grant, { uncapped } = {}) =>
   postCleared(trx, member, {
     type: 'campaign',
     points: grant.points,
     reason: 'staff_grant',
     facts: staffWords(grant),
+    uncapped,
     announceAs: 'points_granted',
   });
 

@@ -33,6 +33,29 @@ export function checkedTerms(before, changes) {
   return figures;
 }
 
+/** Lays the own changes of all terms still to come over the terms that they now follow. */
+async function reviseComingTerms(trx, now) {
+  const { terms, comingTerms } = await currentTerms(trx, now);
+  let figures = terms;
+  for (const { id, startsAt } of comingTerms) {
+    const { changes } = await trx
+      .selectFrom('terms')
+      .select(sql`coalesce(changes, figures)`.as('changes'))
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow();
+    figures = mergeTerms(figures, changes);
+    if (termsProblems(figures).length > 0) {
+      const message = `The tiers would be out of order from ${startsAt.toISOString()}. Withdraw the terms that start then first.`;
+      throw againstRule('later_terms_broken', message, { startsAt });
+    }
+    await trx
+      .updateTable('terms')
+      .set({ figures: json(figures), revisions: sql`revisions + 1` })
+      .where('id', '=', id)
+      .execute();
+  }
+}
+
 /** Publishes `changes`, laid over the terms that they will follow. */
 export async function publishTerms(trx, clock, staff, { startsAt: asked, basedOnId, ...changes }) {
   await lockAllMembers(trx);
@@ -57,10 +80,12 @@ export async function publishTerms(trx, clock, staff, { startsAt: asked, basedOn
       // Terms that start now come after what has already cleared at this instant.
       entryMark: isScheduled ? 0 : nextSeqOf('point_entries'),
       figures: json(figures),
+      changes: json({ ...changes, milestones: changes.milestones && figures.milestones }),
       publishedBy: staff.id,
       publishedAt: now,
     })
     .execute();
+  await reviseComingTerms(trx, now);
   await queueAnnouncement(trx, isScheduled ? 'terms_scheduled' : 'terms_changed', id);
   return { id, startsAt, ...figures, differences: termsDifferences(before, figures) };
 }
@@ -78,6 +103,7 @@ export async function withdrawTerms(trx, clock, id) {
   if (hasStarted(terms, now))
     throw conflict('terms_started', 'These terms have started. Publish new ones to change them.');
   await trx.updateTable('terms').set({ withdrawnAt: now }).where('id', '=', id).execute();
+  await reviseComingTerms(trx, now);
   if (!(await takeBackAnnouncement(trx, id))) await queueAnnouncement(trx, 'terms_withdrawn', id);
   return terms;
 }

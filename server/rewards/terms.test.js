@@ -111,6 +111,32 @@ test('terms are refused in the past, out of order, at a taken time, or from a st
   });
 });
 
+test('scheduled terms change only their own figures, whatever comes or goes before them', async () => {
+  const inForce = async () => {
+    const { review, follow, profile } = (await shop.guest.get('/shop')).terms.bonuses;
+    return [review, follow, profile];
+  };
+  const withdrawn = await publish({ bonuses: { profile: 1 }, startsAt: inDays(1) });
+  await publish({ bonuses: { review: 50 }, startsAt: inDays(2) });
+  await publish({ bonuses: { review: 80, follow: 7 } });
+  await shop.staff.post(`/staff/terms/${withdrawn.id}/withdraw`);
+  assert.deepEqual(await inForce(), [80, 7, 300]);
+  shop.clock.advanceDays(2);
+  assert.deepEqual(await inForce(), [50, 7, 300]);
+});
+
+test('a change that would put scheduled terms out of order is refused', async () => {
+  const queenFrom = (fromPoints) => ({ tiers: { queen: { fromPoints } } });
+  const first = await publish({ ...guardFrom(2_000), startsAt: inDays(1) });
+  await publish({ ...queenFrom(3_000), startsAt: inDays(3) });
+  const refusal = { status: 422, code: 'later_terms_broken' };
+  await assert.rejects(publish({ ...guardFrom(4_000), startsAt: inDays(2) }), refusal);
+  await assert.rejects(shop.staff.post(`/staff/terms/${first.id}/withdraw`), refusal);
+  shop.clock.advanceDays(3);
+  const { guard, queen } = (await shop.guest.get('/shop')).terms.tiers;
+  assert.deepEqual([guard.fromPoints, queen.fromPoints], [2_000, 3_000]);
+});
+
 test('those affected are told once before terms start, and again if they are withdrawn', async () => {
   const [scout, guard] = [await scoutWith(3_500), await shop.signUp()];
   const { id } = await publish({ ...guardFrom(3_000), startsAt: inDays(3) });

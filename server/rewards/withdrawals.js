@@ -1,6 +1,6 @@
 import { aedToPoints, withdrawalObstacle } from '../../rules/points.js';
 import { WITHDRAWAL_STEPS, openStatuses } from '../../rules/statuses.js';
-import { anyOf, newId } from '../db/helpers.js';
+import { anyOf, newId, nextSeqOf } from '../db/helpers.js';
 import { requireSomeoneElse } from '../http/access.js';
 import { conflict, found, requireStep } from '../http/errors.js';
 import { notify } from '../notifications/notify.js';
@@ -84,7 +84,8 @@ export async function decideWithdrawal(trx, clock, staff, id, { status, note }) 
   if (status === 'paid' && wait.waitsFor)
     throw conflict('not_payable_yet', NOT_PAYABLE[wait.waitsFor], wait);
   const rejectionReason = status === 'rejected' ? 'by_staff' : null;
-  const changes = { status, rejectionReason, staffNote: note ?? undefined };
+  const paidMark = status === 'paid' ? nextSeqOf('point_entries') : null;
+  const changes = { status, rejectionReason, paidMark, staffNote: note ?? undefined };
   return withWait(await applyStatus(trx, member, withdrawal, changes), wait);
 }
 

@@ -35,19 +35,22 @@ const asSent = ({ tiers, bonuses, discount, milestones, minimum }) => ({
   milestoneMinimumAed: minimum && asAed(minimum),
 });
 
+/** Terms to come are their own changes over whichever terms they follow. */
+function carryOver(world) {
+  const coming = world.timeline.filter(({ at }) => at > world.now).sort((a, b) => a.at - b.at);
+  for (const terms of coming)
+    Object.assign(terms, { ...termsAt(world, terms.at - 1), ...terms.own, own: terms.own });
+}
+
 export async function publish(world, changes, at = world.now) {
   const startsAt = at > world.now ? new Date(at) : undefined;
   const publishing = world.staff.post('/staff/terms', { ...asSent(changes), startsAt });
   if (startsAt && world.timeline.some((terms) => terms.at === at))
     return assert.rejects(publishing, { code: 'start_taken' });
   const { id } = await publishing;
-  world.timeline.push({
-    ...termsAt(world, at),
-    ...changes,
-    id,
-    at,
-    turn: startsAt ? 0 : ++world.turns,
-  });
+  const own = { ...changes, id, at, turn: startsAt ? 0 : ++world.turns };
+  world.timeline.push({ ...termsAt(world, at), ...own, own });
+  carryOver(world);
   world.instants.push(at);
 }
 
@@ -88,6 +91,7 @@ async function termsWithdrawal(world, shopper, { pick }) {
   if (terms.at <= world.now) return assert.rejects(withdrawing, { code: 'terms_started' });
   await withdrawing;
   world.timeline = world.timeline.filter((other) => other !== terms);
+  carryOver(world);
   world.saw('terms withdrawn');
 }
 

@@ -37,7 +37,7 @@ function StartFields({ form, timeline, changes }) {
       )}
       <Differences from={before} to={mergeTerms(before, changes)} />
       <Notice text={t(`staff.terms.${when}Text`)} />
-      {after && <Notice tone="bad" icon="calendar" text={t('staff.terms.replacedLater', after)} />}
+      {after && <Notice tone="neutral" icon="calendar" text={t('staff.terms.keptLater', after)} />}
     </>
   );
 }
