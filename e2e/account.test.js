@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { buy } from '../server/demo/driver.js';
 import { signInByEmail } from './harness/api.js';
+import { eventually } from './harness/eventually.js';
 import { DEMO_CODE, browserTest, inBothLanguages, newPhone } from './harness/index.js';
 import { addProduct } from './harness/store.js';
 
@@ -134,7 +135,7 @@ inBothLanguages('an account is deleted once nothing is open', async ({ shop, ope
   await app.button('account.deletion.title').click();
   await app.see('account.deletion.open.order');
   await app.see('account.deletion.worth', { amount: '53.00' });
-  assert.ok(await app.button('account.deletion.action').isDisabled());
+  await eventually(() => app.button('account.deletion.action').isDisabled());
   await app.screenshot('delete-account');
 
   await shopper.post(`/orders/${order.id}/cancel`);

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { eventually } from './harness/eventually.js';
 import { inBothLanguages } from './harness/index.js';
 import {
   ADDRESS,
@@ -37,7 +38,7 @@ inBothLanguages(
     await save(app);
 
     const typed = holding(app, 'radio', 'Al Faseel');
-    assert.ok(await typed.isChecked());
+    await eventually(() => typed.isChecked());
     await holding(app, 'radio', ADDRESS.area).click();
     await typed.click();
     await payMethod(app, 'cod').click();

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { buy } from '../server/demo/driver.js';
+import { eventually } from './harness/eventually.js';
 import { DEMO_CODE, browserTest, inBothLanguages, newPhone } from './harness/index.js';
 import { addProduct } from './harness/store.js';
 
@@ -18,7 +19,7 @@ inBothLanguages("a friend's link fills in the code, after a reload too", async (
   await app.see('onboarding.invited');
   await app.go('');
   await app.button('onboarding.start').click();
-  assert.equal(await app.field('onboarding.referral.label').inputValue(), friend.referralCode);
+  await eventually(() => app.field('onboarding.referral.label').inputValue(), friend.referralCode);
   assert.equal((await enter(app)).referredBy, friend.id);
   await app.page.waitForURL(/\/app\/?$/);
 });

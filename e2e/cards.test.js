@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { declinedCapture } from './harness/cards.js';
+import { eventually } from './harness/eventually.js';
 import { browserTest, inBothLanguages } from './harness/index.js';
 import { addProduct, enterCard, orderShown, shopperWithCart } from './harness/store.js';
 
@@ -37,7 +38,7 @@ browserTest('a failed challenge returns to Checkout as it was left', async (test
   const { app, shopper } = await atTheBank(test);
   await answer(app, 'declined');
   await app.see('errors.challenge_declined');
-  assert.equal(await app.field('checkout.note').inputValue(), 'Gate 3');
+  await eventually(() => app.field('checkout.note').inputValue(), 'Gate 3');
   assert.deepEqual(await ordersOf(shopper), []);
 });
 

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { buy, deliver } from '../server/demo/driver.js';
+import { eventually } from './harness/eventually.js';
 import { browserTest, inBothLanguages } from './harness/index.js';
 import { addProduct } from './harness/store.js';
 
@@ -21,7 +22,6 @@ inBothLanguages(
     await move('shipped');
     await app.see('inbox.codes.order_shipped.title', facts);
     await app.see('orders.statuses.shipped');
-    await app.screenshot('banner');
     await app.button('inbox.view').click();
     await app.see('orders.headline.shipped');
   },
@@ -42,8 +42,9 @@ inBothLanguages('the inbox marks what is new, and opens its subject', async ({ s
     app.page.waitForResponse('**/notifications/read'),
     app.page.getByRole('button', { name: `${app.t('inbox.title')}, 1` }).click(),
   ]);
+  await eventually(() => marks.count(), 1);
   await app.screenshot('inbox');
-  assert.equal(await marks.count(), 1);
+  assert.equal(await marks.count(), 1, 'The mark stays while the inbox is open');
   assert.equal((await shopper.get('/notifications')).unread, 0);
   assert.deepEqual(await app.accessProblems(), []);
 

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { buy } from '../server/demo/driver.js';
+import { eventually } from './harness/eventually.js';
 import { browserTest, inBothLanguages } from './harness/index.js';
 import { addProduct, enterCard, orderShown, shopperWithCart } from './harness/store.js';
 
@@ -32,7 +33,7 @@ async function seeSavedPages({ app, title, pages }) {
     await app.see('common.offline');
     await app.seeText(title);
   }
-  assert.ok(await app.button('orders.cancel.action').isDisabled());
+  await eventually(() => app.button('orders.cancel.action').isDisabled());
 }
 
 async function recover(shop, { app, order }, reconnect) {
@@ -53,7 +54,7 @@ inBothLanguages('with no network, the app restarts on what was saved', async (te
   await app.page.goto(`${test.shop.origin}/app`);
   await app.see('common.offline');
   await app.tab('Cart').click();
-  assert.ok(await app.button('checkout.cart.checkOut').isDisabled());
+  await eventually(() => app.button('checkout.cart.checkOut').isDisabled());
   await seeSavedPages(visit);
   await app.screenshot('offline-order');
   await recover(test.shop, visit, () => app.context.setOffline(false));
@@ -83,6 +84,7 @@ browserTest('a return waits for no page from the server, and loads once', async 
   await app.go('start');
   await app.button('onboarding.start').waitFor();
 
+  await eventually(() => held.length, 1);
   await held[0].continue();
   await (await held[0].request().response()).finished();
   await app.button('onboarding.start').click();

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { eventually } from './harness/eventually.js';
 import { DEMO_CODE, browserTest, inBothLanguages, newPhone } from './harness/index.js';
 
 const ARABIC_CODE = '١٢٣٤٥٦';
@@ -58,7 +59,7 @@ browserTest('choosing Arabic turns the page, and is remembered', async ({ open }
   await app.seeText('ابدأ الآن');
   await app.page.reload();
   await app.seeText('ابدأ الآن');
-  assert.equal(await app.page.getAttribute('html', 'dir'), 'rtl');
+  await eventually(() => app.page.getAttribute('html', 'dir'), 'rtl');
 });
 
 browserTest('a shopper signs in by email', async ({ open }) => {
@@ -109,7 +110,7 @@ browserTest("a language chosen before signing in becomes the account's", async (
   await app.signUp({ phone: shopper.user.phone });
   await saved;
   assert.equal((await shopper.get('/me')).locale, 'en');
-  assert.equal(await app.page.getAttribute('html', 'dir'), 'ltr');
+  await eventually(() => app.page.getAttribute('html', 'dir'), 'ltr');
 });
 
 browserTest('a refused token returns to Onboarding', async ({ open }) => {
@@ -124,5 +125,5 @@ browserTest('Arabic-Indic digits are shown in the order typed', async ({ open })
   await app.button('onboarding.start').click();
   const phone = app.field('onboarding.signIn.phone');
   await phone.pressSequentially('٠٥٢ ٧٠٠ ١٢٣٤');
-  assert.equal(await phone.inputValue(), '052 700 1234');
+  await eventually(() => phone.inputValue(), '052 700 1234');
 });

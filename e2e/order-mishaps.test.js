@@ -49,7 +49,7 @@ browserTest('staff download an order to pack, and ship it with its tracking', as
   await staff.button('staff.orders.packingList').click();
   assert.ok((await readFile(await (await download).path(), 'utf8')).includes(product.sku));
 
-  await staff.field('staff.search.orders').fill('qubaisi');
+  await staff.search('orders', 'qubaisi');
   await staff.press(staff.row('Hind Al Qubaisi'), 'staff.steps.shipped');
   await staff.field('staff.orders.courier').fill('Saqr Express');
   await staff.field('staff.orders.trackingNumber').fill('SQ41');

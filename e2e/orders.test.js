@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import sharp from 'sharp';
 import { advance, buy, deliver, refund } from '../server/demo/driver.js';
+import { eventually } from './harness/eventually.js';
 import { browserTest, inBothLanguages } from './harness/index.js';
 import { SHOES } from './harness/orders.js';
 import { attachPhoto, pickPhoto, seePrivatePhoto } from './harness/photos.js';
@@ -37,9 +38,9 @@ inBothLanguages('cancelling voids the points and frees the discount', async ({ s
   await app.button('orders.cancel.action').click();
   await app.button('orders.cancel.confirm').click();
   await app.see('orders.headline.cancelled');
-  const headline = await app.text('orders.headline.cancelled').boundingBox();
-  assert.ok(headline.y > 0, 'the page scrolls back to the outcome');
-  assert.equal(await app.button('orders.cancel.action').count(), 0);
+  // The page scrolls back to the outcome.
+  await eventually(async () => (await app.text('orders.headline.cancelled').boundingBox()).y > 0);
+  await app.button('orders.cancel.action').waitFor({ state: 'detached' });
   assert.equal((await shopper.get(`/orders/${id}`)).pointEntries[0].status, 'void');
   assert.equal(
     (await shopper.put(`/cart/items/${product.id}`, { qty: 1 })).welcomeDiscount,
@@ -128,6 +129,20 @@ browserTest('cash goes back to the wallet, or to an IBAN as typed', async ({ sho
   await app.go(`orders/${order.id}`);
   await app.see('orders.returns.statuses.rejected');
   assert.equal(await app.page.getByText('AE07').count(), 0);
+});
+
+browserTest('Buy again puts in the cart what is still in stock', async ({ shop, open }) => {
+  const dallah = await addProduct(shop, '80.00');
+  const shoes = await addProduct(shop, '50.00', { ...SHOES, stock: 3 });
+  const { shopper, order } = await deliveredOrder(shop, [[dallah], [shoes, 2]]);
+  const app = await open({ as: shopper, path: `orders/${order.id}` });
+  await app.button('checkout.add.again').click();
+  await app.see('checkout.add.some', { added: 2, wanted: 3 });
+  const { items } = await shopper.get('/cart');
+  assert.deepEqual(Object.fromEntries(items.map(({ productId, qty }) => [productId, qty])), {
+    [dallah.id]: 1,
+    [shoes.id]: 1,
+  });
 });
 
 browserTest('an order paid by wallet lists at its price', async ({ shop, open }) => {

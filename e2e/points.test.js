@@ -150,7 +150,7 @@ browserTest('a balance below zero is explained', async ({ shop, open }) => {
   await spent.waitFor();
   await app.radio('rewards.statuses.cleared').click();
   await award.waitFor();
-  assert.equal(await spent.count(), 0);
+  await spent.waitFor({ state: 'detached' });
   await award.click();
   await app.see('rewards.receipt.standing.takenBack');
 });

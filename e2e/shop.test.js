@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { daysAfter, dubaiDay } from '../rules/time.js';
 import { buy } from '../server/demo/driver.js';
+import { eventually } from './harness/eventually.js';
 import { browserTest, inBothLanguages } from './harness/index.js';
 import { receive } from './harness/rewards.js';
 import { addCategory, addProduct, holding, uploadPicture } from './harness/store.js';
@@ -36,7 +37,7 @@ inBothLanguages('Home leads to a category, a product and the cart', async ({ sho
   await app.button('common.more').click();
   await app.button('shop.add').click();
   await app.see('shop.inCart', { inCart: 2 });
-  assert.ok(await app.button('common.more').isDisabled());
+  await eventually(() => app.button('common.more').isDisabled());
   await app.button('shop.add').click();
   await app.see('shop.inCartAtLimit', { inCart: 3 });
   assert.equal((await shopper.get('/cart')).items[0].qty, 3);
@@ -90,7 +91,7 @@ inBothLanguages('ايفون finds آيفون, and nonsense offers to clear', asy
   await app.see('shop.none');
   await app.button('shop.filter.clear').click();
   await app.see('shop.allProducts');
-  assert.equal(await app.field('shop.search').inputValue(), '');
+  await eventually(() => app.field('shop.search').inputValue(), '');
 });
 
 inBothLanguages('chips, sorting and filters narrow a list', async ({ shop, open }) => {
@@ -140,16 +141,19 @@ inBothLanguages('a long list pages to its end with few rows mounted', async ({ s
     path: `products?categoryId=${categoryId}`,
   });
   const cards = app.page.getByText(/Item \d+/);
-  await cards.first().hover();
+  await cards.first().waitFor();
 
-  const seen = new Set();
-  for (let turn = 0; seen.size < length && turn < 500; turn++) {
-    (await cards.allTextContents()).forEach((title) => seen.add(title));
-    await app.page.mouse.wheel(0, 500);
-    await app.page.waitForTimeout(60);
+  // Never past the last row drawn, so that a slow machine skips none.
+  function readAndScroll(rows) {
+    rows.at(-1).scrollIntoView();
+    return rows.map((row) => row.textContent);
   }
-  assert.equal(seen.size, length);
-  assert.ok((await cards.count()) <= mostMounted);
+  const seen = new Set();
+  await eventually(async () => {
+    for (const title of await cards.evaluateAll(readAndScroll)) seen.add(title);
+    return seen.size;
+  }, length);
+  await eventually(async () => (await cards.count()) <= mostMounted);
 });
 
 inBothLanguages(
@@ -178,7 +182,7 @@ inBothLanguages(
     await app.see('rewards.earn.title', { points: 300 });
     await app.button('common.more').click({ clickCount: 12 });
     await app.see('rewards.earn.title', { points: 3000 });
-    assert.ok(await app.button('common.more').isDisabled());
+    await eventually(() => app.button('common.more').isDisabled());
     assert.deepEqual(await app.accessProblems(), []);
 
     await app.go(`products/${dearer.id}`);
@@ -227,11 +231,11 @@ inBothLanguages(
     await app.seeText(toArabic ? product.titleEn : product.titleAr);
     await app.tab('Account').click();
     await holding(app, 'radio', app.t(`common.languages.${toArabic ? 'ar' : 'en'}`)).click();
+    await eventually(() => app.page.getAttribute('html', 'dir'), toArabic ? 'rtl' : 'ltr');
     await tabs.nth(3).click();
     await app.seeText(toArabic ? product.titleAr : product.titleEn);
-    const [first, last] = [await tabs.first().boundingBox(), await tabs.last().boundingBox()];
-    assert.equal(first.x > last.x, toArabic);
-    assert.equal(await app.page.getAttribute('html', 'dir'), toArabic ? 'rtl' : 'ltr');
+    const xOf = async (tab) => (await tab.boundingBox()).x;
+    await eventually(async () => (await xOf(tabs.first())) > (await xOf(tabs.last())), toArabic);
   },
 );
 
@@ -261,8 +265,10 @@ inBothLanguages(
     await holding(app, 'button', app.t('shop.filter.title')).click();
     await app.field('shop.filter.maxPrice').fill('5');
     await app.button('shop.filter.apply').click();
-    await app.field('shop.search').fill('cheap capucino');
-    await app.page.waitForResponse(/capucino/);
+    await Promise.all([
+      app.page.waitForResponse(/capucino/),
+      app.field('shop.search').fill('cheap capucino'),
+    ]);
     await app.button('shop.filter.clear').click();
     await app.seeText('Cappuccino cup');
     await app.see('shop.changedWord', { to: 'cappuccino' });

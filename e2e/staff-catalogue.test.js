@@ -59,11 +59,7 @@ inBothLanguages(
     const { staff } = test.shop;
     const product = await addProduct(test.shop, '30.00');
     const app = await openConsole(test, 'products', 'wide');
-    // The search replaces the rows, and a press at that moment would be lost.
-    await Promise.all([
-      app.page.waitForResponse(/[?&]q=/),
-      app.field('staff.search.products').fill(product.sku.slice(-7)),
-    ]);
+    await app.search('products', product.sku.slice(-7));
     await app.row(product.sku).getByRole('button').click();
     await app.field('staff.products.stock').fill('70');
     await app.button('staff.references.add').click();

@@ -144,7 +144,7 @@ inBothLanguages('Shoppers: find one, grant points and take them back', async (te
   const cleared = async () => (await shopper.get('/rewards')).clearedPoints;
   const app = await openConsole(test, 'shoppers');
   await app.look('shoppers');
-  await app.field('staff.search.shoppers').fill(shopper.user.referralCode);
+  await app.search('shoppers', shopper.user.referralCode);
   await app.page.getByRole('article').nth(1).waitFor({ state: 'detached' });
   await app.row(app.format.formatPhone(shopper.user.phone)).getByRole('button').click();
   await app.button('staff.grants.grant').click();

@@ -11,7 +11,7 @@ inBothLanguages('Orders: find one by phone, and take it to delivered', async (te
   const row = app.row(String(placed.number));
   await row.waitFor();
   await app.look('orders');
-  await app.field('staff.search.orders').fill(shopper.user.phone.replace('+971', '0'));
+  await app.search('orders', shopper.user.phone.replace('+971', '0'));
   await app.page.getByRole('radio', { name: app.t('common.all'), checked: true }).waitFor();
   await app.press(row, 'staff.steps.paid');
   await app.press(row, 'staff.steps.shipped');

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { advance, buy } from '../server/demo/driver.js';
+import { eventually } from './harness/eventually.js';
 import { browserTest, inBothLanguages } from './harness/index.js';
 import { attachPhoto, seePrivatePhoto } from './harness/photos.js';
 import { addCategory, addProduct } from './harness/store.js';
@@ -34,7 +35,7 @@ inBothLanguages('a ticket is opened from an order, answered and closed', async (
   assert.equal(await app.field('support.message').inputValue(), 'Thank you!');
   await app.button('support.send').click();
   await app.see('support.waiting');
-  assert.equal(await app.field('support.message').inputValue(), '');
+  await eventually(() => app.field('support.message').inputValue(), '');
   assert.equal((await shopper.get(`/tickets/${id}`)).messages.length, 3);
   assert.deepEqual(await app.accessProblems(), []);
   await app.screenshot('ticket');

@@ -24,7 +24,7 @@ inBothLanguages(
     const field = app.field('staff.terms.fields.fromPoints');
     await field.fill('30000');
     await app.see('errors.threshold_not_rising');
-    assert.equal(await app.button('staff.terms.publish').count(), 0);
+    await app.button('staff.terms.publish').waitFor({ state: 'detached' });
     await field.fill(language === 'en' ? '3,000' : '٢٠٠٠');
     const { actual, draft } = await shop.staff.post('/staff/terms/replay', guardFrom(threshold));
     assert.ok(draft.members.guard > actual.members.guard);
@@ -44,7 +44,7 @@ inBothLanguages(
       .waitFor();
     await app.see('staff.terms.same');
 
-    await phone.page.getByTestId('close-news').click({ timeout: 45_000 });
+    await phone.page.getByTestId('close-news').click();
     await seeTier(phone, 'guard');
   },
 );

@@ -48,7 +48,7 @@ inBothLanguages('a promotion is celebrated once', async ({ shop, open }) => {
   const app = await open({ as: queen, news: true });
   await app.see('rewards.rise.title', { tier: 'queen' });
   await app.see('rewards.perks.withdraw.text');
-  assert.ok((await app.page.getByTestId('spark').count()) > 0);
+  await app.page.getByTestId('spark').first().waitFor({ state: 'attached' });
   await closePopup(app, app.button('rewards.rise.close'));
   await assertNoPopupOnRestart(app, queen);
 });

@@ -1,5 +1,6 @@
 // What becomes of a write whose screen is gone before its result is known.
 import assert from 'node:assert/strict';
+import { eventually } from './harness/eventually.js';
 import { browserTest, inBothLanguages } from './harness/index.js';
 
 const SETTLE = '**/idempotency-keys/settle';
@@ -49,7 +50,7 @@ browserTest('after a restart a done write is told, until it is dismissed', async
   await app.screenshot('write-done-home');
   await app.button('common.writes.dismiss').click();
   await app.go('support/new');
-  assert.equal(await app.field('support.message').inputValue(), '');
+  await eventually(() => app.field('support.message').inputValue(), '');
   assert.equal(await app.page.getByTestId(/^write-/).count(), 0);
   assert.equal(await tickets(), 1);
 });
@@ -63,7 +64,7 @@ browserTest('a request that arrives after it was called not done stays not done'
   await app.page.reload();
   await app.page.unroute(SETTLE);
   await app.see('common.writes.notDone');
-  assert.equal(await app.field('support.message').inputValue(), 'Where is it?');
+  await eventually(() => app.field('support.message').inputValue(), 'Where is it?');
   await app.screenshot('write-not-done');
   assert.equal((await app.page.request.fetch(held)).status(), 409);
   assert.equal(await tickets(), 0);

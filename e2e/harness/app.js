@@ -8,6 +8,9 @@ const AXE = createRequire(import.meta.url).resolve('axe-core/axe.min.js');
 // Chromium logs each refusal and each request made offline, which the app handles and tests cause.
 const EXPECTED_LOG = /Failed to load resource: (net::|.*status of 4\d\d)/;
 
+// Some waits span the app's own poll or time-out, on a machine that may be slow as well.
+export const PATIENCE_MS = 90_000;
+
 const saved = (name, state) => ({ name, value: JSON.stringify({ state, version: 0 }) });
 
 /**
@@ -33,6 +36,7 @@ export async function openApp(
     storageState: { cookies: [], origins: [{ origin, localStorage }] },
     ...options,
   });
+  context.setDefaultTimeout(PATIENCE_MS);
   await context.addInitScript(paceTaps);
   const page = await context.newPage();
   const problems = [];

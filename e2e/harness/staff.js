@@ -25,6 +25,13 @@ export async function openConsole({ shop, open }, path, size = 'phone') {
     chip: (status) =>
       app.page.getByRole('radio', { name: app.t(`staff.statuses.${status}`) }).click(),
 
+    /** Waits for the answer too: it replaces the rows, and a press at that moment would be lost. */
+    search: (tab, text) =>
+      Promise.all([
+        app.page.waitForResponse(/[?&]q=/),
+        app.field(`staff.search.${tab}`).fill(text),
+      ]),
+
     /** Presses the sheet's button, and waits until the server has accepted it. */
     async agree(key) {
       await press(sheet, key);

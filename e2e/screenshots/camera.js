@@ -1,7 +1,7 @@
+import { PATIENCE_MS } from '../harness/app.js';
 import { enlargeText, hiddenHeight, isStill, lacksAnIcon, overflowing } from './in-page.js';
 import { pathOf } from './routes.js';
 
-const PATIENCE_MS = 90_000;
 const TALLEST = 2600;
 
 const PHONES = [
@@ -34,7 +34,6 @@ export async function openScene(shop, cast, scene, { textScale, ...options }) {
     reducedMotion: 'reduce',
     prepare(page) {
       if (textScale) reportFontScale(page, textScale);
-      page.setDefaultTimeout(PATIENCE_MS);
       page.on('request', (request) => unanswered.add(request));
       for (const event of ['requestfinished', 'requestfailed'])
         page.on(event, (request) => unanswered.delete(request));
