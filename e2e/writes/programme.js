@@ -52,9 +52,9 @@ export default [
   {
     route: 'POST /staff/campaigns/:id/end',
     async arrange(test) {
-      const { app, row, check } = await askAboutCampaign(test, 'staff.campaigns.end');
-      const button = buttonIn(app, app.sheet, 'staff.campaigns.end');
-      const told = () => row.getByText(app.t('staff.statuses.ended')).waitFor();
+      const { app, row, check } = await askAboutCampaign(test, 'staff.campaigns.cancel');
+      const button = buttonIn(app, app.sheet, 'staff.campaigns.cancel');
+      const told = () => row.getByText(app.t('staff.statuses.called_off')).waitFor();
       return { app, button, told, check };
     },
   },

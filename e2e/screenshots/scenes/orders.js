@@ -1,4 +1,5 @@
-import { brokenOrder, declinedOrder, reportedReview, shippedOrder } from '../../harness/orders.js';
+import { declinedCapture } from '../../harness/cards.js';
+import { brokenOrder, reportedReview, shippedOrder } from '../../harness/orders.js';
 import { advance } from '../../harness/rewards.js';
 import { newRecords } from '../../harness/staff.js';
 import { doing, press, scene, sheet, staffScene, tab, type, withId } from '../steps.js';
@@ -9,6 +10,17 @@ async function approvedReturn(shop) {
 }
 
 const ofOrder = (arrange) => ({ arrange, ...withId(({ order }) => order) });
+
+/** The demo's bank answers at once, so the order is shown as it was just before the answer. */
+async function awaitBank({ page }, { order }) {
+  const isOrder = ({ pathname }) => new RegExp(`^(/staff)?/orders/${order.id}$`).test(pathname);
+  await page.route(isOrder, async (route) => {
+    const answered = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...answered, cardState: 'pending' } });
+  });
+  await page.addInitScript(() => localStorage.removeItem('answers'));
+  await page.reload();
+}
 
 export default [
   scene('orders', 'Orders', 'guard'),
@@ -60,7 +72,8 @@ export default [
     },
   }),
   scene('order-shipped', 'Order', 'shopper', ofOrder(shippedOrder)),
-  scene('order-declined', 'Order', 'shopper', ofOrder(declinedOrder)),
+  scene('order-declined', 'Order', 'shopper', ofOrder(declinedCapture)),
+  scene('order-pending', 'Order', 'shopper', { ...ofOrder(declinedCapture), act: awaitBank }),
   scene('order-refund-declined', 'Order', 'shopper', ofOrder(brokenOrder)),
   scene('invoice', 'Invoice', 'shopper', ofOrder(brokenOrder)),
   scene('review-report', 'Product', 'guard', {
@@ -83,6 +96,8 @@ export default [
     withId((cast) => cast.busy.request),
   ),
   staffScene('order-broken', 'StaffOrder', ofOrder(brokenOrder)),
+  staffScene('order-declined', 'StaffOrder', ofOrder(declinedCapture)),
+  staffScene('order-pending', 'StaffOrder', { ...ofOrder(declinedCapture), act: awaitBank }),
   staffScene('order-cancel', 'StaffOrder', {
     ...ofOrder(shippedOrder),
     ...sheet('staff.steps.cancelled'),

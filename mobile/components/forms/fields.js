@@ -159,6 +159,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   multiline: { minHeight: 104, textAlignVertical: 'top' },
-  select: { minHeight: size.control - 2, paddingVertical: 0 },
+  select: { minHeight: size.control - 2, paddingVertical: 0, textOverflow: 'ellipsis' },
   wheel: { height: 120, fontSize: 16, color: colors.text },
 }));

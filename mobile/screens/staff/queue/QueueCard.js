@@ -6,7 +6,7 @@ import { space } from '../../../theme';
 import { useWide } from '../frame/layout';
 import { decisionButtons } from './decisions';
 
-const TONES = { running: 'campaign', ended: 'neutral', hidden: 'neutral' };
+const TONES = { running: 'campaign', ended: 'neutral', called_off: 'neutral', hidden: 'neutral' };
 const toneOf = (status) => TONES[status] ?? statusTone(status);
 
 export function Status({ status }) {

@@ -17,10 +17,15 @@ const USUAL_DAYS = 7;
 function phaseOf(campaign, now) {
   const { startsAt, endsAt } = campaign;
   if (isWithin(now, startsAt, endsAt)) return isRunning(campaign, now) ? 'running' : 'off_hours';
-  return now < new Date(startsAt) && startsAt < endsAt ? 'scheduled' : 'ended';
+  // Ending a campaign before its start leaves it an empty period.
+  if (startsAt >= endsAt) return 'called_off';
+  return now < new Date(startsAt) ? 'scheduled' : 'ended';
 }
 
-function campaignDecisions(t, campaign) {
+function campaignDecisions(t, campaign, phase) {
+  if (phase === 'ended' || phase === 'called_off') return [];
+  const [action, question, outcome] =
+    phase === 'scheduled' ? ['cancel', 'askCancel', 'called_off'] : ['end', 'askEnd', 'ended'];
   const url = staffUrl('campaigns', campaign.id);
   const subject = isolate(localised(campaign, 'name'));
   return [
@@ -32,12 +37,12 @@ function campaignDecisions(t, campaign) {
       request: (data) => ({ method: 'put', url, data }),
     },
     {
-      label: t('staff.campaigns.end'),
+      label: t(`staff.campaigns.${action}`),
       subject,
       danger: true,
-      ask: { text: t('staff.campaigns.askEnd') },
+      ask: { text: t(`staff.campaigns.${question}`) },
       request: () => ({ url: `${url}/end`, data: {} }),
-      done: () => `${subject}: ${t('staff.statuses.ended')}`,
+      done: () => `${subject}: ${t(`staff.statuses.${outcome}`)}`,
     },
   ];
 }
@@ -74,12 +79,12 @@ function Campaign({ campaign, now }) {
     <QueueCard
       title={isolate(localised(campaign, 'name'))}
       detail={t('staff.campaigns.times', { bonusMultiplier })}
-      facts={[moment('starts', startsAt), moment('ends', endsAt)]}
+      facts={phase === 'called_off' ? [] : [moment('starts', startsAt), moment('ends', endsAt)]}
       status={phase}
-      decisions={phase === 'ended' ? [] : campaignDecisions(t, campaign)}
+      decisions={campaignDecisions(t, campaign, phase)}
     >
       <Text>{describeLimits(t, campaign, categories).join('\n')}</Text>
-      {phase !== 'scheduled' && <CampaignResults id={id} />}
+      {!['scheduled', 'called_off'].includes(phase) && <CampaignResults id={id} />}
     </QueueCard>
   );
 }
