@@ -1,5 +1,5 @@
 import { errorText } from '../i18n/errorText';
-import { radius, space, toneColors, useColors } from '../theme';
+import { radius, space, toneColors, useColors, useLargeText } from '../theme';
 import { Icon } from './Icon';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
@@ -14,6 +14,7 @@ const ICONS = {
 /** A message in the flow of a screen. Its children, such as a button, go under the text. */
 export function Notice({ text, title, tone = 'brand', icon, children, style, ...rest }) {
   const { ink, wash } = toneColors(useColors(), tone);
+  const toFirstLine = useLargeText() ? 10 : 1;
   return (
     <Row
       role={tone === 'bad' ? 'alert' : undefined}
@@ -25,7 +26,7 @@ export function Notice({ text, title, tone = 'brand', icon, children, style, ...
       <Icon
         name={icon ?? ICONS[tone] ?? 'information-circle'}
         color={ink}
-        style={{ marginTop: 1 }}
+        style={{ marginTop: toFirstLine }}
       />
       <Stack grow gap={space.xs}>
         {Boolean(title) && (

@@ -6,7 +6,7 @@ export { ConfirmHost, confirm } from './confirm';
 export { Stepper, SwitchRow } from './controls';
 export { Icon, IconTile } from './Icon';
 export { LanguageChoice } from './LanguageChoice';
-export { Beside, Column, Divider, Row, Stack } from './layout';
+export { Beside, Column, Divider, Row, SideBySide, Stack } from './layout';
 export { ErrorNotice, Notice } from './Notice';
 export { PagedList } from './PagedList';
 export { Picture } from './Picture';

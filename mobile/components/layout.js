@@ -1,3 +1,4 @@
+import { Children } from 'react';
 import { View } from 'react-native';
 import { size, space, useColors, useLargeText } from '../theme';
 
@@ -17,6 +18,18 @@ export function Row({ align = 'center', wrap, style, ...rest }) {
       style={[{ flexDirection: 'row' }, wrap && { flexWrap: 'wrap' }, style]}
       {...rest}
     />
+  );
+}
+
+/** Children in equal shares of a row, or one under another when text is large. */
+export function SideBySide({ children, ...rest }) {
+  if (useLargeText()) return <Stack {...rest}>{children}</Stack>;
+  return (
+    <Row align="flex-start" {...rest}>
+      {Children.map(children, (child) => (
+        <Stack grow>{child}</Stack>
+      ))}
+    </Row>
   );
 }
 

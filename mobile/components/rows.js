@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { size, space, useLargeText } from '../theme';
 import { Tappable } from './Button';
 import { Icon, IconTile } from './Icon';
@@ -13,7 +13,7 @@ export function ListRow({ title, detail, icon, tone, start, tag, end, style, ...
   const Frame = rest.onPress ? Tappable : View;
   const largeText = useLargeText();
   return (
-    <Frame style={[{ minHeight: size.target, justifyContent: 'center' }, style]} {...rest}>
+    <Frame style={[styles.row, largeText && styles.spaced, style]} {...rest}>
       <Row>
         {start ?? (icon && !largeText && <IconTile name={icon} tone={tone} />)}
         <Row grow gap={tag ? 2 : space.gap}>
@@ -82,3 +82,9 @@ export function SectionTitle({ title, link, onPress }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { minHeight: size.target, justifyContent: 'center' },
+  // Without their tiles, rows of several lines would run together.
+  spaced: { paddingVertical: space.sm },
+});

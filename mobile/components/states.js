@@ -24,8 +24,8 @@ export function Message({ icon, tone, title, text, ...heading }) {
   return (
     <Stack align="center">
       <IconTile name={icon} tone={tone} size={64} />
-      <Stack gap={space.xs}>
-        <Text variant="heading" align="center" maxFontSizeMultiplier={1.4} {...heading}>
+      <Stack gap={space.xs} style={{ maxWidth: '100%' }}>
+        <Text variant="heading" align="center" {...heading}>
           {title}
         </Text>
         {Boolean(text) && (

@@ -47,7 +47,7 @@ export const palettes = {
     points: '#FFC55C',
     pointsTint: '#3D2A0C',
     campaign: '#FF7CC4',
-    campaignTint: '#43152F',
+    campaignTint: '#47143F',
     good: '#5BD69B',
     goodTint: '#12332A',
     bad: '#FF8A9A',

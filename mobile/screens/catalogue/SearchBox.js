@@ -22,18 +22,20 @@ export function SearchLink() {
   );
 }
 
-export function SearchField({ value, onChangeText, ...input }) {
+/** `outlined` is for a card, whose colour it shares. */
+export function SearchField({ value, onChangeText, outlined, ...input }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
   const { language, direction } = useLanguage();
   const { fontFamily, fontSize } = typeStyle(language, 'large');
   return (
-    <Row gap={space.sm} style={styles.box}>
+    <Row gap={space.sm} style={[styles.box, outlined && styles.outlined]}>
       <Icon name="search" color="link" />
       <TextInput
         dir={direction}
         aria-label={t('shop.search')}
+        maxFontSizeMultiplier={1.4}
         enterKeyHint="search"
         autoCapitalize="none"
         autoCorrect={false}
@@ -62,6 +64,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
     ...shadow.card,
   },
+  outlined: { borderWidth: 1, borderColor: colors.fieldLine, boxShadow: 'none' },
   input: {
     flex: 1,
     minWidth: 0,

@@ -16,12 +16,13 @@ import {
   Text,
 } from '../../components';
 import { openScreen } from '../../navigation/open';
-import { space } from '../../theme';
+import { space, useLargeText } from '../../theme';
 import { formatAed, formatMultiplier, isolate, localised } from '../../utils/format';
 
 export function CartLine({ line, onQty }) {
   const { t } = useTranslation();
   const online = useOnline();
+  const titleLines = useLargeText() ? 4 : 2;
   const { productId, qty, stock, unitPrice, campaignMultiplier } = line;
   const isShort = !canBeBought(line);
   const title = localised(line, 'title');
@@ -31,7 +32,7 @@ export function CartLine({ line, onQty }) {
         <Row align="flex-start">
           <Picture id={line.imageId} size={68} thumb />
           <Stack grow gap={2}>
-            <Text numberOfLines={2}>{isolate(title)}</Text>
+            <Text numberOfLines={titleLines}>{isolate(title)}</Text>
             {qty > 1 && (
               <Text variant="caption" color="quiet">
                 {t('checkout.cart.each', { unitPrice })}

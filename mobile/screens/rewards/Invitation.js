@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { withoutMarks } from '../../../rules/typed.js';
-import { Button, Row, Stack, Text, toast } from '../../components';
+import { Button, SideBySide, Stack, Text, toast } from '../../components';
 import { openShareSheet } from '../../device/share';
 import { referralLink } from '../../navigation/links';
 import { radius, space, themedStyles } from '../../theme';
@@ -44,9 +44,8 @@ export function Invitation({ code, terms: { bonuses, welcomeDiscount } }) {
           {code}
         </Text>
       </Stack>
-      <Row>
+      <SideBySide>
         <Button
-          grow
           small
           kind="glass"
           icon="copy-outline"
@@ -54,14 +53,13 @@ export function Invitation({ code, terms: { bonuses, welcomeDiscount } }) {
           onPress={() => copy(code, 'rewards.referral.copied')}
         />
         <Button
-          grow
           small
           kind="light"
           icon="share-social"
           title={t('rewards.referral.share')}
           onPress={share}
         />
-      </Row>
+      </SideBySide>
     </>
   );
 }

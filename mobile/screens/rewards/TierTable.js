@@ -30,29 +30,37 @@ export function TierTable({ terms, current, currentLabel }) {
           key={tier}
           {...{ terms, tier }}
           label={tier === current && currentLabel}
-          grow={!stacked}
+          stacked={stacked}
         />
       ))}
     </Frame>
   );
 }
 
-function TierColumn({ terms, tier, label, grow }) {
+function TierColumn({ terms, tier, label, stacked }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isCurrent = Boolean(label);
   const Ground = isCurrent ? Gradient : View;
   const [ink, quiet] = isCurrent ? ['onPrimary', 'onPrimary'] : ['text', 'quiet'];
   return (
-    <Stack grow={grow} gap={space.xs}>
-      <Text variant="caption" bold color="link" align="center" numberOfLines={1}>
-        {label || '\u00A0'}
-      </Text>
+    <Stack grow={!stacked} gap={space.xs}>
+      {!stacked && (
+        <Text variant="caption" bold color="link" align="center" numberOfLines={1}>
+          {label || '\u00A0'}
+        </Text>
+      )}
       <Ground
         {...(isCurrent && { name: tier })}
         style={[styles.column, isCurrent ? shadow.raised : styles.plain]}
       >
         <Stack align="center" gap={space.xs} style={styles.head}>
+          {/* Between two cards, it could be read as the label of either. */}
+          {stacked && isCurrent && (
+            <Text variant="caption" bold color={ink} align="center">
+              {label}
+            </Text>
+          )}
           <TierBadge tier={tier} size={56} />
           <Text variant="heading" role="heading" aria-level={2} color={ink} align="center">
             {t(`common.tiers.${tier}`)}

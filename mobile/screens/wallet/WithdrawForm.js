@@ -31,7 +31,7 @@ const questionAbout = (t, request) => ({
   title: t('wallet.withdraw.confirm.title', { ...request }),
   text: t('wallet.withdraw.confirm.text', {
     ...request,
-    iban: request.iban.replace(/.{4}(?!$)/g, '$&\u00A0'),
+    iban: request.iban.replace(/.{4}(?!$)/g, '$& '),
     points: aedToPoints(request.amountAed),
   }),
   action: t('wallet.withdraw.confirm.action'),

@@ -13,7 +13,7 @@ import {
   Text,
 } from '../../../components';
 import { openScreen } from '../../../navigation/open';
-import { radius, space, useColors } from '../../../theme';
+import { radius, space, useColors, useLargeText } from '../../../theme';
 import { formatPrice, isolate, localised } from '../../../utils/format';
 import { useAddToCart } from '../../checkout/useAddToCart';
 import { Shelf } from './Shelf';
@@ -22,6 +22,7 @@ import { Shelf } from './Shelf';
 export function BuyAgainShelf() {
   const { t } = useTranslation();
   const colors = useColors();
+  const largeText = useLargeText();
   const products = useBuyAgain().data;
   const { add, busy, error } = useAddToCart();
   if (!products?.length) return null;
@@ -30,10 +31,14 @@ export function BuyAgainShelf() {
     const { id, imageIds, priceAed } = product;
     const title = localised(product, 'title');
     return (
-      <Card key={id} padding={space.sm} style={products.length > 1 && styles.card}>
+      <Card
+        key={id}
+        padding={largeText ? space.gap : space.sm}
+        style={products.length > 1 && styles.card}
+      >
         <Row gap={space.sm}>
           <Tappable onPress={() => openScreen('Product', { id })} style={styles.product}>
-            <Picture id={imageIds[0]} thumb style={styles.picture} />
+            {!largeText && <Picture id={imageIds[0]} thumb style={styles.picture} />}
             <Stack grow gap={0}>
               <Text variant="caption" numberOfLines={2}>
                 {isolate(title)}

@@ -28,7 +28,7 @@ export function TierHero({ standing, wayUp, terms }) {
   return (
     <>
       <Row wrap={largeText} style={styles.balance}>
-        <HeroComb />
+        {!largeText && <HeroComb />}
         <Balance
           label={t('rewards.clearedPoints')}
           figure={formatNumber(clearedPoints)}
@@ -36,17 +36,7 @@ export function TierHero({ standing, wayUp, terms }) {
           note={spent > 0 && t('rewards.earnedLessSpent', { earned: lifetimePoints, spent })}
           style={largeText ? { width: '100%' } : { flex: 1 }}
         />
-        <Stack align="center" gap={2}>
-          <TierBadge tier={tier} size={72} />
-          <Text variant="heading" color="onPrimary" role="heading" aria-level={2}>
-            {t(`common.tiers.${tier}`)}
-          </Text>
-          {nextTier && (
-            <Text variant="caption" color="onPrimary">
-              {rate.short}
-            </Text>
-          )}
-        </Stack>
+        <OwnTier tier={tier} rate={nextTier && rate.short} />
       </Row>
       <HeroPanel
         onPress={next ? openWayUp : () => openScreen('Tiers')}
@@ -69,6 +59,28 @@ export function TierHero({ standing, wayUp, terms }) {
         )}
       </HeroPanel>
     </>
+  );
+}
+
+/** The badge stands over its name, or beside it when large text gives it a line of its own. */
+function OwnTier({ tier, rate }) {
+  const { t } = useTranslation();
+  const isLine = useLargeText();
+  const Frame = isLine ? Row : Stack;
+  return (
+    <Frame grow={isLine} align="center" gap={isLine ? space.gap : 2}>
+      <TierBadge tier={tier} size={72} />
+      <Stack grow={isLine} align={isLine ? undefined : 'center'} gap={2}>
+        <Text variant="heading" color="onPrimary" role="heading" aria-level={2}>
+          {t(`common.tiers.${tier}`)}
+        </Text>
+        {rate && (
+          <Text variant="caption" color="onPrimary">
+            {rate}
+          </Text>
+        )}
+      </Stack>
+    </Frame>
   );
 }
 

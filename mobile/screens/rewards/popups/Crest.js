@@ -18,12 +18,13 @@ const SPARKS = 22;
 const BURST_MS = 1800;
 const HALOS = [1.75, 1.35];
 
-// On a short phone the badge gives way to the figures under it.
+// On a short phone, or with large text, the badge gives way to the figures under it.
 const badgeSizeFor = (screenHeight) => Math.min(104, Math.max(44, (screenHeight - 480) * 0.3));
 
 /** A large badge that springs in. With `burst` it throws sparks, unless motion is reduced. */
 export function Crest({ tier, burst }) {
-  const size = badgeSizeFor(useWindowDimensions().height);
+  const { height, fontScale } = useWindowDimensions();
+  const size = badgeSizeFor(height / Math.max(1, fontScale));
   const colors = useColors();
   const still = useReducedMotion();
   const entrance = useSharedValue(still ? 1 : 0.3);

@@ -96,7 +96,7 @@ function Group({ group }) {
       detail={
         group.alsoFinds.length > 0 && `${t('staff.synonyms.alsoFinds')}: ${listed(group.alsoFinds)}`
       }
-      end={
+      tag={
         <Row gap={space.xs}>
           <IconDecision icon="pencil" decision={edit} />
           <IconDecision icon="trash-outline" decision={remove} />
@@ -120,6 +120,7 @@ function Synonyms() {
       end={<DecisionButton icon="add" decision={adding(t)} />}
     >
       <SearchField
+        outlined
         value={typed}
         onChangeText={setTyped}
         aria-label={t('staff.synonyms.find')}

@@ -3,7 +3,7 @@ import { MAX_PRODUCT_PICTURES, productForm } from '../../../../rules/forms/catal
 import { useCategories } from '../../../api/catalogue';
 import { useWrite } from '../../../api/hooks';
 import { staffUrl, useRecord, useSellers } from '../../../api/staff';
-import { Row, SwitchRow, toast } from '../../../components';
+import { SideBySide, SwitchRow, toast } from '../../../components';
 import { SelectField, TextField, useForm } from '../../../components/forms';
 import { FormScreen, LoadingScreen } from '../../../components/frames';
 import { PhotoField } from '../../../components/PhotoField';
@@ -65,10 +65,10 @@ function ProductForm({ product, categories, sellers, onSaved, ...screen }) {
         </Panel>
         <>
           <Panel title={t('staff.products.selling')}>
-            <Row align="flex-start">
-              <TextField {...field('priceAed')} kind="amount" grow />
-              <TextField {...field('stock')} kind="number" grow />
-            </Row>
+            <SideBySide>
+              <TextField {...field('priceAed')} kind="amount" />
+              <TextField {...field('stock')} kind="number" />
+            </SideBySide>
             <TextField {...field('sku')} optional autoCapitalize="none" autoCorrect={false} />
             <SelectField
               {...field('sellerId')}

@@ -10,7 +10,7 @@ import {
   Text,
   TierBadge,
 } from '../../../components';
-import { space } from '../../../theme';
+import { space, useLargeText } from '../../../theme';
 import { formatAed, formatNumber, formatPercent } from '../../../utils/format';
 import { Panel } from '../frame/layout';
 import { FigureCard, FigureCards, Hint } from '../reports/figures';
@@ -49,15 +49,24 @@ function Headlines({ replay: { actual, draft }, isChanged }) {
   );
 }
 
+// With large text the figures go under their label, and share the whole width.
+const useColumn = () => ({ width: useLargeText() ? '48%' : '32%' });
+
 function CostRow({ label, costs, strong }) {
   const [first] = costs;
+  const stacked = useLargeText();
+  const column = useColumn();
   return (
-    <Row align="flex-start" gap={space.sm}>
-      <Text grow bold={strong} color={strong ? 'text' : 'quiet'}>
+    <Row wrap={stacked} align="flex-start" justify="flex-end" gap={space.sm} style={{ rowGap: 0 }}>
+      <Text
+        bold={strong}
+        color={strong ? 'text' : 'quiet'}
+        style={stacked ? { width: '100%' } : { flex: 1 }}
+      >
         {label}
       </Text>
       {costs.map(({ amountAed, percentOfSales }, index) => (
-        <Stack key={index} gap={0} style={{ width: '32%' }}>
+        <Stack key={index} gap={0} style={column}>
           <Text bold align="end" color={amountAed === first.amountAed ? 'text' : 'link'}>
             {formatNumber(Math.round(amountAed))}
           </Text>
@@ -70,6 +79,7 @@ function CostRow({ label, costs, strong }) {
 
 function Costs({ replay, sides }) {
   const { t } = useTranslation();
+  const column = useColumn();
   const rows = replay.actual.costs
     .map(({ kind }, index) => ({ kind, costs: sides.map((side) => replay[side].costs[index]) }))
     .filter(({ costs }) => costs.some(({ amountAed }) => +amountAed));
@@ -77,7 +87,7 @@ function Costs({ replay, sides }) {
     <Stack gap={space.sm}>
       <Row gap={space.sm} justify="flex-end">
         {sides.map((side) => (
-          <Hint key={side} bold align="end" style={{ width: '32%' }}>
+          <Hint key={side} bold align="end" style={column}>
             {t(`staff.replay.${side}`)}
           </Hint>
         ))}

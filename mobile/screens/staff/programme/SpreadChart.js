@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TIER_NAMES } from '../../../../rules/tiers.js';
 import { Row, Stack, Text } from '../../../components';
-import { radius, space, useColors } from '../../../theme';
+import { radius, space, useColors, useLargeText } from '../../../theme';
 import { formatNumber, ltr } from '../../../utils/format';
 import { Hint } from '../reports/figures';
 
@@ -14,8 +14,10 @@ function Bar({ side, share, text }) {
   const width = share ? `${Math.max(1, share * 80)}%` : 0;
   return (
     <Row gap={6}>
-      <View style={{ width, height: 9, borderRadius: radius.pill, backgroundColor }} />
-      <Hint style={{ lineHeight: 15 }}>{text}</Hint>
+      <View
+        style={{ width, height: 9, flexShrink: 1, borderRadius: radius.pill, backgroundColor }}
+      />
+      <Hint style={{ lineHeight: 15, flexShrink: 0 }}>{text}</Hint>
     </Row>
   );
 }
@@ -24,7 +26,12 @@ function Threshold({ side, text }) {
   const borderColor = useColors()[INKS[side]];
   return (
     <Row gap={space.sm}>
-      <Text variant="caption" bold color={side === 'draft' ? 'link' : 'quiet'}>
+      <Text
+        variant="caption"
+        bold
+        color={side === 'draft' ? 'link' : 'quiet'}
+        style={{ flexShrink: 1 }}
+      >
         {text}
       </Text>
       <View style={{ flex: 1, borderWidth: 1, borderStyle: 'dashed', borderColor }} />
@@ -36,6 +43,8 @@ function Threshold({ side, text }) {
 export function SpreadChart({ replay, sides }) {
   const { t } = useTranslation();
   const colors = useColors();
+  const stacked = useLargeText();
+  const Band = stacked ? Stack : Row;
   const bands = replay.actual.spread;
   const most = Math.max(
     1,
@@ -81,11 +90,11 @@ export function SpreadChart({ replay, sides }) {
       {bands.map(({ fromPoints }, index) => (
         <Fragment key={fromPoints}>
           {thresholdsAt(fromPoints)}
-          <Row gap={space.sm}>
-            <Hint maxFontSizeMultiplier={1} style={{ width: 104 }}>
+          <Band gap={stacked ? 0 : space.sm}>
+            <Hint maxFontSizeMultiplier={stacked ? 2 : 1} style={!stacked && { width: 104 }}>
               {rangeOf(index)}
             </Hint>
-            <Stack grow gap={0}>
+            <Stack grow={!stacked} gap={0}>
               {sides.map((side) => {
                 const { members } = replay[side].spread[index];
                 return (
@@ -93,7 +102,7 @@ export function SpreadChart({ replay, sides }) {
                 );
               })}
             </Stack>
-          </Row>
+          </Band>
         </Fragment>
       ))}
     </Stack>

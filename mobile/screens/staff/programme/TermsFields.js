@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { MAX_MILESTONES } from '../../../../rules/milestones.js';
 import { BONUS_TYPES } from '../../../../rules/points.js';
 import { STARTING_TIER, TIER_NAMES, tierAfter } from '../../../../rules/tiers.js';
-import { Button, Chips, RoundButton, Row, Stack } from '../../../components';
+import { Button, Chips, RoundButton, Row, SideBySide, Stack } from '../../../components';
 import { TextField } from '../../../components/forms';
 import { space, useLargeText } from '../../../theme';
 import { Hint } from '../reports/figures';
@@ -23,13 +23,12 @@ const SECTIONS = {
   milestones: ['milestoneMinimumAed'],
 };
 
-function Figure({ form, name, ...field }) {
+function Figure({ form, name }) {
   const { t } = useTranslation();
   const figure = name.split('.').at(-1);
   return (
     <TextField
       {...{ form, name }}
-      {...field}
       kind={/Aed$|multiplier/.test(name) ? 'amount' : 'number'}
       label={t(`staff.${name.startsWith('bonuses') ? 'kinds' : 'terms.fields'}.${figure}`)}
       onChangeText={(text) => {
@@ -44,21 +43,22 @@ function Milestones({ form }) {
   const { t } = useTranslation();
   const { milestones } = form.values;
   const stacked = useLargeText();
-  const Frame = stacked ? Stack : Row;
   const change = (next) => form.set('milestones', next);
   return (
     <>
       {milestones.map((_, index) => (
-        <Frame key={index} align={stacked ? 'stretch' : 'flex-start'} gap={space.sm}>
-          <Figure grow={!stacked} form={form} name={`milestones.${index}.orders`} />
-          <Figure grow={!stacked} form={form} name={`milestones.${index}.points`} />
+        <Row key={index} align="flex-start" gap={space.sm}>
+          <SideBySide grow gap={space.sm} style={stacked && { marginBottom: space.page }}>
+            <Figure form={form} name={`milestones.${index}.orders`} />
+            <Figure form={form} name={`milestones.${index}.points`} />
+          </SideBySide>
           <RoundButton
             icon="trash-outline"
             label={t('staff.terms.removeMilestone')}
-            style={stacked ? { alignSelf: 'flex-end' } : { marginTop: 31 }}
+            style={stacked ? { alignSelf: 'center' } : { marginTop: 31 }}
             onPress={() => change(milestones.filter((_other, at) => at !== index))}
           />
-        </Frame>
+        </Row>
       ))}
       {milestones.length < MAX_MILESTONES && (
         <Button

@@ -3,7 +3,7 @@ import { useRead } from '../../../api/hooks';
 import { SLOW_CHANGING } from '../../../api/reports';
 import { Beside, Card, Chip, EmptyState, QueryState, Row, Stack, Text } from '../../../components';
 import { openScreen } from '../../../navigation/open';
-import { space } from '../../../theme';
+import { space, useLargeText } from '../../../theme';
 import { formatAed } from '../../../utils/format';
 import { TabPage } from '../frame/layout';
 import { person } from '../queue/people';
@@ -12,12 +12,13 @@ import { Hint } from './figures';
 function Finding({ reasons, stakeAed, accounts, accountCount }) {
   const { t } = useTranslation();
   const unnamed = accountCount - accounts.length;
+  const align = useLargeText() ? 'start' : 'end';
   const stake = (
     <Stack gap={0}>
-      <Text bold align="end">
+      <Text bold align={align}>
         {formatAed(stakeAed)}
       </Text>
-      <Hint align="end">{t('staff.watch.atStake')}</Hint>
+      <Hint align={align}>{t('staff.watch.atStake')}</Hint>
     </Stack>
   );
   return (

@@ -3,7 +3,7 @@ import { campaignForm } from '../../../../rules/forms/rewards.js';
 import { TIER_NAMES } from '../../../../rules/tiers.js';
 import { dubaiTime } from '../../../../rules/time.js';
 import { useCategories } from '../../../api/catalogue';
-import { Chips, QueryState, Row, Stack, Text } from '../../../components';
+import { Chips, QueryState, SideBySide, Stack, Text } from '../../../components';
 import { DateField, Field, TextField } from '../../../components/forms';
 import { localised } from '../../../utils/format';
 import { categoryOptions } from '../catalogue/tree';
@@ -39,13 +39,16 @@ function DailyHours({ form }) {
   const { t } = useTranslation();
   return (
     <Stack gap={4}>
-      <Row align="flex-start">
+      <SideBySide>
         {['dailyFrom', 'dailyUntil'].map((name) => (
-          <Stack key={name} grow>
-            <TextField {...{ form, name }} kind="code" label={t(`staff.campaigns.${name}`)} />
-          </Stack>
+          <TextField
+            key={name}
+            {...{ form, name }}
+            kind="code"
+            label={t(`staff.campaigns.${name}`)}
+          />
         ))}
-      </Row>
+      </SideBySide>
       <Text variant="caption" color="quiet">
         {t('staff.campaigns.dailyHint')}
       </Text>
