@@ -5,7 +5,7 @@ import NATIVE_STYLES from 'react-native/Libraries/Components/View/ReactNativeSty
 const TEXT_HOLDERS = ['Text', 'TextInput', 'RNSVGTSpan'];
 
 // A phone ignores these, and needs nothing in their place.
-const FOR_BROWSERS = ['touchAction'];
+const FOR_BROWSERS = ['textOverflow', 'touchAction'];
 
 const LENGTH = /^(auto|-?[\d.]+%)$/;
 const ALLOWED_WORDS = [
