@@ -124,4 +124,6 @@ test('the app is online while the server answers, whatever the system reports', 
   cutOff.mockRestore();
   report(NO_NETWORK);
   await app.waitUntil(() => onlineManager.isOnline());
+  // Or the app would go on asking after the tests have ended.
+  report({ isConnected: true, isInternetReachable: true });
 });
