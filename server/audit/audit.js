@@ -26,9 +26,8 @@ const MISMATCHES_PER_FETCH = 1_000;
 const COUNTS = `select (select count(*) from users) as accounts,
   (select count(*) from point_entries) as entries, (select count(*) from orders) as orders`;
 
-// Every check reads whole tables, however long that takes, and compiling one costs more than it saves.
-const SETTINGS =
-  'set local cursor_tuple_fraction = 1; set local jit = off; set local statement_timeout = 0';
+// Every check reads whole tables, however long that takes.
+const SETTINGS = 'set local cursor_tuple_fraction = 1; set local statement_timeout = 0';
 
 /**
  * Runs every check in `trx`, calls `report` with each {record, shopper, figure, stored, expected},

@@ -3,9 +3,13 @@ import { Outage } from '../outage.js';
 import { statementName } from './prepared.js';
 import { CONNECT_TIMEOUT_MS, WaitingLine } from './waiting-line.js';
 
-// Frees the row locks of a process that froze, or lost its network, inside a transaction. It is set
-// after connecting, because PgBouncer refuses it as a start-up parameter.
-const SESSION_SETUP = "set idle_in_transaction_session_timeout = '60s'";
+// These are set after connecting, because PgBouncer refuses them as start-up parameters.
+const SESSION_SETUP = [
+  // Frees the row locks of a process that froze, or lost its network, inside a transaction.
+  "set idle_in_transaction_session_timeout = '60s'",
+  // In a large shop, compiling a query takes longer than it saves, even for a whole table's sums.
+  'set jit = off',
+].join('; ');
 const KEEP_ALIVE_MS = 10_000;
 
 // Connection failures, shutdowns, a full disk, and a primary that has become a read-only standby.

@@ -3,15 +3,7 @@ import { sql } from 'kysely';
 
 /** Runs `read(trx)` on the books as of one instant, so that its figures agree with one another. */
 export const inSnapshot = (db, read) =>
-  db
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .setAccessMode('read only')
-    .execute(async (trx) => {
-      // Compiling a query that adds up a whole table takes longer than it saves.
-      await sql`set local jit = off`.execute(trx);
-      return read(trx);
-    });
+  db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(read);
 
 export const rowsOf = async (db, query) => (await query.execute(db)).rows;
 
