@@ -47,7 +47,7 @@ export function refundShares(order, refundedBefore, returning) {
   };
 }
 
-export const refundedQtysOf = ({ items }) => items.map(({ refundedQty }) => refundedQty);
+const refundedQtysOf = ({ items }) => items.map(({ refundedQty }) => refundedQty);
 
 /** An order's earning base, less what has been refunded of it. */
 export function baseKept(order) {

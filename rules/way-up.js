@@ -9,7 +9,7 @@ const NEAR_ORDERS = 2;
 const QUARTERS = [1, 2, 3];
 const STATE_ORDER = ['done', 'waiting', 'next', 'todo'];
 
-export const ORDERS_FOR_PACE = 3;
+const ORDERS_FOR_PACE = 3;
 // Three orders in one afternoon are no sign of three more by the evening.
 const LEAST_OBSERVED_DAYS = 7;
 

@@ -5,7 +5,7 @@ import { plain } from '../typed.js';
 import { iban } from './banking.js';
 import { amount, id, oneOf, optional, photoIds, text, whole } from './fields.js';
 
-export const unitsForm = z
+const unitsForm = z
   .array(z.object({ productId: id, qty: whole(1, MAX_QTY) }))
   .max(MAX_CART_LINES, 'too_many');
 

@@ -1,9 +1,10 @@
+import { isLaunchOpen, welcomeBonuses } from '../../rules/welcome.js';
 import { anyRow } from '../db/helpers.js';
 import { ApiError } from '../http/errors.js';
 import { awardOnce } from '../rewards/bonuses.js';
 import { lockMember } from '../rewards/members.js';
 import { enterReferralCode, hasOrdered, referNewcomer } from '../rewards/referrals.js';
-import { isLaunchPeriod } from '../settings/settings.js';
+import { readSettings } from '../settings/settings.js';
 import { withProof } from './codes.js';
 import { rememberDevice } from './devices.js';
 import { startSession } from './sessions.js';
@@ -12,12 +13,8 @@ import { createUser, describeUser, findUser } from './users.js';
 async function signUp(trx, services, identity, { referralCode, locale, afterLaunch }) {
   const member = await createUser(trx, services, identity, locale);
   if (referralCode) await referNewcomer(trx, member, referralCode);
-  const inLaunch = !afterLaunch && (await isLaunchPeriod(trx, member.now));
-  await awardOnce(
-    trx,
-    member,
-    [inLaunch && 'signup', 'install', identity.phone && 'phone'].filter(Boolean),
-  );
+  const inLaunch = !afterLaunch && isLaunchOpen(await readSettings(trx), member.now);
+  await awardOnce(trx, member, welcomeBonuses({ inLaunch, byPhone: Boolean(identity.phone) }));
   return { userId: member.userId };
 }
 

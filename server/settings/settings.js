@@ -18,8 +18,3 @@ export async function changeSettings(trx, edit) {
   if (Object.keys(changes).length > 0) await trx.updateTable('settings').set(changes).execute();
   return { ...current, ...changes };
 }
-
-export async function isLaunchPeriod(db, now) {
-  const { launchPeriodEndsAt } = await readSettings(db);
-  return launchPeriodEndsAt != null && now < launchPeriodEndsAt;
-}

@@ -19,7 +19,7 @@ const startedBy = ({ timeline }, instant) =>
 
 export const termsAt = (world, instant = world.now) => startedBy(world, instant).at(-1);
 
-export const entriesIn = ({ now }, { entries }, status) =>
+const entriesIn = ({ now }, { entries }, status) =>
   entries.filter((entry) => statusOf(entry, now) === status);
 
 /** The lifetime points and the terms after each thing that could have moved a tier. */
@@ -38,7 +38,7 @@ function historyOf(world, shopper) {
 }
 
 /** The lowest threshold since the shopper reached `tier`, if they have stayed above it; else null. */
-export function heldDownTo(world, shopper, tier) {
+function heldDownTo(world, shopper, tier) {
   const history = historyOf(world, shopper);
   for (const reached of history.keys()) {
     let lowest = Infinity;
