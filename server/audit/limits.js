@@ -36,7 +36,8 @@ const SAFE_POINTS = `
     where user_id = paid.user_id and ${IS_EARNING} and clears_at <= paid_at and seq < paid_mark) entry
   join point_entries award
     on (award.user_id, award.id) = (entry.user_id, coalesce(entry.reverses_id, entry.id))
-  left join referrals on referrer_id = award.user_id and award.once_key = 'referral:' || referrals.user_id
+  left join referrals on referrals.user_id =
+    case when award.type = 'referral' then split_part(award.once_key, ':', 2)::uuid end
   left join orders on orders.id = coalesce(referrals.order_id, award.order_id)
   where case when award.reason = 'milestone' then (award.facts ->> 'orders')::integer <= ${SAFE_ORDERS}
     else ${COULD_GO_BACK} is not true end`;
