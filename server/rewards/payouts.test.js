@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { securedAt, thresholdFor } from '../../rules/standing.js';
 import { advance, askToReturn, refund } from '../demo/driver.js';
+import { assertBooksAgree } from '../testing/books.js';
 import { IBAN, receive } from '../testing/rewards.js';
 import { useTestShop } from '../testing/shop.js';
 import { readMember } from './members.js';
@@ -95,4 +96,5 @@ test('nobody is paid a withdrawal and then falls below Queen by returns', async 
   });
   await fc.assert(staysQueen, { numRuns: 25, seed: 1, endOnFailure: true });
   assert.ok(Math.min(...Object.values(seen)) >= 5, JSON.stringify(seen));
+  await assertBooksAgree(shop.db);
 });
