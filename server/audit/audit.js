@@ -1,7 +1,9 @@
 import { sql } from 'kysely';
+import { inSnapshot } from '../reports/books.js';
 import { awardChecks } from './awards.js';
 import { balanceChecks } from './balances.js';
 import { cardChecks } from './cards.js';
+import { invoiceChecks } from './invoices.js';
 import { limitChecks } from './limits.js';
 import { milestoneChecks } from './milestones.js';
 import { orderChecks } from './orders.js';
@@ -14,6 +16,7 @@ const CHECKS = [
   tierChecks,
   orderChecks,
   refundChecks,
+  invoiceChecks,
   awardChecks,
   milestoneChecks,
   spendingChecks,
@@ -51,12 +54,7 @@ export async function checkBooks(trx, report) {
 }
 
 /** Checks the books as of one instant. It writes nothing, and the shop need not stop. */
-export const audit = (db, report) =>
-  db
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .setAccessMode('read only')
-    .execute((trx) => checkBooks(trx, report));
+export const audit = (db, report) => inSnapshot(db, (trx) => checkBooks(trx, report));
 
 export const describeMismatch = ({ record, shopper, figure, stored, expected }) =>
   `Shopper ${shopper}, ${record}, ${figure}: stored ${stored ?? 'nothing'}, should be ${expected ?? 'nothing'}`;

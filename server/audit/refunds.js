@@ -1,6 +1,5 @@
 import { POINTS_PER_AED } from '../../rules/points.js';
 import { asAed, check, listed } from './check.js';
-import { invoiceChecks } from './invoices.js';
 import { BASE, ORDER_LINES, pointsOn } from './orders.js';
 
 const REQUEST_LINES = `jsonb_to_recordset(request.items) as back ("productId" uuid, qty integer)`;
@@ -157,4 +156,4 @@ export const WALLET_REFUNDS = `
   from return_requests request join orders on orders.id = order_id
   where request.status = 'refunded' and orders.status <> 'cancelled'`;
 
-export const refundChecks = [figures, units, boughtBack, cash, ...invoiceChecks];
+export const refundChecks = [figures, units, boughtBack, cash];
