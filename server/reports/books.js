@@ -3,7 +3,15 @@ import { sql } from 'kysely';
 
 /** Runs `read(trx)` on the books as of one instant, so that its figures agree with one another. */
 export const inSnapshot = (db, read) =>
-  db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(read);
+  db
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .setAccessMode('read only')
+    .execute(async (trx) => {
+      // A report keeps to one of the database's cores, and leaves the others to shoppers.
+      await sql`set local max_parallel_workers_per_gather = 0`.execute(trx);
+      return read(trx);
+    });
 
 export const rowsOf = async (db, query) => (await query.execute(db)).rows;
 
