@@ -1,7 +1,7 @@
 import pg from 'pg';
 import { Outage } from '../outage.js';
 import { statementName } from './prepared.js';
-import { CONNECT_TIMEOUT_MS, WaitingLine } from './waiting-line.js';
+import { CONNECT_TIMEOUT_MS, MAX_WAITING } from './write-limit.js';
 
 // These are set after connecting, because PgBouncer refuses them as start-up parameters.
 const SESSION_SETUP = [
@@ -49,14 +49,13 @@ export async function serverPool({ url, poolSize = 10, parsers }) {
     const reason = cause.message || cause.code;
     throw new Error(`The database at DATABASE_URL cannot be reached: ${reason}.`, { cause });
   }
-  const line = new WaitingLine();
   return {
     connect: () =>
-      line.waitFor(pool.connect()).then(
+      pool.connect().then(
         (client) => connectionOver(client, lostClients),
         (error) => Promise.reject(outage(error)),
       ),
-    isOverloaded: () => line.isFull(),
+    isOverloaded: () => pool.waitingCount >= MAX_WAITING,
     end: () => pool.end(),
   };
 }

@@ -1,6 +1,10 @@
 import { Semaphore, withTimeout } from 'async-mutex';
 import { Outage } from '../outage.js';
-import { CONNECT_TIMEOUT_MS, WaitingLine } from './waiting-line.js';
+
+/** How long a request waits for a connection before it is refused. */
+export const CONNECT_TIMEOUT_MS = 10_000;
+/** About a second's work. With more waiting, a quick refusal serves a shopper better. */
+export const MAX_WAITING = 400;
 
 /**
  * Returns a function that runs a write once a connection is free for it. Orders that wait for a
@@ -14,14 +18,10 @@ export function writeLimit(poolSize) {
     CONNECT_TIMEOUT_MS,
     busy,
   );
-  const line = new WaitingLine();
+  let unfinished = 0;
   return async (write) => {
-    if (line.isFull()) throw busy;
-    const [, release] = await line.waitFor(slots.acquire());
-    try {
-      return await write();
-    } finally {
-      release();
-    }
+    if (unfinished >= poolSize + MAX_WAITING) throw busy;
+    unfinished += 1;
+    return slots.runExclusive(write).finally(() => (unfinished -= 1));
   };
 }
