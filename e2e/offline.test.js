@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { buy } from '../server/demo/driver.js';
+import { signOut } from './harness/account.js';
 import { eventually } from './harness/eventually.js';
 import { browserTest, inBothLanguages } from './harness/index.js';
 import { addProduct, enterCard, orderShown, shopperWithCart } from './harness/store.js';
@@ -149,13 +150,7 @@ browserTest('with the server down, saved pages open and recover by themselves', 
 
 browserTest('signing out leaves nothing of the shopper on the device', async (test) => {
   const { app, order } = await browse(test);
-  await app.go('account');
-  await app.button('account.signOut.action').click();
-  await app.page
-    .getByRole('dialog')
-    .getByText(app.t('account.signOut.action'), { exact: true })
-    .click();
-  await app.button('onboarding.start').waitFor();
+  await signOut(app);
   // The last save comes after the sign-out, so a late one cannot bring anything back.
   await waitUntilSaved(app, '"queries"');
   for (const trace of [order.id, order.userId, order.addressSnapshot.phone, '/cart'])

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { signOut } from './harness/account.js';
 import { inBothLanguages } from './harness/index.js';
 
 inBothLanguages('signing out says that a write has no known result', async ({ shop, open }) => {
@@ -8,13 +9,7 @@ inBothLanguages('signing out says that a write has no known result', async ({ sh
   await app.page.route(/\/(tickets|idempotency-keys\/settle)$/, (call) => call.abort());
   await app.button('support.send').click();
   await app.see('common.writes.unknown');
-  await app.go('account');
-  await app.button('account.signOut.action').click();
-  await app.page
-    .getByRole('dialog')
-    .getByText(app.t('account.signOut.action'), { exact: true })
-    .click();
-  await app.button('onboarding.start').waitFor();
+  await signOut(app);
   await app.see('common.writes.abandoned');
   await app.screenshot('write-abandoned');
   await app.button('common.writes.dismiss').click();
